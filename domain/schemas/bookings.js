@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { BOOKING_SOURCES, SPACE_TYPES } from '../model.js';
+import {
+  date,
+  endAfterStart,
+  features,
+  id,
+  instant,
+  paging,
+  queryList,
+  setOf,
+  text,
+  timeOfDay,
+} from './common.js';
+
+export const spaceSearch = z
+  .object({
+    startAt: instant,
+    endAt: instant,
+    type: z.enum(SPACE_TYPES).optional(),
+    siteId: id.optional(),
+    floorId: id.optional(),
+    features: queryList(features).optional(),
+    capacity: z.coerce.number().int().min(1).max(10_000).optional(),
+    ...paging(500),
+  })
+  .check(endAfterStart('startAt', 'endAt'));
+
+const placement = z.object({
+  spaceId: id,
+  startAt: instant,
+  endAt: instant,
+  attendeeIds: setOf(id, 500).optional(),
+  cancelBookings: z.boolean().optional(),
+});
+
+export const newBooking = placement.extend({
+  id: id.optional(),
+  source: z.enum(BOOKING_SOURCES).optional(),
+});
+
+export const bookingEdit = placement.partial();
+
+export const bookingTimeForm = z
+  .object({ date, start: timeOfDay, end: timeOfDay })
+  .check(endAfterStart());
+
+export const spaceFilterForm = bookingTimeForm.safeExtend({
+  siteId: id,
+  floorId: id.nullable(),
+  features,
+});
+
+export const bookingList = z.object({
+  when: z.enum(['upcoming', 'past']).default('upcoming'),
+  ...paging(100),
+});
+
+export const checkInRequest = z.object({ qrCode: text(4000).optional() });

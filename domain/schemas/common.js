@@ -1,0 +1,65 @@
+import * as z from 'zod';
+
+const inThisCentury = (value) => value >= '2000' && value < '2100';
+const OUT_OF_RANGE = 'Choose a date between 2000 and 2099.';
+
+export const id = z.guid('That is not a valid id.').toLowerCase();
+
+export const date = z.iso.date('Enter a real date.').refine(inThisCentury, OUT_OF_RANGE);
+
+export const timeOfDay = z.iso.time({ precision: -1, error: 'Enter a time such as 09:00.' });
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time with an offset.' })
+  .refine(inThisCentury, OUT_OF_RANGE)
+  .transform((value) => new Date(value));
+
+// PostgreSQL cannot store a NUL character.
+export const text = (max) =>
+  z
+    .string('Enter some text.')
+    .trim()
+    .max(max, `Use ${max} characters or fewer.`)
+    .refine((value) => !value.includes('\0'), "This holds a character that can't be stored.");
+
+export const name = text(100)
+  .min(1, 'Enter a name.')
+  .regex(/^[^\r\n]*$/, 'Keep the name on one line.');
+
+const BAD_EMAIL = 'Enter a valid e-mail address.';
+export const email = z
+  .string(BAD_EMAIL)
+  .trim()
+  .toLowerCase()
+  .max(254, BAD_EMAIL)
+  .pipe(z.email(BAD_EMAIL));
+
+export const setOf = (item, max) =>
+  z
+    .array(item)
+    .max(max, `Choose ${max} or fewer.`)
+    .transform((items) => [...new Set(items)]);
+
+export const features = setOf(text(40).min(1), 20);
+
+/** A list in a query string, as `a,b` or as a repeated key. */
+export const queryList = (list) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' ? value.split(',').filter(Boolean) : value),
+    list,
+  );
+
+export const MAX_PAGE = 2000;
+
+export const paging = (defaultLimit = 50) => ({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE).default(defaultLimit),
+  cursor: z.coerce.number('That is not a valid cursor.').int().min(0).max(1e8).default(0),
+});
+
+export const byId = z.object({ id });
+
+export const endAfterStart = (start = 'start', end = 'end') =>
+  z.refine((value) => value[start] < value[end], {
+    path: [end],
+    error: 'The end must be after the start.',
+  });

@@ -1,0 +1,62 @@
+import { lastBookableDate } from './bookingRules.js';
+import { hoursAreOver } from './planRules.js';
+import { isWeekend } from './time.js';
+import { featureLabel, firstName } from './wording.js';
+
+export const SUGGESTION_COUNT = 5;
+const POINTS = { site: 3, nearby: 2, feature: 1, used: 1 };
+
+function reasonsFor(space, { siteId, features, neighbours, usedSpaceIds }) {
+  const reasons = [];
+  const neighbour = neighbours.find(
+    ({ floorId, zone }) => floorId === space.floorId && zone === space.zone,
+  );
+  if (neighbour) reasons.push({ kind: 'nearby', label: `Near ${firstName(neighbour.name)}` });
+  for (const feature of space.features) {
+    if (features.includes(feature)) reasons.push({ kind: 'feature', label: featureLabel(feature) });
+  }
+  if (usedSpaceIds.has(space.id)) reasons.push({ kind: 'used', label: 'Used before' });
+  if (space.siteId === siteId) reasons.push({ kind: 'site', label: 'Your site' });
+  return reasons;
+}
+
+// Gives each person their own order among equals, so a whole company is not offered one desk.
+function scramble(text, seed = 0) {
+  let hash = seed;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x9e3779b1);
+    hash ^= hash >>> 15;
+  }
+  return hash;
+}
+
+/** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
+export function rankSpaces(freeSpaces, taste, count = SUGGESTION_COUNT) {
+  const seed = scramble(taste.userId);
+  return freeSpaces
+    .map((space) => {
+      const reasons = reasonsFor(space, taste);
+      const score = reasons.reduce((sum, { kind }) => sum + POINTS[kind], 0);
+      return { space, reasons, score, tieBreak: scramble(space.id, seed) };
+    })
+    .sort((one, other) => other.score - one.score || one.tieBreak - other.tieBreak)
+    .slice(0, count)
+    .map(({ space, score, reasons }) => ({ ...space, score, reasons }));
+}
+
+/**
+ * The day for which Home offers a desk: the next office day without one, else the next weekday
+ * that is still unplanned. Each of `days` is `{ plan, site }`.
+ */
+export function dayNeedingDesk(days, bookings, now) {
+  const open = days.filter(
+    ({ plan, site }) =>
+      !bookings.some(({ date, space }) => date === plan.date && space.type === 'desk') &&
+      !hoursAreOver(plan, site.timezone, now) &&
+      plan.date <= lastBookableDate(site, now),
+  );
+  return (
+    open.find(({ plan }) => plan.status === 'office') ??
+    open.find(({ plan }) => !plan.confirmed && !isWeekend(plan.date))
+  );
+}
