@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { organisations } from '../../server/db/schema/organisations.js';
+import { favourites, preferences, teams, users } from '../../server/db/schema/people.js';
+import { resources, services } from '../../server/db/schema/services.js';
+import { bookingPolicies, floors, sites, spaces } from '../../server/db/schema/workplace.js';
+import { inTransaction } from '../../server/db/transaction.js';
+import { insertAll } from '../../server/services/change.js';
+
+const isBlock = (space) => space.type === 'team_block';
+
+/** Loads a whole company. A user may also carry a `preference` and `favouriteIds`. */
+export function loadOrganisation(database, company) {
+  return inTransaction(database, async (db) => {
+    const [organisation] = await db
+      .insert(organisations)
+      .values({ name: 'Company', ...company.organisation })
+      .returning();
+    const rowsOf = (kind, defaults) =>
+      (company[kind] ?? []).map((row) => ({
+        id: randomUUID(),
+        ...defaults,
+        ...row,
+        orgId: organisation.id,
+      }));
+
+    const siteRows = rowsOf('sites', { name: 'Office' });
+    await insertAll(
+      db,
+      sites,
+      siteRows.map((site) => ({ ...site, timezone: site.timezone ?? organisation.timezone })),
+    );
+    await insertAll(
+      db,
+      bookingPolicies,
+      siteRows.map(({ id, policy }) => ({ ...policy, siteId: id })),
+    );
+    const floorRows = rowsOf('floors', { name: 'Ground floor', siteId: siteRows[0]?.id });
+    await insertAll(db, floors, floorRows);
+
+    // Teams and their leads point at each other.
+    const teamRows = rowsOf('teams', { name: 'Team' });
+    const userRows = rowsOf('users', { name: 'Colleague' }).map((user) => ({
+      ...user,
+      email: user.email.toLowerCase(),
+    }));
+    await insertAll(
+      db,
+      teams,
+      teamRows.map((team) => ({ ...team, leadId: null })),
+    );
+    await insertAll(db, users, userRows);
+    for (const { id, leadId } of teamRows.filter((team) => team.leadId)) {
+      await db.update(teams).set({ leadId }).where(eq(teams.id, id));
+    }
+    await insertAll(
+      db,
+      preferences,
+      userRows.flatMap(({ id, preference }) => (preference ? { ...preference, userId: id } : [])),
+    );
+    await insertAll(
+      db,
+      favourites,
+      userRows.flatMap(({ id, favouriteIds = [] }) =>
+        favouriteIds.map((colleagueId) => ({ userId: id, colleagueId })),
+      ),
+    );
+
+    const spaceRows = rowsOf('spaces', { name: 'Space', floorId: floorRows[0]?.id });
+    await insertAll(
+      db,
+      spaces,
+      spaceRows.toSorted((one, other) => isBlock(other) - isBlock(one)),
+    );
+    await insertAll(db, services, rowsOf('services', { name: 'Service' }));
+    await insertAll(db, resources, rowsOf('resources', { title: 'Resource' }));
+    return organisation;
+  });
+}

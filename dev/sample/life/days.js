@@ -1,0 +1,102 @@
+import { hoursToBook } from '@hereabouts/domain/planRules';
+import {
+  DAY,
+  MINUTE,
+  addDays,
+  dateIn,
+  isWeekend,
+  rangeOn,
+  shift,
+  weekdayOf,
+} from '@hereabouts/domain/time';
+import { and, eq, lte } from 'drizzle-orm';
+import { bookings } from '../../../server/db/schema/bookings.js';
+import { checkInAsCaller } from '../../../server/services/bookings/checkIn.js';
+import { createBooking } from '../../../server/services/bookings/requests.js';
+import { settleBookings } from '../../../server/services/bookings/settle.js';
+import { readPlans } from '../../../server/services/dayPlans/read.js';
+import { editDayPlan } from '../../../server/services/dayPlans/set.js';
+import { actingAs, unlessRefused } from '../acting.js';
+import { LARKSPUR } from '../companies.js';
+import { TEST_LOGINS } from '../logins.js';
+import { chance } from '../stable.js';
+
+const DAYS_BACK = 6;
+const DAYS_AHEAD = 9;
+
+const isTestLogin = (person) => TEST_LOGINS.some(({ email }) => email === person.email);
+
+function statusOn(person, date) {
+  const roll = chance(person.id, date);
+  if (isWeekend(date)) return roll < 0.2 ? 'office' : null;
+  if (roll > 0.96) return 'off';
+  if (roll < (person.habits.days.includes(weekdayOf(date)) ? 0.85 : 0.25)) return 'office';
+  return roll < 0.88 ? 'remote' : null;
+}
+
+function deskOn(person, date) {
+  const { zone } = person.habits;
+  const desks = LARKSPUR.spaces.filter(
+    (space) => space.zone === zone && (space.type ?? 'desk') === 'desk',
+  );
+  const seat = LARKSPUR.users.filter(({ habits }) => habits.zone === zone).indexOf(person);
+  return desks[(seat + Math.floor(chance(zone, date) * 3)) % desks.length];
+}
+
+async function liveDay(deps, person, plan, today) {
+  const { site } = person.habits;
+  const now = deps.clock.now();
+  // Whenever the app is opened, the first test login has a desk that is waiting for a check-in.
+  const showcase = person.email === TEST_LOGINS[0].email && plan.date === today;
+  const status = showcase ? 'office' : statusOn(person, plan.date);
+  if (!status) return;
+
+  const range = rangeOn(plan.date, showcase ? hoursToBook(plan, site, now) : plan, site.timezone);
+  const when = showcase ? now : new Date(Math.min(shift(range.startAt, -DAY), now));
+  const ctx = actingAs(deps, person, when);
+  const { date, start, end } = plan;
+  await editDayPlan(ctx, { date, start, end, status, siteId: site.id, updatedAt: when });
+  const leftToTry = isTestLogin(person) && date >= today && !showcase;
+  if (status === 'office' && !leftToTry)
+    await createBooking(ctx, { spaceId: deskOn(person, date).id, ...range });
+}
+
+async function turnUp(deps, person, today) {
+  const started = await deps.db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.ownerId, person.id),
+        eq(bookings.state, 'booked'),
+        lte(bookings.startAt, deps.clock.now()),
+      ),
+    );
+  for (const { id, date, startAt } of started) {
+    const staysAway = chance(person.id, date, 'no-show') < 0.06;
+    if (staysAway || (isTestLogin(person) && date === today)) continue;
+    await checkInAsCaller(actingAs(deps, person, shift(startAt, -4 * MINUTE)), id, {}).catch(
+      unlessRefused,
+    );
+  }
+}
+
+/** Fills in the days around today that nobody has planned yet, through the real operations. */
+export default async function liveAroundToday(deps) {
+  await Promise.all(
+    LARKSPUR.users.map(async (person) => {
+      const today = dateIn(deps.clock.now(), person.habits.site.timezone);
+      const plans = await readPlans(
+        deps,
+        person,
+        addDays(today, -DAYS_BACK),
+        addDays(today, DAYS_AHEAD),
+      );
+      for (const plan of plans.filter(({ confirmed }) => !confirmed)) {
+        await liveDay(deps, person, plan, today).catch(unlessRefused);
+      }
+      await turnUp(deps, person, today);
+    }),
+  );
+  await settleBookings(deps);
+}

@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import { organisations } from '../../server/db/schema/organisations.js';
+import { loadOrganisation } from '../api/loadOrganisation.js';
+import { COMPANIES } from './companies.js';
+import { lifeSteps } from './life/index.js';
+
+export const sampleJob = {
+  name: 'sample-office-life',
+  cron: '*/5 * * * *',
+  async run(deps) {
+    for (const step of lifeSteps) await step(deps);
+  },
+};
+
+export async function loadSample({ deps }) {
+  for (const company of COMPANIES) {
+    const loaded = await deps.db.$count(
+      organisations,
+      eq(organisations.id, company.organisation.id),
+    );
+    if (!loaded) await loadOrganisation(deps.db, company);
+  }
+  await sampleJob.run(deps);
+}

@@ -1,0 +1,9 @@
+export const TEST_LOGINS = [
+  { email: 'maya@larkspur.example', about: 'Employee, London' },
+  { email: 'jonas@larkspur.example', about: 'Team lead, London' },
+  { email: 'amara@larkspur.example', about: 'Workplace admin' },
+  { email: 'mei@larkspur.example', about: 'Employee, Singapore' },
+  { email: 'new.joiner@larkspur.example', about: 'First sign-in' },
+  { email: 'lee@lapsed.example', about: 'Subscription has lapsed' },
+  { email: 'noor@newco.example', about: 'Admin, no sites yet' },
+];

@@ -1,0 +1,42 @@
+import { once } from 'node:events';
+import getPort, { portNumbers } from 'get-port';
+import { recurringJobs } from '../server/jobs/index.js';
+import { runUntilStopped } from '../server/runUntilStopped.js';
+import { startDevServer } from './api/devServer.js';
+import { runExpo } from './expo.js';
+import { loadSample, sampleJob } from './sample/load.js';
+import { TEST_LOGINS } from './sample/logins.js';
+
+async function startWebApp(root, apiUrl, firstPort) {
+  const port = await getPort({ port: portNumbers(firstPort, firstPort + 9) });
+  const expo = runExpo(root, ['start', '--web', '--port', port], {
+    env: { EXPO_PUBLIC_API_URL: apiUrl },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+  const exited = once(expo, 'exit');
+  return {
+    url: `http://localhost:${port}`,
+    stop() {
+      expo.kill();
+      return exited;
+    },
+  };
+}
+
+await runUntilStopped(async (environment) => {
+  const server = await startDevServer(environment, { jobs: [...recurringJobs, sampleJob] });
+  await loadSample(server);
+  const app = await startWebApp('dev', server.url, 8081);
+  console.log(
+    [
+      '',
+      `  Hereabouts  ${app.url}`,
+      `  API         ${server.url}`,
+      '',
+      '  Test logins. The code shows beside the app.',
+      ...TEST_LOGINS.map(({ email, about }) => `    ${email.padEnd(28)}${about}`),
+      '',
+    ].join('\n'),
+  );
+  return { stop: () => Promise.all([app.stop(), server.stop()]) };
+});

@@ -1,0 +1,37 @@
+import { fileURLToPath } from 'node:url';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
+
+export const drizzleOn = (client) => drizzle({ client, casing: 'snake_case' });
+
+export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: databasePoolSize,
+    connectionTimeoutMillis: 8000,
+  });
+  // An unheard "error" event ends the process. The pool only listens to idle connections.
+  const report = ({ code }) => logger.warn({ code }, 'lost a database connection');
+  pool.on('error', report);
+  pool.on('acquire', (client) => client.on('error', report));
+  pool.on('release', (_error, client) => client.off('error', report));
+  return drizzleOn(pool);
+}
+
+/** Runs set-up work in one process at a time, however many start together. */
+export async function aloneAtStart(db, work) {
+  const client = await db.$client.connect();
+  try {
+    await client.query("select pg_advisory_lock(hashtext('hereabouts start'))");
+    return await work(drizzleOn(client));
+  } finally {
+    // Closing the connection lets go of the lock.
+    client.release(true);
+  }
+}
+
+export const migrateDatabase = (db) =>
+  aloneAtStart(db, (connection) => migrate(connection, { migrationsFolder }));

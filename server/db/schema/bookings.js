@@ -1,0 +1,63 @@
+import { BOOKING_SOURCES, BOOKING_STATES, CHECK_IN_METHODS } from '@hereabouts/domain/model';
+import { sql } from 'drizzle-orm';
+import { check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { belongsTo, instant, mayPointTo, primaryId } from '../columns.js';
+import { organisations } from './organisations.js';
+import { users } from './people.js';
+import { sites, spaces } from './workplace.js';
+
+export const bookingState = pgEnum('booking_state', BOOKING_STATES);
+export const bookingSource = pgEnum('booking_source', BOOKING_SOURCES);
+export const checkInMethod = pgEnum('check_in_method', CHECK_IN_METHODS);
+
+// Spelled out, not passed as parameters, so that prepared queries can use the partial indexes.
+export const holdsSpace = (table = bookings) => sql`${table.state} in ('booked', 'checked_in')`;
+
+// Drizzle cannot declare the exclusion constraint: see the no_overlap migration.
+export const bookings = pgTable(
+  'bookings',
+  {
+    id: primaryId(),
+    orgId: belongsTo(() => organisations.id),
+    siteId: belongsTo(() => sites.id),
+    spaceId: belongsTo(() => spaces.id),
+    ownerId: belongsTo(() => users.id),
+    attendeeIds: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    // The date on which it starts at its site.
+    date: date().notNull(),
+    startAt: instant().notNull(),
+    endAt: instant().notNull(),
+    state: bookingState().notNull().default('booked'),
+    checkedInAt: instant(),
+    checkInMethod: checkInMethod(),
+    source: bookingSource().notNull().default('manual'),
+    // On each desk of a team block: the lead's booking of the block itself.
+    blockBookingId: mayPointTo(() => bookings.id),
+    // Tells a retry of the request that made it from another use of its id.
+    requestHash: text(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('bookings_owner').on(table.ownerId, table.date),
+    index('bookings_held_by_owner').on(table.ownerId, table.endAt).where(holdsSpace(table)),
+    index('bookings_held_at_site').on(table.siteId, table.endAt).where(holdsSpace(table)),
+    index('bookings_site_date').on(table.siteId, table.date),
+    index('bookings_space').on(table.spaceId),
+    index('bookings_attendees')
+      .using('gin', table.attendeeIds)
+      .with({ fastupdate: false })
+      .where(sql`${table.attendeeIds} <> '{}'`),
+    index('bookings_block')
+      .on(table.blockBookingId)
+      .where(sql`${table.blockBookingId} is not null`),
+    // An empty range would slip past the exclusion constraint.
+    check('bookings_range', sql`${table.startAt} < ${table.endAt}`),
+    check(
+      'bookings_check_in',
+      sql`${table.state} <> 'checked_in' or ${table.checkedInAt} is not null`,
+    ),
+  ],
+);

@@ -1,0 +1,19 @@
+import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { primaryId, textList } from '../columns.js';
+
+export const codeChannel = pgEnum('code_channel', ['mail', 'sms']);
+
+export const organisations = pgTable(
+  'organisations',
+  {
+    id: primaryId(),
+    name: text().notNull(),
+    emailDomains: textList(),
+    subscriptionActive: boolean().notNull().default(true),
+    timezone: text().notNull().default('UTC'),
+    invitedOnly: boolean().notNull().default(false),
+    codeChannel: codeChannel().notNull().default('mail'),
+    timeOffNeedsApproval: boolean().notNull().default(true),
+  },
+  (table) => [index('organisations_domains').using('gin', table.emailDomains)],
+);

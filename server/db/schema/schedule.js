@@ -1,0 +1,78 @@
+import {
+  DAY_HALVES,
+  PLAN_STATUSES,
+  TIME_OFF_STATES,
+  TIME_OFF_TYPES,
+} from '@hereabouts/domain/model';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { belongsTo, instant, mayPointTo, primaryId, timeOfDay } from '../columns.js';
+import { organisations } from './organisations.js';
+import { users } from './people.js';
+import { sites } from './workplace.js';
+
+export const planStatus = pgEnum('plan_status', PLAN_STATUSES);
+export const planOrigin = pgEnum('plan_origin', ['person', 'job']);
+export const timeOffType = pgEnum('time_off_type', TIME_OFF_TYPES);
+export const timeOffState = pgEnum('time_off_state', TIME_OFF_STATES);
+export const dayHalf = pgEnum('day_half', DAY_HALVES);
+
+export const dayPlans = pgTable(
+  'day_plans',
+  {
+    id: primaryId(),
+    userId: belongsTo(() => users.id),
+    date: date().notNull(),
+    status: planStatus().notNull(),
+    siteId: uuid().references(() => sites.id),
+    start: timeOfDay().notNull(),
+    end: timeOfDay().notNull(),
+    note: text(),
+    updatedAt: instant().notNull(),
+    origin: planOrigin().notNull().default('person'),
+    timeOffId: mayPointTo(() => timeOff.id),
+  },
+  (table) => [
+    uniqueIndex('day_plans_one_a_day').on(table.userId, table.date),
+    index('day_plans_occupancy').on(table.siteId, table.date, table.userId),
+    check('day_plans_hours', sql`${table.start} < ${table.end}`),
+    check('day_plans_site', sql`(${table.status} = 'office') = (${table.siteId} is not null)`),
+  ],
+);
+
+export const timeOff = pgTable(
+  'time_off',
+  {
+    id: primaryId(),
+    orgId: belongsTo(() => organisations.id),
+    userId: belongsTo(() => users.id),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    type: timeOffType().notNull(),
+    halfDay: boolean().notNull().default(false),
+    half: dayHalf(),
+    state: timeOffState().notNull(),
+    decidedById: mayPointTo(() => users.id),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    index('time_off_user').on(table.userId, table.startDate),
+    index('time_off_by_state').on(table.orgId, table.state),
+    check('time_off_dates', sql`${table.startDate} <= ${table.endDate}`),
+    check('time_off_half', sql`${table.halfDay} = (${table.half} is not null)`),
+    check(
+      'time_off_half_is_one_date',
+      sql`not ${table.halfDay} or ${table.startDate} = ${table.endDate}`,
+    ),
+  ],
+);

@@ -1,0 +1,8 @@
+import { forgetOldCodes } from '../services/signIn/codes.js';
+import { forgetLapsedTokens } from '../services/signIn/tokens.js';
+
+export default {
+  name: 'forget-sign-ins',
+  cron: '17 * * * *',
+  run: (deps) => Promise.all([forgetOldCodes(deps), forgetLapsedTokens(deps)]),
+};

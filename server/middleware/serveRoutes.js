@@ -1,0 +1,82 @@
+import { promisify } from 'node:util';
+import { ROLES } from '@hereabouts/domain/model';
+import { Refusal, forbidden } from '@hereabouts/domain/refusal';
+import express from 'express';
+import { identify } from '../services/signIn/tokens.js';
+
+const JSON_LIMIT = '100 KB';
+const ROLES_WITH_ACCESS = { member: ROLES, lead: ['lead', 'admin'], admin: ['admin'] };
+
+/** What a handler returns to answer with bytes instead of JSON. */
+export class FileReply {
+  constructor(bytes, { type, downloadAs, cacheControl }) {
+    Object.assign(this, { bytes, type, downloadAs, cacheControl });
+  }
+}
+
+async function contextFor(deps, access, bearer) {
+  if (access === 'public' || access === 'bearer') return deps;
+  const caller = await identify(deps, bearer);
+  if (!ROLES_WITH_ACCESS[access].includes(caller.role)) {
+    throw forbidden("Your role doesn't allow that.");
+  }
+  return { ...deps, caller, orgId: caller.orgId };
+}
+
+function check(schema, value) {
+  if (!schema) return undefined;
+  const { data, error } = schema.safeParse(value ?? {});
+  if (!error) return data;
+  const issues = error.issues.slice(0, 20);
+  const fields = Object.fromEntries(
+    issues.toReversed().map(({ path, message }) => [path.join('.'), message]),
+  );
+  throw new Refusal('invalid', issues[0].message, { status: 400, fields });
+}
+
+function bodyReader({ upload }) {
+  const limit = upload ?? JSON_LIMIT;
+  const read = promisify(
+    upload ? express.raw({ limit, type: () => true }) : express.json({ limit }),
+  );
+  return (request, response) =>
+    read(request, response).catch(({ status }) => {
+      throw status === 413
+        ? new Refusal('too_large', `That is too large. The limit is ${limit}.`, { status })
+        : new Refusal('invalid', "We couldn't read that request.", { status: 400, fields: {} });
+    });
+}
+
+function reply(response, result) {
+  if (result === undefined) return response.status(204).end();
+  if (!(result instanceof FileReply)) return response.json(result);
+  if (result.downloadAs) response.attachment(result.downloadAs);
+  if (result.cacheControl) response.set('Cache-Control', result.cacheControl);
+  return response.type(result.type).send(result.bytes);
+}
+
+/**
+ * Serves declared routes. `access` is "member" unless it says "lead", "admin", "public", or
+ * "bearer", where the handler checks the bearer itself. `upload`, a size such as "10 MB", takes
+ * the body as `bytes`. A handler sees only input that passed its zod schemas.
+ */
+export function serveRoutes(app, routes, deps) {
+  for (const declared of routes) {
+    const [method, path] = declared.route.split(' ');
+    const readBody = bodyReader(declared);
+    app[method.toLowerCase()](path, async (request, response) => {
+      const bearer = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+      const ctx = await contextFor(deps, declared.access ?? 'member', bearer);
+      response.locals.userId = ctx.caller?.id;
+      await readBody(request, response);
+      const result = await declared.handle(ctx, {
+        bearer,
+        params: check(declared.params, request.params),
+        query: check(declared.query, request.query),
+        body: check(declared.body, request.body),
+        bytes: declared.upload && (request.body ?? Buffer.alloc(0)),
+      });
+      reply(response, result);
+    });
+  }
+}

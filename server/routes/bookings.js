@@ -1,0 +1,73 @@
+import {
+  bookingEdit,
+  bookingList,
+  checkInRequest,
+  newBooking,
+  spaceSearch,
+} from '@hereabouts/domain/schemas/bookings';
+import { byId } from '@hereabouts/domain/schemas/common';
+import { checkInAsCaller } from '../services/bookings/checkIn.js';
+import { cancelOwnBooking, leaveEarly } from '../services/bookings/end.js';
+import { getBooking, listBookings } from '../services/bookings/read.js';
+import { createBooking, editBooking } from '../services/bookings/requests.js';
+import { getSpace } from '../services/spaces.js';
+import { searchSpaces } from '../services/spaceSearch.js';
+
+export default [
+  {
+    route: 'GET /spaces',
+    summary: 'Spaces with their availability in a range, and the top suggestions',
+    query: spaceSearch,
+    handle: (ctx, { query }) => searchSpaces(ctx, query),
+  },
+  {
+    route: 'GET /spaces/:id',
+    summary: 'One space',
+    params: byId,
+    handle: (ctx, { params }) => getSpace(ctx, params.id),
+  },
+  {
+    route: 'POST /bookings',
+    summary: 'Book a space',
+    body: newBooking,
+    handle: (ctx, { body }) => createBooking(ctx, body),
+  },
+  {
+    route: 'GET /bookings',
+    summary: 'The bookings that the caller owns or attends',
+    query: bookingList,
+    handle: (ctx, { query }) => listBookings(ctx, query),
+  },
+  {
+    route: 'GET /bookings/:id',
+    summary: 'One booking',
+    params: byId,
+    handle: (ctx, { params }) => getBooking(ctx, params.id),
+  },
+  {
+    route: 'PATCH /bookings/:id',
+    summary: 'Change the space, time or attendees of a booking',
+    params: byId,
+    body: bookingEdit,
+    handle: (ctx, { params, body }) => editBooking(ctx, params.id, body),
+  },
+  {
+    route: 'POST /bookings/:id/check-in',
+    summary: 'Check in, by hand or with the scanned code of the space',
+    params: byId,
+    body: checkInRequest,
+    handle: (ctx, { params, body }) => checkInAsCaller(ctx, params.id, body),
+  },
+  {
+    route: 'POST /bookings/:id/cancel',
+    summary: 'Cancel a booking before check-in',
+    params: byId,
+    handle: (ctx, { params }) => cancelOwnBooking(ctx, params.id),
+  },
+  {
+    route: 'POST /bookings/:id/leave',
+    summary: 'Leave early, which completes the booking and frees the space',
+    params: byId,
+    handle: (ctx, { params }) => leaveEarly(ctx, params.id),
+  },
+];

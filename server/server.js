@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import pino from 'pino';
+import { createApp } from './app.js';
+import { migrateDatabase, openDatabase } from './db/connection.js';
+import { recurringJobs } from './jobs/index.js';
+import { createMailer } from './mail.js';
+import { startScheduler } from './scheduler.js';
+import { StartError } from './settings.js';
+
+const DRAIN_MS = 10_000;
+
+async function drain(http) {
+  // A kept-alive connection only becomes idle once its last reply is out.
+  const sweep = setInterval(() => http.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => http.closeAllConnections(), DRAIN_MS);
+  await new Promise((resolve) => http.close(resolve));
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Migrates, serves and runs the jobs. Everything but `settings` has its production default. */
+export async function startServer({
+  settings,
+  clock = { now: () => new Date() },
+  logger = pino({ level: settings.logLevel }),
+  sms,
+  jobs = recurringJobs,
+  createHandler = createApp,
+}) {
+  const db = openDatabase(settings, logger);
+  const deps = { db, clock, mail: createMailer(settings, logger), sms, settings, logger };
+  const stops = [() => db.$client.end()];
+  async function stop() {
+    while (stops.length > 0) await stops.pop()();
+  }
+
+  try {
+    await migrateDatabase(db).catch((error) => {
+      const { message, code } = error.cause ?? error;
+      throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
+    });
+    if (jobs.length > 0) stops.push((await startScheduler(deps, jobs)).stop);
+
+    const http = createServer(createHandler(deps));
+    // Longer than a proxy keeps its side open, or it may send a call down a closing connection.
+    http.keepAliveTimeout = 75_000;
+    await once(http.listen(settings.port, settings.host), 'listening').catch(({ code }) => {
+      throw new StartError(`Can't listen on port ${settings.port} (${code}). Set PORT to another.`);
+    });
+    stops.push(() => drain(http));
+    const { port } = http.address();
+    logger.info({ port }, 'listening');
+    return { deps, port, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

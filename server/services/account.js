@@ -1,0 +1,47 @@
+import { Refusal } from '@hereabouts/domain/refusal';
+import { eq } from 'drizzle-orm';
+import { preferences, users } from '../db/schema/people.js';
+import { change } from './change.js';
+import { lockPeople } from './locks.js';
+import { describeSites, findSite } from './sites.js';
+
+/** A person as they see themselves. */
+export function presentUser({ id, orgId, name, needsName, email, role, teamId, avatarUrl }) {
+  return { id, orgId, name, needsName, email, role, teamId, avatarUrl };
+}
+
+export async function getAccount(ctx) {
+  const { organisation, preference, signedInUntil } = ctx.caller;
+  return {
+    user: presentUser(ctx.caller),
+    organisation: { id: organisation.id, name: organisation.name, timezone: organisation.timezone },
+    preference,
+    signedInUntil,
+    sites: await describeSites(ctx),
+  };
+}
+
+export async function editProfile({ db, caller }, { name }) {
+  const [user] = await db
+    .update(users)
+    .set({ name, needsName: false })
+    .where(eq(users.id, caller.id))
+    .returning();
+  return presentUser(user);
+}
+
+export function editPreference(ctx, fields) {
+  return change(ctx, async (tx) => {
+    const [person] = await lockPeople(tx, [ctx.caller.id]);
+    const next = { ...person.preference, ...fields, userId: person.id };
+    if (next.defaultStart >= next.defaultEnd) {
+      throw new Refusal('empty_range', 'The end must be after the start.');
+    }
+    if (fields.defaultSiteId) await findSite(tx, fields.defaultSiteId);
+    await tx.db
+      .insert(preferences)
+      .values(next)
+      .onConflictDoUpdate({ target: preferences.userId, set: next });
+    return next;
+  });
+}

@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import {
+  effectiveStart,
+  holdingsRefusal,
+  justTaken,
+  rangeRefusal,
+  spaceRefusal,
+} from '@hereabouts/domain/bookingRules';
+import { editRefusal } from '@hereabouts/domain/bookingStates';
+import { dayOff, takesNewPlace } from '@hereabouts/domain/planRules';
+import { Refusal, enforce, notFound } from '@hereabouts/domain/refusal';
+import { dateIn } from '@hereabouts/domain/time';
+import { and, eq, inArray, ne } from 'drizzle-orm';
+import { given, givenFields, prepared } from '../../db/prepared.js';
+import { bookings } from '../../db/schema/bookings.js';
+import { users } from '../../db/schema/people.js';
+import { readPlan } from '../dayPlans/read.js';
+import { setDayPlan } from '../dayPlans/set.js';
+import { lockPeople, lockSpaces } from '../locks.js';
+import { holdsSpaceInRange } from '../spaces.js';
+import { announce } from './announce.js';
+import { listHeldBy, presentBooking } from './read.js';
+
+const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt'];
+const IDENTITY = ['id', 'orgId', 'ownerId', 'source', 'blockBookingId', 'requestHash', 'createdAt'];
+
+const selectClash = prepared('booking_clash', (db) =>
+  db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.spaceId, given('spaceId')),
+        ne(bookings.id, given('id')),
+        holdsSpaceInRange(),
+      ),
+    ),
+);
+
+const insertBooking = prepared('insert_booking', (db) =>
+  db
+    .insert(bookings)
+    .values(givenFields(...IDENTITY, ...PLACEMENT))
+    .returning(),
+);
+
+const updateBooking = prepared('update_booking', (db) =>
+  db
+    .update(bookings)
+    .set(givenFields(...PLACEMENT))
+    .where(eq(bookings.id, given('id')))
+    .returning(),
+);
+
+async function requireColleagues({ db, orgId }, ids) {
+  if (ids.length === 0) return;
+  const found = await db.$count(
+    users,
+    and(eq(users.orgId, orgId), users.active, inArray(users.id, ids)),
+  );
+  if (found < ids.length) throw notFound('person');
+}
+
+async function planOfficeDay(tx, owner, booking, { previous, cancelBookings, origin = 'person' }) {
+  const plan = await readPlan(tx, owner, booking.date);
+  // People may book over a day that they marked off by hand. Nobody else may do it for them.
+  if (plan.status === 'off' && owner.id !== tx.caller?.id) throw dayOff(plan.date);
+  const staysOnItsDay = previous?.date === booking.date && previous.siteId === booking.siteId;
+  const office = { status: 'office', siteId: booking.siteId, origin };
+  if (staysOnItsDay || !takesNewPlace(plan, office)) return;
+  await setDayPlan(tx, owner, plan, office, { cancelBookings, movingBookingId: booking.id });
+}
+
+/**
+ * The booking operation: the only code that makes or moves a booking, under every booking rule.
+ * `request` is `{ ownerId, spaceId, startAt, endAt, id?, attendeeIds?, source?, blockBookingId? }`.
+ * `options` are `previous` (the locked booking, for an edit), `cancelBookings`, and `origin`.
+ */
+export async function placeBooking(tx, request, options = {}) {
+  const { previous } = options;
+  const [owner] = await lockPeople(tx, [request.ownerId]);
+  const [{ site, ...space }] = await lockSpaces(tx, [request.spaceId]);
+  const startAt = effectiveStart(request.startAt, tx.now, previous);
+  const booking = {
+    id: request.id ?? randomUUID(),
+    orgId: tx.orgId,
+    ownerId: owner.id,
+    attendeeIds: (request.attendeeIds ?? []).filter((id) => id !== owner.id),
+    source: request.source ?? 'manual',
+    blockBookingId: request.blockBookingId ?? null,
+    requestHash: request.requestHash ?? null,
+    createdAt: tx.now,
+    spaceId: space.id,
+    siteId: site.id,
+    date: dateIn(startAt, site.timezone),
+    startAt,
+    endAt: request.endAt,
+    space,
+    site,
+  };
+
+  if (!owner.active) throw new Refusal('deactivated', `${owner.name} is no longer active.`);
+  if (previous) enforce(editRefusal(previous, booking, tx.now));
+  enforce(rangeRefusal(request, site, tx.now, previous));
+  enforce(spaceRefusal(space, booking));
+  await requireColleagues(
+    tx,
+    booking.attendeeIds.filter((id) => !previous?.attendeeIds.includes(id)),
+  );
+  if ((await selectClash(tx.db, booking)).length > 0) throw justTaken();
+  await planOfficeDay(tx, owner, booking, options);
+  // Read after the plan has moved, which may have cancelled a desk at another site.
+  const held = await listHeldBy(tx, owner.id);
+  enforce(
+    holdingsRefusal(
+      booking,
+      held.filter(({ id }) => id !== booking.id),
+    ),
+  );
+
+  const [row] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
+  const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
+  announce(tx, previous ? 'edited' : 'created', placed, {
+    audience: [owner.id, ...placed.attendeeIds, ...(previous?.attendeeIds ?? [])],
+  });
+  return placed;
+}

@@ -1,0 +1,94 @@
+import {
+  dayOff,
+  displacedBookings,
+  isOnLeave,
+  isOutdatedEdit,
+  siteFull,
+  takesNewPlace,
+} from '@hereabouts/domain/planRules';
+import { capitalise, shortDate } from '@hereabouts/domain/wording';
+import { and, count, eq } from 'drizzle-orm';
+import { given, givenFields, prepared } from '../../db/prepared.js';
+import { dayPlans } from '../../db/schema/schedule.js';
+import { endBooking, requireConsent } from '../bookings/end.js';
+import { listHeldBy } from '../bookings/read.js';
+import { change } from '../change.js';
+import { lockPeople, lockSiteDay } from '../locks.js';
+import { readPlan } from './read.js';
+
+const countOccupants = prepared('site_occupancy', (db) =>
+  db
+    .select({ occupants: count() })
+    .from(dayPlans)
+    .where(and(eq(dayPlans.siteId, given('siteId')), eq(dayPlans.date, given('date')))),
+);
+
+const storePlan = prepared('store_plan', (db) => {
+  const set = givenFields(
+    'status',
+    'siteId',
+    'start',
+    'end',
+    'note',
+    'updatedAt',
+    'origin',
+    'timeOffId',
+  );
+  return db
+    .insert(dayPlans)
+    .values({ ...givenFields('userId', 'date'), ...set })
+    .onConflictDoUpdate({ target: [dayPlans.userId, dayPlans.date], set })
+    .returning();
+});
+
+async function takePlace(tx, { siteId, date }) {
+  const { capacity } = await lockSiteDay(tx, siteId, date);
+  const [{ occupants }] = await countOccupants(tx.db, { siteId, date });
+  if (occupants >= capacity) throw siteFull();
+}
+
+/**
+ * The day-plan operation: the only code that writes a plan. `plan` is the day as it stands, read
+ * with `person` locked, and `fields` are what changes. It refuses before it writes anything.
+ * Time off passes `timeOffId`, which alone may change a day on leave; a job passes `origin`.
+ */
+export async function setDayPlan(
+  tx,
+  person,
+  plan,
+  fields,
+  { cancelBookings, movingBookingId } = {},
+) {
+  const next = { timeOffId: null, ...plan, updatedAt: tx.now, origin: 'person', ...fields };
+  if (next.status !== 'office') next.siteId = null;
+
+  if (isOnLeave(plan) && next.status !== 'off' && !('timeOffId' in fields)) throw dayOff(plan.date);
+  if (takesNewPlace(plan, next)) await takePlace(tx, next);
+
+  // Every booking confirms its day, so an unplanned day has none to displace.
+  if (plan.confirmed && (next.status !== plan.status || next.siteId !== plan.siteId)) {
+    const held = await listHeldBy(tx, person.id);
+    const displaced = displacedBookings(held, next).filter(({ id }) => id !== movingBookingId);
+    requireConsent(displaced, cancelBookings);
+    for (const booking of displaced) await endBooking(tx, booking);
+  }
+
+  const [stored] = await storePlan(tx.db, { ...next, userId: person.id });
+  tx.log('plan.set', {
+    personId: person.id,
+    targetId: stored.id,
+    summary: `${capitalise(stored.status)} on ${shortDate(stored.date)}`,
+  });
+  return { ...stored, confirmed: true };
+}
+
+export function editDayPlan(ctx, { date, updatedAt, cancelBookings, note, ...fields }) {
+  return change(ctx, async (tx) => {
+    const [person] = await lockPeople(tx, [ctx.caller.id]);
+    const plan = await readPlan(tx, person, date);
+    const editedAt = updatedAt < tx.now ? updatedAt : tx.now;
+    if (isOutdatedEdit(editedAt, plan)) return plan;
+    const edit = { ...fields, note: note || null, updatedAt: editedAt };
+    return setDayPlan(tx, person, plan, edit, { cancelBookings });
+  });
+}

@@ -1,0 +1,77 @@
+// Every change takes its locks in one order, so that none can deadlock: people, then spaces,
+// each by id, then site days by date. A change to several people or spaces locks them all first.
+import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
+import { notFound } from '@hereabouts/domain/refusal';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { given, isAnyOf, prepared } from '../db/prepared.js';
+import { preferences, users } from '../db/schema/people.js';
+import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
+import { spaceFields } from './spaces.js';
+
+const lockPersonRows = prepared('lock_people', (db) =>
+  db
+    .select({ ...getTableColumns(users), preference: preferences })
+    .from(users)
+    .leftJoin(preferences, eq(preferences.userId, users.id))
+    .where(and(isAnyOf(users.id, 'ids'), eq(users.orgId, given('orgId'))))
+    .orderBy(users.id)
+    .for('no key update', { of: users }),
+);
+
+const lockSpaceRows = prepared('lock_spaces', (db) =>
+  db
+    .select({ ...spaceFields, active: spaces.active, site: sites, policy: bookingPolicies })
+    .from(spaces)
+    .innerJoin(floors, eq(floors.id, spaces.floorId))
+    .innerJoin(sites, eq(sites.id, floors.siteId))
+    .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
+    .where(and(isAnyOf(spaces.id, 'ids'), eq(spaces.orgId, given('orgId'))))
+    .orderBy(spaces.id)
+    .for('no key update', { of: spaces }),
+);
+
+const locker = (kind, noun, lockRows, shape) => async (tx, ids) => {
+  const held = tx.locked[kind];
+  const missing = ids.filter((id) => !held.has(id));
+  if (missing.length > 0) {
+    for (const row of await lockRows(tx.db, { ids: missing, orgId: tx.orgId })) {
+      held.set(row.id, shape(row));
+    }
+  }
+  if (!ids.every((id) => held.has(id))) throw notFound(noun);
+  return ids.map((id) => held.get(id));
+};
+
+/** Guards each person's plans and bookings. Gives them back in the order asked for. */
+export const lockPeople = locker('people', 'person', lockPersonRows, (person) => ({
+  ...person,
+  preference: person.preference ?? DEFAULT_PREFERENCE,
+}));
+
+/** Plain inserts that race on an exclusion constraint can deadlock, so racers queue here. */
+export const lockSpaces = locker(
+  'spaces',
+  'space',
+  lockSpaceRows,
+  ({ site, policy, ...space }) => ({
+    ...space,
+    site: { ...site, policy },
+  }),
+);
+
+const lockSiteDayRow = prepared('lock_site_day', (db) =>
+  db
+    .select({
+      capacity: sites.capacity,
+      lock: sql`pg_advisory_xact_lock(hashtext(${sites.id}::text), hashtext(${given('date')}))`,
+    })
+    .from(sites)
+    .where(and(eq(sites.id, given('siteId')), eq(sites.orgId, given('orgId')))),
+);
+
+/** Guards the head count of one site on one date. */
+export async function lockSiteDay(tx, siteId, date) {
+  const [site] = await lockSiteDayRow(tx.db, { siteId, date, orgId: tx.orgId });
+  if (!site) throw notFound('site');
+  return site;
+}

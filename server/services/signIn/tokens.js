@@ -1,0 +1,85 @@
+import { hash, randomBytes } from 'node:crypto';
+import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
+import { Refusal } from '@hereabouts/domain/refusal';
+import { DAY, HOUR, shift } from '@hereabouts/domain/time';
+import { and, eq, lte, not, or } from 'drizzle-orm';
+import { given, prepared } from '../../db/prepared.js';
+import { organisations } from '../../db/schema/organisations.js';
+import { preferences, users } from '../../db/schema/people.js';
+import { signInTokens } from '../../db/schema/signIn.js';
+import { subscriptionInactive } from './admission.js';
+
+const IDLE_LIFE = 30 * DAY;
+const TOTAL_LIFE = 90 * DAY;
+
+const hashToken = (token) => hash('sha256', token, 'base64url');
+
+const cutoffs = (now) => ({ idleSince: shift(now, -IDLE_LIFE), issuedBy: shift(now, -TOTAL_LIFE) });
+
+const hasLapsed = ({ idleSince, issuedBy }) =>
+  or(lte(signInTokens.lastUsedAt, idleSince), lte(signInTokens.createdAt, issuedBy));
+
+const selectBearer = prepared('bearer', (db) =>
+  db
+    .select({
+      signIn: signInTokens,
+      user: users,
+      organisation: organisations,
+      preference: preferences,
+    })
+    .from(signInTokens)
+    .innerJoin(users, eq(users.id, signInTokens.userId))
+    .innerJoin(organisations, eq(organisations.id, users.orgId))
+    .leftJoin(preferences, eq(preferences.userId, users.id))
+    .where(
+      and(
+        eq(signInTokens.tokenHash, given('tokenHash')),
+        users.active,
+        not(hasLapsed({ idleSince: given('idleSince'), issuedBy: given('issuedBy') })),
+      ),
+    ),
+);
+
+export async function issueToken({ db, clock }, userId) {
+  const token = randomBytes(32).toString('base64url');
+  const now = clock.now();
+  await db
+    .insert(signInTokens)
+    .values({ tokenHash: hashToken(token), userId, createdAt: now, lastUsedAt: now });
+  return token;
+}
+
+/** The caller behind a token. Read afresh each time, so that sign-out takes effect at once. */
+export async function identify({ db, clock }, token = '') {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const [found] = await selectBearer(db, { tokenHash, ...cutoffs(now) });
+  if (!found) throw new Refusal('signed_out', 'Please sign in again.', { status: 401 });
+  const { signIn, user, organisation, preference } = found;
+  if (!organisation.subscriptionActive) throw subscriptionInactive();
+  // To the hour is close enough for 30 days, and spares a write on every call.
+  if (now - signIn.lastUsedAt > HOUR) {
+    await db
+      .update(signInTokens)
+      .set({ lastUsedAt: now })
+      .where(eq(signInTokens.tokenHash, tokenHash));
+  }
+  return {
+    ...user,
+    organisation,
+    preference: preference ?? { ...DEFAULT_PREFERENCE, userId: user.id },
+    tokenHash,
+    signedInUntil: shift(signIn.createdAt, TOTAL_LIFE),
+  };
+}
+
+export async function revokeToken({ db }, token = '') {
+  const { rowCount } = await db
+    .delete(signInTokens)
+    .where(eq(signInTokens.tokenHash, hashToken(token)));
+  if (rowCount === 0)
+    throw new Refusal('signed_out', 'You are already signed out.', { status: 401 });
+}
+
+export const forgetLapsedTokens = ({ db, clock }) =>
+  db.delete(signInTokens).where(hasLapsed(cutoffs(clock.now())));

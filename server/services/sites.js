@@ -1,0 +1,67 @@
+import { notFound } from '@hereabouts/domain/refusal';
+import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { queryPage } from '../db/paging.js';
+import { given, prepared } from '../db/prepared.js';
+import { dayPlans } from '../db/schema/schedule.js';
+import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
+
+/** Sorts "Floor 2" before "Floor 10". */
+export const naturally = new Intl.Collator('en', { numeric: true }).compare;
+
+const selectSites = prepared('sites_of_organisation', (db) =>
+  db
+    .select({ ...getTableColumns(sites), policy: bookingPolicies })
+    .from(sites)
+    .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
+    .where(eq(sites.orgId, given('orgId')))
+    .orderBy(sites.name, sites.id),
+);
+
+export const listSites = ({ db, orgId }) => selectSites(db, { orgId });
+
+export async function findSite(ctx, siteId) {
+  const site = (await listSites(ctx)).find(({ id }) => id === siteId);
+  if (!site) throw notFound('site');
+  return site;
+}
+
+/** Each site with its floors and, for each kind of space that it has, the features on offer. */
+export async function describeSites(ctx) {
+  const [allSites, allFloors, offers] = await Promise.all([
+    listSites(ctx),
+    ctx.db
+      .select(getTableColumns(floors))
+      .from(floors)
+      .innerJoin(sites, eq(sites.id, floors.siteId))
+      .where(eq(sites.orgId, ctx.orgId)),
+    ctx.db
+      .selectDistinct({ siteId: floors.siteId, type: spaces.type, features: spaces.features })
+      .from(spaces)
+      .innerJoin(floors, eq(floors.id, spaces.floorId))
+      .where(and(eq(spaces.orgId, ctx.orgId), spaces.active)),
+  ]);
+  allFloors.sort((one, other) => naturally(one.name, other.name));
+  return allSites.map((site) => {
+    const here = ({ siteId }) => siteId === site.id;
+    const featuresByType = {};
+    for (const { type, features } of offers.filter(here)) {
+      featuresByType[type] = [...new Set([...(featuresByType[type] ?? []), ...features])].sort();
+    }
+    return { ...site, floors: allFloors.filter(here), featuresByType };
+  });
+}
+
+export const listPlacesLeft = ({ db, orgId }, { date, ...paging }) =>
+  queryPage(
+    db
+      .select({
+        siteId: sites.id,
+        placesLeft: sql`greatest(${sites.capacity} - ${count(dayPlans.userId)}, 0)`.mapWith(Number),
+      })
+      .from(sites)
+      .leftJoin(dayPlans, and(eq(dayPlans.siteId, sites.id), eq(dayPlans.date, date)))
+      .where(eq(sites.orgId, orgId))
+      .groupBy(sites.id)
+      .orderBy(sites.id),
+    paging,
+  );

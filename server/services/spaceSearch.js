@@ -1,0 +1,78 @@
+import { rankSpaces } from '@hereabouts/domain/suggestions';
+import { addDays, dateIn } from '@hereabouts/domain/time';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { listPage } from '../db/paging.js';
+import { given, prepared } from '../db/prepared.js';
+import { bookings } from '../db/schema/bookings.js';
+import { favourites, users } from '../db/schema/people.js';
+import { spaces } from '../db/schema/workplace.js';
+import { readPlans } from './dayPlans/read.js';
+import { listSites, naturally } from './sites.js';
+import { holdsSpaceInRange, listAvailability } from './spaces.js';
+
+const selectNeighbours = prepared('favourites_at_desks', (db) =>
+  db
+    .select({ name: users.name, floorId: spaces.floorId, zone: spaces.zone })
+    .from(favourites)
+    .innerJoin(users, eq(users.id, favourites.colleagueId))
+    .innerJoin(bookings, eq(bookings.ownerId, favourites.colleagueId))
+    .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
+    .where(
+      and(eq(favourites.userId, given('userId')), eq(spaces.type, 'desk'), holdsSpaceInRange()),
+    )
+    .orderBy(users.name),
+);
+
+const selectUsed = prepared('spaces_used_before', (db) =>
+  db
+    .selectDistinct({ id: bookings.spaceId })
+    .from(bookings)
+    .where(and(eq(bookings.ownerId, given('userId')), isNotNull(bookings.checkedInAt))),
+);
+
+/** The best of `candidates` for a person. `plannedSiteId` is their site on that day, if any. */
+export async function suggestSpaces({ db }, person, candidates, { startAt, endAt, plannedSiteId }) {
+  const [neighbours, used] = await Promise.all([
+    selectNeighbours(db, { userId: person.id, startAt, endAt }),
+    selectUsed(db, { userId: person.id }),
+  ]);
+  return rankSpaces(
+    candidates.filter((space) => space.available),
+    {
+      userId: person.id,
+      siteId: plannedSiteId ?? person.preference.defaultSiteId,
+      features: person.preference.deskFeatures,
+      neighbours,
+      usedSpaceIds: new Set(used.map(({ id }) => id)),
+    },
+  );
+}
+
+export async function searchSpaces(ctx, query) {
+  const { caller } = ctx;
+  const roughDate = dateIn(query.startAt, 'UTC');
+  const [sites, plans] = await Promise.all([
+    listSites(ctx),
+    readPlans(ctx, caller, addDays(roughDate, -1), addDays(roughDate, 1)),
+  ]);
+  const plannedSite = sites.find(({ id, timezone }) =>
+    plans.some((plan) => plan.siteId === id && plan.date === dateIn(query.startAt, timezone)),
+  );
+  const siteIds = query.siteId ? [query.siteId] : sites.map(({ id }) => id);
+  const found = await listAvailability(ctx, caller.id, { ...query, siteIds });
+  found.sort(
+    (one, other) =>
+      other.available - one.available ||
+      naturally(one.floorName, other.floorName) ||
+      naturally(one.name, other.name) ||
+      naturally(one.id, other.id),
+  );
+  return {
+    ...listPage(found, query),
+    freeCount: found.filter((space) => space.available).length,
+    suggestions: await suggestSpaces(ctx, caller, found, {
+      ...query,
+      plannedSiteId: plannedSite?.id,
+    }),
+  };
+}

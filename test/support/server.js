@@ -1,0 +1,33 @@
+import { startDevServer } from '../../dev/api/devServer.js';
+import { dropDatabase } from '../../dev/database.js';
+import { clientFor, ok } from './client.js';
+import { createCompany } from './company.js';
+import { newDatabaseUrl } from './database.js';
+
+/** The dev server on a new database. Its jobs run only when a test says so. */
+export async function startTestServer({ environment, ...options } = {}) {
+  const databaseUrl = newDatabaseUrl();
+  const server = await startDevServer(
+    {
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+      DATABASE_POOL_SIZE: '8',
+      LOG_LEVEL: 'error',
+      ...environment,
+    },
+    { jobs: [], ...options },
+  );
+  const stranger = clientFor(server.url);
+  return {
+    ...server,
+    databaseUrl,
+    db: server.deps.db,
+    stranger,
+    company: (details) => createCompany(server, details),
+    runJobs: () => ok(stranger.post('/dev/jobs')),
+    async stop() {
+      await server.stop();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
