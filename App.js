@@ -1,0 +1,18 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { AppProviders } from './context/AppProviders';
+import { AppNavigator } from './navigation/AppNavigator';
+import { ThemedNavigation } from './navigation/ThemedNavigation';
+import { linking } from './navigation/screens';
+
+/** `device` holds the services that differ between a phone and a browser: see DeviceContext. */
+export default function App({ device, apiUrl }) {
+  return (
+    <AppProviders device={device} apiUrl={apiUrl}>
+      <ThemedNavigation linking={linking}>
+        <BottomSheetModalProvider>
+          <AppNavigator />
+        </BottomSheetModalProvider>
+      </ThemedNavigation>
+    </AppProviders>
+  );
+}

@@ -1,0 +1,11 @@
+import { http } from './http';
+
+const one = (id) => `/bookings/${encodeURIComponent(id)}`;
+
+export const fetchBookings = (params) => http.get('/bookings', { params });
+export const fetchBooking = (id) => http.get(one(id));
+export const postBooking = (request) => http.post('/bookings', request);
+export const patchBooking = ({ id, ...fields }) => http.patch(one(id), fields);
+export const postCheckIn = ({ id, qrCode }) => http.post(`${one(id)}/check-in`, { qrCode });
+export const postCancel = ({ id }) => http.post(`${one(id)}/cancel`);
+export const postLeave = ({ id }) => http.post(`${one(id)}/leave`);

@@ -1,0 +1,52 @@
+import { create } from 'axios';
+import { syncClock } from './serverClock';
+
+const NO_REPLY = {
+  timeout: 'That took too long. Try again.',
+  unreachable: "We can't reach the server. Check your connection and try again.",
+};
+
+/** Has the server's `code`, a `message` fit to show, and `status` if there was a reply. */
+export class ApiError extends Error {
+  constructor({ message, ...rest }) {
+    super(message);
+    Object.assign(this, rest);
+  }
+}
+
+export const http = create({ timeout: 10_000, transitional: { clarifyTimeoutError: true } });
+
+export function setServerAddress(address) {
+  http.defaults.baseURL = address;
+}
+
+let bearer = null;
+
+/** `next` is `{ token, onRejected }`, or null when signed out. */
+export function setBearer(next) {
+  bearer = next;
+}
+
+const authorization = () => bearer && `Bearer ${bearer.token}`;
+
+http.interceptors.request.use((request) => {
+  if (bearer) request.headers.Authorization ??= authorization();
+  return request;
+});
+
+http.interceptors.response.use(
+  ({ headers, data }) => {
+    syncClock(headers['server-time']);
+    return data;
+  },
+  ({ response, config, code }) => {
+    const cause = code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
+    const refusal = response?.data?.error?.code
+      ? response.data.error
+      : { code: cause, message: NO_REPLY[cause] };
+    // A late reply to an earlier sign-in must not end the current one.
+    if (refusal.code === 'signed_out' && config.headers.Authorization === authorization())
+      bearer.onRejected();
+    throw new ApiError({ ...refusal, status: response?.status });
+  },
+);

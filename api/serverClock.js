@@ -1,0 +1,20 @@
+const DRIFT_MS = 2000;
+
+let offset = 0;
+const listeners = new Set();
+
+/** The time by the server's clock. A phone's own can be minutes or days out. */
+export const serverNow = () => new Date(Date.now() + offset);
+
+export function syncClock(serverTime) {
+  const measured = Date.parse(serverTime) - Date.now();
+  // Each measure includes some network delay, so following all of them would make time jitter.
+  if (!(Math.abs(measured - offset) > DRIFT_MS)) return;
+  offset = measured;
+  for (const listener of listeners) listener();
+}
+
+export function onClockSync(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}

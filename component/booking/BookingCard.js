@@ -1,0 +1,53 @@
+import { phaseOf } from '@hereabouts/domain/bookingStates';
+import { timeIn } from '@hereabouts/domain/time';
+import { capitalise, dotted, relativeDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
+import { useNavigation } from '@react-navigation/native';
+import { BOOKING_STATE } from '../../constants/booking';
+import { useNow } from '../../hooks/useNow';
+import { useTodayDate } from '../../hooks/useToday';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Row, Stack } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { CheckInButton } from './CheckInButton';
+
+const DEADLINE = { due: 'Check in by', missed: 'Check-in closed at' };
+
+export function BookingCard({ booking }) {
+  const navigation = useNavigation();
+  const { space, site } = booking;
+  const phase = phaseOf(booking, useNow());
+  const state = BOOKING_STATE[booking.state];
+  const when = dotted(
+    capitalise(relativeDate(booking.date, useTodayDate())),
+    timeSpan(booking, site.timezone),
+  );
+
+  return (
+    <Card
+      edge={state.tone}
+      label={`${spaceTitle(space)}, ${when}, ${state.label}`}
+      onPress={() => navigation.navigate('Booking', { id: booking.id })}
+      action={phase === 'due' && <CheckInButton booking={booking} compact />}
+    >
+      <Stack gap={3}>
+        <Row wrap gap={6} justify="space-between">
+          <AppText variant="strong">{spaceTitle(space)}</AppText>
+          {phase !== 'due' && <Tag {...state} />}
+        </Row>
+        <AppText variant="caption" color="textSoft">
+          {when}
+        </AppText>
+        <AppText variant="caption" color="textSoft">
+          {dotted(site.name, space.floorName, space.zone)}
+        </AppText>
+        {DEADLINE[phase] && (
+          <AppText
+            variant="label"
+            color="warning"
+          >{`${DEADLINE[phase]} ${timeIn(booking.checkInClosesAt, site.timezone)}`}</AppText>
+        )}
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { checkInRefusal, overRefusal, phaseOf } from '@hereabouts/domain/bookingStates';
+import { timeIn } from '@hereabouts/domain/time';
+import { useNow } from '../../hooks/useNow';
+import { Callout } from '../common/Callout';
+import { CheckInButton } from './CheckInButton';
+
+/** Says where a booking stands with check-in, and offers it while it is due. */
+export function BookingStanding({ booking }) {
+  const now = useNow();
+  const phase = phaseOf(booking, now);
+  const at = (instant) => timeIn(instant, booking.site.timezone);
+
+  if (phase === 'over')
+    return <Callout tone="neutral" message={overRefusal(booking, now).message} />;
+  if (phase === 'running')
+    return <Callout tone="success" message={`Checked in at ${at(booking.checkedInAt)}.`} />;
+  if (phase !== 'due') {
+    return (
+      <Callout
+        tone={phase === 'missed' ? 'warning' : 'action'}
+        icon="time"
+        message={checkInRefusal(booking, now).message}
+      />
+    );
+  }
+  return (
+    <>
+      <Callout
+        tone="warning"
+        icon="time"
+        message={`Check in by ${at(booking.checkInClosesAt)} to keep it.`}
+      />
+      <CheckInButton booking={booking} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { spaceTitle } from '@hereabouts/domain/wording';
+import { useCheckIn } from '../../hooks/useBookings';
+import { Button } from '../common/Button';
+
+export function CheckInButton({ booking, compact }) {
+  const checkIn = useCheckIn();
+  return (
+    <Button
+      label="Check in"
+      spoken={`Check in to ${spaceTitle(booking.space)}`}
+      compact={compact}
+      busy={checkIn.isPending}
+      onPress={() => checkIn.mutate({ id: booking.id })}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { addDays, datesBetween, daysBetween } from '@hereabouts/domain/time';
+import { dayOfMonth, longDate, shortWeekday } from '@hereabouts/domain/wording';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useDevice } from '../../context/DeviceContext';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+
+const SHOWN = 5;
+
+/** The next few days, or those around a later choice, and a calendar for any other. */
+export function DateStrip({ today, value, onChange }) {
+  const { Picker } = useDevice();
+  const first = daysBetween(today, value) < SHOWN ? today : addDays(value, -2);
+  return (
+    <Row gap={6}>
+      <Row fill gap={6} role="radiogroup" aria-label="Day">
+        {datesBetween(first, addDays(first, SHOWN - 1)).map((date) => {
+          const selected = date === value;
+          return (
+            <Touchable
+              key={date}
+              role="radio"
+              label={longDate(date)}
+              aria-checked={selected}
+              onPress={() => onChange(date)}
+              style={[styles.tile(selected), styles.day]}
+            >
+              <AppText
+                variant="tag"
+                color={selected ? 'onHeroSoft' : 'textMuted'}
+                maxFontSizeMultiplier={1.2}
+              >
+                {date === today ? 'Today' : shortWeekday(date)}
+              </AppText>
+              <AppText
+                variant="section"
+                color={selected ? 'onHero' : 'text'}
+                maxFontSizeMultiplier={1.3}
+              >
+                {dayOfMonth(date)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </Row>
+      <Picker mode="date" label="Another date" value={value} minimum={today} onChange={onChange}>
+        <View style={[styles.tile(false), styles.calendar]}>
+          <Icon name="calendar-outline" size={22} color="action" />
+        </View>
+      </Picker>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tile: (selected) => ({
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: selected ? theme.colors.heroFrom : theme.colors.border,
+    borderRadius: theme.radius.control,
+    backgroundColor: selected ? theme.colors.heroFrom : theme.colors.surface,
+  }),
+  day: { flex: 1 },
+  calendar: { width: 48 },
+}));

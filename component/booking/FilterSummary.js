@@ -1,0 +1,23 @@
+import { dotted, featureLabel, hoursSpan } from '@hereabouts/domain/wording';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+
+export function FilterSummary({ filter, site, onPress }) {
+  const floor = site.floors.find(({ id }) => id === filter.floorId);
+  const summary = dotted(
+    site.name,
+    floor?.name,
+    hoursSpan(filter),
+    ...filter.features.map(featureLabel),
+  );
+  return (
+    <Card label={`Filters: ${summary}`} onPress={onPress}>
+      <Row justify="space-between">
+        <AppText variant="label">{summary}</AppText>
+        <Icon name="options-outline" color="action" />
+      </Row>
+    </Card>
+  );
+}

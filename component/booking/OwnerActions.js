@@ -1,0 +1,78 @@
+import { phaseOf } from '@hereabouts/domain/bookingStates';
+import { bookingLine, spaceTitle } from '@hereabouts/domain/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { SPACE_TYPE } from '../../constants/booking';
+import { useConfirm } from '../../context/ConfirmContext';
+import { useCancelBooking, useLeaveEarly } from '../../hooks/useBookings';
+import { useNow } from '../../hooks/useNow';
+import { Button } from '../common/Button';
+import { Row } from '../common/Layout';
+import { TimeSheet } from './TimeSheet';
+
+export function OwnerActions({ booking }) {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const cancel = useCancelBooking();
+  const leave = useLeaveEarly();
+  const [editingTime, setEditingTime] = useState(false);
+  const phase = phaseOf(booking, useNow());
+
+  if (phase === 'over') {
+    return (
+      <Button
+        label="Find a space"
+        kind="soft"
+        icon="search"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Book', params: { date: booking.date } })}
+      />
+    );
+  }
+
+  const ending =
+    phase === 'running'
+      ? { change: leave, label: 'Leave early', title: 'Leave early?', keep: 'Stay' }
+      : {
+          change: cancel,
+          label: 'Cancel booking',
+          title: 'Cancel this booking?',
+          keep: 'Keep booking',
+        };
+
+  async function end() {
+    const agreed = await confirm({
+      title: ending.title,
+      message: `${spaceTitle(booking.space)} will be free for someone else.`,
+      lines: [bookingLine(booking)],
+      confirmLabel: ending.label,
+      cancelLabel: ending.keep,
+      danger: true,
+    });
+    if (agreed) ending.change.mutate(booking);
+  }
+
+  return (
+    <>
+      {phase !== 'missed' && (
+        <Row wrap gap={10}>
+          <Button
+            fill
+            label="Change time"
+            kind="soft"
+            icon="time-outline"
+            onPress={() => setEditingTime(true)}
+          />
+          <Button
+            fill
+            label={`Change ${SPACE_TYPE[booking.space.type].label.toLowerCase()}`}
+            kind="soft"
+            icon="swap-horizontal"
+            onPress={() => navigation.navigate('MoveBooking', { id: booking.id })}
+          />
+        </Row>
+      )}
+      <Button label={ending.label} kind="danger" busy={ending.change.isPending} onPress={end} />
+      {editingTime && <TimeSheet booking={booking} onClose={() => setEditingTime(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { EARLY_CHECK_IN_MIN } from '@hereabouts/domain/bookingStates';
+import { counted } from '@hereabouts/domain/wording';
+import { useSite } from '../../hooks/useAccount';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Section } from '../common/Section';
+
+const notesFor = (policy) => ({
+  'time-outline': `Check in from ${EARLY_CHECK_IN_MIN} minutes before the start until ${counted(policy.checkInGraceMin, 'minute')} after it, or the space is released.`,
+  'calendar-outline': `Book up to ${counted(policy.maxDaysAhead, 'day')} ahead, for up to ${counted(policy.maxHours, 'hour')} at a time.`,
+  'bookmark-outline': `You can hold ${counted(policy.maxActiveBookingsPerUser, 'booking')} at once.`,
+});
+
+export function PolicyNotes({ siteId }) {
+  const site = useSite(siteId);
+  if (!site) return null;
+  return (
+    <Section title="Good to know">
+      <Card>
+        {Object.entries(notesFor(site.policy)).map(([icon, note]) => (
+          <Row key={icon} gap={10} align="flex-start">
+            <Icon name={icon} size={18} color="action" />
+            <AppText color="textSoft">{note}</AppText>
+          </Row>
+        ))}
+      </Card>
+    </Section>
+  );
+}

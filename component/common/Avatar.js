@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './AppText';
+
+const TONES = ['action', 'accent', 'danger', 'warning', 'success'];
+
+const toneOf = (name) =>
+  TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TONES.length];
+
+function initialsOf(name) {
+  const [first, ...rest] = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0]);
+  return (first + (rest.at(-1) ?? '')).toUpperCase();
+}
+
+export function Avatar({ person, size = 44 }) {
+  const tone = toneOf(person.name);
+  return (
+    <View aria-hidden style={styles.circle(tone, size)}>
+      <AppText variant="strong" color={tone} allowFontScaling={false} style={styles.initials(size)}>
+        {initialsOf(person.name)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  circle: (tone, size) => ({
+    width: size,
+    height: size,
+    borderRadius: size / 2,
+    borderWidth: 2,
+    borderColor: theme.colors.surface,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.colors[`${tone}Soft`],
+  }),
+  initials: (size) => ({ fontSize: size * 0.34, lineHeight: size * 0.5 }),
+}));

@@ -1,0 +1,83 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './AppText';
+import { Icon, Spinner } from './Icon';
+import { Touchable } from './Touchable';
+
+const KINDS = {
+  primary: { background: 'fill', color: 'onFill' },
+  soft: { background: 'actionSoft', color: 'action' },
+  quiet: { background: 'neutralSoft', color: 'neutral' },
+  danger: { background: 'dangerSoft', color: 'danger' },
+  link: { color: 'action' },
+  onHero: { background: 'paper', color: 'heroFrom' },
+  glass: { background: 'heroGlass', color: 'onHero' },
+};
+
+/** `spoken` replaces the label for a screen reader, where the label alone says too little. */
+export function Button({
+  label,
+  spoken = label,
+  kind = 'primary',
+  icon,
+  iconAfter,
+  compact,
+  fill,
+  busy,
+  disabled,
+  onPress,
+}) {
+  const { background, color } = KINDS[kind];
+  return (
+    <Touchable
+      label={spoken}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={styles.button(background, compact, fill)}
+    >
+      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} size={18} color={color} />}
+      <AppText variant={compact && !background ? 'label' : 'control'} color={color} centred>
+        {label}
+      </AppText>
+      {iconAfter && <Icon name={iconAfter} size={18} color={color} />}
+    </Touchable>
+  );
+}
+
+export function IconButton({ label, icon, kind = 'quiet', disabled, onPress }) {
+  const { background, color } = KINDS[kind];
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.square(background)}
+    >
+      <Icon name={icon} size={21} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  button: (background, compact, fill) => ({
+    flexDirection: 'row',
+    flexGrow: fill ? 1 : 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minWidth: theme.target,
+    minHeight: compact ? theme.target : 50,
+    paddingVertical: 8,
+    paddingHorizontal: background ? 16 : 4,
+    borderRadius: theme.radius.control,
+    backgroundColor: background ? theme.colors[background] : 'transparent',
+  }),
+  square: (background) => ({
+    width: theme.target,
+    height: theme.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: theme.radius.control,
+    backgroundColor: background ? theme.colors[background] : 'transparent',
+  }),
+}));

@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Touchable } from './Touchable';
+
+const EDGE_COLORS = { neutral: 'borderStrong', warning: 'gold' };
+
+/** `edge` is a tone. `action`, a button, sits beside the part that `onPress` makes tappable. */
+export function Card({ edge, label, onPress, action, gap = 10, children }) {
+  return (
+    <View style={[styles.card, edge && styles.edge(EDGE_COLORS[edge] ?? edge)]}>
+      {onPress ? (
+        <Touchable label={label} onPress={() => onPress()} style={styles.body(gap)}>
+          {children}
+        </Touchable>
+      ) : (
+        <View style={styles.body(gap)}>{children}</View>
+      )}
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: theme.colors.border,
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.colors.surface,
+    boxShadow: theme.shadow,
+  },
+  edge: (color) => ({ borderLeftWidth: 3, borderLeftColor: theme.colors[color] }),
+  body: (gap) => ({ flex: 1, gap, paddingVertical: 13, paddingHorizontal: 15 }),
+  action: { paddingRight: 13 },
+}));

@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
+
+export function Chip({ label, icon, selected, role = 'button', ...rest }) {
+  const color = selected ? 'onFill' : 'textSoft';
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={styles.chip(selected)}
+      {...rest}
+    >
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <AppText variant="label" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** One of `options`, each `{ value, label }`; or, with `multiple`, a list of them. */
+export function ChipGroup({ label, options, value, multiple, onChange }) {
+  const isOn = (option) => (multiple ? value.includes(option) : value === option);
+  const toggled = (option) =>
+    isOn(option) ? value.filter((other) => other !== option) : [...value, option];
+  return (
+    <Row wrap gap={8} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+      {options.map(({ value: option, ...chip }) => (
+        <Chip
+          key={String(option)}
+          role={multiple ? 'checkbox' : 'radio'}
+          selected={isOn(option)}
+          onPress={() => onChange(multiple ? toggled(option) : option)}
+          {...chip}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  chip: (selected) => ({
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
+    minHeight: theme.target,
+    paddingHorizontal: 15,
+    borderWidth: 1,
+    borderRadius: theme.target / 2,
+    borderColor: selected ? theme.colors.fill : theme.colors.border,
+    backgroundColor: selected ? theme.colors.fill : theme.colors.surface,
+  }),
+}));

@@ -1,0 +1,31 @@
+import { longDate } from '@hereabouts/domain/wording';
+import { useDevice } from '../../context/DeviceContext';
+import { Field } from './Field';
+import { PickedValue } from './InputFrame';
+import { Row } from './Layout';
+
+function PickerInput({ text, icon, invalid, ...picker }) {
+  const { Picker } = useDevice();
+  return (
+    <Picker {...picker} spokenValue={text}>
+      <PickedValue label={picker.label} text={text} icon={icon} invalid={invalid} />
+    </Picker>
+  );
+}
+
+export const DateInput = (props) => (
+  <PickerInput mode="date" icon="calendar-outline" text={longDate(props.value)} {...props} />
+);
+
+export const TimeInput = (props) => (
+  <PickerInput mode="time" icon="time-outline" text={props.value} {...props} />
+);
+
+export function HoursFields({ control, start = 'start', end = 'end' }) {
+  return (
+    <Row gap={10} align="flex-start">
+      <Field fill control={control} name={start} as={TimeInput} label="Start" />
+      <Field fill control={control} name={end} as={TimeInput} label="End" />
+    </Row>
+  );
+}

@@ -1,0 +1,30 @@
+import { useController } from 'react-hook-form';
+import { AppText } from './AppText';
+import { Stack } from './Layout';
+
+/**
+ * Ties an input, which takes `label`, `value` and `onChange`, to a field of a form, and shows the
+ * field's error under it. With `titled`, the label stands above the input.
+ */
+export function Field({ control, name, as: Input, titled, fill, onChanged, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  function onChange(value) {
+    field.onChange(value);
+    onChanged?.(value);
+  }
+  return (
+    <Stack gap={6} fill={fill}>
+      {titled && (
+        <AppText variant="eyebrow" color="textMuted" aria-hidden>
+          {props.label}
+        </AppText>
+      )}
+      <Input {...props} value={field.value} onChange={onChange} invalid={fieldState.invalid} />
+      {fieldState.error && (
+        <AppText variant="label" color="danger" role="alert">
+          {fieldState.error.message}
+        </AppText>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnistyles } from 'react-native-unistyles';
+import { showFailure } from '../../utils/toast';
+import { Button } from './Button';
+import { Spinner } from './Icon';
+import { Stack } from './Layout';
+import { Loaded } from './Placeholder';
+
+const ROW_GAP = { paddingBottom: 10 };
+
+function usePadding() {
+  const { gutter } = useUnistyles().theme;
+  return {
+    paddingTop: 4,
+    paddingHorizontal: gutter,
+    paddingBottom: useSafeAreaInsets().bottom + gutter,
+  };
+}
+
+function usePullToRefresh() {
+  const client = useQueryClient();
+  const [refreshing, setRefreshing] = useState(false);
+  async function onRefresh() {
+    setRefreshing(true);
+    await client.refetchQueries({ type: 'active' }, { throwOnError: true }).catch(showFailure);
+    setRefreshing(false);
+  }
+  return { refreshing, onRefresh };
+}
+
+export function ScrollBody({ children }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={<RefreshControl {...usePullToRefresh()} />}
+    >
+      <Stack style={usePadding()}>{children}</Stack>
+    </ScrollView>
+  );
+}
+
+/** A query's items as a long list, with its loading, error and empty states and further pages. */
+export function ListBody({
+  query,
+  items = query.data?.items ?? [],
+  header,
+  empty,
+  renderItem,
+  ...rest
+}) {
+  const canLoadMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
+  const footer = query.isFetchNextPageError ? (
+    <Button label="Try loading more" kind="soft" onPress={query.fetchNextPage} />
+  ) : (
+    <Spinner />
+  );
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View style={ROW_GAP}>{renderItem(item)}</View>}
+      ListHeaderComponent={
+        header ? (
+          <Stack gap={10} style={ROW_GAP}>
+            {header}
+          </Stack>
+        ) : null
+      }
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={query.hasNextPage ? footer : null}
+      onEndReached={() => canLoadMore && query.fetchNextPage()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={usePadding()}
+      {...usePullToRefresh()}
+      {...rest}
+    />
+  );
+}

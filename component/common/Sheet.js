@@ -1,0 +1,112 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { useConfirm } from '../../context/ConfirmContext';
+import { IconButton } from './Button';
+import { Heading } from './Screen';
+import { Scrim } from './Scrim';
+
+export const InSheetContext = createContext(false);
+
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: "What you've entered hasn't been saved.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
+// The library's own background and handle announce themselves as sliders.
+const Background = () => <View style={styles.background} />;
+const Handle = () => <View style={styles.handle} />;
+
+/** Open for as long as it is mounted. With `unsaved`, closing it asks first. */
+export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
+  const sheet = useRef(null);
+  const mounted = useRef(false);
+  const confirm = useConfirm();
+
+  const requestClose = useCallback(async () => {
+    if (!unsaved || (await confirm(DISCARD_QUESTION))) sheet.current?.dismiss();
+  }, [unsaved, confirm]);
+
+  useEffect(() => {
+    const opened = sheet.current;
+    mounted.current = true;
+    opened.present();
+    return () => {
+      mounted.current = false;
+      opened.dismiss();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => Boolean(requestClose()));
+    return () => back.remove();
+  }, [requestClose]);
+
+  const Backdrop = useCallback(() => <Scrim onPress={requestClose} />, [requestClose]);
+
+  return (
+    <BottomSheetModal
+      ref={sheet}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={useSafeAreaInsets().top + 12}
+      enablePanDownToClose={!unsaved}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      // A sheet slides away after it is unmounted, and must not then close its successor.
+      onDismiss={() => mounted.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <InSheetContext value={true}>
+          <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+            <Heading
+              eyebrow={eyebrow}
+              title={title}
+              variant="headline"
+              actions={<IconButton label="Close" icon="close" onPress={requestClose} />}
+            />
+            {children}
+          </View>
+        </InSheetContext>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  background: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopLeftRadius: theme.radius.hero,
+    borderTopRightRadius: theme.radius.hero,
+    backgroundColor: theme.colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: theme.colors.borderStrong,
+  },
+  content: {
+    ...theme.column,
+    gap: 12,
+    paddingHorizontal: theme.gutter + 4,
+    paddingBottom: runtime.insets.bottom + 20,
+  },
+}));

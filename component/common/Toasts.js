@@ -1,0 +1,40 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+function ToastBody({ tone, icon, text1, isVisible }) {
+  if (!isVisible) return null;
+  return (
+    <Row gap={8} role="status" aria-live="polite" style={styles.toast(tone)}>
+      <Icon name={icon} color={tone} />
+      <AppText variant="control" color={tone}>
+        {text1}
+      </AppText>
+    </Row>
+  );
+}
+
+const config = {
+  success: (toast) => <ToastBody {...toast} tone="success" icon="checkmark-circle" />,
+  error: (toast) => <ToastBody {...toast} tone="danger" icon="alert-circle" />,
+};
+
+export function Toasts() {
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 12} />;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  toast: (tone) => ({
+    maxWidth: '90%',
+    paddingVertical: 12,
+    paddingHorizontal: 16,
+    borderWidth: 1,
+    borderColor: theme.colors[tone],
+    borderRadius: theme.radius.card,
+    backgroundColor: theme.colors[`${tone}Soft`],
+    boxShadow: theme.shadow,
+  }),
+}));

@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { PLAN_STATUS } from '../../constants/planStatus';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+
+export function StatusChoice({ label, value, onChange }) {
+  return (
+    <Row gap={10} align="stretch" role="radiogroup" aria-label={label}>
+      {Object.entries(PLAN_STATUS).map(([status, look]) => {
+        const selected = status === value;
+        const color = selected ? 'action' : 'text';
+        return (
+          <Touchable
+            key={status}
+            role="radio"
+            label={look.label}
+            aria-checked={selected}
+            onPress={() => onChange(status)}
+            style={styles.tile(selected)}
+          >
+            <Icon name={selected ? look.icon : `${look.icon}-outline`} size={24} color={color} />
+            <AppText variant="control" color={color} maxFontSizeMultiplier={1.4}>
+              {look.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  tile: (selected) => ({
+    flex: 1,
+    gap: 4,
+    minHeight: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: selected ? 2 : 1,
+    borderColor: selected ? theme.colors.action : theme.colors.border,
+    borderRadius: theme.radius.control,
+    backgroundColor: selected ? theme.colors.actionSoft : theme.colors.surface,
+  }),
+}));

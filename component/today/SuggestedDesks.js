@@ -1,0 +1,30 @@
+import { relativeDate } from '@hereabouts/domain/wording';
+import { useNavigation } from '@react-navigation/native';
+import { bookingDraft } from '../../utils/bookingDraft';
+import { SpaceCard } from '../booking/SpaceCard';
+import { Section } from '../common/Section';
+
+const SHOWN = 2;
+
+export function SuggestedDesks({ today: { date, suggestions, suggestedFor } }) {
+  const navigation = useNavigation();
+  if (suggestions.length === 0) return null;
+  return (
+    <Section
+      title={`Suggested for ${relativeDate(suggestedFor.date, date)}`}
+      link={{
+        label: 'More',
+        spoken: 'More desks',
+        onPress: () => navigation.navigate('Book', { date: suggestedFor.date }),
+      }}
+    >
+      {suggestions.slice(0, SHOWN).map((space) => (
+        <SpaceCard
+          key={space.id}
+          space={space}
+          onPress={() => navigation.navigate('ConfirmBooking', bookingDraft(space, suggestedFor))}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { BookingCard } from '../booking/BookingCard';
+import { Card } from '../common/Card';
+import { InfoRow } from '../common/InfoRow';
+import { Section } from '../common/Section';
+import { NOTHING_BOOKED } from '../../constants/booking';
+
+export function TodaysBookings({ today }) {
+  const navigation = useNavigation();
+  const shown = [...today.bookings, today.nextBooking].filter(Boolean);
+  const seeAll = {
+    label: 'See all',
+    spoken: 'See all bookings',
+    onPress: () => navigation.navigate('Bookings'),
+  };
+  return (
+    <Section title="Your bookings" link={seeAll}>
+      {shown.map((booking) => (
+        <BookingCard key={booking.id} booking={booking} />
+      ))}
+      {shown.length === 0 && (
+        <Card label={NOTHING_BOOKED} onPress={() => navigation.navigate('Book')}>
+          <InfoRow icon="bookmark-outline" title={NOTHING_BOOKED} chevron />
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import './styles/theme';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import * as SplashScreen from 'expo-splash-screen';
+import App from './App';
+import { haptics } from './services/device/haptics';
+import { Picker } from './services/device/Picker';
+import { secureStore } from './services/device/secureStore';
+
+const { apiUrl } = Constants.expoConfig.extra;
+if (!apiUrl) throw new Error("Set API_URL to your server's address when you build the app.");
+
+SplashScreen.preventAutoHideAsync();
+
+const device = { secureStore, Picker, haptics };
+
+registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

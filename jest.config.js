@@ -1,0 +1,8 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/app/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/support/setup.js'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };

@@ -1,0 +1,24 @@
+import * as Linking from 'expo-linking';
+import booking from './areas/booking';
+import people from './areas/people';
+import schedule from './areas/schedule';
+import settings from './areas/settings';
+import today from './areas/today';
+import workplace from './areas/workplace';
+
+const SCREENS = [today, schedule, booking, people, workplace, settings].flat();
+
+export const TABS = SCREENS.filter((screen) => screen.tabIcon);
+
+/** The screens that open over the tabs. */
+export const STACKED = SCREENS.filter((screen) => !screen.tabIcon);
+
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+
+export const linking = {
+  prefixes: [Linking.createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACKED) },
+  },
+};

@@ -1,0 +1,47 @@
+import { signInStart } from '@hereabouts/domain/schemas/account';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { WelcomeFrame } from '../../component/auth/WelcomeFrame';
+import { Button } from '../../component/common/Button';
+import { Callout } from '../../component/common/Callout';
+import { Field } from '../../component/common/Field';
+import { TextBox } from '../../component/common/TextBox';
+import { useSignIn } from '../../context/SignInContext';
+import { useStartSignIn } from '../../hooks/useSignInSteps';
+
+export default function SignInScreen({ navigation }) {
+  const { prompt } = useSignIn();
+  const start = useStartSignIn();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInStart),
+    defaultValues: { email: prompt?.email ?? '' },
+  });
+  const submit = handleSubmit((request) =>
+    start.mutate(request, { onSuccess: () => navigation.navigate('Code', request) }),
+  );
+
+  return (
+    <WelcomeFrame
+      title="Sign in"
+      message={prompt?.message ?? 'Use the e-mail address your company gave you.'}
+    >
+      <Field
+        titled
+        control={control}
+        name="email"
+        as={TextBox}
+        label="Work e-mail"
+        icon="mail-outline"
+        placeholder="you@company.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Callout message={start.error?.message} />
+      <Button label="Continue" iconAfter="arrow-forward" busy={start.isPending} onPress={submit} />
+    </WelcomeFrame>
+  );
+}

@@ -1,0 +1,29 @@
+import { BookingStanding } from '../../component/booking/BookingStanding';
+import { BookingSummary } from '../../component/booking/BookingSummary';
+import { OwnerActions } from '../../component/booking/OwnerActions';
+import { PolicyNotes } from '../../component/booking/PolicyNotes';
+import { Loaded } from '../../component/common/Placeholder';
+import { Screen } from '../../component/common/Screen';
+import { ScrollBody } from '../../component/common/ScreenBody';
+import { useAccount } from '../../hooks/useAccount';
+import { useBooking } from '../../hooks/useBookings';
+
+export default function ViewBookingScreen({ route }) {
+  const { user } = useAccount();
+  return (
+    <Screen back title="Booking">
+      <ScrollBody>
+        <Loaded query={useBooking(route.params.id)}>
+          {(booking) => (
+            <>
+              <BookingSummary booking={booking} />
+              <BookingStanding booking={booking} />
+              {booking.ownerId === user.id && <OwnerActions booking={booking} />}
+              <PolicyNotes siteId={booking.siteId} />
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { likelySite } from '@hereabouts/domain/planRules';
+import { MINUTE, timeIn } from '@hereabouts/domain/time';
+import { firstName, longDate } from '@hereabouts/domain/wording';
+import { useState } from 'react';
+import { Avatar } from '../../component/common/Avatar';
+import { Loaded } from '../../component/common/Placeholder';
+import { Screen } from '../../component/common/Screen';
+import { ScrollBody } from '../../component/common/ScreenBody';
+import { Touchable } from '../../component/common/Touchable';
+import { DayEditor } from '../../component/schedule/DayEditor';
+import { ColleaguesIn } from '../../component/today/ColleaguesIn';
+import { RenewSignIn } from '../../component/today/RenewSignIn';
+import { StatusHero } from '../../component/today/StatusHero';
+import { SuggestedDesks } from '../../component/today/SuggestedDesks';
+import { TodaysBookings } from '../../component/today/TodaysBookings';
+import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
+import { useToday, useTodayDate } from '../../hooks/useToday';
+
+function greetingAt(time) {
+  if (time < '12:00') return 'Morning';
+  return time < '18:00' ? 'Afternoon' : 'Evening';
+}
+
+export default function TodayScreen({ navigation }) {
+  const account = useAccount();
+  const query = useToday({ refetchInterval: MINUTE });
+  const [editing, setEditing] = useState(null);
+  const { timezone } = likelySite(account.sites, { ...account, plan: query.data?.plan });
+
+  return (
+    <Screen
+      eyebrow={longDate(useTodayDate())}
+      title={`${greetingAt(timeIn(useNow(), timezone))}, ${firstName(account.user.name)}`}
+      actions={
+        <Touchable label="Settings" onPress={() => navigation.navigate('Settings')}>
+          <Avatar person={account.user} />
+        </Touchable>
+      }
+    >
+      <ScrollBody>
+        <RenewSignIn />
+        <Loaded query={query}>
+          {(today) => (
+            <>
+              <StatusHero plan={today.plan} onEdit={() => setEditing(today.plan)} />
+              <TodaysBookings today={today} />
+              <ColleaguesIn today={today} />
+              <SuggestedDesks today={today} />
+            </>
+          )}
+        </Loaded>
+      </ScrollBody>
+      {editing && <DayEditor plan={editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}

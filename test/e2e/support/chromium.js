@@ -1,0 +1,11 @@
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find(Boolean);
+
+if (!executablePath) throw new Error('Put Chromium on your PATH, or set CHROMIUM_PATH.');
+
+export const launchOptions = { executablePath };

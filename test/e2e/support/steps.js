@@ -1,0 +1,26 @@
+import { latestCode } from '../../support/client.js';
+
+const named = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
+
+export const button = named('button');
+export const radio = named('radio');
+export const checkbox = named('checkbox');
+export const heading = named('heading');
+export const dialog = named('dialog');
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+export const text = (scope, words) =>
+  scope.getByText(words, { exact: true }).filter({ visible: true });
+
+export const openTab = (page, name) => named('tab')(page, name).click();
+
+export async function askForCode(page, email) {
+  await field(page, 'Work e-mail').fill(email);
+  await button(page, 'Continue').click();
+}
+
+export async function signIn(page, mailCatcher, email) {
+  await askForCode(page, email);
+  await heading(page, 'Enter your code').waitFor();
+  await field(page, 'Sign-in code').fill(latestCode(mailCatcher, email));
+}

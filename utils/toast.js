@@ -1,0 +1,7 @@
+import Toast from 'react-native-toast-message';
+
+export const showDone = (message) =>
+  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+
+export const showFailure = (error) =>
+  Toast.show({ type: 'error', text1: error.message, visibilityTime: 5000 });
