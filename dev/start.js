@@ -9,8 +9,9 @@ import { TEST_LOGINS } from './sample/logins.js';
 
 async function startWebApp(root, apiUrl, firstPort) {
   const port = await getPort({ port: portNumbers(firstPort, firstPort + 9) });
-  const expo = runExpo(root, ['start', '--web', '--port', port], {
-    env: { EXPO_PUBLIC_API_URL: apiUrl },
+  const expo = runExpo(root, ['start', '--web', '--localhost', '--port', port], {
+    // Headless, Expo neither fetches its desktop debugger nor announces itself on the network.
+    env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(expo, 'exit');

@@ -7,15 +7,13 @@ import {
   spaceRefusal,
 } from '@hereabouts/domain/bookingRules';
 import { editRefusal } from '@hereabouts/domain/bookingStates';
-import { dayOff, takesNewPlace } from '@hereabouts/domain/planRules';
 import { Refusal, enforce, notFound } from '@hereabouts/domain/refusal';
 import { dateIn } from '@hereabouts/domain/time';
 import { and, eq, inArray, ne } from 'drizzle-orm';
 import { given, givenFields, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
-import { readPlan } from '../dayPlans/read.js';
-import { setDayPlan } from '../dayPlans/set.js';
+import { planOfficeDay } from '../dayPlans/forBooking.js';
 import { lockPeople, lockSpaces } from '../locks.js';
 import { holdsSpaceInRange } from '../spaces.js';
 import { announce } from './announce.js';
@@ -59,16 +57,6 @@ async function requireColleagues({ db, orgId }, ids) {
     and(eq(users.orgId, orgId), users.active, inArray(users.id, ids)),
   );
   if (found < ids.length) throw notFound('person');
-}
-
-async function planOfficeDay(tx, owner, booking, { previous, cancelBookings, origin = 'person' }) {
-  const plan = await readPlan(tx, owner, booking.date);
-  // People may book over a day that they marked off by hand. Nobody else may do it for them.
-  if (plan.status === 'off' && owner.id !== tx.caller?.id) throw dayOff(plan.date);
-  const staysOnItsDay = previous?.date === booking.date && previous.siteId === booking.siteId;
-  const office = { status: 'office', siteId: booking.siteId, origin };
-  if (staysOnItsDay || !takesNewPlace(plan, office)) return;
-  await setDayPlan(tx, owner, plan, office, { cancelBookings, movingBookingId: booking.id });
 }
 
 /**
