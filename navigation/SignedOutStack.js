@@ -4,10 +4,13 @@ import SignInScreen from '../screens/auth/SignInScreen';
 
 const Stack = createNativeStackNavigator();
 
-export function SignedOutStack() {
+/** `forConsole` lets in admins only, even before their company has a site. */
+export function SignedOutStack({ forConsole = false }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+      <Stack.Screen name="SignIn">
+        {(props) => <SignInScreen {...props} forConsole={forConsole} />}
+      </Stack.Screen>
       <Stack.Screen name="Code" component={CodeScreen} />
     </Stack.Navigator>
   );

@@ -9,22 +9,26 @@ import { TextBox } from '../../component/common/TextBox';
 import { useSignIn } from '../../context/SignInContext';
 import { useStartSignIn } from '../../hooks/useSignInSteps';
 
-export default function SignInScreen({ navigation }) {
+const FOR_STAFF = { title: 'Sign in', message: 'Use the e-mail address your company gave you.' };
+const FOR_ADMINS = {
+  title: 'Sign in to the console',
+  message: 'For workplace admins. Use your work e-mail address.',
+};
+
+export default function SignInScreen({ navigation, forConsole }) {
+  const { title, message } = forConsole ? FOR_ADMINS : FOR_STAFF;
   const { prompt } = useSignIn();
   const start = useStartSignIn();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInStart),
-    defaultValues: { email: prompt?.email ?? '' },
+    defaultValues: { email: prompt?.email ?? '', console: forConsole },
   });
   const submit = handleSubmit((request) =>
     start.mutate(request, { onSuccess: () => navigation.navigate('Code', request) }),
   );
 
   return (
-    <WelcomeFrame
-      title="Sign in"
-      message={prompt?.message ?? 'Use the e-mail address your company gave you.'}
-    >
+    <WelcomeFrame title={title} message={prompt?.message ?? message}>
       <Field
         titled
         control={control}
