@@ -29,6 +29,12 @@ export function setBearer(next) {
 
 const authorization = () => bearer && `Bearer ${bearer.token}`;
 
+/** How something other than axios asks for `path`. The bearer goes to our server and no other. */
+export const signedRequest = (path) =>
+  /^\/\w/.test(path)
+    ? { uri: http.getUri({ url: path }), headers: { Authorization: authorization() } }
+    : null;
+
 http.interceptors.request.use((request) => {
   if (bearer) request.headers.Authorization ??= authorization();
   return request;

@@ -1,5 +1,8 @@
+import { Image } from 'expo-image';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useServerImage } from '../../hooks/useServerImage';
+import { COVER } from '../../styles/cover';
 import { AppText } from './AppText';
 
 const TONES = ['action', 'accent', 'danger', 'warning', 'success'];
@@ -15,13 +18,23 @@ function initialsOf(name) {
   return (first + (rest.at(-1) ?? '')).toUpperCase();
 }
 
+/** The initials show until the photo, if there is one, has loaded over them. */
 export function Avatar({ person, size = 44 }) {
   const tone = toneOf(person.name);
+  const photo = useServerImage(person.avatarUrl);
   return (
     <View aria-hidden style={styles.circle(tone, size)}>
       <AppText variant="strong" color={tone} allowFontScaling={false} style={styles.initials(size)}>
         {initialsOf(person.name)}
       </AppText>
+      {photo && (
+        <Image
+          source={photo}
+          recyclingKey={photo.uri}
+          accessibilityLabel=""
+          style={{ ...COVER, borderRadius: size / 2 }}
+        />
+      )}
     </View>
   );
 }

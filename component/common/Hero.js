@@ -1,8 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
-
-const COVER = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
+import { COVER } from '../../styles/cover';
 
 /** Fills its parent with the navy gradient. */
 export function HeroBackdrop() {

@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { COVER } from '../../styles/cover';
 
 /** Dims what is behind a dialog or a sheet. Each has its own button for a screen reader to close it. */
 export function Scrim({ onPress }) {
@@ -8,11 +9,7 @@ export function Scrim({ onPress }) {
 
 const styles = StyleSheet.create((theme) => ({
   scrim: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...COVER,
     backgroundColor: theme.colors.scrim,
   },
 }));

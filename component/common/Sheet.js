@@ -4,6 +4,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useConfirm } from '../../context/ConfirmContext';
+import { COVER } from '../../styles/cover';
 import { IconButton } from './Button';
 import { Heading } from './Screen';
 import { Scrim } from './Scrim';
@@ -86,11 +87,7 @@ export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   background: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...COVER,
     borderTopLeftRadius: theme.radius.hero,
     borderTopRightRadius: theme.radius.hero,
     backgroundColor: theme.colors.surface,

@@ -1,0 +1,43 @@
+import { Refusal } from '@hereabouts/domain/refusal';
+import sharp from 'sharp';
+
+const MAX_MEGAPIXELS = 50;
+
+// sharp also reads SVG, TIFF and more. Those decoders never get to see an upload.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+/** For a `FileReply` of a fitted image. Give each upload an address of its own. */
+export const IMAGE_REPLY = {
+  type: 'image/webp',
+  cacheControl: 'private, max-age=31536000, immutable',
+};
+
+function refuseUnreadable() {
+  throw new Refusal('not_an_image', "We couldn't read that picture. Use a JPEG, PNG or WebP file.");
+}
+
+/**
+ * An uploaded picture as `{ bytes, width, height }`: upright, in WebP, and without its metadata,
+ * which can say where it was taken. `size` holds sharp's resize options.
+ */
+export async function fitImage(bytes, size) {
+  if (bytes.length === 0) refuseUnreadable();
+  const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(refuseUnreadable);
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(
+      'too_large',
+      `That picture is too large. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+      { status: 413 },
+    );
+  }
+  const { data, info } = await image
+    .resize(size)
+    .webp({ quality: 85 })
+    .toBuffer({ resolveWithObject: true })
+    .catch(refuseUnreadable);
+  return { bytes: data, width: info.width, height: info.height };
+}
