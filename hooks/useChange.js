@@ -3,7 +3,7 @@ import { useDevice } from '../context/DeviceContext';
 import { showDone, showFailure } from '../utils/toast';
 
 /** Plans, bookings and free spaces all follow from one another. */
-export const SCHEDULE_DATA = ['today', 'dayPlans', 'placesLeft', 'bookings', 'spaces'];
+export const SCHEDULE_DATA = ['today', 'dayPlans', 'placesLeft', 'bookings', 'spaces', 'people'];
 
 /**
  * A mutation that refreshes the queries under the `stale` roots, after a refusal too, since that

@@ -1,34 +1,17 @@
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { given, isAnyOf, prepared } from '../db/prepared.js';
-import { bookings } from '../db/schema/bookings.js';
 import { favourites, users } from '../db/schema/people.js';
 import { dayPlans } from '../db/schema/schedule.js';
-import { spaces } from '../db/schema/workplace.js';
+import { bookedZone, colleagueFields } from './people/visible.js';
 
 const FACES = 12;
 
 const selectClosest = prepared('colleagues_in', (db) =>
   db
     .select({
-      id: users.id,
-      name: users.name,
-      avatarUrl: users.avatarUrl,
+      ...colleagueFields,
       siteId: dayPlans.siteId,
-      zone: sql`${db
-        .select({ zone: spaces.zone })
-        .from(bookings)
-        .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
-        .where(
-          and(
-            eq(bookings.ownerId, dayPlans.userId),
-            eq(bookings.date, dayPlans.date),
-            eq(bookings.siteId, dayPlans.siteId),
-            eq(spaces.type, 'desk'),
-            inArray(bookings.state, ['booked', 'checked_in', 'completed']),
-          ),
-        )
-        .orderBy(desc(bookings.startAt))
-        .limit(1)}`,
+      zone: bookedZone(db),
       total: sql`count(*) over ()`.mapWith(Number),
     })
     .from(dayPlans)

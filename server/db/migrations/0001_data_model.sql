@@ -314,7 +314,8 @@ CREATE INDEX "teams_organisation" ON "teams" USING btree ("org_id");--> statemen
 CREATE INDEX "teams_lead" ON "teams" USING btree ("lead_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_auth_id" ON "users" USING btree ("org_id","auth_id");--> statement-breakpoint
-CREATE INDEX "users_name" ON "users" USING btree ("org_id","name");--> statement-breakpoint
+CREATE INDEX "users_name" ON "users" USING btree ("org_id",searchable("name"),"id");--> statement-breakpoint
+CREATE INDEX "users_name_search" ON "users" USING gin (searchable("name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "day_plans_one_a_day" ON "day_plans" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "day_plans_occupancy" ON "day_plans" USING btree ("site_id","date","user_id");--> statement-breakpoint

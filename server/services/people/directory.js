@@ -1,0 +1,102 @@
+import { notFound } from '@hereabouts/domain/refusal';
+import { addDays, datesBetween, weekOf } from '@hereabouts/domain/time';
+import { and, count, eq, exists, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { queryPage } from '../../db/paging.js';
+import { favourites, teams, users } from '../../db/schema/people.js';
+import { dayPlans } from '../../db/schema/schedule.js';
+import { holdsWords } from '../../db/wordSearch.js';
+import { readComingDays } from '../dayPlans/read.js';
+import { findSite } from '../sites.js';
+import { colleagueFields, withDays } from './visible.js';
+
+export const isColleague = ({ orgId }) => and(eq(users.orgId, orgId), users.active);
+
+const isFavourite = isNotNull(favourites.userId);
+
+/** The caller's team is the one that they are in, with any that they lead. */
+async function isInTeam({ db, caller }) {
+  const own = await db
+    .select({ id: teams.id })
+    .from(teams)
+    .where(or(eq(teams.id, caller.teamId), eq(teams.leadId, caller.id)));
+  return inArray(
+    users.teamId,
+    own.map(({ id }) => id),
+  );
+}
+
+const isInOffice = ({ db }, { date, siteId }) =>
+  exists(
+    db
+      .select({ userId: dayPlans.userId })
+      .from(dayPlans)
+      .where(
+        and(
+          eq(dayPlans.userId, users.id),
+          eq(dayPlans.date, date),
+          siteId ? eq(dayPlans.siteId, siteId) : isNotNull(dayPlans.siteId),
+        ),
+      ),
+  );
+
+const selectPeople = (ctx, ...conditions) =>
+  ctx.db
+    .select({ ...colleagueFields, teamName: teams.name, favourite: isFavourite })
+    .from(users)
+    .leftJoin(teams, eq(teams.id, users.teamId))
+    .leftJoin(
+      favourites,
+      and(eq(favourites.userId, ctx.caller.id), eq(favourites.colleagueId, users.id)),
+    )
+    .where(and(isColleague(ctx), ...conditions.filter(Boolean)))
+    .orderBy(sql`searchable(${users.name})`, users.id);
+
+/** Seven dates, which are the caller's own week unless `from` starts them elsewhere. */
+async function weekDates(ctx, from) {
+  const first = from ?? weekOf((await readComingDays(ctx)).today).from;
+  return datesBetween(first, addDays(first, 6));
+}
+
+/** With `date`, it lists who is in an office, and gives that day alone unless `from` asks for a week. */
+export async function searchPeople(ctx, { q, scope, from, siteId, date, ...paging }) {
+  if (siteId) await findSite(ctx, siteId);
+  const matches = selectPeople(
+    ctx,
+    q && holdsWords(users.name, q),
+    scope === 'favourites' && isFavourite,
+    scope === 'team' && (await isInTeam(ctx)),
+    date && isInOffice(ctx, { date, siteId }),
+  );
+  const [page, dates] = await Promise.all([
+    queryPage(matches, paging),
+    date && !from ? [date] : weekDates(ctx, from),
+  ]);
+  return { ...page, items: await withDays(ctx, page.items, dates) };
+}
+
+export async function getColleague(ctx, id, { from }) {
+  const found = await selectPeople(ctx, eq(users.id, id));
+  if (found.length === 0) throw notFound('person');
+  return (await withDays(ctx, found, await weekDates(ctx, from)))[0];
+}
+
+export async function countTeamHeads(ctx, { from }) {
+  const isMember = and(isColleague(ctx), await isInTeam(ctx));
+  const dates = await weekDates(ctx, from);
+  const [size, rows] = await Promise.all([
+    ctx.db.$count(users, isMember),
+    ctx.db
+      .select({ date: dayPlans.date, status: dayPlans.status, heads: count() })
+      .from(dayPlans)
+      .innerJoin(users, eq(users.id, dayPlans.userId))
+      .where(and(isMember, inArray(dayPlans.date, dates)))
+      .groupBy(dayPlans.date, dayPlans.status),
+  ]);
+  const days = dates.map((date) => {
+    const [office, off] = ['office', 'off'].map(
+      (status) => rows.find((row) => row.date === date && row.status === status)?.heads ?? 0,
+    );
+    return { date, office, remote: size - office - off, off };
+  });
+  return { size, days };
+}
