@@ -28,16 +28,18 @@ await runUntilStopped(async (environment) => {
   const server = await startDevServer(environment, { jobs: [...recurringJobs, sampleJob] });
   await loadSample(server);
   const app = await startWebApp('dev', server.url, 8081);
+  const adminConsole = await startWebApp('admin', server.url, 8091);
   console.log(
     [
       '',
       `  Hereabouts  ${app.url}`,
+      `  Console     ${adminConsole.url}/admin`,
       `  API         ${server.url}`,
       '',
-      '  Test logins. The code shows beside the app.',
+      '  Test logins. Codes show beside the app, for the console too.',
       ...TEST_LOGINS.map(({ email, about }) => `    ${email.padEnd(28)}${about}`),
       '',
     ].join('\n'),
   );
-  return { stop: () => Promise.all([app.stop(), server.stop()]) };
+  return { stop: () => Promise.all([app.stop(), adminConsole.stop(), server.stop()]) };
 });

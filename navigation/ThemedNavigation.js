@@ -1,3 +1,4 @@
+import { dotted } from '@hereabouts/domain/wording';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
@@ -5,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
-const documentTitle = { formatter: () => 'Hereabouts' };
+const documentTitle = { formatter: (options) => dotted(options?.title, 'Hereabouts') };
 
 export function ThemedNavigation({ linking, children }) {
   const client = useQueryClient();

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { answerErrors } from './middleware/answerErrors.js';
 import { limitByAddress } from './middleware/limitByAddress.js';
 import { logRequests } from './middleware/logRequests.js';
+import { serveConsole } from './middleware/serveConsole.js';
 import { serveRoutes } from './middleware/serveRoutes.js';
 import { routes } from './routes/index.js';
 
@@ -18,6 +19,7 @@ export function createApp(deps) {
   app.set('trust proxy', settings.trustedProxies);
   app.set('etag', false);
   app.use(logRequests(logger), helmet(), allowOrigins(settings));
+  app.use('/admin', serveConsole());
   app.use((_request, response, next) => {
     // The app keeps time by this, because a phone's own clock can be wrong.
     response.set({ 'Server-Time': clock.now().toISOString(), 'Cache-Control': 'no-store' });

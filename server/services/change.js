@@ -30,6 +30,7 @@ export function change(ctx, work) {
         logged.push({
           orgId: ctx.orgId,
           actorId: ctx.caller?.id,
+          byAdmin: ctx.caller && ctx.caller.role === 'admin',
           action,
           createdAt: now,
           ...entry,

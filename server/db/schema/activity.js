@@ -1,4 +1,4 @@
-import { bigint, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, mayPointTo } from '../columns.js';
 import { organisations } from './organisations.js';
 import { users } from './people.js';
@@ -10,12 +10,15 @@ export const activityLog = pgTable(
     orgId: belongsTo(() => organisations.id),
     // Empty when a job did it.
     actorId: mayPointTo(() => users.id),
+    // Whether the actor was an admin at the time. It outlives them, and is empty for a job.
+    byAdmin: boolean(),
     action: text().notNull(),
     // The person and the row that it concerned.
     personId: mayPointTo(() => users.id),
     targetId: uuid(),
+    // Every admin reads this, and it outlives an erased person: no names, notes or leave types.
     summary: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('activity_log_organisation').on(table.orgId, table.id)],
+  (table) => [index('activity_log_organisation').on(table.orgId, table.id), index('activity_log_actor').on(table.actorId), index('activity_log_person').on(table.personId)],
 );

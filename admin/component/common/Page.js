@@ -1,0 +1,43 @@
+import { StackActions, useLinkProps, useRoute } from '@react-navigation/native';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { Chip } from '../../../component/common/Chip';
+import { Row, Stack } from '../../../component/common/Layout';
+import { Heading } from '../../../component/common/Screen';
+
+function Tab({ to, params, label }) {
+  const selected = useRoute().name === to;
+  const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
+  return <Chip label={label} selected={selected} aria-checked={undefined} aria-current={selected ? 'page' : undefined} {...link} />;
+}
+
+/** The frame of every page. `actions` are buttons, and `tabs` sibling pages: `{ to, label }`. */
+export function Page({ eyebrow, title, actions, tabs, children }) {
+  return (
+    <View role="main" style={styles.page}>
+      <ScrollView>
+        <Stack gap={14} style={styles.content}>
+          <Row wrap>
+            <View style={styles.heading}>
+              <Heading eyebrow={eyebrow} title={title} />
+            </View>
+            <Row wrap gap={8} style={styles.actions}>{actions}</Row>
+          </Row>
+          {tabs && (
+            <Row wrap gap={8}>
+              {tabs.map((tab) => <Tab key={tab.to} {...tab} />)}
+            </Row>
+          )}
+          {children}
+        </Stack>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  page: { flex: 1, backgroundColor: theme.colors.background },
+  content: { width: '100%', maxWidth: 1440, alignSelf: 'center', padding: 28 },
+  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  actions: { flexShrink: 1 },
+}));

@@ -1,0 +1,13 @@
+import { StackActions, useLinkProps } from '@react-navigation/native';
+import { AppText } from '../../../component/common/AppText';
+import { Touchable } from '../../../component/common/Touchable';
+
+/** A real link to the page named `to`, so it can be copied or opened in another tab. */
+export function PageLink({ to, params, label, children, ...rest }) {
+  const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
+  return (
+    <Touchable label={label} {...link} {...rest}>
+      {children ?? <AppText variant="label" color="action" numberOfLines={1}>{label}</AppText>}
+    </Touchable>
+  );
+}

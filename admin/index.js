@@ -1,0 +1,17 @@
+import '@expo/metro-runtime';
+import '../styles/theme';
+import { registerRootComponent } from 'expo';
+import { AppProviders } from '../context/AppProviders';
+import { Picker } from '../services/browser/Picker';
+import { secureStore } from '../services/browser/secureStore';
+import { ConsoleGate } from './navigation/ConsoleGate';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? location.origin;
+
+const device = { secureStore, Picker };
+
+registerRootComponent(() => (
+  <AppProviders device={device} apiUrl={apiUrl}>
+    <ConsoleGate />
+  </AppProviders>
+));

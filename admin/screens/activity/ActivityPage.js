@@ -1,0 +1,53 @@
+import { dateIn, timeIn } from '@hereabouts/domain/time';
+import { capitalise, shortDate } from '@hereabouts/domain/wording';
+import { ChipGroup } from '../../../component/common/Chip';
+import { Tag } from '../../../component/common/Tag';
+import { useAccount } from '../../../hooks/useAccount';
+import { DataTable } from '../../component/common/DataTable';
+import { Page } from '../../component/common/Page';
+import { useActivityTable } from '../../hooks/useActivity';
+
+const AREAS = [
+  { value: undefined, label: 'Everything' },
+  { value: 'admin', label: 'Admin changes' },
+  { value: 'bookings', label: 'Bookings' },
+  { value: 'schedule', label: 'Plans and time off' },
+];
+
+const ENDINGS = /cancelled|released|rejected|deleted|deactivated|erased|revoked/;
+
+/** "booking.checked_in" reads "Booking checked in". */
+const actionLabel = (action) => capitalise(action.replace(/[._]|(?=[A-Z])/g, ' ').toLowerCase());
+
+function when(instant, timezone) {
+  const date = dateIn(instant, timezone);
+  return `${shortDate(date)} ${date.slice(0, 4)}, ${timeIn(instant, timezone)}`;
+}
+
+export default function ActivityPage() {
+  const { organisation } = useAccount();
+  const table = useActivityTable();
+  const columns = [
+    { title: 'When', sort: 'when', width: 190, cell: ({ createdAt }) => when(createdAt, organisation.timezone) },
+    {
+      title: 'What',
+      flex: 1.8,
+      cell: ({ action }) => <Tag label={actionLabel(action)} tone={ENDINGS.test(action) ? 'warning' : 'action'} />,
+    },
+    { title: 'Details', flex: 3, cell: ({ summary }) => summary },
+    { title: 'About', flex: 1.4, cell: ({ personName }) => personName },
+    { title: 'By', flex: 1.4, cell: ({ actorName }) => actorName ?? 'Hereabouts' },
+  ];
+  return (
+    <Page eyebrow={organisation.name} title="Activity log">
+      <DataTable
+        table={table}
+        label="Activity"
+        columns={columns}
+        search="Search by person or details"
+        filters={<ChipGroup label="Show" options={AREAS} value={table.filters.area} onChange={(area) => table.filter({ area })} />}
+        empty={{ icon: 'time-outline', title: 'Nothing has happened yet', message: 'Every change to people, places and bookings will be listed here.' }}
+      />
+    </Page>
+  );
+}
