@@ -9,6 +9,9 @@ import { serveConsole } from './middleware/serveConsole.js';
 import { serveRoutes } from './middleware/serveRoutes.js';
 import { routes } from './routes/index.js';
 
+// Pictures that need the bearer are fetched by the console, and drawn from blob: addresses.
+const POLICY = { contentSecurityPolicy: { directives: { imgSrc: ["'self'", 'data:', 'blob:'] } } };
+
 export const allowOrigins = ({ allowedOrigins }) =>
   cors({ origin: allowedOrigins, exposedHeaders: ['Server-Time'], maxAge: 7200 });
 
@@ -18,7 +21,7 @@ export function createApp(deps) {
   const app = express();
   app.set('trust proxy', settings.trustedProxies);
   app.set('etag', false);
-  app.use(logRequests(logger), helmet(), allowOrigins(settings));
+  app.use(logRequests(logger), helmet(POLICY), allowOrigins(settings));
   app.use('/admin', serveConsole());
   app.use((_request, response, next) => {
     // The app keeps time by this, because a phone's own clock can be wrong.

@@ -17,6 +17,7 @@ CREATE TABLE "activity_log" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "activity_log_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"org_id" uuid NOT NULL,
 	"actor_id" uuid,
+	"by_admin" boolean,
 	"action" text NOT NULL,
 	"person_id" uuid,
 	"target_id" uuid,
@@ -300,6 +301,8 @@ ALTER TABLE "spaces" ADD CONSTRAINT "spaces_floor_id_floors_id_fk" FOREIGN KEY (
 ALTER TABLE "spaces" ADD CONSTRAINT "spaces_block_id_spaces_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."spaces"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spaces" ADD CONSTRAINT "spaces_assigned_user_id_users_id_fk" FOREIGN KEY ("assigned_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_log_organisation" ON "activity_log" USING btree ("org_id","id");--> statement-breakpoint
+CREATE INDEX "activity_log_actor" ON "activity_log" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "activity_log_person" ON "activity_log" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "bookings_owner" ON "bookings" USING btree ("owner_id","date");--> statement-breakpoint
 CREATE INDEX "bookings_held_by_owner" ON "bookings" USING btree ("owner_id","end_at") WHERE "bookings"."state" in ('booked', 'checked_in');--> statement-breakpoint
 CREATE INDEX "bookings_held_at_site" ON "bookings" USING btree ("site_id","end_at") WHERE "bookings"."state" in ('booked', 'checked_in');--> statement-breakpoint
