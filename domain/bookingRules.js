@@ -6,6 +6,8 @@ import { counted, longDate, spaceTitle } from './wording.js';
 export const justTaken = () =>
   new Refusal('just_taken', 'Just taken — pick another', { status: 409 });
 
+export const isBlock = (space) => space.type === 'team_block';
+
 export const isActive = (booking, now) =>
   HOLDING_STATES.includes(booking.state) && new Date(booking.endAt) > now;
 
@@ -42,14 +44,17 @@ export function rangeRefusal({ startAt, endAt }, site, now, previous) {
 
 export const isOpenTo = (space, userId) => !space.assignedUserId || space.assignedUserId === userId;
 
+export const seatsIn = (space) => (space.type === 'desk' ? 1 : space.capacity);
+
 export function spaceRefusal(space, { ownerId, attendeeIds }) {
   const title = spaceTitle(space);
   if (!space.active) return new Refusal('out_of_use', `${title} is out of use.`);
   if (!isOpenTo(space, ownerId)) {
     return new Refusal('assigned_desk', `${title} is assigned to someone else.`);
   }
-  const seats = space.type === 'desk' ? 1 : space.capacity;
-  if (attendeeIds.length + 1 > seats) {
+  const seats = seatsIn(space);
+  // A team block holds as many as it has desks, which are counted as they are shared out.
+  if (!isBlock(space) && attendeeIds.length + 1 > seats) {
     return new Refusal(
       'over_capacity',
       `${title} holds ${counted(seats, 'person', 'people')}, including you.`,

@@ -1,4 +1,4 @@
-import { isActive } from './bookingRules.js';
+import { isActive, isBlock } from './bookingRules.js';
 import { Refusal } from './refusal.js';
 import { MINUTE, dateIn, shift, timeIn } from './time.js';
 import { longDate } from './wording.js';
@@ -15,6 +15,8 @@ export function checkInWindow({ startAt, endAt }, graceMin) {
 /** Where a booking stands by the clock, whether or not the release job has run yet. */
 export function phaseOf(booking, now) {
   if (!isActive(booking, now)) return 'over';
+  // Only its desks are checked in, so a team block is never due or missed.
+  if (isBlock(booking.space)) return 'held';
   if (booking.state === 'checked_in') return 'running';
   if (now < new Date(booking.checkInOpensAt)) return 'upcoming';
   return now < new Date(booking.checkInClosesAt) ? 'due' : 'missed';
@@ -22,7 +24,7 @@ export function phaseOf(booking, now) {
 
 const OVER = {
   cancelled: 'This booking was cancelled.',
-  released: 'This booking was released because nobody checked in on time.',
+  released: 'This booking was released because nobody had checked in.',
 };
 
 export const overRefusal = (booking, now) =>
@@ -32,11 +34,16 @@ export const overRefusal = (booking, now) =>
 
 function missedRefusal(booking, now) {
   if (booking.state !== 'released' && phaseOf(booking, now) !== 'missed') return null;
+  // An admin can release a booking before its check-in closes.
+  if (now < new Date(booking.checkInClosesAt)) return null;
   const closed = timeIn(booking.checkInClosesAt, booking.site.timezone);
   return new Refusal('too_late', `Check-in closed at ${closed}. Book again to keep the space.`);
 }
 
 export function checkInRefusal(booking, now) {
+  if (phaseOf(booking, now) === 'held') {
+    return new Refusal('own_desk_only', 'Each person checks in to their own desk.');
+  }
   if (phaseOf(booking, now) !== 'upcoming') {
     return missedRefusal(booking, now) ?? overRefusal(booking, now);
   }

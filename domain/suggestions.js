@@ -1,6 +1,6 @@
 import { lastBookableDate } from './bookingRules.js';
-import { hoursAreOver } from './planRules.js';
-import { isWeekend } from './time.js';
+import { hoursAreOver, hoursToBook } from './planRules.js';
+import { HOUR, MINUTE, dateIn, instantAt, isWeekend, shift, timeIn } from './time.js';
 import { featureLabel, firstName } from './wording.js';
 
 export const SUGGESTION_COUNT = 5;
@@ -43,6 +43,25 @@ export function rankSpaces(freeSpaces, taste, count = SUGGESTION_COUNT) {
     .slice(0, count)
     .map(({ space, score, reasons }) => ({ ...space, score, reasons }));
 }
+
+/** One hour from the start of the person's day, or from the next half hour once that has passed. */
+function nextSlot({ date, start }, { timezone }, now) {
+  const minutesPast = Number(timeIn(now, timezone).slice(3)) % 30;
+  const nextHalfHour = shift(now, ((30 - minutesPast) % 30) * MINUTE);
+  const startAt = Math.min(
+    Math.max(instantAt(date, start, timezone), nextHalfHour),
+    instantAt(date, '23:30', timezone),
+  );
+  const endAt = shift(startAt, HOUR);
+  return {
+    start: timeIn(startAt, timezone),
+    end: dateIn(endAt, timezone) === date ? timeIn(endAt, timezone) : '23:59',
+  };
+}
+
+/** Desks are offered for the working day, and rooms and amenities for an hour. */
+export const hoursToOffer = (type, plan, site, now) =>
+  (type === 'room' || type === 'amenity' ? nextSlot : hoursToBook)(plan, site, now);
 
 /**
  * The day for which Home offers a desk: the next office day without one, else the next weekday

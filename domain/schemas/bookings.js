@@ -13,6 +13,8 @@ import {
   timeOfDay,
 } from './common.js';
 
+const capacity = z.coerce.number().int().min(1).max(10_000);
+
 export const spaceSearch = z
   .object({
     startAt: instant,
@@ -21,10 +23,17 @@ export const spaceSearch = z
     siteId: id.optional(),
     floorId: id.optional(),
     features: queryList(features).optional(),
-    capacity: z.coerce.number().int().min(1).max(10_000).optional(),
+    capacity: capacity.optional(),
     ...paging(500),
   })
   .check(endAfterStart('startAt', 'endAt'));
+
+export const spaceLookup = z
+  .object({ startAt: instant.optional(), endAt: instant.optional() })
+  .refine(({ startAt, endAt }) => (!startAt && !endAt) || startAt < endAt, {
+    path: ['endAt'],
+    error: 'Give a start and a later end, or neither.',
+  });
 
 const placement = z.object({
   spaceId: id,
@@ -49,6 +58,7 @@ export const spaceFilterForm = bookingTimeForm.safeExtend({
   siteId: id,
   floorId: id.nullable(),
   features,
+  capacity,
 });
 
 export const bookingList = z.object({

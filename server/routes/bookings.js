@@ -3,13 +3,14 @@ import {
   bookingList,
   checkInRequest,
   newBooking,
+  spaceLookup,
   spaceSearch,
 } from '@hereabouts/domain/schemas/bookings';
 import { byId } from '@hereabouts/domain/schemas/common';
-import { checkInAsCaller } from '../services/bookings/checkIn.js';
+import { withDetail } from '../services/bookings/detail.js';
 import { cancelOwnBooking, leaveEarly } from '../services/bookings/end.js';
 import { getBooking, listBookings } from '../services/bookings/read.js';
-import { createBooking, editBooking } from '../services/bookings/requests.js';
+import { checkInToBooking, createBooking, editBooking } from '../services/bookings/requests.js';
 import { getSpace } from '../services/spaces.js';
 import { searchSpaces } from '../services/spaceSearch.js';
 
@@ -22,15 +23,16 @@ export default [
   },
   {
     route: 'GET /spaces/:id',
-    summary: 'One space',
+    summary: 'One space, with its availability if a range is given',
     params: byId,
-    handle: (ctx, { params }) => getSpace(ctx, params.id),
+    query: spaceLookup,
+    handle: (ctx, { params, query }) => getSpace(ctx, params.id, query),
   },
   {
     route: 'POST /bookings',
     summary: 'Book a space',
     body: newBooking,
-    handle: (ctx, { body }) => createBooking(ctx, body),
+    handle: async (ctx, { body }) => withDetail(ctx, await createBooking(ctx, body)),
   },
   {
     route: 'GET /bookings',
@@ -40,23 +42,24 @@ export default [
   },
   {
     route: 'GET /bookings/:id',
-    summary: 'One booking',
+    summary: 'One booking, with its people by name',
     params: byId,
-    handle: (ctx, { params }) => getBooking(ctx, params.id),
+    handle: async (ctx, { params }) => withDetail(ctx, await getBooking(ctx, params.id)),
   },
   {
     route: 'PATCH /bookings/:id',
     summary: 'Change the space, time or attendees of a booking',
     params: byId,
     body: bookingEdit,
-    handle: (ctx, { params, body }) => editBooking(ctx, params.id, body),
+    handle: async (ctx, { params, body }) =>
+      withDetail(ctx, await editBooking(ctx, params.id, body)),
   },
   {
     route: 'POST /bookings/:id/check-in',
     summary: 'Check in, by hand or with the scanned code of the space',
     params: byId,
     body: checkInRequest,
-    handle: (ctx, { params, body }) => checkInAsCaller(ctx, params.id, body),
+    handle: (ctx, { params, body }) => checkInToBooking(ctx, params.id, body),
   },
   {
     route: 'POST /bookings/:id/cancel',

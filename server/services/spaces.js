@@ -1,6 +1,6 @@
-import { isOpenTo } from '@hereabouts/domain/bookingRules';
+import { isBlock, isOpenTo } from '@hereabouts/domain/bookingRules';
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { given, isAnyOf, prepared } from '../db/prepared.js';
 import { bookings, holdsSpace } from '../db/schema/bookings.js';
 import { floors, spaces } from '../db/schema/workplace.js';
@@ -48,9 +48,13 @@ const selectAtSites = prepared('spaces_at_sites', (db) =>
 export const holdsSpaceInRange = () =>
   and(holdsSpace(), lt(bookings.startAt, given('endAt')), gt(bookings.endAt, given('startAt')));
 
-const selectTaken = prepared('taken_spaces', (db) =>
+const selectHolds = prepared('space_holds', (db) =>
   db
-    .select({ id: bookings.spaceId })
+    .select({
+      spaceId: bookings.spaceId,
+      blockBookingId: bookings.blockBookingId,
+      ownBookingId: sql`case when ${given('userId')} = any(${bookings.attendeeIds} || ${bookings.ownerId}) then ${bookings.id} end`,
+    })
     .from(bookings)
     .where(
       and(
@@ -61,29 +65,75 @@ const selectTaken = prepared('taken_spaces', (db) =>
     ),
 );
 
-export async function getSpace({ db, orgId }, id) {
-  const [space] = await selectOne(db, { id, orgId });
-  if (!space) throw notFound('space');
-  return presentSpace(space);
+/** What holds a space at these sites in a range, with the booking's id if the person is on it. */
+export const listHolds = ({ db, orgId }, userId, { siteIds, startAt, endAt }) =>
+  selectHolds(db, { orgId, userId, siteIds, startAt, endAt });
+
+const selectWithDesks = prepared('space_with_desks', (db) =>
+  db
+    .select({ id: spaces.id, type: spaces.type })
+    .from(spaces)
+    .where(
+      and(
+        eq(spaces.orgId, given('orgId')),
+        or(eq(spaces.id, given('id')), eq(spaces.blockId, given('id'))),
+      ),
+    ),
+);
+
+/** The ids of a team block's desks, or null for any other space. */
+export async function findBlockDeskIds({ db, orgId }, id) {
+  const rows = await selectWithDesks(db, { id, orgId });
+  return rows.some(isBlock)
+    ? rows.filter(({ type }) => type === 'desk').map((desk) => desk.id)
+    : null;
 }
 
-/** The spaces that match, each saying whether this person could have it for the whole range. */
-export async function listAvailability({ db, orgId }, userId, filter) {
-  const { siteIds, floorId = null, startAt, endAt, type, features = [], capacity = 1 } = filter;
-  const [candidates, taken] = await Promise.all([
-    selectAtSites(db, { orgId, siteIds, floorId }),
-    selectTaken(db, { orgId, siteIds, startAt, endAt }),
+export async function getSpace(ctx, id, range = {}) {
+  const [space] = await selectOne(ctx.db, { id, orgId: ctx.orgId });
+  if (!space) throw notFound('space');
+  if (!range.startAt) return presentSpace(space);
+  const { siteId, floorId, type } = space;
+  const alike = await listAvailability(ctx, ctx.caller.id, {
+    ...range,
+    siteIds: [siteId],
+    floorId,
+    type,
+  });
+  return alike.find((other) => other.id === id) ?? presentSpace(space);
+}
+
+/**
+ * The spaces that match, each saying whether this person could have it for the whole range. The
+ * capacity of a team block is the number of its desks that are free.
+ */
+export async function listAvailability(ctx, userId, filter) {
+  const { siteIds, floorId = null, type, features = [], capacity = 0 } = filter;
+  const [candidates, holds] = await Promise.all([
+    selectAtSites(ctx.db, { orgId: ctx.orgId, siteIds, floorId }),
+    listHolds(ctx, userId, filter),
   ]);
-  const takenIds = new Set(taken.map(({ id }) => id));
+  const takenIds = new Set(holds.map(({ spaceId }) => spaceId));
+  const ownHolds = holds.filter(({ ownBookingId }) => ownBookingId);
+  const isFree = (space) => !takenIds.has(space.id) && isOpenTo(space, userId);
+
+  const freeDesks = new Map();
+  for (const desk of candidates.filter((space) => space.blockId && isFree(space))) {
+    freeDesks.set(desk.blockId, (freeDesks.get(desk.blockId) ?? 0) + 1);
+  }
+  const capacityOf = (space) => (isBlock(space) ? (freeDesks.get(space.id) ?? 0) : space.capacity);
+
   return candidates
     .filter(
       (space) =>
         (!type || space.type === type) &&
-        space.capacity >= capacity &&
+        capacityOf(space) >= capacity &&
         features.every((feature) => space.features.includes(feature)),
     )
     .map((space) => ({
       ...presentSpace(space),
-      available: !takenIds.has(space.id) && isOpenTo(space, userId),
+      capacity: capacityOf(space),
+      available: isFree(space) && capacityOf(space) > 0,
+      ownBookingId: ownHolds.find(({ spaceId }) => spaceId === space.id)?.ownBookingId,
     }));
 }

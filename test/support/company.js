@@ -5,7 +5,7 @@ import { clientFor } from './client.js';
 
 export const row = (fields) => ({ id: randomUUID(), ...fields });
 
-function describeCompany({ organisation, site, policy, crowd = 0 }) {
+function describeCompany({ organisation, site, policy, crowd = 0, withBlock }) {
   const domain = `acme-${randomUUID().slice(0, 8)}.example`;
   const london = row({ name: 'Riverside House', lat: 51.5, lng: -0.1, policy, ...site });
   const singapore = row({
@@ -40,6 +40,10 @@ function describeCompany({ organisation, site, policy, crowd = 0 }) {
     room: space('Harbour', { type: 'room', capacity: 3, x: 0.83, y: 0.17 }),
     singaporeDesk: space('G-01', { floorId: singaporeFloor.id }),
   };
+  if (withBlock) {
+    places.block = space('North Bench', { type: 'team_block', capacity: 4, x: 0.34, y: 0.18 });
+    for (const desk of places.desks.slice(0, 4)) desk.blockId = places.block.id;
+  }
   const others = Array.from({ length: crowd }, (_, index) => person(`Person${index} Crowd`));
   return {
     ...people,

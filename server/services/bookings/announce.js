@@ -1,4 +1,6 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { bookingLine } from '@hereabouts/domain/wording';
+import { takesPart } from './read.js';
 
 const TITLES = {
   created: () => 'A booking was made for you',
@@ -9,20 +11,49 @@ const TITLES = {
   released: ({ space }) => `Your ${space.type === 'desk' ? 'desk' : 'booking'} was released`,
 };
 
-/** Logs what happened to a booking, and tells each of its people who did not do it themselves. */
-export function announce(tx, event, booking, { reason, audience } = {}) {
+const toldOfBlocks = new WeakMap();
+
+/** A block and its desks are one thing to the people on it, so one change tells each only once. */
+function alreadyTold(tx, userId, booking) {
+  const blockId = isBlock(booking.space) ? booking.id : booking.blockBookingId;
+  if (!blockId) return false;
+  const told = toldOfBlocks.get(tx.notify) ?? new Set();
+  const key = `${blockId} ${userId}`;
+  if (told.has(key)) return true;
+  toldOfBlocks.set(tx.notify, told.add(key));
+  return false;
+}
+
+function concerned(booking, previous) {
+  const { ownerId, attendeeIds } = booking;
+  // The others in a team block hear about their own desks.
+  if (isBlock(booking.space)) return [ownerId];
+  if (!previous) return [ownerId, ...attendeeIds];
+  const moved =
+    booking.spaceId !== previous.spaceId || bookingLine(booking) !== bookingLine(previous);
+  const joinsOrLeaves = (id) => takesPart(booking, id) !== takesPart(previous, id);
+  const everyone = [...attendeeIds, ...previous.attendeeIds];
+  return [ownerId, ...everyone.filter((id) => moved || joinsOrLeaves(id))];
+}
+
+/**
+ * Logs what happened to a booking, and tells each of its people who did not do it themselves.
+ * An edit passes `previous`, the booking as it was.
+ */
+export function announce(tx, event, booking, { reason, audience, previous } = {}) {
   const summary = bookingLine(booking);
-  const { id, orgId, ownerId, attendeeIds } = booking;
+  const { id, orgId, ownerId } = booking;
   tx.log(`booking.${event}`, { orgId, personId: ownerId, targetId: id, summary });
   const body = [`${summary}.`, tx.caller && `By ${tx.caller.name}.`, reason]
     .filter(Boolean)
     .join(' ');
-  for (const userId of new Set(audience ?? [ownerId, ...attendeeIds])) {
-    if (userId === tx.caller?.id) continue;
-    const stillOnIt = userId === ownerId || attendeeIds.includes(userId);
+  for (const userId of new Set(audience ?? concerned(booking, previous))) {
+    if (userId === tx.caller?.id || alreadyTold(tx, userId, booking)) continue;
+    const stillOnIt = takesPart(booking, userId);
+    const news = previous && !takesPart(previous, userId) ? 'created' : event;
     tx.notify(userId, {
-      kind: `booking.${event}`,
-      title: stillOnIt ? TITLES[event](booking) : 'You were taken off a booking',
+      kind: `booking.${news}`,
+      title: stillOnIt ? TITLES[news](booking) : 'You were taken off a booking',
       body,
       link: stillOnIt ? `/bookings/${id}` : '/bookings',
     });

@@ -1,3 +1,4 @@
+import { isActive, isBlock } from '@hereabouts/domain/bookingRules';
 import { earlyEnding, overRefusal } from '@hereabouts/domain/bookingStates';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { counted } from '@hereabouts/domain/wording';
@@ -5,7 +6,8 @@ import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
 import { announce } from './announce.js';
-import { lockOwnBooking } from './read.js';
+import { followDesks } from './followDesks.js';
+import { lockHeldDesks, lockOwnBooking } from './read.js';
 
 /** Nothing is cancelled as a side effect until the person has seen the list and agreed. */
 export function requireConsent(affected, agreed) {
@@ -20,8 +22,8 @@ export function requireConsent(affected, agreed) {
   );
 }
 
-/** Ends an active booking, whose owner is locked, and frees its space. */
-export async function endBooking(
+/** Ends one row, for code that looks after the rest of its team block itself. */
+export async function endAlone(
   tx,
   booking,
   { reason, ending = earlyEnding(booking, tx.now) } = {},
@@ -33,6 +35,21 @@ export async function endBooking(
     .where(and(eq(bookings.id, booking.id), eq(bookings.state, booking.state)));
   if (rowCount > 0) announce(tx, ending.state, booking, { reason });
   return { ...booking, ...ending };
+}
+
+/**
+ * Ends an active booking, whose owner is locked, and frees its space. `options` are `reason` and
+ * `ending`. A team block takes its desks with it. That locks their rows and not their people, so
+ * it is safe after spaces have been locked.
+ */
+export async function endBooking(tx, booking, options = {}) {
+  const desks = isBlock(booking.space) ? await lockHeldDesks(tx, booking.id) : [];
+  const ended = await endAlone(tx, booking, options);
+  for (const desk of desks.filter((held) => isActive(held, tx.now))) {
+    await endAlone(tx, desk, { reason: options.reason });
+  }
+  await followDesks(tx, [ended], ended.state);
+  return ended;
 }
 
 const ownEnding = (state, otherwise) => (ctx, id) =>

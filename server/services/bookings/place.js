@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   effectiveStart,
   holdingsRefusal,
+  isBlock,
   justTaken,
   rangeRefusal,
   spaceRefusal,
@@ -63,6 +64,7 @@ async function requireColleagues({ db, orgId }, ids) {
  * The booking operation: the only code that makes or moves a booking, under every booking rule.
  * `request` is `{ ownerId, spaceId, startAt, endAt, id?, attendeeIds?, source?, blockBookingId? }`.
  * `options` are `previous` (the locked booking, for an edit), `cancelBookings`, and `origin`.
+ * For a team block, call `placeBlock`, which calls this for the block and for each desk.
  */
 export async function placeBooking(tx, request, options = {}) {
   const { previous } = options;
@@ -96,7 +98,8 @@ export async function placeBooking(tx, request, options = {}) {
     booking.attendeeIds.filter((id) => !previous?.attendeeIds.includes(id)),
   );
   if ((await selectClash(tx.db, booking)).length > 0) throw justTaken();
-  await planOfficeDay(tx, owner, booking, options);
+  // A lead can hold a block for the team and stay away: it is their own desk that sets their plan.
+  if (!isBlock(space)) await planOfficeDay(tx, owner, booking, options);
   // Read after the plan has moved, which may have cancelled a desk at another site.
   const held = await listHeldBy(tx, owner.id);
   enforce(
@@ -108,8 +111,6 @@ export async function placeBooking(tx, request, options = {}) {
 
   const [row] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
   const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
-  announce(tx, previous ? 'edited' : 'created', placed, {
-    audience: [owner.id, ...placed.attendeeIds, ...(previous?.attendeeIds ?? [])],
-  });
+  announce(tx, previous ? 'edited' : 'created', placed, { previous });
   return placed;
 }

@@ -1,3 +1,4 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { checkInWindow } from '@hereabouts/domain/bookingStates';
 import { forbidden, notFound } from '@hereabouts/domain/refusal';
 import { and, desc, eq, getTableColumns, gt, not, or, sql } from 'drizzle-orm';
@@ -44,9 +45,13 @@ export function presentBooking({ space, site, graceMin, requestHash: _, ...booki
 export const isActiveAt = (now) => and(holdsSpace(), gt(bookings.endAt, now));
 
 const involves = (userId) =>
-  or(
-    eq(bookings.ownerId, userId),
-    sql`(${bookings.attendeeIds} <> '{}' and ${bookings.attendeeIds} @> array[${userId}::uuid])`,
+  and(
+    or(
+      eq(bookings.ownerId, userId),
+      sql`(${bookings.attendeeIds} <> '{}' and ${bookings.attendeeIds} @> array[${userId}::uuid])`,
+    ),
+    // The attendees of a team block have their own desks to show for it.
+    or(eq(bookings.ownerId, userId), sql`${spaces.type} <> 'team_block'`),
   );
 
 const selectActive = (name, whose) =>
@@ -100,17 +105,32 @@ export async function getBooking({ db, orgId, caller }, id) {
   return presentBooking(row);
 }
 
-/** Locks its owner, then the row itself, which keeps the release job away from it. */
-export async function lockBooking(tx, id) {
-  const { ownerId } = await getBooking(tx, id);
-  await lockPeople(tx, [ownerId]);
+/** The desks still held under a team block. Their rows are always locked before the block's own. */
+export async function lockHeldDesks({ db, orgId }, blockBookingId) {
+  const rows = await selectBookings(db)
+    .where(
+      and(eq(bookings.orgId, orgId), eq(bookings.blockBookingId, blockBookingId), holdsSpace()),
+    )
+    .orderBy(bookings.id)
+    .for('no key update', { of: bookings });
+  return rows.map(presentBooking);
+}
+
+/**
+ * Locks its owner, then the row itself, which keeps the release job away from it. For a team block
+ * that is all its people, with those in `joiningIds`, and their desks.
+ */
+export async function lockBooking(tx, id, joiningIds = []) {
+  const { ownerId, attendeeIds, space } = await getBooking(tx, id);
+  await lockPeople(tx, isBlock(space) ? [ownerId, ...attendeeIds, ...joiningIds] : [ownerId]);
+  if (isBlock(space)) await lockHeldDesks(tx, id);
   const [row] = await lockOne(tx.db, { id, orgId: tx.orgId });
   if (!row) throw notFound('booking');
   return presentBooking(row);
 }
 
-export async function lockOwnBooking(tx, id) {
-  const booking = await lockBooking(tx, id);
+export async function lockOwnBooking(tx, id, joiningIds) {
+  const booking = await lockBooking(tx, id, joiningIds);
   if (booking.ownerId !== tx.caller.id) {
     throw forbidden('Only the person who made this booking can change it.');
   }

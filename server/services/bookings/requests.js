@@ -1,11 +1,16 @@
 import { hash } from 'node:crypto';
-import { Refusal, forbidden } from '@hereabouts/domain/refusal';
+import { isBlock } from '@hereabouts/domain/bookingRules';
+import { Refusal } from '@hereabouts/domain/refusal';
 import { eq } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
-import { lockPeople, lockSpaces } from '../locks.js';
+import { lockPeople } from '../locks.js';
+import { findBlockDeskIds } from '../spaces.js';
+import { checkInAsCaller } from './checkIn.js';
+import { findOwnDesk } from './detail.js';
 import { placeBooking } from './place.js';
+import { placeBlock } from './placeBlock.js';
 import { getBooking, lockOwnBooking } from './read.js';
 
 const selectRequestHash = prepared('booking_request_hash', (db) =>
@@ -26,24 +31,38 @@ export function createBooking(ctx, { cancelBookings, ...fields }) {
   const request = { ...fields, ownerId: ctx.caller.id };
   const requestHash = hashRequest(request);
   return change(ctx, async (tx) => {
+    const deskIds = await findBlockDeskIds(tx, request.spaceId);
+    const team = deskIds ? (request.attendeeIds ?? []) : [];
     // The lock makes a retry wait for its first attempt, so it finds that booking.
-    await lockPeople(tx, [request.ownerId]);
+    await lockPeople(tx, [request.ownerId, ...team]);
     const [earlier] = request.id ? await selectRequestHash(tx.db, request) : [];
     if (earlier?.requestHash === requestHash) return getBooking(tx, request.id);
     if (earlier)
       throw new Refusal('id_in_use', 'That request was already used for another booking.');
 
-    const [space] = await lockSpaces(tx, [request.spaceId]);
-    if (space.type === 'team_block' && ctx.caller.role !== 'lead') {
-      throw forbidden('Only team leads can book a team block.');
-    }
-    return placeBooking(tx, { ...request, requestHash }, { cancelBookings });
+    const place = deskIds ? placeBlock : placeBooking;
+    return place(tx, { ...request, requestHash }, { deskIds, cancelBookings });
   });
 }
 
 export function editBooking(ctx, id, { cancelBookings, ...fields }) {
   return change(ctx, async (tx) => {
-    const previous = await lockOwnBooking(tx, id);
-    return placeBooking(tx, { ...previous, ...fields }, { previous, cancelBookings });
+    const previous = await lockOwnBooking(tx, id, fields.attendeeIds);
+    if (previous.blockBookingId) {
+      throw new Refusal(
+        'part_of_block',
+        'This desk is part of a team block, which its lead changes as a whole.',
+      );
+    }
+    const request = { ...previous, ...fields };
+    if (!isBlock(previous.space)) return placeBooking(tx, request, { previous, cancelBookings });
+    const deskIds = (await findBlockDeskIds(tx, request.spaceId)) ?? [];
+    return placeBlock(tx, request, { deskIds, previous, cancelBookings });
   });
+}
+
+/** Checking in to a team block checks in to the caller's own desk in it. */
+export async function checkInToBooking(ctx, id, request) {
+  const desk = await findOwnDesk(ctx, id);
+  return checkInAsCaller(ctx, desk?.id ?? id, request);
 }

@@ -1,19 +1,29 @@
 import { timeIn } from '@hereabouts/domain/time';
 import { and, eq, inArray, lte, or, sql } from 'drizzle-orm';
-import { bookings } from '../../db/schema/bookings.js';
+import { alias } from 'drizzle-orm/pg-core';
+import { bookings, holdsSpace } from '../../db/schema/bookings.js';
 import { bookingPolicies } from '../../db/schema/workplace.js';
 import { change } from '../change.js';
 import { announce } from './announce.js';
+import { followDesks } from './followDesks.js';
 import { presentBooking, selectBookings } from './read.js';
 
 const BATCH = 500;
 
 const graceEnd = sql`${bookings.startAt} + make_interval(mins => ${bookingPolicies.checkInGraceMin})`;
 
+// Nobody checks in to a team block itself, so it is no no-show while any of its desks is held.
+const desks = alias(bookings, 'desks');
+const holdsNoDesks = sql`not exists (select from ${bookings} desks where ${desks.blockBookingId} = ${bookings.id} and ${holdsSpace(desks)})`;
+
 const RELEASE = {
   state: 'released',
   isDue: (now) =>
-    and(eq(bookings.state, 'booked'), or(lte(graceEnd, now), lte(bookings.endAt, now))),
+    and(
+      eq(bookings.state, 'booked'),
+      or(lte(graceEnd, now), lte(bookings.endAt, now)),
+      holdsNoDesks,
+    ),
   announcement: ({ checkInClosesAt, site }) => ({
     reason: `Nobody checked in by ${timeIn(checkInClosesAt, site.timezone)}.`,
   }),
@@ -42,6 +52,7 @@ async function settleBatch(tx, { state, isDue, announcement }) {
     );
   for (const booking of rows.map(presentBooking))
     announce(tx, state, booking, announcement(booking));
+  await followDesks(tx, rows, state);
   return rows.length;
 }
 

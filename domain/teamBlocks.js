@@ -1,0 +1,52 @@
+import { isOpenTo } from './bookingRules.js';
+import { HOLDING_STATES } from './model.js';
+import { Refusal, forbidden } from './refusal.js';
+
+export const blockRoleRefusal = ({ role }) =>
+  role === 'lead' ? null : forbidden('Only team leads can book a team block.');
+
+/**
+ * Gives each seat, `{ ownerId, spaceId? }`, that has no desk yet one of the `free` desks: the one
+ * assigned to that person, else the first. A seat is left without one when they run out.
+ */
+export function shareOutDesks(seats, free) {
+  const used = new Set(seats.map(({ spaceId }) => spaceId));
+  return seats.map((seat) => {
+    if (seat.spaceId) return seat;
+    const open = free.filter((desk) => !used.has(desk.id) && isOpenTo(desk, seat.ownerId));
+    const desk = open.find(({ assignedUserId }) => assignedUserId) ?? open[0];
+    used.add(desk?.id);
+    return { ...seat, spaceId: desk?.id };
+  });
+}
+
+// All that a lead learns of why a colleague cannot join: never a desk or a kind of leave.
+const OBSTACLES = {
+  day_off: { code: 'day_off', words: 'is off at that time' },
+  second_desk: { code: 'second_desk', words: 'already has a desk at that time' },
+  confirm_cancellation: { code: 'other_site', words: 'has a booking at another site that day' },
+};
+
+export const isPersonalObstacle = (error) => error instanceof Refusal && error.code in OBSTACLES;
+
+/** Names everyone who cannot join. Each of `obstacles` is `{ person, code }`. */
+export function attendeesRefusal(obstacles) {
+  if (obstacles.length === 0) return null;
+  return new Refusal(
+    OBSTACLES[obstacles[0].code].code,
+    obstacles.map(({ person, code }) => `${person.name} ${OBSTACLES[code].words}.`).join(' '),
+    { attendeeIds: obstacles.map(({ person }) => person.id) },
+  );
+}
+
+/**
+ * A block's booking follows its desks: whoever gave theirs up or lost it drops out, and it ends
+ * with the last of them, which ended in `lastState`.
+ */
+export function blockAfter(block, desks, lastState) {
+  const holds = ({ state }) => HOLDING_STATES.includes(state);
+  const came = ({ state }) => state === 'completed';
+  if (!desks.some(holds)) return { state: desks.some(came) ? 'completed' : lastState };
+  const staying = desks.filter((desk) => holds(desk) || came(desk)).map(({ ownerId }) => ownerId);
+  return { attendeeIds: block.attendeeIds.filter((id) => staying.includes(id)) };
+}
