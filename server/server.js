@@ -19,10 +19,17 @@ async function drain(http) {
   clearTimeout(deadline);
 }
 
+export const systemClock = { now: () => new Date() };
+
+export const prepareDatabase = (db) => migrateDatabase(db).catch((error) => {
+      const { message, code } = error.cause ?? error;
+      throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
+    });
+
 /** Migrates, serves and runs the jobs. Everything but `settings` has its production default. */
 export async function startServer({
   settings,
-  clock = { now: () => new Date() },
+  clock = systemClock,
   logger = pino({ level: settings.logLevel }),
   sms,
   jobs = recurringJobs,
@@ -36,10 +43,7 @@ export async function startServer({
   }
 
   try {
-    await migrateDatabase(db).catch((error) => {
-      const { message, code } = error.cause ?? error;
-      throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
-    });
+    await prepareDatabase(db);
     if (jobs.length > 0) stops.push((await startScheduler(deps, jobs)).stop);
 
     const http = createServer(createHandler(deps));

@@ -1,12 +1,13 @@
-import { and, count, or, sql } from 'drizzle-orm';
+import { count, or, sql } from 'drizzle-orm';
 import { queryPage } from './paging.js';
+import { holdsWords } from './wordSearch.js';
 
-/** Each word of `q` is in one of the columns, whatever its case and accents. */
-export function matching(q, ...columns) {
-  const holds = (word) => (column) =>
-    sql`searchable(${column}) like '%' || regexp_replace(searchable(${word}), '([\\\\%_])', '\\\\\\1', 'g') || '%'`;
-  return and(...(q?.match(/\S+/g) ?? []).map((word) => or(...columns.map(holds(word)))));
-}
+/** One of the columns holds every word of `q`. With no `q`, every row matches. */
+export const matching = (q, ...columns) =>
+  q ? or(...columns.map((column) => holdsWords(column, q))) : undefined;
+
+/** For sorting names without regard to case or accents. */
+export const alphabetical = (column) => sql`searchable(${column})`;
 
 /**
  * One page of a console table, with the `total` of all pages. `sorts` gives the columns behind

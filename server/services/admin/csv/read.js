@@ -1,0 +1,96 @@
+import { Refusal } from '@hereabouts/domain/refusal';
+import { MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
+import { counted, listed } from '@hereabouts/domain/wording';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import { withoutFormulaGuard } from './formulas.js';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const HEADER_WITHIN_ROWS = 50;
+const MAX_LISTED_ROWS = 1000;
+// How a zip (.xlsx, .ods, .numbers) and an old .xls begin.
+const WORKBOOKS = ['504b0304', 'd0cf11e0'];
+
+const badFile = (message, row = 1) => new Refusal('bad_file', message, { rows: [{ row, message }] });
+
+function decode(bytes) {
+  // A list of names is too little to tell one 8-bit code page from the next.
+  const unicode = chardet.analyse(bytes).find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
+  return iconv.decode(bytes, unicode?.name ?? 'windows-1252').replace(/\r\n?/g, '\n');
+}
+
+/** The header is the first row that names every required column. It also settles the separator. */
+function findHeader(text, { schema, aliases = {} }) {
+  const names = Object.keys(schema.shape);
+  const known = new Map([...names.map((name) => [name.toLowerCase(), name]), ...Object.entries(aliases)]);
+  const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
+  for (const delimiter of SEPARATORS) {
+    const { data } = Papa.parse(text, { delimiter, preview: HEADER_WITHIN_ROWS, fastMode: false });
+    for (const [index, titles] of data.entries()) {
+      const fields = titles.map((title) => known.get(title.toLowerCase().replace(/[^\p{L}\d]/gu, '')));
+      if (required.every((name) => fields.includes(name))) return { delimiter, index, titles, fields };
+    }
+  }
+  throw badFile(`The file needs a header row with the columns ${listed(required)}.`);
+}
+
+function readRow(cells, { fields }, schema) {
+  if (cells.slice(fields.length).some(Boolean)) {
+    return { problem: 'This row has more cells than the header. Put quotes around a value that holds a comma.' };
+  }
+  if (cells.some((cell, column) => fields[column] && cell.includes('\uFFFD'))) {
+    return { problem: "This row has a character that can't be read. Save the file as CSV UTF-8." };
+  }
+  const given = Object.fromEntries(
+    cells.flatMap((cell, column) => (cell && fields[column] ? [[fields[column], withoutFormulaGuard(cell)]] : [])),
+  );
+  const { data, error } = schema.safeParse(given);
+  if (!error) return { values: data };
+  const explain = ({ path: [field], message }) =>
+    given[field] ? `"${given[field].slice(0, 60)}": ${message}` : message;
+  return { problem: error.issues.map(explain).join(' ') };
+}
+
+/**
+ * Reads a CSV file as spreadsheets save it, or refuses it and names its bad rows. `schema` is the
+ * zod object of one row, `aliases` maps other headers (lower case, letters only) to its fields, and
+ * `check(values, row)` gives a message for a row that is well formed but cannot be taken.
+ * Gives `{ rows, ignoredColumns }`. Rows are numbered as a spreadsheet shows them.
+ */
+export function readCsv(bytes, format) {
+  if (WORKBOOKS.includes(bytes.toString('hex', 0, 4))) {
+    throw badFile('This is a workbook. Save it as CSV, and choose that file.');
+  }
+  const text = decode(bytes);
+  const header = findHeader(text, format);
+  const { delimiter, index, titles, fields } = header;
+  const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
+  if (repeated) throw badFile(`The file has two columns for ${repeated}. Keep one.`, index + 1);
+
+  const rows = [];
+  const bad = [];
+  let row = 0;
+  Papa.parse(text, {
+    delimiter,
+    step({ data, errors }, parser) {
+      row += 1;
+      const cells = data.map((cell) => cell.trim());
+      if (row <= index + 1 || !cells.some(Boolean)) return;
+      if (rows.length === MAX_IMPORT_ROWS) {
+        throw badFile(`A file can hold ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split this one.`, row);
+      }
+      const { values, problem } =
+        errors.length > 0 ? { problem: 'A quotation mark in this row is out of place or never closed.' } : readRow(cells, header, format.schema);
+      const message = problem ?? format.check?.(values, row);
+      if (message) bad.push({ row, message });
+      else rows.push({ row, ...values });
+      if (bad.length === MAX_LISTED_ROWS) parser.abort();
+    },
+  });
+  if (bad.length > 0) {
+    const many = `${bad.length === MAX_LISTED_ROWS ? 'at least ' : ''}${counted(bad.length, 'row')}`;
+    throw new Refusal('bad_rows', `Nothing was imported. Fix ${many} and try again.`, { rows: bad });
+  }
+  return { rows, ignoredColumns: titles.filter((title, column) => title.trim() && !fields[column]).slice(0, 50) };
+}

@@ -1,0 +1,54 @@
+import { dateIn } from '@hereabouts/domain/time';
+import { and, eq, gte, or } from 'drizzle-orm';
+import { deviceTokens } from '../../../db/schema/notices.js';
+import { users } from '../../../db/schema/people.js';
+import { dayPlans } from '../../../db/schema/schedule.js';
+import { signInTokens } from '../../../db/schema/signIn.js';
+import { spaces } from '../../../db/schema/workplace.js';
+import { endBooking, requireConsent } from '../../bookings/end.js';
+import { listHeldBy } from '../../bookings/read.js';
+import { setDayPlan } from '../../dayPlans/set.js';
+import { lockPeople } from '../../locks.js';
+import { listSites } from '../../sites.js';
+import { getPerson } from './list.js';
+import { requireAnAdmin, rosterChange } from './roster.js';
+
+/** Office days that nobody will come to must not count against a site's capacity. */
+async function freeOfficeDays(tx, person) {
+  const fromToday = (await listSites(tx)).map(({ id, timezone }) =>
+    and(eq(dayPlans.siteId, id), gte(dayPlans.date, dateIn(tx.now, timezone))),
+  );
+  const plans = await tx.db
+    .select()
+    .from(dayPlans)
+    .where(and(eq(dayPlans.userId, person.id), eq(dayPlans.status, 'office'), or(...fromToday)))
+    .orderBy(dayPlans.date);
+  for (const plan of plans) await setDayPlan(tx, person, { ...plan, confirmed: true }, { status: 'remote' });
+}
+
+export const deactivatePerson = (ctx, id, { cancelBookings }) =>
+  rosterChange(ctx, async (tx) => {
+    const [person] = await lockPeople(tx, [id]);
+    if (!person.active) return getPerson(tx, id);
+    await tx.db.update(users).set({ active: false }).where(eq(users.id, id));
+    await requireAnAdmin(tx);
+
+    const held = await listHeldBy(tx, id);
+    requireConsent(held, cancelBookings);
+    for (const booking of held) await endBooking(tx, booking);
+    await tx.db.update(spaces).set({ assignedUserId: null }).where(and(eq(spaces.orgId, tx.orgId), eq(spaces.assignedUserId, id)));
+    await freeOfficeDays(tx, person);
+    for (const table of [signInTokens, deviceTokens]) await tx.db.delete(table).where(eq(table.userId, id));
+    tx.log('person.deactivated', { personId: id, summary: 'Can no longer sign in' });
+    return getPerson(tx, id);
+  });
+
+export const reactivatePerson = (ctx, id) =>
+  rosterChange(ctx, async (tx) => {
+    const [person] = await lockPeople(tx, [id]);
+    if (!person.active) {
+      await tx.db.update(users).set({ active: true }).where(eq(users.id, id));
+      tx.log('person.reactivated', { personId: id, summary: 'Can sign in again' });
+    }
+    return getPerson(tx, id);
+  });
