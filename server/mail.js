@@ -4,7 +4,7 @@ import nodemailer from 'nodemailer';
 // Below the app's own timeout, so that the person gets our message and not a dropped call.
 const TIMEOUT_MS = 7000;
 
-/** The mail interface: `send({ to, subject, text })`. Plain text only, so nothing can be injected. */
+/** The mail interface: `send({ to, subject, text, attachments? })`. No HTML, so none can be injected. */
 export function createMailer({ smtpUrl, mailFrom }, logger) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
@@ -13,9 +13,9 @@ export function createMailer({ smtpUrl, mailFrom }, logger) {
     socketTimeout: TIMEOUT_MS,
   });
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, attachments }) {
       try {
-        await transport.sendMail({ from: mailFrom, to, subject, text });
+        await transport.sendMail({ from: mailFrom, to, subject, text, attachments });
       } catch ({ code, responseCode }) {
         logger.error({ code, responseCode }, 'could not send mail');
         throw new Refusal(
