@@ -1,4 +1,5 @@
 import { StackActions, useLinkProps } from '@react-navigation/native';
+import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Touchable } from '../../../component/common/Touchable';
 
@@ -6,8 +7,12 @@ import { Touchable } from '../../../component/common/Touchable';
 export function PageLink({ to, params, label, children, ...rest }) {
   const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
   return (
-    <Touchable label={label} {...link} {...rest}>
-      {children ?? <AppText variant="label" color="action" numberOfLines={1}>{label}</AppText>}
+    <Touchable label={label} style={styles.link} {...link} {...rest}>
+      {children ?? <AppText variant="control" color="action" numberOfLines={1}>{label}</AppText>}
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+ link: { flexShrink: 1, justifyContent: 'center', minHeight: theme.target },
+}));

@@ -7,6 +7,8 @@ export const radio = named('radio');
 export const checkbox = named('checkbox');
 export const heading = named('heading');
 export const dialog = named('dialog');
+export const link = named('link');
+export const tableRow = (scope, words) => scope.getByRole('row').filter({ hasText: words });
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
 export const text = (scope, words) =>
@@ -23,4 +25,10 @@ export async function signIn(page, mailCatcher, email) {
   await askForCode(page, email);
   await heading(page, 'Enter your code').waitFor();
   await field(page, 'Sign-in code').fill(latestCode(mailCatcher, email));
+}
+
+/** Presses the button `label`, and answers the file chooser that it opens. */
+export async function chooseFile(page, label, name, content) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }

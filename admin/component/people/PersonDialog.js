@@ -1,0 +1,43 @@
+import { personFields } from '@hereabouts/domain/schemas/roster';
+import { AppText } from '../../../component/common/AppText';
+import { ChipGroup } from '../../../component/common/Chip';
+import { Field } from '../../../component/common/Field';
+import { useSavePerson } from '../../hooks/useRoster';
+import { FormDialog, TextField } from '../common/FormDialog';
+import { ROLE_LOOKS } from './roles';
+import { TeamLookup } from './RosterLookups';
+
+const NEWCOMER = { name: '', email: '', role: 'employee', teamId: null };
+const ROLE_OPTIONS = Object.entries(ROLE_LOOKS).map(([value, { label }]) => ({ value, label }));
+
+function RoleChoice({ label, value, onChange }) {
+  return (
+    <>
+      <ChipGroup label={label} options={ROLE_OPTIONS} value={value} onChange={onChange} />
+      <AppText variant="caption" color="textMuted">{ROLE_LOOKS[value].about}</AppText>
+    </>
+  );
+}
+
+export function PersonDialog({ person = NEWCOMER, onClose }) {
+  const { id, name, email, phone, role, teamId, team } = person;
+  return (
+    <FormDialog
+      title={id ? `Edit ${name}` : 'Add a person'}
+      schema={personFields}
+      values={{ name, email, phone: phone ?? '', role, teamId }}
+      save={useSavePerson(id)}
+      onClose={onClose}
+    >
+      {({ control }) => (
+        <>
+          <TextField name="name" label="Full name" autoComplete="off" autoFocus />
+          <TextField name="email" label="Work e-mail" inputMode="email" autoComplete="off" />
+          <TextField name="phone" label="Phone (optional)" inputMode="tel" autoComplete="off" placeholder="For sign-in codes, with its country code" />
+          <Field control={control} name="teamId" as={TeamLookup} label="Team" firstName={team} />
+          <Field titled control={control} name="role" as={RoleChoice} label="Role" />
+        </>
+      )}
+    </FormDialog>
+  );
+}

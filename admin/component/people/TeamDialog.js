@@ -1,0 +1,22 @@
+import { teamFields } from '@hereabouts/domain/schemas/roster';
+import { AppText } from '../../../component/common/AppText';
+import { Field } from '../../../component/common/Field';
+import { useSaveTeam } from '../../hooks/useRoster';
+import { FormDialog, TextField } from '../common/FormDialog';
+import { PersonLookup } from './RosterLookups';
+
+export function TeamDialog({ team: { id, name = '', leadId = null, lead }, onClose }) {
+  return (
+    <FormDialog title={id ? `Edit ${name}` : 'Add a team'} schema={teamFields} values={{ name, leadId }} save={useSaveTeam(id)} onClose={onClose}>
+      {({ control }) => (
+        <>
+          <TextField name="name" label="Name" autoComplete="off" autoFocus />
+          <Field control={control} name="leadId" as={PersonLookup} label="Lead" firstName={lead} />
+          <AppText variant="caption" color="textMuted">
+            The lead approves time off for the team. Without one, the admins do. An employee chosen here becomes a team lead.
+          </AppText>
+        </>
+      )}
+    </FormDialog>
+  );
+}
