@@ -42,7 +42,11 @@ const zones = [
   forbid('hooks', ['component', 'screens'], 'Hooks draw nothing.'),
   forbid('component', 'screens', 'Screens compose components.'),
   forbid(['component', 'screens'], 'api', 'Call the API through a hook.'),
-  forbid(['admin/component', 'admin/screens'], ['api', 'admin/api'], 'Call the API through a hook.'),
+  forbid(
+    ['admin/component', 'admin/screens'],
+    ['api', 'admin/api'],
+    'Call the API through a hook.',
+  ),
   forbid('server/routes', 'server/db', 'Routes go through a service.'),
   forbid('server/services', 'server/routes', 'Services know nothing of routes.'),
   forbid('server/db', ['server/routes', 'server/services'], 'db/ is the lowest layer.'),

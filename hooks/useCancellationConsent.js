@@ -14,14 +14,14 @@ export function cancellationQuestion(bookings) {
 }
 
 /** Wraps a call that may cancel bookings: asks, then sends it again. Gives null on a no. */
-export function useCancellationConsent(send) {
+export function useCancellationConsent(send, question = cancellationQuestion) {
   const confirm = useConfirm();
   return async (request) => {
     try {
       return await send(request);
     } catch (error) {
       if (error.code !== 'confirm_cancellation') throw error;
-      const agreed = await confirm(cancellationQuestion(error.bookings));
+      const agreed = await confirm(question(error.bookings));
       return agreed ? send({ ...request, cancelBookings: true }) : null;
     }
   };

@@ -21,10 +21,11 @@ async function drain(http) {
 
 export const systemClock = { now: () => new Date() };
 
-export const prepareDatabase = (db) => migrateDatabase(db).catch((error) => {
-      const { message, code } = error.cause ?? error;
-      throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
-    });
+export const prepareDatabase = (db) =>
+  migrateDatabase(db).catch((error) => {
+    const { message, code } = error.cause ?? error;
+    throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
+  });
 
 /** Migrates, serves and runs the jobs. Everything but `settings` has its production default. */
 export async function startServer({

@@ -5,7 +5,8 @@ export const fetchPeople = (params) => http.get('/admin/people', { params });
 export const fetchPerson = (id) => http.get(`/admin/people/${encodeURIComponent(id)}`);
 export const postPerson = (fields) => http.post('/admin/people', fields);
 export const patchPerson = (id, fields) => http.patch(`/admin/people/${id}`, fields);
-export const postDeactivation = ({ id, ...body }) => http.post(`/admin/people/${id}/deactivate`, body);
+export const postDeactivation = ({ id, ...body }) =>
+  http.post(`/admin/people/${id}/deactivate`, body);
 export const postReactivation = (id) => http.post(`/admin/people/${id}/reactivate`);
 export const fetchPersonalData = (id) => fetchFile(`/admin/people/${id}/data`);
 export const postDataMail = (id) => http.post(`/admin/people/${id}/data/mail`);

@@ -9,7 +9,10 @@ function affectedQuestion(bookings) {
   return {
     title: `Cancel ${counted(bookings.length, 'booking')}?`,
     message: `This affects ${counted(people.size, 'person', 'people')}.`,
-    lines: [...bookings.slice(0, MAX_LISTED).map(bookingLine), ...(unlisted > 0 ? [`and ${unlisted} more`] : [])],
+    lines: [
+      ...bookings.slice(0, MAX_LISTED).map(bookingLine),
+      ...(unlisted > 0 ? [`and ${unlisted} more`] : []),
+    ],
     confirmLabel: 'Cancel and continue',
     cancelLabel: 'Go back',
     danger: true,

@@ -7,20 +7,26 @@ import { pickFile, saveFile } from '../utils/files';
 export const useDownload = (name, fetchBytes) =>
   useChange(async () => saveFile(name, await fetchBytes()), { stale: [] });
 
-export const useExport = (kind, params) => useDownload(`${kind}.csv`, () => fetchExport(kind, params));
+export const useExport = (kind, params) =>
+  useDownload(`${kind}.csv`, () => fetchExport(kind, params));
 
-export const useTemplate = (kind, params) => useDownload(`${kind}-template.csv`, () => fetchTemplate(kind, params));
+export const useTemplate = (kind, params) =>
+  useDownload(`${kind}-template.csv`, () => fetchTemplate(kind, params));
 
 /** `choose` picks a file and previews it, and `commit` imports it. `sent` runs from 0 to 1. */
 export function useImport(kind, { params, stale }) {
   const [sent, setSent] = useState(0);
   function send(bytes, dryRun) {
     setSent(0);
-    return postImport(kind, bytes, { params: { ...params, dryRun }, onUploadProgress: ({ progress }) => setSent(progress) });
+    return postImport(kind, bytes, {
+      params: { ...params, dryRun },
+      onUploadProgress: ({ progress }) => setSent(progress),
+    });
   }
 
   async function tryOut(file) {
-    if (file.size > MAX_IMPORT_MB * 2 ** 20) throw new Error(`That file is too large. The limit is ${MAX_IMPORT_MB} MB.`);
+    if (file.size > MAX_IMPORT_MB * 2 ** 20)
+      throw new Error(`That file is too large. The limit is ${MAX_IMPORT_MB} MB.`);
     // Read once, so that what is imported is what was previewed, even if the file is saved again.
     const bytes = await file.arrayBuffer();
     return { bytes, report: await send(bytes, true) };

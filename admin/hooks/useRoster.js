@@ -11,17 +11,29 @@ export const ROSTER_DATA = ['roster', 'account'];
 const useRosterChange = (send, options) => useChange(send, { stale: ROSTER_DATA, ...options });
 
 const useMatches = (kind, fetchPage, q) =>
-  useQuery({ queryKey: ['roster', kind, 'matches', q], queryFn: () => fetchPage({ q, limit: 6 }), placeholderData: keepPreviousData });
+  useQuery({
+    queryKey: ['roster', kind, 'matches', q],
+    queryFn: () => fetchPage({ q, limit: 6 }),
+    placeholderData: keepPreviousData,
+  });
 
 export const usePeopleTable = () =>
-  useTable(['roster', 'people'], api.fetchPeople, { sort: 'name', show: 'active', teamId: undefined });
+  useTable(['roster', 'people'], api.fetchPeople, {
+    sort: 'name',
+    show: 'active',
+    teamId: undefined,
+  });
 
 export const useMatchingPeople = (q) => useMatches('people', api.fetchPeople, q);
 
-export const usePerson = (id) => useQuery({ queryKey: ['roster', 'person', id], queryFn: () => api.fetchPerson(id) });
+export const usePerson = (id) =>
+  useQuery({ queryKey: ['roster', 'person', id], queryFn: () => api.fetchPerson(id) });
 
 export const useSavePerson = (id) =>
-  useRosterChange(id ? (fields) => api.patchPerson(id, fields) : api.postPerson, { inline: true, done: id ? 'Saved' : 'Person added' });
+  useRosterChange(id ? (fields) => api.patchPerson(id, fields) : api.postPerson, {
+    inline: true,
+    done: id ? 'Saved' : 'Person added',
+  });
 
 export function useDeactivate() {
   return useRosterChange(useAffectedConsent(api.postDeactivation), { done: 'Deactivated' });
@@ -29,7 +41,8 @@ export function useDeactivate() {
 
 export const useReactivate = () => useRosterChange(api.postReactivation, { done: 'Reactivated' });
 
-export const useDownloadData = ({ id, email }) => useDownload(`${email}.json`, () => api.fetchPersonalData(id));
+export const useDownloadData = ({ id, email }) =>
+  useDownload(`${email}.json`, () => api.fetchPersonalData(id));
 
 export const useMailData = () => useChange(api.postDataMail, { stale: [], done: 'Copy sent' });
 
@@ -39,9 +52,13 @@ export const useTeamsTable = () => useTable(['roster', 'teams'], api.fetchTeams,
 
 export const useMatchingTeams = (q) => useMatches('teams', api.fetchTeams, q);
 
-export const useTeam = (id) => useQuery({ queryKey: ['roster', 'team', id], queryFn: () => api.fetchTeam(id) });
+export const useTeam = (id) =>
+  useQuery({ queryKey: ['roster', 'team', id], queryFn: () => api.fetchTeam(id) });
 
 export const useSaveTeam = (id) =>
-  useRosterChange(id ? (fields) => api.patchTeam(id, fields) : api.postTeam, { inline: true, done: id ? 'Saved' : 'Team added' });
+  useRosterChange(id ? (fields) => api.patchTeam(id, fields) : api.postTeam, {
+    inline: true,
+    done: id ? 'Saved' : 'Team added',
+  });
 
 export const useDeleteTeam = () => useRosterChange(api.deleteTeam, { done: 'Team deleted' });

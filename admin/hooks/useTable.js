@@ -18,7 +18,9 @@ export function useTable(key, fetchPage, defaults = {}) {
   const { sort: firstSort, order: firstOrder = 'asc', ...firstFilters } = defaults;
   const { q, sort = firstSort, order = firstOrder } = params;
   const names = Object.keys(firstFilters);
-  const filters = Object.fromEntries(names.map((name) => [name, params[name] ?? firstFilters[name]]));
+  const filters = Object.fromEntries(
+    names.map((name) => [name, params[name] ?? firstFilters[name]]),
+  );
   const page = Math.max(1, Number.parseInt(params.page, 10) || 1);
 
   const request = { ...filters, q, sort, order, limit: PAGE_SIZE, cursor: (page - 1) * PAGE_SIZE };
@@ -57,7 +59,8 @@ export function useTable(key, fetchPage, defaults = {}) {
     type: setDraft,
     sort,
     order,
-    sortBy: (next) => filter({ sort: next, order: next === sort && order === 'asc' ? 'desc' : 'asc' }),
+    sortBy: (next) =>
+      filter({ sort: next, order: next === sort && order === 'asc' ? 'desc' : 'asc' }),
     page,
     lastPage,
     turnTo: (next) => setParams(pageParam(next)),

@@ -17,9 +17,16 @@ const MENU = PAGES.filter((page) => page.icon);
 function MenuItem({ page: { name, title, icon }, selected }) {
   const color = selected ? 'onHero' : 'onHeroSoft';
   return (
-    <PageLink to={name} label={title} aria-current={selected ? 'page' : undefined} style={styles.item(selected)}>
+    <PageLink
+      to={name}
+      label={title}
+      aria-current={selected ? 'page' : undefined}
+      style={styles.item(selected)}
+    >
       <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-      <AppText variant="control" color={color}>{title}</AppText>
+      <AppText variant="control" color={color}>
+        {title}
+      </AppText>
     </PageLink>
   );
 }
@@ -35,7 +42,11 @@ export function ConsoleFrame({ current, children }) {
         <HeroBackdrop />
         <Row gap={10} style={wide && styles.brand}>
           <Logo size={36} />
-          {wide && <AppText variant="subtitle" color="onHero">Hereabouts</AppText>}
+          {wide && (
+            <AppText variant="subtitle" color="onHero">
+              Hereabouts
+            </AppText>
+          )}
         </Row>
         <ScrollView horizontal={!wide}>
           <View style={styles.menu(wide)}>
@@ -47,8 +58,12 @@ export function ConsoleFrame({ current, children }) {
         <Row gap={8}>
           {wide && (
             <Stack fill gap={0} style={styles.account}>
-              <AppText variant="label" color="onHero" numberOfLines={1}>{user.name}</AppText>
-              <AppText variant="caption" color="onHeroSoft" numberOfLines={1}>{organisation.name}</AppText>
+              <AppText variant="label" color="onHero" numberOfLines={1}>
+                {user.name}
+              </AppText>
+              <AppText variant="caption" color="onHeroSoft" numberOfLines={1}>
+                {organisation.name}
+              </AppText>
             </Stack>
           )}
           <IconButton label="Sign out" icon="log-out-outline" kind="glass" onPress={signOut} />

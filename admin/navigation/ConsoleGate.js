@@ -64,7 +64,13 @@ export function ConsoleGate() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  ground: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: theme.gutter, backgroundColor: theme.colors.background },
+  ground: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: theme.gutter,
+    backgroundColor: theme.colors.background,
+  },
   door: {
     flex: 1,
     width: '100%',

@@ -1,4 +1,8 @@
-import { StackRouter, createNavigatorFactory, useNavigationBuilder } from '@react-navigation/native';
+import {
+  StackRouter,
+  createNavigatorFactory,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { Fragment, useMemo } from 'react';
 import { ThemedNavigation } from '../../navigation/ThemedNavigation';
 import { ConsoleFrame } from './ConsoleFrame';
@@ -11,7 +15,11 @@ function TopPage({ menu, ...options }) {
   const page = <Fragment key={key}>{descriptors[key].render()}</Fragment>;
   return (
     <NavigationContent>
-      {menu ? <ConsoleFrame current={descriptors[key].options.under ?? name}>{page}</ConsoleFrame> : page}
+      {menu ? (
+        <ConsoleFrame current={descriptors[key].options.under ?? name}>{page}</ConsoleFrame>
+      ) : (
+        page
+      )}
     </NavigationContent>
   );
 }

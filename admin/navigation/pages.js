@@ -13,9 +13,22 @@ import workplace from './areas/workplace';
  * names the menu page that it is `under`. With `withoutSignIn`, it also opens for someone who is
  * not signed in, with no menu. The console opens on the first.
  */
-export const PAGES = [overview, sites, people, bookings, timeOff, workplace, reception, activity, settings].flat();
+export const PAGES = [
+  overview,
+  sites,
+  people,
+  bookings,
+  timeOff,
+  workplace,
+  reception,
+  activity,
+  settings,
+].flat();
 
 export const linkingFor = (pages) => ({
   prefixes: [],
-  config: { path: 'admin', screens: Object.fromEntries(pages.map(({ name, path }) => [name, path])) },
+  config: {
+    path: 'admin',
+    screens: Object.fromEntries(pages.map(({ name, path }) => [name, path])),
+  },
 });

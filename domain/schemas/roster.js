@@ -27,7 +27,12 @@ export const personEdit = personFields.partial();
 export const personRow = z.object({
   name: z.string('Enter a name.').pipe(name),
   email,
-  role: z.string().toLowerCase().overwrite((word) => word.replace('team lead', 'lead')).pipe(role).optional(),
+  role: z
+    .string()
+    .toLowerCase()
+    .overwrite((word) => word.replace('team lead', 'lead'))
+    .pipe(role)
+    .optional(),
   team: name.optional(),
   phone: phone.optional(),
 });

@@ -2,7 +2,13 @@ import { email, name } from '@hereabouts/domain/schemas/common';
 import { isTimezone } from '@hereabouts/domain/time';
 import { counted } from '@hereabouts/domain/wording';
 import * as z from 'zod';
-import { appointAdmin, createOrganisation, listOrganisations, setDomains, setSubscription } from '../services/organisations.js';
+import {
+  appointAdmin,
+  createOrganisation,
+  listOrganisations,
+  setDomains,
+  setSubscription,
+} from '../services/organisations.js';
 
 const BAD_DOMAIN = 'Enter a domain such as acme.com.';
 const domain = z.string(BAD_DOMAIN).trim().toLowerCase().regex(z.regexes.domain, BAD_DOMAIN);
@@ -17,7 +23,8 @@ const domainOf = (address) => address.split('@')[1];
 /** Each has a zod schema for each of its `--options`, and `run` gives the text to print. */
 export const COMMANDS = {
   create: {
-    usage: '--name "Acme" --admin ada@acme.com --admin-name "Ada Byron"\n      [--domains acme.com,acme.org] [--timezone Europe/London]',
+    usage:
+      '--name "Acme" --admin ada@acme.com --admin-name "Ada Byron"\n      [--domains acme.com,acme.org] [--timezone Europe/London]',
     options: {
       name,
       admin: email,
@@ -40,7 +47,12 @@ export const COMMANDS = {
     options: {},
     async run(deps) {
       const lines = (await listOrganisations(deps)).map((each) =>
-        [each.name, each.emailDomains.join(','), counted(each.people, 'person', 'people'), `subscription ${each.subscriptionActive ? 'on' : 'off'}`].join('\t'),
+        [
+          each.name,
+          each.emailDomains.join(','),
+          counted(each.people, 'person', 'people'),
+          `subscription ${each.subscriptionActive ? 'on' : 'off'}`,
+        ].join('\t'),
       );
       return lines.join('\n') || 'There are no organisations yet.';
     },

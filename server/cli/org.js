@@ -37,7 +37,10 @@ dotenv.config({ quiet: true });
 try {
   console.log(await run(process.argv.slice(2), process.env));
 } catch (error) {
-  const explained = error instanceof StartError || error instanceof Refusal || error.code?.startsWith('ERR_PARSE_ARGS');
+  const explained =
+    error instanceof StartError ||
+    error instanceof Refusal ||
+    error.code?.startsWith('ERR_PARSE_ARGS');
   if (!explained) throw error;
   console.error(error.message);
   process.exitCode = 1;

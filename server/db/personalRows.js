@@ -6,7 +6,9 @@ import { bookings } from './schema/bookings.js';
 import { favourites, users } from './schema/people.js';
 
 const folder = new URL('schema/', import.meta.url);
-const modules = await Promise.all((await readdir(folder)).map((file) => import(new URL(file, folder).href)));
+const modules = await Promise.all(
+  (await readdir(folder)).map((file) => import(new URL(file, folder).href)),
+);
 
 export const TABLES = modules.flatMap(Object.values).filter((value) => is(value, PgTable));
 
@@ -26,10 +28,20 @@ function ownedBy(table, id, visited = []) {
   const cascades = getTableConfig(table).foreignKeys.filter((key) => key.onDelete === 'cascade');
   return or(
     ...cascades.map((key) => {
-      const { columns: [column], foreignColumns: [target], foreignTable } = key.reference();
+      const {
+        columns: [column],
+        foreignColumns: [target],
+        foreignTable,
+      } = key.reference();
       const parent = ownedBy(foreignTable, id, [...visited, table]);
       if (!parent || OTHERS_DATA.includes(column)) return undefined;
-      return inArray(column, new QueryBuilder({ casing: 'snake_case' }).select({ target }).from(foreignTable).where(parent));
+      return inArray(
+        column,
+        new QueryBuilder({ casing: 'snake_case' })
+          .select({ target })
+          .from(foreignTable)
+          .where(parent),
+      );
     }),
   );
 }

@@ -14,7 +14,15 @@ export class FileReply {
   }
 }
 
+/** What a handler returns to send the browser elsewhere. */
+export class Redirect {
+  constructor(url) {
+    this.url = url;
+  }
+}
+
 async function contextFor(deps, access, bearer) {
+  if (typeof access === 'function') return access(deps, bearer);
   if (access === 'public' || access === 'bearer') return deps;
   const caller = await identify(deps, bearer);
   if (!ROLES_WITH_ACCESS[access].includes(caller.role)) {
@@ -49,6 +57,7 @@ function bodyReader({ upload }) {
 
 function reply(response, result) {
   if (result === undefined) return response.status(204).end();
+  if (result instanceof Redirect) return response.redirect(303, result.url);
   if (!(result instanceof FileReply)) return response.json(result);
   if (result.downloadAs) response.attachment(result.downloadAs);
   if (result.cacheControl) response.set('Cache-Control', result.cacheControl);
@@ -56,9 +65,10 @@ function reply(response, result) {
 }
 
 /**
- * Serves declared routes. `access` is "member" unless it says "lead", "admin", "public", or
- * "bearer", where the handler checks the bearer itself. `upload`, a size such as "10 MB", takes
- * the body as `bytes`. A handler sees only input that passed its zod schemas.
+ * Serves declared routes. `access` is "member" unless it says "lead", "admin", "public" or
+ * "bearer", where the handler checks the bearer itself, or is a function that turns the bearer
+ * into the context. `upload`, a size such as "10 MB", takes the body as `bytes`.
+ * A handler sees only input that passed its zod schemas.
  */
 export function serveRoutes(app, routes, deps) {
   for (const declared of routes) {

@@ -28,12 +28,21 @@ const asJson = (schema) => ({ 'application/json': { schema: jsonSchema(schema) }
 
 function parameters(place, object) {
   const { properties = {}, required = [] } = object ? jsonSchema(object) : {};
-  return Object.entries(properties).map(([name, schema]) => ({ name, in: place, required: place === 'path' || required.includes(name), schema }));
+  return Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: place,
+    required: place === 'path' || required.includes(name),
+    schema,
+  }));
 }
 
 function requestBody({ body, upload }) {
   if (upload) {
-    return { description: `The file's bytes, up to ${upload}`, required: true, content: { 'application/octet-stream': {} } };
+    return {
+      description: `The file's bytes, up to ${upload}`,
+      required: true,
+      content: { 'application/octet-stream': {} },
+    };
   }
   return body && { required: !body.safeParse({}).success, content: asJson(body) };
 }
@@ -42,12 +51,15 @@ function operation(declared, path) {
   const { summary, access = 'member', params, query } = declared;
   return {
     summary,
-    description: ACCESS[access],
+    description: ACCESS[typeof access === 'function' ? 'bearer' : access],
     tags: [path.split('/')[1]],
     security: access === 'public' ? [] : [{ bearer: [] }],
     parameters: [...parameters('path', params), ...parameters('query', query)],
     requestBody: requestBody(declared),
-    responses: { '2XX': { description: 'Done' }, default: { $ref: '#/components/responses/Refusal' } },
+    responses: {
+      '2XX': { description: 'Done' },
+      default: { $ref: '#/components/responses/Refusal' },
+    },
   };
 }
 

@@ -10,7 +10,10 @@ const isAtOneOf = (domains) => inArray(sql`split_part(${users.email}, '@', 2)`, 
 /** An address must lead to one organisation. The lock keeps two commands from taking one domain. */
 async function claimDomains({ db }, domains, ownId) {
   await db.execute(sql`select pg_advisory_xact_lock(hashtext('e-mail domains'))`);
-  const holders = await db.select().from(organisations).where(arrayOverlaps(organisations.emailDomains, domains));
+  const holders = await db
+    .select()
+    .from(organisations)
+    .where(arrayOverlaps(organisations.emailDomains, domains));
   const other = holders.find(({ id }) => id !== ownId);
   if (!other) return;
   const taken = domains.find((domain) => other.emailDomains.includes(domain));
@@ -23,7 +26,10 @@ async function putAdmin({ db }, organisation, { email, name }) {
   const [admin] = await db
     .insert(users)
     .values({ orgId: organisation.id, email, name, role: 'admin' })
-    .onConflictDoUpdate({ target: [users.orgId, users.email], set: { role: 'admin', active: true } })
+    .onConflictDoUpdate({
+      target: [users.orgId, users.email],
+      set: { role: 'admin', active: true },
+    })
     .returning();
   return admin;
 }
@@ -31,38 +37,55 @@ async function putAdmin({ db }, organisation, { email, name }) {
 /** A change to the organisation that has `domain`. `work` gives its entry in the activity log. */
 const operatorChange = (action, work) => (deps, domain, input) =>
   change(deps, async (tx) => {
-    const [organisation] = await tx.db.select().from(organisations).where(arrayContains(organisations.emailDomains, [domain]));
+    const [organisation] = await tx.db
+      .select()
+      .from(organisations)
+      .where(arrayContains(organisations.emailDomains, [domain]));
     if (!organisation) throw new Refusal('not_found', `No organisation has the domain ${domain}.`);
     const entry = await work(tx, organisation, input);
     tx.log(`operator.${action}`, { orgId: organisation.id, ...entry });
     return `${organisation.name}: ${entry.summary}.`;
   });
 
-const update = ({ db }, { id }, fields) => db.update(organisations).set(fields).where(eq(organisations.id, id));
+const update = ({ db }, { id }, fields) =>
+  db.update(organisations).set(fields).where(eq(organisations.id, id));
 
 export const createOrganisation = (deps, { admin, ...fields }) =>
   change(deps, async (tx) => {
     await claimDomains(tx, fields.emailDomains);
     const [organisation] = await tx.db.insert(organisations).values(fields).returning();
     const { id } = await putAdmin(tx, organisation, admin);
-    tx.log('operator.set_up', { orgId: organisation.id, personId: id, summary: 'Organisation created with its first admin' });
+    tx.log('operator.set_up', {
+      orgId: organisation.id,
+      personId: id,
+      summary: 'Organisation created with its first admin',
+    });
   });
 
 export const setDomains = operatorChange('set_domains', async (tx, organisation, emailDomains) => {
   await claimDomains(tx, emailDomains, organisation.id);
-  if ((await tx.db.$count(users, and(isActiveAdmin(organisation.id), isAtOneOf(emailDomains)))) === 0) {
+  if (
+    (await tx.db.$count(users, and(isActiveAdmin(organisation.id), isAtOneOf(emailDomains)))) === 0
+  ) {
     throw new Refusal('last_admin', "No admin could sign in. Keep an admin's domain in the list.");
   }
   await update(tx, organisation, { emailDomains });
-  const stranded = await tx.db.$count(users, and(eq(users.orgId, organisation.id), users.active, not(isAtOneOf(emailDomains))));
-  const warning = stranded > 0 ? `. People at other domains, who can't sign in again: ${stranded}` : '';
+  const stranded = await tx.db.$count(
+    users,
+    and(eq(users.orgId, organisation.id), users.active, not(isAtOneOf(emailDomains))),
+  );
+  const warning =
+    stranded > 0 ? `. People at other domains, who can't sign in again: ${stranded}` : '';
   return { summary: `Domains are now ${emailDomains.join(', ')}${warning}` };
 });
 
-export const setSubscription = operatorChange('set_subscription', async (tx, organisation, subscriptionActive) => {
-  await update(tx, organisation, { subscriptionActive });
-  return { summary: `Subscription switched ${subscriptionActive ? 'on' : 'off'}` };
-});
+export const setSubscription = operatorChange(
+  'set_subscription',
+  async (tx, organisation, subscriptionActive) => {
+    await update(tx, organisation, { subscriptionActive });
+    return { summary: `Subscription switched ${subscriptionActive ? 'on' : 'off'}` };
+  },
+);
 
 export const appointAdmin = operatorChange('added_admin', async (tx, organisation, person) => ({
   personId: (await putAdmin(tx, organisation, person)).id,

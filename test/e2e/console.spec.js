@@ -2,14 +2,28 @@ import { readFile } from 'node:fs/promises';
 import { ok } from '../support/client.js';
 import { WEDNESDAY, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { button, chooseFile, dialog, field, heading, link, radio, signIn, tableRow, text } from './support/steps.js';
+import {
+  button,
+  chooseFile,
+  dialog,
+  field,
+  heading,
+  link,
+  radio,
+  signIn,
+  tableRow,
+  text,
+} from './support/steps.js';
 
 async function download(page, label) {
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, label).click()]);
   return readFile(await file.path());
 }
 
-test('sign-in leads to the page asked for, and a table survives back and reload', async ({ server, openConsole }) => {
+test('sign-in leads to the page asked for, and a table survives back and reload', async ({
+  server,
+  openConsole,
+}) => {
   const { admin } = await server.company({ crowd: 40 });
   const page = await openConsole(null, { path: '/people?q=crowd' });
   await signIn(page, server.mailCatcher, admin.email);
@@ -45,7 +59,10 @@ test('sign-in leads to the page asked for, and a table survives back and reload'
   await expect(field(page, 'Work e-mail')).toBeVisible();
 });
 
-test('an admin adds a person and a team, then sees a leaver out', async ({ server, openConsole }) => {
+test('an admin adds a person and a team, then sees a leaver out', async ({
+  server,
+  openConsole,
+}) => {
   const { admin, ana, ben, room, domain } = await server.company();
   await ok(ana.book(room, during(WEDNESDAY), { attendeeIds: [ben.id] }));
   const page = await openConsole(admin, { path: '/people' });
@@ -90,14 +107,19 @@ test('an admin adds a person and a team, then sees a leaver out', async ({ serve
   await expect(page.getByRole('main')).not.toContainText('Ana Silva');
 });
 
-test('an import names its bad rows, previews, and takes its own export unchanged', async ({ server, openConsole }) => {
+test('an import names its bad rows, previews, and takes its own export unchanged', async ({
+  server,
+  openConsole,
+}) => {
   const { admin, ben, domain } = await server.company();
   const page = await openConsole(admin, { path: '/people' });
   const good = `Name;E-mail;Team\nMüller, Zoë;zoe@${domain};Design\nBen Carter;${ben.email};Design\n`;
 
   await button(page, 'Import people').click();
   await chooseFile(page, 'Choose a file', 'staff.csv', `${good}Sam;not an address;\n`);
-  await expect(tableRow(page, 'Enter a valid e-mail address.').getByRole('cell').first()).toHaveText('4');
+  await expect(
+    tableRow(page, 'Enter a valid e-mail address.').getByRole('cell').first(),
+  ).toHaveText('4');
   await chooseFile(page, 'Choose another file', 'staff.csv', good);
   await expect(text(page, 'Team: Product → Design')).toBeVisible();
   await button(page, 'Import 2 people').click();

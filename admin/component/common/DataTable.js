@@ -13,7 +13,12 @@ const figure = (number) => number.toLocaleString('en-GB');
 function Pager({ table: { page, lastPage, turnTo }, total }) {
   const first = (page - 1) * PAGE_SIZE + 1;
   const turn = (label, icon, to) => (
-    <IconButton label={label} icon={icon} disabled={to === page || to < 1 || to > lastPage} onPress={() => turnTo(to)} />
+    <IconButton
+      label={label}
+      icon={icon}
+      disabled={to === page || to < 1 || to > lastPage}
+      onPress={() => turnTo(to)}
+    />
   );
   return (
     <Row wrap justify="space-between" style={styles.pager}>
@@ -50,16 +55,33 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
         <Row wrap>
           {search && (
             <View style={styles.search}>
-              <SearchBox label={search} placeholder={search} value={table.typed} onChange={table.type} />
+              <SearchBox
+                label={search}
+                placeholder={search}
+                value={table.typed}
+                onChange={table.type}
+              />
             </View>
           )}
-          <Row wrap style={styles.filters}>{filters}</Row>
+          <Row wrap style={styles.filters}>
+            {filters}
+          </Row>
         </Row>
       )}
-      <Table label={label} columns={columns} rows={query.data?.items ?? []} sorting={table} busy={query.isFetching}>
+      <Table
+        label={label}
+        columns={columns}
+        rows={query.data?.items ?? []}
+        sorting={table}
+        busy={query.isFetching}
+      >
         <Loaded query={query}>
           {({ total }) =>
-            total > 0 ? <Pager table={table} total={total} /> : <Placeholder {...(table.narrowed ? noMatch : empty)} />
+            total > 0 ? (
+              <Pager table={table} total={total} />
+            ) : (
+              <Placeholder {...(table.narrowed ? noMatch : empty)} />
+            )
           }
         </Loaded>
       </Table>
@@ -70,5 +92,11 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
 const styles = StyleSheet.create((theme) => ({
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 240, maxWidth: 400 },
   filters: { flexShrink: 1 },
-  pager: { minHeight: 52, paddingVertical: 8, paddingHorizontal: 18, borderTopWidth: 1, borderTopColor: theme.colors.border },
+  pager: {
+    minHeight: 52,
+    paddingVertical: 8,
+    paddingHorizontal: 18,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
 }));

@@ -16,7 +16,14 @@ const DialogForm = createContext(null);
 export function TextField(props) {
   const { control, submit } = useContext(DialogForm);
   return (
-    <Field titled control={control} as={TextBox} blurOnSubmit={false} onSubmitEditing={props.multiline ? undefined : submit} {...props} />
+    <Field
+      titled
+      control={control}
+      as={TextBox}
+      blurOnSubmit={false}
+      onSubmitEditing={props.multiline ? undefined : submit}
+      {...props}
+    />
   );
 }
 
@@ -24,17 +31,28 @@ export function TextField(props) {
  * A form that starts from `values`, is checked by `schema` and goes to the mutation `save`. It
  * closes once saved, and asks before it drops changes. `children` may be a function of the form.
  */
-export function FormDialog({ title, schema, values, save, submitLabel = 'Save', width = 500, onClose, children }) {
+export function FormDialog({
+  title,
+  schema,
+  values,
+  save,
+  submitLabel = 'Save',
+  width = 500,
+  onClose,
+  children,
+}) {
   const confirm = useConfirm();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
   const { isDirty } = form.formState;
-  const fieldErrors = (error) => Object.entries(error.fields ?? {}).filter(([name]) => name in values);
+  const fieldErrors = (error) =>
+    Object.entries(error.fields ?? {}).filter(([name]) => name in values);
 
   const submit = form.handleSubmit((fields) => {
     if (save.isPending) return;
     save.mutate(fields, {
       onSuccess: (saved) => saved !== null && onClose(),
-      onError: (error) => fieldErrors(error).forEach(([name, message]) => form.setError(name, { message })),
+      onError: (error) =>
+        fieldErrors(error).forEach(([name, message]) => form.setError(name, { message })),
     });
   });
 
@@ -47,7 +65,9 @@ export function FormDialog({ title, schema, values, save, submitLabel = 'Save', 
       <DialogForm value={{ control: form.control, submit }}>
         {typeof children === 'function' ? children(form) : children}
       </DialogForm>
-      {save.error && fieldErrors(save.error).length === 0 && <Callout message={save.error.message} />}
+      {save.error && fieldErrors(save.error).length === 0 && (
+        <Callout message={save.error.message} />
+      )}
       <Row gap={8} justify="flex-end">
         <Button label="Cancel" kind="quiet" compact onPress={requestClose} />
         <Button label={submitLabel} compact busy={save.isPending} onPress={submit} />

@@ -21,13 +21,19 @@ function Matches({ useMatches, describe, onChoose }) {
           {({ items, total }) => (
             <>
               {items.map((item) => (
-                <Touchable key={item.id} label={item.name} onPress={() => onChoose(item)} style={styles.match}>
+                <Touchable
+                  key={item.id}
+                  label={item.name}
+                  onPress={() => onChoose(item)}
+                  style={styles.match}
+                >
                   <InfoRow title={item.name} {...describe(item)} />
                 </Touchable>
               ))}
               <AppText variant="caption" color="textMuted" centred aria-live="polite">
                 {total === 0 && 'Nothing found.'}
-                {total > items.length && `Type to search ${(total - items.length).toLocaleString('en-GB')} more.`}
+                {total > items.length &&
+                  `Type to search ${(total - items.length).toLocaleString('en-GB')} more.`}
               </AppText>
             </>
           )}

@@ -8,7 +8,15 @@ import { Heading } from '../../../component/common/Screen';
 function Tab({ to, params, label }) {
   const selected = useRoute().name === to;
   const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
-  return <Chip label={label} selected={selected} aria-checked={undefined} aria-current={selected ? 'page' : undefined} {...link} />;
+  return (
+    <Chip
+      label={label}
+      selected={selected}
+      aria-checked={undefined}
+      aria-current={selected ? 'page' : undefined}
+      {...link}
+    />
+  );
 }
 
 /** The frame of every page. `actions` are buttons, and `tabs` sibling pages: `{ to, label }`. */
@@ -21,11 +29,15 @@ export function Page({ eyebrow, title, actions, tabs, children }) {
             <View style={styles.heading}>
               <Heading eyebrow={eyebrow} title={title} />
             </View>
-            <Row wrap gap={8} style={styles.actions}>{actions}</Row>
+            <Row wrap gap={8} style={styles.actions}>
+              {actions}
+            </Row>
           </Row>
           {tabs && (
             <Row wrap gap={8}>
-              {tabs.map((tab) => <Tab key={tab.to} {...tab} />)}
+              {tabs.map((tab) => (
+                <Tab key={tab.to} {...tab} />
+              ))}
             </Row>
           )}
           {children}

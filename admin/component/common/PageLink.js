@@ -8,11 +8,15 @@ export function PageLink({ to, params, label, children, ...rest }) {
   const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
   return (
     <Touchable label={label} style={styles.link} {...link} {...rest}>
-      {children ?? <AppText variant="control" color="action" numberOfLines={1}>{label}</AppText>}
+      {children ?? (
+        <AppText variant="control" color="action" numberOfLines={1}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
- link: { flexShrink: 1, justifyContent: 'center', minHeight: theme.target },
+  link: { flexShrink: 1, justifyContent: 'center', minHeight: theme.target },
 }));

@@ -15,13 +15,29 @@ const widthOf = (columns) =>
 
 function ColumnHeader({ column: { title, sort, width, flex, untitled }, sorting }) {
   const order = sort && sorting?.sort === sort ? ORDERS[sorting.order] : undefined;
-  const label = <AppText variant="eyebrow" color={order ? 'action' : 'textMuted'} style={untitled && styles.unseen}>{title}</AppText>;
+  const label = (
+    <AppText
+      variant="eyebrow"
+      color={order ? 'action' : 'textMuted'}
+      style={untitled && styles.unseen}
+    >
+      {title}
+    </AppText>
+  );
   return (
     <View role="columnheader" aria-sort={order?.spoken} style={styles.cell(width, flex)}>
       {sort && sorting ? (
-        <Touchable label={`Sort by ${title.toLowerCase()}`} onPress={() => sorting.sortBy(sort)} style={styles.sorter}>
+        <Touchable
+          label={`Sort by ${title.toLowerCase()}`}
+          onPress={() => sorting.sortBy(sort)}
+          style={styles.sorter}
+        >
           {label}
-          <Icon name={order?.icon ?? 'swap-vertical'} size={13} color={order ? 'action' : 'textMuted'} />
+          <Icon
+            name={order?.icon ?? 'swap-vertical'}
+            size={13}
+            color={order ? 'action' : 'textMuted'}
+          />
         </Touchable>
       ) : (
         label
@@ -35,7 +51,9 @@ function Cell({ column: { cell, width, flex }, row }) {
   return (
     <View role="cell" style={styles.cell(width, flex)}>
       {['string', 'number'].includes(typeof content) ? (
-        <AppText color="textSoft" numberOfLines={2}>{content}</AppText>
+        <AppText color="textSoft" numberOfLines={2}>
+          {content}
+        </AppText>
       ) : (
         content
       )}
@@ -51,13 +69,22 @@ export function Table({ label, columns, rows, sorting, busy, children }) {
   return (
     <View style={styles.card}>
       <View style={styles.scroller}>
-        <View role="table" aria-label={label} aria-busy={busy} style={styles.table(widthOf(columns))}>
+        <View
+          role="table"
+          aria-label={label}
+          aria-busy={busy}
+          style={styles.table(widthOf(columns))}
+        >
           <View role="row" style={styles.head}>
-            {columns.map((column) => <ColumnHeader key={column.title} column={column} sorting={sorting} />)}
+            {columns.map((column) => (
+              <ColumnHeader key={column.title} column={column} sorting={sorting} />
+            ))}
           </View>
           {rows.map((row) => (
             <View key={row.id} role="row" style={styles.row}>
-              {columns.map((column) => <Cell key={column.title} column={column} row={row} />)}
+              {columns.map((column) => (
+                <Cell key={column.title} column={column} row={row} />
+              ))}
             </View>
           ))}
         </View>

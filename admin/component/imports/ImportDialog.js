@@ -22,7 +22,10 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
     const { created, updated, unchanged } = commit.data;
     return (
       <Dialog title={title} onClose={onClose}>
-        <Callout tone="success" message={`Imported: ${created} new, ${updated} changed, ${unchanged} unchanged.`} />
+        <Callout
+          tone="success"
+          message={`Imported: ${created} new, ${updated} changed, ${unchanged} unchanged.`}
+        />
         <Button label="Done" onPress={onClose} />
       </Dialog>
     );
@@ -32,7 +35,9 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
   const error = commit.error ?? preview.error;
   const report = preview.data?.report;
   const affected = report ? report.created + report.updated : 0;
-  const working = commit.isPending ? `Saving ${counted(affected, noun, kind)}` : 'Checking every row';
+  const working = commit.isPending
+    ? `Saving ${counted(affected, noun, kind)}`
+    : 'Checking every row';
 
   return (
     <Dialog title={title} width={760} onClose={() => commit.isPending || onClose()}>
@@ -41,17 +46,42 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
         icon="document-text-outline"
         title={file?.name ?? 'A CSV file from any spreadsheet'}
         caption="Nothing changes until you have seen the preview and agreed."
-        action={{ label: file ? 'Choose another file' : 'Choose a file', kind: file ? 'soft' : 'primary', disabled: commit.isPending, onPress: choose }}
+        action={{
+          label: file ? 'Choose another file' : 'Choose a file',
+          kind: file ? 'soft' : 'primary',
+          disabled: commit.isPending,
+          onPress: choose,
+        }}
       />
       {(preview.isPending || commit.isPending) && <Progress sent={sent} working={working} />}
       <Callout message={error?.message} />
       {error?.rows && error.code !== 'bad_file' && <BadRows rows={error.rows} />}
       {report && !error?.rows && !commit.isPending && <ImportPreview report={report} />}
       <Row wrap gap={8} justify="space-between">
-        <Button label="Download a template" kind="link" icon="download-outline" compact busy={template.isPending} onPress={template.mutate} />
+        <Button
+          label="Download a template"
+          kind="link"
+          icon="download-outline"
+          compact
+          busy={template.isPending}
+          onPress={template.mutate}
+        />
         <Row gap={8}>
-          <Button label="Cancel" kind="quiet" compact disabled={commit.isPending} onPress={onClose} />
-          {affected > 0 && <Button label={`Import ${counted(affected, noun, kind)}`} compact busy={commit.isPending} onPress={commit.mutate} />}
+          <Button
+            label="Cancel"
+            kind="quiet"
+            compact
+            disabled={commit.isPending}
+            onPress={onClose}
+          />
+          {affected > 0 && (
+            <Button
+              label={`Import ${counted(affected, noun, kind)}`}
+              compact
+              busy={commit.isPending}
+              onPress={commit.mutate}
+            />
+          )}
         </Row>
       </Row>
     </Dialog>

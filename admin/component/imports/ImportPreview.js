@@ -10,10 +10,18 @@ import { Table } from '../common/Table';
 const inFull = (text) => <AppText color="textSoft">{text}</AppText>;
 
 const ROW = { title: 'Row', width: 70, cell: ({ row }) => row };
-const PROBLEM_COLUMNS = [ROW, { title: 'Problem', flex: 3, cell: ({ message }) => inFull(message) }];
+const PROBLEM_COLUMNS = [
+  ROW,
+  { title: 'Problem', flex: 3, cell: ({ message }) => inFull(message) },
+];
 const CHANGE_COLUMNS = [
   ROW,
-  { title: 'Change', width: 100, cell: ({ isNew }) => (isNew ? <Tag label="New" tone="success" /> : <Tag label="Changed" tone="action" />) },
+  {
+    title: 'Change',
+    width: 100,
+    cell: ({ isNew }) =>
+      isNew ? <Tag label="New" tone="success" /> : <Tag label="Changed" tone="action" />,
+  },
   { title: 'Name', flex: 1.4, cell: ({ name }) => name },
   { title: 'Details', flex: 3, cell: ({ details }) => inFull(details) },
 ];
@@ -30,7 +38,9 @@ export function BadRows({ rows }) {
   return <FileRows label="Rows to fix" columns={PROBLEM_COLUMNS} rows={rows} />;
 }
 
-export function ImportPreview({ report: { created, updated, unchanged, changes, notes, ignoredColumns } }) {
+export function ImportPreview({
+  report: { created, updated, unchanged, changes, notes, ignoredColumns },
+}) {
   const remarks = [
     ...notes,
     ignoredColumns.length > 0 && `Columns left out: ${listed(ignoredColumns)}.`,

@@ -3,7 +3,8 @@ import { useConfirm } from '../../../context/ConfirmContext';
 import { useDeactivate, useReactivate } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
 
-const EFFECTS = 'They are signed out at once, their bookings are cancelled, and time off that awaits them passes to the admins.';
+const EFFECTS =
+  'They are signed out at once, their bookings are cancelled, and time off that awaits them passes to the admins.';
 
 export function PersonAccess({ person: { id, name, active } }) {
   const confirm = useConfirm();
@@ -11,18 +12,42 @@ export function PersonAccess({ person: { id, name, active } }) {
   const reactivate = useReactivate();
 
   async function askToDeactivate() {
-    const question = { title: `Deactivate ${name}?`, message: EFFECTS, confirmLabel: 'Deactivate', danger: true };
+    const question = {
+      title: `Deactivate ${name}?`,
+      message: EFFECTS,
+      confirmLabel: 'Deactivate',
+      danger: true,
+    };
     if (await confirm(question)) deactivate.mutate({ id });
   }
 
   return (
     <Section title="Access">
       {active ? (
-        <ActionCard icon="lock-open-outline" tone="success" title="Can sign in" caption="Deactivate someone who has left. Their history is kept, and you can bring them back."
-          action={{ label: 'Deactivate', kind: 'danger', busy: deactivate.isPending, onPress: askToDeactivate }} />
+        <ActionCard
+          icon="lock-open-outline"
+          tone="success"
+          title="Can sign in"
+          caption="Deactivate someone who has left. Their history is kept, and you can bring them back."
+          action={{
+            label: 'Deactivate',
+            kind: 'danger',
+            busy: deactivate.isPending,
+            onPress: askToDeactivate,
+          }}
+        />
       ) : (
-        <ActionCard icon="lock-closed-outline" tone="warning" title="Can't sign in" caption="Colleagues no longer see them. Cancelled bookings don't come back with them."
-          action={{ label: 'Reactivate', busy: reactivate.isPending, onPress: () => reactivate.mutate(id) }} />
+        <ActionCard
+          icon="lock-closed-outline"
+          tone="warning"
+          title="Can't sign in"
+          caption="Colleagues no longer see them. Cancelled bookings don't come back with them."
+          action={{
+            label: 'Reactivate',
+            busy: reactivate.isPending,
+            onPress: () => reactivate.mutate(id),
+          }}
+        />
       )}
     </Section>
   );

@@ -14,7 +14,9 @@ function RoleChoice({ label, value, onChange }) {
   return (
     <>
       <ChipGroup label={label} options={ROLE_OPTIONS} value={value} onChange={onChange} />
-      <AppText variant="caption" color="textMuted">{ROLE_LOOKS[value].about}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {ROLE_LOOKS[value].about}
+      </AppText>
     </>
   );
 }
@@ -33,7 +35,13 @@ export function PersonDialog({ person = NEWCOMER, onClose }) {
         <>
           <TextField name="name" label="Full name" autoComplete="off" autoFocus />
           <TextField name="email" label="Work e-mail" inputMode="email" autoComplete="off" />
-          <TextField name="phone" label="Phone (optional)" inputMode="tel" autoComplete="off" placeholder="For sign-in codes, with its country code" />
+          <TextField
+            name="phone"
+            label="Phone (optional)"
+            inputMode="tel"
+            autoComplete="off"
+            placeholder="For sign-in codes, with its country code"
+          />
           <Field control={control} name="teamId" as={TeamLookup} label="Team" firstName={team} />
           <Field titled control={control} name="role" as={RoleChoice} label="Role" />
         </>

@@ -14,19 +14,36 @@ export function PersonalData({ person }) {
   const mail = useMailData();
   const erase = useErase(() => navigation.replace('People'));
 
-  const askTo = (mutation, question) => async () => (await confirm(question)) && mutation.mutate(id);
+  const askTo = (mutation, question) => async () =>
+    (await confirm(question)) && mutation.mutate(id);
 
   return (
     <Section title="Personal data">
-      <ActionCard icon="download-outline" title="Download their data" caption="Everything held about them, except their private notes and the kinds of leave they took."
-        action={{ label: 'Download', busy: download.isPending, onPress: download.mutate }} />
-      <ActionCard icon="mail-outline" title="Send them a full copy" caption="With the private parts too, to their own address."
+      <ActionCard
+        icon="download-outline"
+        title="Download their data"
+        caption="Everything held about them, except their private notes and the kinds of leave they took."
+        action={{ label: 'Download', busy: download.isPending, onPress: download.mutate }}
+      />
+      <ActionCard
+        icon="mail-outline"
+        title="Send them a full copy"
+        caption="With the private parts too, to their own address."
         action={{
           label: 'Send copy',
           busy: mail.isPending,
-          onPress: askTo(mail, { title: 'Send a full copy?', message: `It goes to ${email}. Be sure that nobody else reads that mailbox.`, confirmLabel: 'Send' }),
-        }} />
-      <ActionCard icon="trash-outline" tone="danger" title="Erase their data" caption={active ? `${ERASES} Deactivate them first.` : ERASES}
+          onPress: askTo(mail, {
+            title: 'Send a full copy?',
+            message: `It goes to ${email}. Be sure that nobody else reads that mailbox.`,
+            confirmLabel: 'Send',
+          }),
+        }}
+      />
+      <ActionCard
+        icon="trash-outline"
+        tone="danger"
+        title="Erase their data"
+        caption={active ? `${ERASES} Deactivate them first.` : ERASES}
         action={{
           label: 'Erase',
           kind: 'danger',
@@ -38,7 +55,8 @@ export function PersonalData({ person }) {
             confirmLabel: 'Erase for good',
             danger: true,
           }),
-        }} />
+        }}
+      />
     </Section>
   );
 }

@@ -7,13 +7,20 @@ import { PersonLookup } from './RosterLookups';
 
 export function TeamDialog({ team: { id, name = '', leadId = null, lead }, onClose }) {
   return (
-    <FormDialog title={id ? `Edit ${name}` : 'Add a team'} schema={teamFields} values={{ name, leadId }} save={useSaveTeam(id)} onClose={onClose}>
+    <FormDialog
+      title={id ? `Edit ${name}` : 'Add a team'}
+      schema={teamFields}
+      values={{ name, leadId }}
+      save={useSaveTeam(id)}
+      onClose={onClose}
+    >
       {({ control }) => (
         <>
           <TextField name="name" label="Name" autoComplete="off" autoFocus />
           <Field control={control} name="leadId" as={PersonLookup} label="Lead" firstName={lead} />
           <AppText variant="caption" color="textMuted">
-            The lead approves time off for the team. Without one, the admins do. An employee chosen here becomes a team lead.
+            The lead approves time off for the team. Without one, the admins do. An employee chosen
+            here becomes a team lead.
           </AppText>
         </>
       )}

@@ -1,5 +1,11 @@
 import ActivityPage from '../../screens/activity/ActivityPage';
 
 export default [
-  { name: 'Activity', path: 'activity', title: 'Activity log', icon: 'time', component: ActivityPage },
+  {
+    name: 'Activity',
+    path: 'activity',
+    title: 'Activity log',
+    icon: 'time',
+    component: ActivityPage,
+  },
 ];

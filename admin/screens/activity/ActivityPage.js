@@ -28,11 +28,18 @@ export default function ActivityPage() {
   const { organisation } = useAccount();
   const table = useActivityTable();
   const columns = [
-    { title: 'When', sort: 'when', width: 190, cell: ({ createdAt }) => when(createdAt, organisation.timezone) },
+    {
+      title: 'When',
+      sort: 'when',
+      width: 190,
+      cell: ({ createdAt }) => when(createdAt, organisation.timezone),
+    },
     {
       title: 'What',
       flex: 1.8,
-      cell: ({ action }) => <Tag label={actionLabel(action)} tone={ENDINGS.test(action) ? 'warning' : 'action'} />,
+      cell: ({ action }) => (
+        <Tag label={actionLabel(action)} tone={ENDINGS.test(action) ? 'warning' : 'action'} />
+      ),
     },
     { title: 'Details', flex: 3, cell: ({ summary }) => summary },
     { title: 'About', flex: 1.4, cell: ({ personName }) => personName },
@@ -45,8 +52,19 @@ export default function ActivityPage() {
         label="Activity"
         columns={columns}
         search="Search by person or details"
-        filters={<ChipGroup label="Show" options={AREAS} value={table.filters.area} onChange={(area) => table.filter({ area })} />}
-        empty={{ icon: 'time-outline', title: 'Nothing has happened yet', message: 'Every change to people, places and bookings will be listed here.' }}
+        filters={
+          <ChipGroup
+            label="Show"
+            options={AREAS}
+            value={table.filters.area}
+            onChange={(area) => table.filter({ area })}
+          />
+        }
+        empty={{
+          icon: 'time-outline',
+          title: 'Nothing has happened yet',
+          message: 'Every change to people, places and bookings will be listed here.',
+        }}
       />
     </Page>
   );

@@ -58,7 +58,14 @@ export default function PeoplePage() {
     title: 'Edit',
     untitled: true,
     width: 60,
-    cell: (person) => <IconButton label={`Edit ${person.name}`} icon="create-outline" kind="link" onPress={() => setEditing({ person })} />,
+    cell: (person) => (
+      <IconButton
+        label={`Edit ${person.name}`}
+        icon="create-outline"
+        kind="link"
+        onPress={() => setEditing({ person })}
+      />
+    ),
   };
 
   return (
@@ -68,8 +75,21 @@ export default function PeoplePage() {
       tabs={ROSTER_TABS}
       actions={
         <>
-          <Button label="Export" icon="download-outline" kind="soft" compact busy={download.isPending} onPress={download.mutate} />
-          <Button label="Import people" icon="cloud-upload-outline" kind="soft" compact onPress={() => setImporting(true)} />
+          <Button
+            label="Export"
+            icon="download-outline"
+            kind="soft"
+            compact
+            busy={download.isPending}
+            onPress={download.mutate}
+          />
+          <Button
+            label="Import people"
+            icon="cloud-upload-outline"
+            kind="soft"
+            compact
+            onPress={() => setImporting(true)}
+          />
           <Button label="Add person" icon="add" compact onPress={() => setEditing({})} />
         </>
       }
@@ -81,13 +101,28 @@ export default function PeoplePage() {
         search="Search by name or e-mail"
         filters={
           <>
-            <ChipGroup label="Show" options={SHOWN} value={show} onChange={(next) => table.filter({ show: next })} />
-            {teamId && <TeamFilter id={teamId} onRemove={() => table.filter({ teamId: undefined })} />}
+            <ChipGroup
+              label="Show"
+              options={SHOWN}
+              value={show}
+              onChange={(next) => table.filter({ show: next })}
+            />
+            {teamId && (
+              <TeamFilter id={teamId} onRemove={() => table.filter({ teamId: undefined })} />
+            )}
           </>
         }
       />
       {editing && <PersonDialog person={editing.person} onClose={() => setEditing(null)} />}
-      {importing && <ImportDialog kind="people" noun="person" help={IMPORT_HELP} stale={ROSTER_DATA} onClose={() => setImporting(false)} />}
+      {importing && (
+        <ImportDialog
+          kind="people"
+          noun="person"
+          help={IMPORT_HELP}
+          stale={ROSTER_DATA}
+          onClose={() => setImporting(false)}
+        />
+      )}
     </Page>
   );
 }

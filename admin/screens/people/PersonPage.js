@@ -21,7 +21,11 @@ export default function PersonPage({ route }) {
     <Page
       eyebrow="People and teams"
       title={query.data?.name ?? 'Person'}
-      actions={query.data && <Button label="Edit" icon="create-outline" compact onPress={() => setEditing(true)} />}
+      actions={
+        query.data && (
+          <Button label="Edit" icon="create-outline" compact onPress={() => setEditing(true)} />
+        )
+      }
     >
       <Loaded query={query}>
         {(person) => (

@@ -12,18 +12,26 @@ import { TeamDialog } from '../../component/people/TeamDialog';
 import { useDeleteTeam, useTeamsTable } from '../../hooks/useRoster';
 
 const COLUMNS = [
-  { title: 'Team', sort: 'name', flex: 2, cell: ({ name }) => <AppText variant="control">{name}</AppText> },
+  {
+    title: 'Team',
+    sort: 'name',
+    flex: 2,
+    cell: ({ name }) => <AppText variant="control">{name}</AppText>,
+  },
   {
     title: 'Lead',
     sort: 'lead',
     flex: 2,
-    cell: ({ leadId, lead }) => (leadId ? <PageLink to="Person" params={{ id: leadId }} label={lead} /> : 'No lead'),
+    cell: ({ leadId, lead }) =>
+      leadId ? <PageLink to="Person" params={{ id: leadId }} label={lead} /> : 'No lead',
   },
   {
     title: 'Size',
     sort: 'size',
     width: 150,
-    cell: ({ id, size }) => <PageLink to="People" params={{ teamId: id }} label={counted(size, 'person', 'people')} />,
+    cell: ({ id, size }) => (
+      <PageLink to="People" params={{ teamId: id }} label={counted(size, 'person', 'people')} />
+    ),
   },
 ];
 
@@ -37,7 +45,10 @@ export default function TeamsPage() {
   async function askToDelete({ id, name, size }) {
     const agreed = await confirm({
       title: `Delete ${name}?`,
-      message: size > 0 ? `${counted(size, 'person', 'people')} will have no team, and the admins will approve their time off.` : 'Nobody is in this team.',
+      message:
+        size > 0
+          ? `${counted(size, 'person', 'people')} will have no team, and the admins will approve their time off.`
+          : 'Nobody is in this team.',
       confirmLabel: 'Delete team',
       danger: true,
     });
@@ -50,20 +61,39 @@ export default function TeamsPage() {
     width: 112,
     cell: (team) => (
       <>
-        <IconButton label={`Edit ${team.name}`} icon="create-outline" kind="link" onPress={() => setEditing(team)} />
-        <IconButton label={`Delete ${team.name}`} icon="trash-outline" kind="link" onPress={() => askToDelete(team)} />
+        <IconButton
+          label={`Edit ${team.name}`}
+          icon="create-outline"
+          kind="link"
+          onPress={() => setEditing(team)}
+        />
+        <IconButton
+          label={`Delete ${team.name}`}
+          icon="trash-outline"
+          kind="link"
+          onPress={() => askToDelete(team)}
+        />
       </>
     ),
   };
 
   return (
-    <Page eyebrow={organisation.name} title="People and teams" tabs={ROSTER_TABS} actions={<Button label="Add team" icon="add" compact onPress={() => setEditing({})} />}>
+    <Page
+      eyebrow={organisation.name}
+      title="People and teams"
+      tabs={ROSTER_TABS}
+      actions={<Button label="Add team" icon="add" compact onPress={() => setEditing({})} />}
+    >
       <DataTable
         table={table}
         label="Teams"
         columns={[...COLUMNS, actions]}
         search="Search by team or lead"
-        empty={{ icon: 'people-outline', title: 'No teams yet', message: 'Add one here, or import people with a team column.' }}
+        empty={{
+          icon: 'people-outline',
+          title: 'No teams yet',
+          message: 'Add one here, or import people with a team column.',
+        }}
       />
       {editing && <TeamDialog team={editing} onClose={() => setEditing(null)} />}
     </Page>

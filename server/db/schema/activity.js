@@ -20,5 +20,9 @@ export const activityLog = pgTable(
     summary: text().notNull(),
     createdAt: instant().notNull(),
   },
-  (table) => [index('activity_log_organisation').on(table.orgId, table.id), index('activity_log_actor').on(table.actorId), index('activity_log_person').on(table.personId)],
+  (table) => [
+    index('activity_log_organisation').on(table.orgId, table.id),
+    index('activity_log_actor').on(table.actorId),
+    index('activity_log_person').on(table.personId),
+  ],
 );

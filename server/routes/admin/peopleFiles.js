@@ -15,12 +15,14 @@ export default [
     route: 'GET /admin/exports/people',
     summary: 'Everyone, as a CSV file that can be imported again',
     access: 'admin',
-    handle: async (ctx) => new FileReply(await exportPeople(ctx), { type: 'csv', downloadAs: 'people.csv' }),
+    handle: async (ctx) =>
+      new FileReply(await exportPeople(ctx), { type: 'csv', downloadAs: 'people.csv' }),
   },
   {
     route: 'GET /admin/templates/people',
     summary: 'A CSV file of people to fill in',
     access: 'admin',
-    handle: (ctx) => new FileReply(peopleTemplate(ctx), { type: 'csv', downloadAs: 'people-template.csv' }),
+    handle: (ctx) =>
+      new FileReply(peopleTemplate(ctx), { type: 'csv', downloadAs: 'people-template.csv' }),
   },
 ];

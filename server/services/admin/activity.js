@@ -43,7 +43,14 @@ export function listActivity(ctx, { q, area, ...view }) {
   const { id, action, summary, createdAt } = activityLog;
   const actorName = sql`coalesce(${actors.name}, case when ${activityLog.byAdmin} is not null then 'Someone erased' end)`;
   const query = ctx.db
-    .select({ id, action, summary, createdAt, actorName: actorName.as('actor_name'), personName: subjects.name })
+    .select({
+      id,
+      action,
+      summary,
+      createdAt,
+      actorName: actorName.as('actor_name'),
+      personName: subjects.name,
+    })
     .from(activityLog)
     .leftJoin(actors, eq(actors.id, activityLog.actorId))
     .leftJoin(subjects, eq(subjects.id, activityLog.personId))

@@ -50,7 +50,10 @@ export const test = base.extend({
     const contexts = [];
     const problems = [];
     await provide(
-      async (person, { origin = appUrl, path = '/', apiUrl = server.url, beforeLoad, ...options } = {}) => {
+      async (
+        person,
+        { origin = appUrl, path = '/', apiUrl = server.url, beforeLoad, ...options } = {},
+      ) => {
         const context = await browser.newContext(options);
         contexts.push(context);
         const signIn = person && { token: person.token, userId: person.id, email: person.email };
@@ -75,7 +78,12 @@ export const test = base.extend({
   /** Opens the console as the server serves it, in a desktop window. `path` follows /admin. */
   async openConsole({ openApp, server }, provide) {
     await provide((person, { path = '', ...options } = {}) =>
-      openApp(person, { origin: server.url, path: `/admin${path}`, viewport: { width: 1360, height: 860 }, ...options }),
+      openApp(person, {
+        origin: server.url,
+        path: `/admin${path}`,
+        viewport: { width: 1360, height: 860 },
+        ...options,
+      }),
     );
   },
 });

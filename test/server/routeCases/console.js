@@ -6,9 +6,17 @@ const team = (company) => ({ params: { id: company.team.id } });
 const adminCases = [
   { route: 'GET /admin/activity' },
   { route: 'GET /admin/people', valid: (company) => ({ query: { teamId: company.team.id } }) },
-  { route: 'POST /admin/people', valid: (company) => ({ body: { name: 'Nia', email: `nia@${company.domain}`, teamId: company.team.id } }) },
+  {
+    route: 'POST /admin/people',
+    valid: (company) => ({
+      body: { name: 'Nia', email: `nia@${company.domain}`, teamId: company.team.id },
+    }),
+  },
   { route: 'GET /admin/people/:id', valid: ana },
-  { route: 'PATCH /admin/people/:id', valid: (company) => ({ ...ana(company), body: { role: 'admin' } }) },
+  {
+    route: 'PATCH /admin/people/:id',
+    valid: (company) => ({ ...ana(company), body: { role: 'admin' } }),
+  },
   { route: 'POST /admin/people/:id/deactivate', valid: ana },
   { route: 'POST /admin/people/:id/reactivate', valid: ana },
   { route: 'GET /admin/people/:id/data', valid: ana },
@@ -21,9 +29,15 @@ const adminCases = [
     },
   },
   { route: 'GET /admin/teams' },
-  { route: 'POST /admin/teams', valid: ({ cleo }) => ({ body: { name: 'Sales', leadId: cleo.id } }) },
+  {
+    route: 'POST /admin/teams',
+    valid: ({ cleo }) => ({ body: { name: 'Sales', leadId: cleo.id } }),
+  },
   { route: 'GET /admin/teams/:id', valid: team },
-  { route: 'PATCH /admin/teams/:id', valid: (company) => ({ ...team(company), body: { name: 'Design' } }) },
+  {
+    route: 'PATCH /admin/teams/:id',
+    valid: (company) => ({ ...team(company), body: { name: 'Design' } }),
+  },
   { route: 'DELETE /admin/teams/:id', valid: team },
   { route: 'POST /admin/imports/people', valid: () => ({ body: 'name,email' }) },
   { route: 'GET /admin/exports/people' },

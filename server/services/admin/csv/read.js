@@ -12,24 +12,33 @@ const MAX_LISTED_ROWS = 1000;
 // How a zip (.xlsx, .ods, .numbers) and an old .xls begin.
 const WORKBOOKS = ['504b0304', 'd0cf11e0'];
 
-const badFile = (message, row = 1) => new Refusal('bad_file', message, { rows: [{ row, message }] });
+const badFile = (message, row = 1) =>
+  new Refusal('bad_file', message, { rows: [{ row, message }] });
 
 function decode(bytes) {
   // A list of names is too little to tell one 8-bit code page from the next.
-  const unicode = chardet.analyse(bytes).find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
+  const unicode = chardet
+    .analyse(bytes)
+    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
   return iconv.decode(bytes, unicode?.name ?? 'windows-1252').replace(/\r\n?/g, '\n');
 }
 
 /** The header is the first row that names every required column. It also settles the separator. */
 function findHeader(text, { schema, aliases = {} }) {
   const names = Object.keys(schema.shape);
-  const known = new Map([...names.map((name) => [name.toLowerCase(), name]), ...Object.entries(aliases)]);
+  const known = new Map([
+    ...names.map((name) => [name.toLowerCase(), name]),
+    ...Object.entries(aliases),
+  ]);
   const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
   for (const delimiter of SEPARATORS) {
     const { data } = Papa.parse(text, { delimiter, preview: HEADER_WITHIN_ROWS, fastMode: false });
     for (const [index, titles] of data.entries()) {
-      const fields = titles.map((title) => known.get(title.toLowerCase().replace(/[^\p{L}\d]/gu, '')));
-      if (required.every((name) => fields.includes(name))) return { delimiter, index, titles, fields };
+      const fields = titles.map((title) =>
+        known.get(title.toLowerCase().replace(/[^\p{L}\d]/gu, '')),
+      );
+      if (required.every((name) => fields.includes(name)))
+        return { delimiter, index, titles, fields };
     }
   }
   throw badFile(`The file needs a header row with the columns ${listed(required)}.`);
@@ -37,13 +46,18 @@ function findHeader(text, { schema, aliases = {} }) {
 
 function readRow(cells, { fields }, schema) {
   if (cells.slice(fields.length).some(Boolean)) {
-    return { problem: 'This row has more cells than the header. Put quotes around a value that holds a comma.' };
+    return {
+      problem:
+        'This row has more cells than the header. Put quotes around a value that holds a comma.',
+    };
   }
   if (cells.some((cell, column) => fields[column] && cell.includes('\uFFFD'))) {
     return { problem: "This row has a character that can't be read. Save the file as CSV UTF-8." };
   }
   const given = Object.fromEntries(
-    cells.flatMap((cell, column) => (cell && fields[column] ? [[fields[column], withoutFormulaGuard(cell)]] : [])),
+    cells.flatMap((cell, column) =>
+      cell && fields[column] ? [[fields[column], withoutFormulaGuard(cell)]] : [],
+    ),
   );
   const { data, error } = schema.safeParse(given);
   if (!error) return { values: data };
@@ -78,10 +92,15 @@ export function readCsv(bytes, format) {
       const cells = data.map((cell) => cell.trim());
       if (row <= index + 1 || !cells.some(Boolean)) return;
       if (rows.length === MAX_IMPORT_ROWS) {
-        throw badFile(`A file can hold ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split this one.`, row);
+        throw badFile(
+          `A file can hold ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split this one.`,
+          row,
+        );
       }
       const { values, problem } =
-        errors.length > 0 ? { problem: 'A quotation mark in this row is out of place or never closed.' } : readRow(cells, header, format.schema);
+        errors.length > 0
+          ? { problem: 'A quotation mark in this row is out of place or never closed.' }
+          : readRow(cells, header, format.schema);
       const message = problem ?? format.check?.(values, row);
       if (message) bad.push({ row, message });
       else rows.push({ row, ...values });
@@ -90,7 +109,12 @@ export function readCsv(bytes, format) {
   });
   if (bad.length > 0) {
     const many = `${bad.length === MAX_LISTED_ROWS ? 'at least ' : ''}${counted(bad.length, 'row')}`;
-    throw new Refusal('bad_rows', `Nothing was imported. Fix ${many} and try again.`, { rows: bad });
+    throw new Refusal('bad_rows', `Nothing was imported. Fix ${many} and try again.`, {
+      rows: bad,
+    });
   }
-  return { rows, ignoredColumns: titles.filter((title, column) => title.trim() && !fields[column]).slice(0, 50) };
+  return {
+    rows,
+    ignoredColumns: titles.filter((title, column) => title.trim() && !fields[column]).slice(0, 50),
+  };
 }

@@ -23,7 +23,8 @@ async function freeOfficeDays(tx, person) {
     .from(dayPlans)
     .where(and(eq(dayPlans.userId, person.id), eq(dayPlans.status, 'office'), or(...fromToday)))
     .orderBy(dayPlans.date);
-  for (const plan of plans) await setDayPlan(tx, person, { ...plan, confirmed: true }, { status: 'remote' });
+  for (const plan of plans)
+    await setDayPlan(tx, person, { ...plan, confirmed: true }, { status: 'remote' });
 }
 
 export const deactivatePerson = (ctx, id, { cancelBookings }) =>
@@ -36,9 +37,13 @@ export const deactivatePerson = (ctx, id, { cancelBookings }) =>
     const held = await listHeldBy(tx, id);
     requireConsent(held, cancelBookings);
     for (const booking of held) await endBooking(tx, booking);
-    await tx.db.update(spaces).set({ assignedUserId: null }).where(and(eq(spaces.orgId, tx.orgId), eq(spaces.assignedUserId, id)));
+    await tx.db
+      .update(spaces)
+      .set({ assignedUserId: null })
+      .where(and(eq(spaces.orgId, tx.orgId), eq(spaces.assignedUserId, id)));
     await freeOfficeDays(tx, person);
-    for (const table of [signInTokens, deviceTokens]) await tx.db.delete(table).where(eq(table.userId, id));
+    for (const table of [signInTokens, deviceTokens])
+      await tx.db.delete(table).where(eq(table.userId, id));
     tx.log('person.deactivated', { personId: id, summary: 'Can no longer sign in' });
     return getPerson(tx, id);
   });

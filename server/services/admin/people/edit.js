@@ -9,7 +9,10 @@ import { domainProblem, offerAsLeads, rosterChange } from './roster.js';
 import { getTeam } from './teams.js';
 
 async function requireUsableAddress({ db, orgId, caller }, email) {
-  const [holder] = await db.select().from(users).where(and(eq(users.orgId, orgId), eq(users.email, email)));
+  const [holder] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.orgId, orgId), eq(users.email, email)));
   const problem = holder
     ? `${holder.name}${holder.active ? '' : ', who is deactivated,'} already has this address.`
     : domainProblem(caller.organisation, email);
@@ -20,7 +23,10 @@ export const addPerson = (ctx, fields) =>
   rosterChange(ctx, async (tx) => {
     if (fields.teamId) await getTeam(tx, fields.teamId);
     await requireUsableAddress(tx, fields.email);
-    const [after] = await tx.db.insert(users).values({ ...fields, orgId: tx.orgId }).returning();
+    const [after] = await tx.db
+      .insert(users)
+      .values({ ...fields, orgId: tx.orgId })
+      .returning();
     await offerAsLeads(tx, [{ after }]);
     tx.log('person.added', { personId: after.id, summary: `Added as ${after.role}` });
     return getPerson(tx, after.id);
@@ -38,7 +44,9 @@ export const editPerson = (ctx, id, fields) =>
       await requireUsableAddress(tx, fields.email);
       // Whoever signed in with the old address has not shown that the new one is theirs.
       set.authId = null;
-      await tx.db.delete(signInTokens).where(and(eq(signInTokens.userId, id), ne(signInTokens.tokenHash, tx.caller.tokenHash)));
+      await tx.db
+        .delete(signInTokens)
+        .where(and(eq(signInTokens.userId, id), ne(signInTokens.tokenHash, tx.caller.tokenHash)));
     }
     const [after] = await tx.db.update(users).set(set).where(eq(users.id, id)).returning();
     await offerAsLeads(tx, [{ before, after }]);
@@ -50,6 +58,9 @@ export const editPerson = (ctx, id, fields) =>
       role: `role changed from ${before.role} to ${after.role}`,
       teamId: team ? `moved to ${team.name}` : 'taken out of their team',
     };
-    tx.log('person.edited', { personId: id, summary: capitalise(listed(changed.map((field) => words[field]))) });
+    tx.log('person.edited', {
+      personId: id,
+      summary: capitalise(listed(changed.map((field) => words[field]))),
+    });
     return getPerson(tx, id);
   });

@@ -28,7 +28,8 @@ const MAX_NAMED_TEAMS = 10;
 export const exportPeople = async (ctx) => writeCsv(COLUMNS, await listEveryone(ctx));
 
 /** Its example is the caller's own row, which does no harm if it is left in. */
-export const peopleTemplate = ({ caller: { name, email, role } }) => writeCsv(COLUMNS, [{ name, email, role }]);
+export const peopleTemplate = ({ caller: { name, email, role } }) =>
+  writeCsv(COLUMNS, [{ name, email, role }]);
 
 function readPeople(bytes, organisation, known) {
   const firstRows = new Map();
@@ -66,7 +67,9 @@ function planImport(rows, known, knownTeams) {
 function requireAdminAfter(steps, known) {
   const everyone = new Map([...known, ...steps.map(({ after }) => [after.email, after])]);
   if ([...everyone.values()].some(({ role, active = true }) => role === 'admin' && active)) return;
-  const demotions = steps.filter(({ before, changed }) => before?.role === 'admin' && changed.includes('role'));
+  const demotions = steps.filter(
+    ({ before, changed }) => before?.role === 'admin' && changed.includes('role'),
+  );
   throw lastAdmin({ rows: demotions.map(({ row }) => ({ row, message: LAST_ADMIN })) });
 }
 
@@ -80,12 +83,21 @@ function describeStep({ before, after, changed }) {
 function describeTeams(newTeams) {
   if (newTeams.length === 0) return [];
   const names = newTeams.slice(0, MAX_NAMED_TEAMS).map(({ name }) => name);
-  return [`Adds ${counted(newTeams.length, 'team')}: ${names.join(', ')}${newTeams.length > names.length ? '…' : '.'}`];
+  return [
+    `Adds ${counted(newTeams.length, 'team')}: ${names.join(', ')}${newTeams.length > names.length ? '…' : '.'}`,
+  ];
 }
 
 async function store(tx, { steps, newTeams }) {
-  await lockPeople(tx, steps.flatMap(({ before }) => before?.id ?? []));
-  await insertAll(tx.db, teams, newTeams.map((team) => ({ ...team, orgId: tx.orgId })));
+  await lockPeople(
+    tx,
+    steps.flatMap(({ before }) => before?.id ?? []),
+  );
+  await insertAll(
+    tx.db,
+    teams,
+    newTeams.map((team) => ({ ...team, orgId: tx.orgId })),
+  );
   // One statement with one value, however many people there are.
   const stored = await tx.db.execute(sql`
     insert into ${users} (org_id, name, email, role, team_id, phone)
@@ -102,7 +114,10 @@ async function store(tx, { steps, newTeams }) {
   const ids = new Map(stored.rows.map(({ id, email }) => [email, id]));
   for (const { before, after } of steps) {
     if ((before?.role === 'admin') === (after.role === 'admin')) continue;
-    tx.log('person.edited', { personId: ids.get(after.email), summary: `Role set to ${after.role} by an import` });
+    tx.log('person.edited', {
+      personId: ids.get(after.email),
+      summary: `Role set to ${after.role} by an import`,
+    });
   }
 }
 

@@ -24,18 +24,26 @@ async function writeCopy(ctx, id, { withPrivate }) {
     if (!withPrivate && PRIVATE[table]?.includes(field)) return WITHHELD;
     return Buffer.isBuffer(value) ? value.toString('base64') : value;
   };
-  const { users: [person], ...tables } = mapFields(await readPersonalRows(ctx.db, id), (rows, table) =>
+  const {
+    users: [person],
+    ...tables
+  } = mapFields(await readPersonalRows(ctx.db, id), (rows, table) =>
     rows.map((row) => mapFields(row, present(table))),
   );
   const hideNotes = (key, value) => (key === 'note' && value && !withPrivate ? WITHHELD : value);
-  return Buffer.from(JSON.stringify({ exportedAt: ctx.clock.now(), person, ...tables }, hideNotes, 2));
+  return Buffer.from(
+    JSON.stringify({ exportedAt: ctx.clock.now(), person, ...tables }, hideNotes, 2),
+  );
 }
 
 /** An admin's copy, as JSON. It leaves out what an admin may not read. */
 export const exportPersonalData = (ctx, id) =>
   change(ctx, async (tx) => {
     await lockPeople(tx, [id]);
-    tx.log('person.data_exported', { personId: id, summary: 'Downloaded, without private details' });
+    tx.log('person.data_exported', {
+      personId: id,
+      summary: 'Downloaded, without private details',
+    });
     return writeCopy(tx, id, { withPrivate: false });
   });
 
@@ -46,9 +54,16 @@ export async function mailPersonalData(ctx, id) {
     to: email,
     subject: 'Your Hereabouts data',
     text: `${ctx.caller.name} has sent you a copy of everything that Hereabouts holds about you. It is attached.`,
-    attachments: [{ filename: 'hereabouts-data.json', content: await writeCopy(ctx, id, { withPrivate: true }) }],
+    attachments: [
+      {
+        filename: 'hereabouts-data.json',
+        content: await writeCopy(ctx, id, { withPrivate: true }),
+      },
+    ],
   });
-  await change(ctx, (tx) => tx.log('person.data_exported', { personId: id, summary: 'Mailed to them in full' }));
+  await change(ctx, (tx) =>
+    tx.log('person.data_exported', { personId: id, summary: 'Mailed to them in full' }),
+  );
 }
 
 /** Colleagues' notices say who did what, in words. */
@@ -67,7 +82,8 @@ function takeNameOutOfNotices({ db, orgId }, name) {
 export const erasePerson = (ctx, id) =>
   rosterChange(ctx, async (tx) => {
     const [{ name, email, active }] = await lockPeople(tx, [id]);
-    if (active) throw new Refusal('still_active', `Deactivate ${name} before you erase their data.`);
+    if (active)
+      throw new Refusal('still_active', `Deactivate ${name} before you erase their data.`);
     await tx.db
       .update(bookings)
       .set({ attendeeIds: sql`array_remove(${bookings.attendeeIds}, ${id})` })

@@ -3,14 +3,15 @@ import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { teams, users } from '../../../db/schema/people.js';
 import { change } from '../../change.js';
 
-export const isActiveAdmin = (orgId) => and(eq(users.orgId, orgId), eq(users.role, 'admin'), users.active);
+export const isActiveAdmin = (orgId) =>
+  and(eq(users.orgId, orgId), eq(users.role, 'admin'), users.active);
 
 export const LAST_ADMIN = 'This would leave no admin. Make someone else an admin first.';
 
 export const lastAdmin = (details) => new Refusal('last_admin', LAST_ADMIN, details);
 
 export async function requireAnAdmin({ db, orgId }) {
- if ((await db.$count(users, isActiveAdmin(orgId))) === 0) throw lastAdmin();
+  if ((await db.$count(users, isActiveAdmin(orgId))) === 0) throw lastAdmin();
 }
 
 /** Why an address cannot be given to someone here, if it cannot. */
@@ -25,12 +26,21 @@ const dropUnfitLeads = ({ db, orgId }) =>
     .update(teams)
     .set({ leadId: null })
     .from(users)
-    .where(and(eq(teams.orgId, orgId), eq(users.id, teams.leadId), or(not(users.active), eq(users.role, 'employee'))));
+    .where(
+      and(
+        eq(teams.orgId, orgId),
+        eq(users.id, teams.leadId),
+        or(not(users.active), eq(users.role, 'employee')),
+      ),
+    );
 
 /** Whoever has just become a lead, or joined a team as one, leads it if nobody else does. */
 export async function offerAsLeads(tx, changes) {
   const emails = changes
-    .filter(({ before, after }) => after.role === 'lead' && (before?.role !== 'lead' || before.teamId !== after.teamId))
+    .filter(
+      ({ before, after }) =>
+        after.role === 'lead' && (before?.role !== 'lead' || before.teamId !== after.teamId),
+    )
     .map(({ after }) => after.email);
   if (emails.length === 0) return;
   await dropUnfitLeads(tx);
@@ -39,7 +49,13 @@ export async function offerAsLeads(tx, changes) {
     .set({ leadId: users.id })
     .from(users)
     .where(
-      and(eq(users.orgId, tx.orgId), sql`${users.email} = any(${sql.param(emails)})`, users.active, eq(teams.id, users.teamId), isNull(teams.leadId)),
+      and(
+        eq(users.orgId, tx.orgId),
+        sql`${users.email} = any(${sql.param(emails)})`,
+        users.active,
+        eq(teams.id, users.teamId),
+        isNull(teams.leadId),
+      ),
     );
 }
 
@@ -49,10 +65,11 @@ export async function offerAsLeads(tx, changes) {
  */
 export const rosterChange = (ctx, work) =>
   change(ctx, async (tx) => {
-    await tx.db.execute(sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${tx.orgId}))`);
+    await tx.db.execute(
+      sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${tx.orgId}))`,
+    );
     const result = await work(tx);
     await dropUnfitLeads(tx);
     await requireAnAdmin(tx);
     return result;
   });
-

@@ -10,7 +10,11 @@ const leads = alias(users, 'leads');
 const size = sql`(select count(*)::int from ${users} where ${users.teamId} = ${teams.id} and ${users.active})`;
 
 const BY_NAME = [alphabetical(teams.name), teams.id];
-const SORTS = { name: BY_NAME, lead: [alphabetical(leads.name), ...BY_NAME], size: [size, ...BY_NAME] };
+const SORTS = {
+  name: BY_NAME,
+  lead: [alphabetical(leads.name), ...BY_NAME],
+  size: [size, ...BY_NAME],
+};
 
 /** Two names with the same key are the same team. */
 export const teamKey = (name) => name.normalize().toLowerCase().replace(/\s+/g, ' ');
@@ -20,7 +24,13 @@ export const listTeamNames = ({ db, orgId }) =>
 
 const selectTeams = ({ db, orgId }, condition) =>
   db
-    .select({ id: teams.id, name: teams.name, leadId: teams.leadId, lead: leads.name, size: size.as('size') })
+    .select({
+      id: teams.id,
+      name: teams.name,
+      leadId: teams.leadId,
+      lead: leads.name,
+      size: size.as('size'),
+    })
     .from(teams)
     .leftJoin(leads, eq(leads.id, teams.leadId))
     .where(and(eq(teams.orgId, orgId), condition));
@@ -35,7 +45,9 @@ export async function getTeam(ctx, id) {
 }
 
 async function requireFreeName(tx, name, ownId) {
-  const taken = (await listTeamNames(tx)).some((team) => team.id !== ownId && teamKey(team.name) === teamKey(name));
+  const taken = (await listTeamNames(tx)).some(
+    (team) => team.id !== ownId && teamKey(team.name) === teamKey(name),
+  );
   const message = 'There is already a team with this name.';
   if (taken) throw new Refusal('duplicate', message, { fields: { name: message } });
 }
@@ -52,7 +64,10 @@ export const addTeam = (ctx, { name, leadId }) =>
   rosterChange(ctx, async (tx) => {
     if (leadId) await fitToLead(tx, leadId);
     await requireFreeName(tx, name);
-    const [{ id }] = await tx.db.insert(teams).values({ orgId: tx.orgId, name, leadId }).returning();
+    const [{ id }] = await tx.db
+      .insert(teams)
+      .values({ orgId: tx.orgId, name, leadId })
+      .returning();
     tx.log('team.added', { targetId: id, personId: leadId, summary: name });
     return getTeam(tx, id);
   });
@@ -67,7 +82,11 @@ export const editTeam = (ctx, id, fields) =>
     }
     if (leadId !== before.leadId) {
       if (leadId) await fitToLead(tx, leadId);
-      tx.log('team.lead_changed', { targetId: id, personId: leadId, summary: `${name} has ${leadId ? 'a new' : 'no'} lead` });
+      tx.log('team.lead_changed', {
+        targetId: id,
+        personId: leadId,
+        summary: `${name} has ${leadId ? 'a new' : 'no'} lead`,
+      });
     }
     await tx.db.update(teams).set({ name, leadId }).where(eq(teams.id, id));
     return getTeam(tx, id);
@@ -78,7 +97,10 @@ export const deleteTeam = (ctx, id) =>
   rosterChange(ctx, async (tx) => {
     const { name } = await getTeam(tx, id);
     const members = await tx.db.select({ id: users.id }).from(users).where(eq(users.teamId, id));
-    await lockPeople(tx, members.map((member) => member.id));
+    await lockPeople(
+      tx,
+      members.map((member) => member.id),
+    );
     await tx.db.delete(teams).where(eq(teams.id, id));
     tx.log('team.deleted', { targetId: id, summary: name });
   });
