@@ -1,5 +1,6 @@
 import { Refusal } from './refusal.js';
 import { HOUR, dateIn, instantAt, rangeOn, shift, timeIn } from './time.js';
+import { workingHours } from './timeOffRules.js';
 import { longDate } from './wording.js';
 
 export const siteFull = () => new Refusal('site_full', 'Site full', { status: 409 });
@@ -15,13 +16,15 @@ export const unplannedDay = (date, preference) => ({
   note: null,
   updatedAt: null,
   confirmed: false,
+  timeOff: [],
 });
 
 /** A plan that a job filled in always loses to the person's own edit, however old. */
 export const isOutdatedEdit = (editedAt, plan) =>
   plan.confirmed && plan.origin !== 'job' && new Date(editedAt) < new Date(plan.updatedAt);
 
-export const isOnLeave = (plan) => plan.status === 'off' && Boolean(plan.timeOffId);
+/** Time off covers the whole day: as one request, or as one for each half. */
+export const isOnLeave = ({ timeOff }) => timeOff.length > 1 || timeOff.some(({ half }) => !half);
 
 export const takesNewPlace = (plan, next) =>
   next.status === 'office' && (plan.status !== 'office' || plan.siteId !== next.siteId);
@@ -65,7 +68,7 @@ export function personalToday({ plans, sites, preference, organisation }, now) {
 }
 
 export const hoursAreOver = (plan, timezone, now) =>
-  instantAt(plan.date, plan.end, timezone) <= now;
+  instantAt(plan.date, workingHours(plan).end, timezone) <= now;
 
 const onTheHour = (hour) => (hour > 23 ? '23:59' : `${String(hour).padStart(2, '0')}:00`);
 
@@ -76,7 +79,9 @@ const onTheHour = (hour) => (hour > 23 ? '23:59' : `${String(hour).padStart(2, '
 export function hoursToBook(plan, { timezone, policy }, now) {
   const hour = plan.date === dateIn(now, timezone) ? Number(timeIn(now, timezone).slice(0, 2)) : 0;
   const late = hour > 0 && hoursAreOver(plan, timezone, now);
-  const { start, end } = late ? { start: onTheHour(hour), end: onTheHour(hour + 3) } : plan;
+  const { start, end } = late
+    ? { start: onTheHour(hour), end: onTheHour(hour + 3) }
+    : workingHours(plan);
   const range = rangeOn(
     plan.date,
     { start: start > onTheHour(hour) ? start : onTheHour(hour), end },

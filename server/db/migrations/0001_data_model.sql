@@ -143,7 +143,7 @@ CREATE TABLE "day_plans" (
 	"note" text,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"origin" "plan_origin" DEFAULT 'person' NOT NULL,
-	"time_off_id" uuid,
+	"before_time_off" jsonb,
 	CONSTRAINT "day_plans_hours" CHECK ("day_plans"."start" < "day_plans"."end"),
 	CONSTRAINT "day_plans_site" CHECK (("day_plans"."status" = 'office') = ("day_plans"."site_id" is not null))
 );
@@ -157,11 +157,14 @@ CREATE TABLE "time_off" (
 	"type" time_off_type NOT NULL,
 	"half_day" boolean DEFAULT false NOT NULL,
 	"half" "day_half",
+	"split_at" time,
 	"state" time_off_state NOT NULL,
 	"decided_by_id" uuid,
+	"rejection_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "time_off_dates" CHECK ("time_off"."start_date" <= "time_off"."end_date"),
 	CONSTRAINT "time_off_half" CHECK ("time_off"."half_day" = ("time_off"."half" is not null)),
+	CONSTRAINT "time_off_split" CHECK ("time_off"."half_day" = ("time_off"."split_at" is not null)),
 	CONSTRAINT "time_off_half_is_one_date" CHECK (not "time_off"."half_day" or "time_off"."start_date" = "time_off"."end_date")
 );
 --> statement-breakpoint
@@ -284,7 +287,6 @@ ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_time_off_id_time_off_id_fk" FOREIGN KEY ("time_off_id") REFERENCES "public"."time_off"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_decided_by_id_users_id_fk" FOREIGN KEY ("decided_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -324,6 +326,7 @@ CREATE UNIQUE INDEX "day_plans_one_a_day" ON "day_plans" USING btree ("user_id",
 CREATE INDEX "day_plans_occupancy" ON "day_plans" USING btree ("site_id","date","user_id");--> statement-breakpoint
 CREATE INDEX "time_off_user" ON "time_off" USING btree ("user_id","start_date");--> statement-breakpoint
 CREATE INDEX "time_off_by_state" ON "time_off" USING btree ("org_id","state");--> statement-breakpoint
+CREATE INDEX "time_off_decider" ON "time_off" USING btree ("decided_by_id");--> statement-breakpoint
 CREATE INDEX "resources_organisation" ON "resources" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "service_requests_user" ON "service_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "service_requests_service" ON "service_requests" USING btree ("service_id","state");--> statement-breakpoint

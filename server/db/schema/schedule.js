@@ -10,6 +10,7 @@ import {
   check,
   date,
   index,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -40,7 +41,8 @@ export const dayPlans = pgTable(
     note: text(),
     updatedAt: instant().notNull(),
     origin: planOrigin().notNull().default('person'),
-    timeOffId: mayPointTo(() => timeOff.id),
+    // While time off covers the whole day: the plan to go back to.
+    beforeTimeOff: jsonb(),
   },
   (table) => [
     uniqueIndex('day_plans_one_a_day').on(table.userId, table.date),
@@ -50,6 +52,7 @@ export const dayPlans = pgTable(
   ],
 );
 
+// Drizzle cannot declare the exclusion constraint: see the no_overlap migration.
 export const timeOff = pgTable(
   'time_off',
   {
@@ -61,18 +64,25 @@ export const timeOff = pgTable(
     type: timeOffType().notNull(),
     halfDay: boolean().notNull().default(false),
     half: dayHalf(),
+    // Where a half day divides. Fixed when it is asked for, so that new hours cannot move it.
+    splitAt: timeOfDay(),
     state: timeOffState().notNull(),
     decidedById: mayPointTo(() => users.id),
+    rejectionReason: text(),
     createdAt: instant().notNull(),
   },
   (table) => [
     index('time_off_user').on(table.userId, table.startDate),
     index('time_off_by_state').on(table.orgId, table.state),
+    index('time_off_decider').on(table.decidedById),
     check('time_off_dates', sql`${table.startDate} <= ${table.endDate}`),
     check('time_off_half', sql`${table.halfDay} = (${table.half} is not null)`),
+    check('time_off_split', sql`${table.halfDay} = (${table.splitAt} is not null)`),
     check(
       'time_off_half_is_one_date',
       sql`not ${table.halfDay} or ${table.startDate} = ${table.endDate}`,
     ),
   ],
 );
+
+export const takesDaysOff = (table = timeOff) => sql`${table.state} in ('pending', 'approved')`;

@@ -1,4 +1,6 @@
 import { dayOff, takesNewPlace } from '@hereabouts/domain/planRules';
+import { enforce } from '@hereabouts/domain/refusal';
+import { halfDayRefusal } from '@hereabouts/domain/timeOffRules';
 import { readPlan } from './read.js';
 import { setDayPlan } from './set.js';
 
@@ -12,6 +14,7 @@ export async function planOfficeDay(
   const plan = await readPlan(tx, owner, booking.date);
   // People may book over a day that they marked off by hand. Nobody else may do it for them.
   if (plan.status === 'off' && owner.id !== tx.caller?.id) throw dayOff(plan.date);
+  enforce(halfDayRefusal(booking, plan, tx.now));
   const staysOnItsDay = previous?.date === booking.date && previous.siteId === booking.siteId;
   const office = { status: 'office', siteId: booking.siteId, origin };
   if (staysOnItsDay || !takesNewPlace(plan, office)) return;

@@ -1,27 +1,49 @@
 import { personalToday, unplannedDay } from '@hereabouts/domain/planRules';
 import { addDays, dateIn, datesBetween } from '@hereabouts/domain/time';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, sql } from 'drizzle-orm';
 import { listPage } from '../../db/paging.js';
 import { given, prepared } from '../../db/prepared.js';
-import { dayPlans } from '../../db/schema/schedule.js';
+import { dayPlans, takesDaysOff, timeOff } from '../../db/schema/schedule.js';
 import { listSites } from '../sites.js';
 
-const selectPlans = prepared('plans_of_person', (db) =>
+const day = sql`days.day`;
+
+const timeOffOnDay = (db) =>
   db
-    .select()
-    .from(dayPlans)
+    .select({
+      requests: sql`json_agg(json_build_object(
+        'id', ${timeOff.id}, 'type', ${timeOff.type}, 'state', ${timeOff.state},
+        'half', ${timeOff.half}, 'splitAt', to_char(${timeOff.splitAt}, 'HH24:MI')
+      ) order by ${timeOff.half})`,
+    })
+    .from(timeOff)
     .where(
-      and(eq(dayPlans.userId, given('userId')), between(dayPlans.date, given('from'), given('to'))),
-    ),
+      and(
+        eq(timeOff.userId, given('userId')),
+        takesDaysOff(),
+        between(day, timeOff.startDate, timeOff.endDate),
+      ),
+    );
+
+const selectDays = prepared('days_of_person', (db) =>
+  db
+    .select({ stored: dayPlans, requests: sql`${timeOffOnDay(db)}` })
+    .from(sql`unnest(${given('dates')}::date[]) as days(day)`)
+    .leftJoin(dayPlans, and(eq(dayPlans.userId, given('userId')), eq(dayPlans.date, day)))
+    .orderBy(day),
 );
 
-/** One plan for each date, stored or not. These hold the note, so only their owner may get them. */
+/**
+ * One plan for each date, stored or not, with the `timeOff` that stands on it. These hold the note
+ * and the leave type, so only their owner may get them.
+ */
 export async function readPlans({ db }, person, from, to) {
-  const rows = await selectPlans(db, { userId: person.id, from, to });
-  const stored = new Map(rows.map((row) => [row.date, { ...row, confirmed: true }]));
-  return datesBetween(from, to).map(
-    (date) => stored.get(date) ?? unplannedDay(date, person.preference),
-  );
+  const dates = datesBetween(from, to);
+  const rows = await selectDays(db, { userId: person.id, dates });
+  return rows.map(({ stored, requests }, index) => ({
+    ...(stored ? { ...stored, confirmed: true } : unplannedDay(dates[index], person.preference)),
+    timeOff: requests ?? [],
+  }));
 }
 
 export const readPlan = async (ctx, person, date) => (await readPlans(ctx, person, date, date))[0];

@@ -6,6 +6,8 @@ import {
   siteFull,
   takesNewPlace,
 } from '@hereabouts/domain/planRules';
+import { enforce } from '@hereabouts/domain/refusal';
+import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { capitalise, shortDate } from '@hereabouts/domain/wording';
 import { and, count, eq } from 'drizzle-orm';
 import { given, givenFields, prepared } from '../../db/prepared.js';
@@ -32,7 +34,7 @@ const storePlan = prepared('store_plan', (db) => {
     'note',
     'updatedAt',
     'origin',
-    'timeOffId',
+    'beforeTimeOff',
   );
   return db
     .insert(dayPlans)
@@ -50,7 +52,7 @@ async function takePlace(tx, { siteId, date }) {
 /**
  * The day-plan operation: the only code that writes a plan. `plan` is the day as it stands, read
  * with `person` locked, and `fields` are what changes. It refuses before it writes anything.
- * Time off passes `timeOffId`, which alone may change a day on leave; a job passes `origin`.
+ * A job passes `origin`.
  */
 export async function setDayPlan(
   tx,
@@ -59,10 +61,10 @@ export async function setDayPlan(
   fields,
   { cancelBookings, movingBookingId } = {},
 ) {
-  const next = { timeOffId: null, ...plan, updatedAt: tx.now, origin: 'person', ...fields };
+  const next = { beforeTimeOff: null, ...plan, updatedAt: tx.now, origin: 'person', ...fields };
   if (next.status !== 'office') next.siteId = null;
 
-  if (isOnLeave(plan) && next.status !== 'off' && !('timeOffId' in fields)) throw dayOff(plan.date);
+  if (isOnLeave(plan) && next.status !== 'off') throw dayOff(plan.date);
   if (takesNewPlace(plan, next)) await takePlace(tx, next);
 
   // Every booking confirms its day, so an unplanned day has none to displace.
@@ -79,8 +81,12 @@ export async function setDayPlan(
     targetId: stored.id,
     summary: `${capitalise(stored.status)} on ${shortDate(stored.date)}`,
   });
-  return { ...stored, confirmed: true };
+  return { ...stored, confirmed: true, timeOff: plan.timeOff };
 }
+
+/** Makes a day that is off, and so holds no place and no booking, unplanned again. */
+export const forgetDayOff = (tx, plan) =>
+  tx.db.delete(dayPlans).where(and(eq(dayPlans.id, plan.id), eq(dayPlans.status, 'off')));
 
 export function editDayPlan(ctx, { date, updatedAt, cancelBookings, note, ...fields }) {
   return change(ctx, async (tx) => {
@@ -89,6 +95,7 @@ export function editDayPlan(ctx, { date, updatedAt, cancelBookings, note, ...fie
     const editedAt = updatedAt < tx.now ? updatedAt : tx.now;
     if (isOutdatedEdit(editedAt, plan)) return plan;
     const edit = { ...fields, note: note || null, updatedAt: editedAt };
+    enforce(hoursRefusal({ ...plan, ...edit }));
     return setDayPlan(tx, person, plan, edit, { cancelBookings });
   });
 }

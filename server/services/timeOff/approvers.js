@@ -1,0 +1,50 @@
+// No approver is stored. Each is worked out when asked for, so a pending request follows a change
+// of team, lead or role by itself.
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { teams, users } from '../../db/schema/people.js';
+
+const leads = alias(users, 'leads');
+
+/** For a query over users: the lead who approves for each, if they have one. */
+const leadId = (db) =>
+  db
+    .select({ id: leads.id })
+    .from(teams)
+    .innerJoin(leads, eq(leads.id, teams.leadId))
+    .where(
+      and(
+        eq(teams.id, users.teamId),
+        ne(leads.id, users.id),
+        ne(leads.role, 'employee'),
+        leads.active,
+      ),
+    );
+
+/** For a query over users: those for whom the caller approves. */
+export function answersToCaller({ db, caller }) {
+  const standIn = caller.role === 'admin' ? caller.id : null;
+  return and(
+    users.active,
+    ne(users.id, caller.id),
+    eq(sql`coalesce(${leadId(db)}, ${standIn})`, caller.id),
+  );
+}
+
+/** Who approves for `person`: their `lead`, else every other admin. `ids` may be empty. */
+export async function findApprovers({ db, orgId }, person) {
+  const approvers = alias(users, 'approvers');
+  const [lead] = await db
+    .select({ id: approvers.id, name: approvers.name })
+    .from(users)
+    .innerJoin(approvers, eq(approvers.id, leadId(db)))
+    .where(eq(users.id, person.id));
+  if (lead) return { lead, ids: [lead.id] };
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(
+      and(eq(users.orgId, orgId), eq(users.role, 'admin'), ne(users.id, person.id), users.active),
+    );
+  return { ids: admins.map(({ id }) => id) };
+}
