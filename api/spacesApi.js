@@ -4,4 +4,4 @@ import { http } from './http';
 const paramsSerializer = { indexes: null };
 
 export const fetchSpaces = (params) => http.get('/spaces', { params, paramsSerializer });
-export const fetchSpace = (id) => http.get(`/spaces/${encodeURIComponent(id)}`);
+export const fetchSpace = (id, params) => http.get(`/spaces/${encodeURIComponent(id)}`, { params });

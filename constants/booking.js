@@ -7,10 +7,10 @@ export const BOOKING_STATE = {
 };
 
 export const SPACE_TYPE = {
-  desk: { label: 'Desk', icon: 'desktop-outline' },
-  room: { label: 'Room', icon: 'easel-outline' },
-  amenity: { label: 'Amenity', icon: 'cafe-outline' },
-  team_block: { label: 'Team block', icon: 'people-outline' },
+  desk: { label: 'Desk', plural: 'desks', icon: 'desktop-outline' },
+  room: { label: 'Room', plural: 'rooms', icon: 'easel-outline' },
+  amenity: { label: 'Amenity', plural: 'amenities', icon: 'cafe-outline' },
+  team_block: { label: 'Team block', plural: 'team blocks', icon: 'people-outline' },
 };
 
 export const NOTHING_BOOKED = 'Nothing booked — find a space';

@@ -44,7 +44,14 @@ export function rangeRefusal({ startAt, endAt }, site, now, previous) {
 
 export const isOpenTo = (space, userId) => !space.assignedUserId || space.assignedUserId === userId;
 
-export const seatsIn = (space) => (space.type === 'desk' ? 1 : space.capacity);
+export const matchesSearch = (space, { type, capacity = 0, features = [] }) =>
+  (!type || space.type === type) &&
+  space.capacity >= capacity &&
+  features.every((feature) => space.features.includes(feature));
+
+const seatsIn = (space) => (space.type === 'desk' ? 1 : space.capacity);
+
+export const takesAttendees = (space) => isBlock(space) || seatsIn(space) > 1;
 
 export function spaceRefusal(space, { ownerId, attendeeIds }) {
   const title = spaceTitle(space);

@@ -1,9 +1,28 @@
 import { isOpenTo } from './bookingRules.js';
 import { HOLDING_STATES } from './model.js';
 import { Refusal, forbidden } from './refusal.js';
+import { firstName, listed } from './wording.js';
 
 export const blockRoleRefusal = ({ role }) =>
   role === 'lead' ? null : forbidden('Only team leads can book a team block.');
+
+const LEFT_OUT = { off: 'Off that day', seated: 'Already booked', spare: 'No desk left for' };
+
+/** Who of a `team`, as colleagues see them, a block starts with, and a note on who is left out. */
+export function teamToSeat(team, date, places) {
+  const groups = { attendees: [], off: [], seated: [], spare: [] };
+  for (const person of team) {
+    const day = person.days.find((other) => other.date === date);
+    if (day.status === 'off') groups.off.push(person);
+    else if (day.zone) groups.seated.push(person);
+    else groups[groups.attendees.length < places ? 'attendees' : 'spare'].push(person);
+  }
+  const note = Object.entries(LEFT_OUT)
+    .filter(([group]) => groups[group].length > 0)
+    .map(([group, why]) => `${why}: ${listed(groups[group].map(({ name }) => firstName(name)))}.`)
+    .join(' ');
+  return { attendees: groups.attendees, note };
+}
 
 /**
  * Gives each seat, `{ ownerId, spaceId? }`, that has no desk yet one of the `free` desks: the one

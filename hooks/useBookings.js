@@ -23,7 +23,9 @@ export const useBooking = (id) =>
 const useBookingChange = (send, options) =>
   useChange(send, {
     stale: SCHEDULE_DATA,
-    onDone: (booking, client) => client.setQueryData(keyOf(booking.id), booking),
+    // Not every reply names the attendees, so those already known are kept.
+    onDone: (booking, client) =>
+      client.setQueryData(keyOf(booking.id), (known) => ({ ...known, ...booking })),
     ...options,
   });
 

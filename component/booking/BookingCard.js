@@ -1,6 +1,13 @@
 import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { timeIn } from '@hereabouts/domain/time';
-import { capitalise, dotted, relativeDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
+import {
+  capitalise,
+  counted,
+  dotted,
+  relativeDate,
+  spaceTitle,
+  timeSpan,
+} from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { BOOKING_STATE } from '../../constants/booking';
 import { useNow } from '../../hooks/useNow';
@@ -22,6 +29,8 @@ export function BookingCard({ booking }) {
     capitalise(relativeDate(booking.date, useTodayDate())),
     timeSpan(booking, site.timezone),
   );
+  const company =
+    booking.attendeeIds.length > 0 && `with ${counted(booking.attendeeIds.length, 'other')}`;
 
   return (
     <Card
@@ -39,7 +48,7 @@ export function BookingCard({ booking }) {
           {when}
         </AppText>
         <AppText variant="caption" color="textSoft">
-          {dotted(site.name, space.floorName, space.zone)}
+          {dotted(site.name, space.floorName, company || space.zone)}
         </AppText>
         {DEADLINE[phase] && (
           <AppText

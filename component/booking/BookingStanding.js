@@ -1,17 +1,30 @@
 import { checkInRefusal, overRefusal, phaseOf } from '@hereabouts/domain/bookingStates';
 import { timeIn } from '@hereabouts/domain/time';
+import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
+import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
+import { Row, Stack } from '../common/Layout';
+import { Section } from '../common/Section';
+import { BookingCard } from './BookingCard';
 import { CheckInButton } from './CheckInButton';
 
 /** Says where a booking stands with check-in, and offers it while it is due. */
 export function BookingStanding({ booking }) {
+  const navigation = useNavigation();
   const now = useNow();
   const phase = phaseOf(booking, now);
   const at = (instant) => timeIn(instant, booking.site.timezone);
 
   if (phase === 'over')
     return <Callout tone="neutral" message={overRefusal(booking, now).message} />;
+  if (booking.ownDesk) {
+    return (
+      <Section title="Your desk">
+        <BookingCard booking={booking.ownDesk} />
+      </Section>
+    );
+  }
   if (phase === 'running')
     return <Callout tone="success" message={`Checked in at ${at(booking.checkedInAt)}.`} />;
   if (phase !== 'due') {
@@ -30,7 +43,19 @@ export function BookingStanding({ booking }) {
         icon="time"
         message={`Check in by ${at(booking.checkInClosesAt)} to keep it.`}
       />
-      <CheckInButton booking={booking} />
+      <Row gap={10}>
+        <Stack fill>
+          <CheckInButton booking={booking} />
+        </Stack>
+        <Stack fill>
+          <Button
+            label="Scan"
+            kind="soft"
+            icon="scan-outline"
+            onPress={() => navigation.navigate('Scan', { bookingId: booking.id })}
+          />
+        </Stack>
+      </Row>
     </>
   );
 }

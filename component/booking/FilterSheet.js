@@ -9,18 +9,20 @@ import { HoursFields } from '../common/DateTimeInputs';
 import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { SiteChoice } from '../schedule/SiteChoice';
+import { HeadCount } from './HeadCount';
 
-export function FilterSheet({ filter, onApply, onClose }) {
+/** `children` are the choices for which the screen has no room. They take effect at once. */
+export function FilterSheet({ filter, onApply, onClose, children }) {
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(spaceFilterForm),
-    defaultValues: filter,
+    values: filter,
   });
   const site = useSite(useWatch({ control, name: 'siteId' }));
   const floors = [
     { value: null, label: 'All floors' },
     ...site.floors.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  const features = (site.featuresByType.desk ?? []).map((value) => ({
+  const features = (site.featuresByType[filter.type] ?? []).map((value) => ({
     value,
     label: featureLabel(value),
   }));
@@ -37,6 +39,7 @@ export function FilterSheet({ filter, onApply, onClose }) {
 
   return (
     <Sheet eyebrow={longDate(filter.date)} title="Filters" onClose={onClose}>
+      {children}
       <Field
         control={control}
         name="siteId"
@@ -46,6 +49,9 @@ export function FilterSheet({ filter, onApply, onClose }) {
         onChanged={forgetOtherSite}
       />
       <HoursFields control={control} />
+      {(filter.type === 'room' || filter.type === 'team_block') && (
+        <Field titled control={control} name="capacity" as={HeadCount} label="Capacity" />
+      )}
       {site.floors.length > 1 && (
         <Field
           titled

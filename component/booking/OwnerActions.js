@@ -1,3 +1,4 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { bookingLine, spaceTitle } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
@@ -9,6 +10,17 @@ import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
 import { Row } from '../common/Layout';
 import { TimeSheet } from './TimeSheet';
+
+function endingOf({ space, blockBookingId }, phase) {
+  const message = isBlock(space)
+    ? 'Everyone in it will lose their desk, and will be told.'
+    : `${spaceTitle(space)} will be free for someone else.`;
+  if (phase === 'running')
+    return { label: 'Leave early', title: 'Leave early?', keep: 'Stay', message };
+  if (blockBookingId)
+    return { label: 'Give up desk', title: 'Give up your desk?', keep: 'Keep desk', message };
+  return { label: 'Cancel booking', title: 'Cancel this booking?', keep: 'Keep booking', message };
+}
 
 export function OwnerActions({ booking }) {
   const navigation = useNavigation();
@@ -29,31 +41,24 @@ export function OwnerActions({ booking }) {
     );
   }
 
-  const ending =
-    phase === 'running'
-      ? { change: leave, label: 'Leave early', title: 'Leave early?', keep: 'Stay' }
-      : {
-          change: cancel,
-          label: 'Cancel booking',
-          title: 'Cancel this booking?',
-          keep: 'Keep booking',
-        };
+  const ending = endingOf(booking, phase);
+  const change = phase === 'running' ? leave : cancel;
 
   async function end() {
     const agreed = await confirm({
       title: ending.title,
-      message: `${spaceTitle(booking.space)} will be free for someone else.`,
+      message: ending.message,
       lines: [bookingLine(booking)],
       confirmLabel: ending.label,
       cancelLabel: ending.keep,
       danger: true,
     });
-    if (agreed) ending.change.mutate(booking);
+    if (agreed) change.mutate(booking);
   }
 
   return (
     <>
-      {phase !== 'missed' && (
+      {phase !== 'missed' && !booking.blockBookingId && (
         <Row wrap gap={10}>
           <Button
             fill
@@ -71,7 +76,7 @@ export function OwnerActions({ booking }) {
           />
         </Row>
       )}
-      <Button label={ending.label} kind="danger" busy={ending.change.isPending} onPress={end} />
+      <Button label={ending.label} kind="danger" busy={change.isPending} onPress={end} />
       {editingTime && <TimeSheet booking={booking} onClose={() => setEditingTime(false)} />}
     </>
   );

@@ -1,4 +1,5 @@
-import { dotted, featureLabel, spaceTitle } from '@hereabouts/domain/wording';
+import { isBlock, takesAttendees } from '@hereabouts/domain/bookingRules';
+import { counted, dotted, featureLabel, spaceTitle } from '@hereabouts/domain/wording';
 import { SPACE_TYPE } from '../../constants/booking';
 import { Card } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';
@@ -23,9 +24,20 @@ export function tagsOf({ reasons = [], features }) {
   );
 }
 
+/** How many a space from a search holds, where that is worth saying. */
+export function sizeOf(space) {
+  if (isBlock(space)) return space.available && `${counted(space.capacity, 'desk')} free`;
+  return takesAttendees(space) && counted(space.capacity, 'seat');
+}
+
+export function UnavailableTag({ space }) {
+  if (space.ownBookingId) return <Tag label="Yours" icon="person" tone="action" />;
+  return <Tag label={space.assigned ? 'Assigned' : 'Taken'} icon="close" />;
+}
+
 export function SpaceCard({ space, onPress }) {
   const title = spaceTitle(space);
-  const place = dotted(space.floorName, space.zone);
+  const place = dotted(space.floorName, space.zone, sizeOf(space));
   const tags = space.available ? tagsOf(space) : [];
   return (
     <Card
@@ -38,9 +50,7 @@ export function SpaceCard({ space, onPress }) {
         title={title}
         caption={place}
         chevron={space.available}
-        trailing={
-          !space.available && <Tag label={space.assigned ? 'Assigned' : 'Taken'} icon="close" />
-        }
+        trailing={!space.available && <UnavailableTag space={space} />}
       />
       {tags.length > 0 && (
         <Row wrap gap={6}>

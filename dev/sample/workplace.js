@@ -1,4 +1,5 @@
 import { DEFAULT_POLICY } from '@hereabouts/domain/model';
+import { AREAS, DESK, DESK_COLUMNS, ROOMS, SIZE, middleOf } from './floorLayout.js';
 import { chance, idFor } from './stable.js';
 
 export const LONDON = {
@@ -24,39 +25,74 @@ export const SINGAPORE = {
 };
 
 const LAYOUT = [
-  { site: LONDON, name: 'Floor 3', zones: ['North', 'Quiet'] },
-  { site: LONDON, name: 'Floor 4', zones: ['Studio', 'Terrace'] },
-  { site: SINGAPORE, name: 'Level 5', zones: ['Garden', 'Harbour'] },
+  { site: LONDON, name: 'Floor 3', zones: ['North', 'Quiet'], rooms: ['Wharf', 'Lantern'] },
+  { site: LONDON, name: 'Floor 4', zones: ['Studio', 'Terrace'], rooms: ['Skyline', 'Nook'] },
+  { site: SINGAPORE, name: 'Level 5', zones: ['Garden', 'Harbour'], rooms: ['Orchid', 'Banyan'] },
 ];
 
-const COLUMNS = 5;
-const ROWS = 4;
+const asFractions = ({ x, y }) => ({ x: x / SIZE, y: y / SIZE });
 
-function desksIn(floor, zone, zoneIndex) {
-  return Array.from({ length: COLUMNS * ROWS }, (_, index) => {
-    const name = `${zone[0]}-${String(index + 1).padStart(2, '0')}`;
-    const column = index % COLUMNS;
+/** A bench is a team block, with a row of desks along each side. */
+function benchIn(zone, middle, benchIndex) {
+  const blockName = `${zone} Bench ${'AB'[benchIndex]}`;
+  const seats = [-1, 1].flatMap((side) =>
+    DESK_COLUMNS.map((x) => ({ x, y: middle + side * DESK.seatFromMiddle })),
+  );
+  const desks = seats.map((seat, index) => {
+    const name = `${zone[0]}-${String(benchIndex * seats.length + index + 1).padStart(2, '0')}`;
     return {
       id: idFor(name),
-      floorId: idFor(floor.name),
+      blockId: idFor(blockName),
       name,
       zone,
-      x: 0.12 + column * 0.11,
-      y: 0.13 + zoneIndex * 0.5 + Math.floor(index / COLUMNS) * 0.09,
+      ...asFractions(seat),
       features: [
         chance(name, 'standing') < 0.35 && 'Standing',
         chance(name, 'screens') < 0.5 && 'Two screens',
-        column === 0 && 'Window',
-        column === COLUMNS - 1 && 'Step-free',
+        seat.x === DESK_COLUMNS[0] && 'Window',
+        seat.x === DESK_COLUMNS.at(-1) && 'Step-free',
       ].filter(Boolean),
     };
   });
+  const block = {
+    id: idFor(blockName),
+    type: 'team_block',
+    name: blockName,
+    zone,
+    capacity: desks.length,
+    features: benchIndex === 0 ? [] : ['Whiteboard'],
+    ...asFractions({ x: DESK_COLUMNS[2], y: middle }),
+  };
+  return [...desks, block];
 }
+
+const roomsOn = ({ name: floorName, rooms: [large, small] }) =>
+  [
+    {
+      at: ROOMS.boardroom,
+      type: 'room',
+      name: large,
+      capacity: 8,
+      features: ['Video calls', 'Screen', 'Whiteboard'],
+    },
+    { at: ROOMS.meetingRoom, type: 'room', name: small, capacity: 4, features: ['Screen'] },
+    { at: ROOMS.booth, type: 'amenity', name: 'Phone booth', features: ['Soundproof'] },
+    { at: ROOMS.retreat, type: 'amenity', name: 'Calm room', features: ['Sofa', 'Step-free'] },
+  ].map(({ at, ...space }) => ({
+    id: idFor(`${floorName} ${space.name}`),
+    ...space,
+    ...asFractions(middleOf(at)),
+  }));
 
 export const sites = [LONDON, SINGAPORE];
 
 export const floors = LAYOUT.map(({ site, name }) => ({ id: idFor(name), siteId: site.id, name }));
 
 export const spaces = LAYOUT.flatMap((floor) =>
-  floor.zones.flatMap((zone, index) => desksIn(floor, zone, index)),
+  [
+    ...floor.zones.flatMap((zone, area) =>
+      AREAS[area].benches.flatMap((middle, index) => benchIn(zone, middle, index)),
+    ),
+    ...roomsOn(floor),
+  ].map((space) => ({ ...space, floorId: idFor(floor.name) })),
 );

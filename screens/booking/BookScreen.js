@@ -1,75 +1,99 @@
 import { dotted, shortDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { DateStrip } from '../../component/booking/DateStrip';
 import { FilterSheet } from '../../component/booking/FilterSheet';
 import { FilterSummary } from '../../component/booking/FilterSummary';
+import { NoResults } from '../../component/booking/NoResults';
+import { SpaceMap } from '../../component/booking/SpaceMap';
 import { SpaceResults } from '../../component/booking/SpaceResults';
+import { TypeChoice } from '../../component/booking/TypeChoice';
 import { IconButton } from '../../component/common/Button';
-import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
+import { ScrollBody } from '../../component/common/ScreenBody';
 import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { bookingDraft } from '../../utils/bookingDraft';
 
+// On a shorter screen the map needs the height that the days would take.
+const TALL_SCREEN = 720;
+
 export default function BookScreen({ navigation, route }) {
-  const { filter, choose, site, today, range, refusal, isPending } = useSpaceFilter(
+  const { filter, search, choose, setType, site, today, refusal, isPending } = useSpaceFilter(
     route.params?.date,
   );
   const [filtering, setFiltering] = useState(false);
-  const { siteId, floorId, features } = filter;
-  const search = useSpaceSearch(
-    { ...range, type: 'desk', siteId, floorId, features },
-    { enabled: !refusal && !isPending },
+  const [wantsMap, setWantsMap] = useState(false);
+  const query = useSpaceSearch(search, { enabled: !refusal && !isPending });
+  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const onMap = wantsMap && !refusal && site.floors.length > 0;
+
+  const openFilters = () => setFiltering(true);
+  const pick = (space) => navigation.navigate('ConfirmBooking', bookingDraft(space, search));
+  const days = (
+    <DateStrip
+      today={today}
+      value={filter.date}
+      onChange={(date) => navigation.setParams({ date })}
+    />
+  );
+  const types = <TypeChoice value={filter.type} onChange={setType} />;
+  const nothing = (
+    <NoResults
+      refusal={refusal}
+      site={site}
+      type={filter.type}
+      onType={setType}
+      onFilters={openFilters}
+    />
   );
 
   return (
     <Screen
       eyebrow={dotted(
         shortDate(filter.date),
-        !refusal && search.data && `${search.data.freeCount} free`,
+        !refusal && query.data && `${query.data.freeCount} free`,
       )}
       title="Book a space"
       actions={
-        <IconButton
-          label="My bookings"
-          icon="bookmark-outline"
-          onPress={() => navigation.navigate('Bookings')}
-        />
+        <>
+          <IconButton
+            label="My bookings"
+            icon="bookmark-outline"
+            onPress={() => navigation.navigate('Bookings')}
+          />
+          <IconButton
+            label={wantsMap ? 'Show list' : 'Show map'}
+            icon={wantsMap ? 'list-outline' : 'map-outline'}
+            disabled={Boolean(refusal) || site.floors.length === 0}
+            onPress={() => setWantsMap(!wantsMap)}
+          />
+        </>
       }
       controls={
         <>
-          <DateStrip
-            today={today}
-            value={filter.date}
-            onChange={(date) => navigation.setParams({ date })}
-          />
-          <FilterSummary filter={filter} site={site} onPress={() => setFiltering(true)} />
+          {(tall || !onMap) && days}
+          {!onMap && types}
+          <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
         </>
       }
     >
-      {refusal ? (
-        <Placeholder
-          icon="calendar-outline"
-          tone="warning"
-          title="Too far ahead"
-          message={refusal.message}
-        />
-      ) : (
-        <SpaceResults
+      {refusal && <ScrollBody>{nothing}</ScrollBody>}
+      {!refusal && !onMap && <SpaceResults search={query} onPick={pick} empty={nothing} />}
+      {onMap && (
+        <SpaceMap
+          floors={site.floors}
           search={search}
-          onPick={(space) => navigation.navigate('ConfirmBooking', bookingDraft(space, range))}
-          empty={
-            <Placeholder
-              icon="search"
-              title="Nothing matches"
-              message="Try another floor or fewer features."
-              action={{ label: 'Change filters', onPress: () => setFiltering(true) }}
-            />
-          }
+          query={query}
+          onFloor={(floorId) => choose({ ...filter, floorId })}
+          onPick={pick}
         />
       )}
       {filtering && (
-        <FilterSheet filter={filter} onApply={choose} onClose={() => setFiltering(false)} />
+        <FilterSheet filter={filter} onApply={choose} onClose={() => setFiltering(false)}>
+          {wantsMap && !tall && days}
+          {wantsMap && types}
+        </FilterSheet>
       )}
     </Screen>
   );

@@ -1,6 +1,10 @@
-import { effectiveStart } from '@hereabouts/domain/bookingRules';
+import { effectiveStart, takesAttendees } from '@hereabouts/domain/bookingRules';
+import { dateIn } from '@hereabouts/domain/time';
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
+import { AttendeeList } from '../../component/booking/AttendeeList';
+import { AttendeeSheet } from '../../component/booking/AttendeeSheet';
 import { BookingSummary } from '../../component/booking/BookingSummary';
 import { PolicyNotes } from '../../component/booking/PolicyNotes';
 import { Button } from '../../component/common/Button';
@@ -10,50 +14,83 @@ import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { useSite } from '../../hooks/useAccount';
 import { useCreateBooking } from '../../hooks/useBookings';
+import { useDraftAttendees } from '../../hooks/useDraftAttendees';
 import { useNow } from '../../hooks/useNow';
 import { useSpace } from '../../hooks/useSpaces';
 
-export default function ConfirmBookingScreen({ navigation, route }) {
-  const draft = route.params;
+const TITLE = 'New booking';
+
+function Draft({ draft, space, site }) {
+  const navigation = useNavigation();
   // One id for every try, so that a retry after a timeout finds its own booking.
   const [id] = useState(() => randomUUID());
-  const query = useSpace(draft.spaceId);
-  const site = useSite(query.data?.siteId);
+  const [picking, setPicking] = useState(false);
   const now = useNow();
   const create = useCreateBooking();
+  const date = dateIn(draft.startAt, site.timezone);
+  const { attendees, note, isPending, choose } = useDraftAttendees(space, date);
   const startAt =
     new Date(draft.endAt) > now ? effectiveStart(new Date(draft.startAt), now) : draft.startAt;
-  const confirm = () =>
+
+  function bookWith(people) {
+    choose(people);
     create.mutate(
-      { ...draft, id },
+      { ...draft, id, attendeeIds: people.map((person) => person.id) },
       { onSuccess: (made) => made && navigation.replace('Booking', { id }) },
     );
+  }
 
-  const footer = site && (
+  function nextStep({ code, attendeeIds }) {
+    if (code === 'just_taken') return { label: "See what's free", onPress: navigation.goBack };
+    const able = attendees.filter((person) => !attendeeIds?.includes(person.id));
+    return {
+      label: attendeeIds ? 'Book without them' : 'Confirm booking',
+      onPress: () => bookWith(able),
+    };
+  }
+
+  function saveAttendees(people) {
+    choose(people);
+    create.reset();
+    setPicking(false);
+  }
+
+  const footer = (
     <>
       <Callout message={create.error?.message} />
-      {create.error?.code === 'just_taken' ? (
-        <Button label="See what's free" onPress={navigation.goBack} />
-      ) : (
-        <Button label="Confirm booking" busy={create.isPending} onPress={confirm} />
-      )}
+      <Button busy={create.isPending || isPending} {...nextStep(create.error ?? {})} />
     </>
   );
 
   return (
-    <Screen back title="New booking" footer={footer}>
+    <Screen back title={TITLE} footer={footer}>
       <ScrollBody>
-        <Loaded query={query}>
-          {(space) =>
-            site && (
-              <>
-                <BookingSummary booking={{ ...draft, startAt, space, site }} />
-                <PolicyNotes siteId={site.id} />
-              </>
-            )
-          }
-        </Loaded>
+        <BookingSummary booking={{ ...draft, startAt, space, site }} />
+        {takesAttendees(space) && (
+          <AttendeeList attendees={attendees} note={note} onEdit={() => setPicking(true)} />
+        )}
+        <PolicyNotes siteId={site.id} space={space} />
       </ScrollBody>
+      {picking && (
+        <AttendeeSheet
+          attendees={attendees}
+          date={date}
+          seats={space.capacity}
+          onSave={saveAttendees}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function ConfirmBookingScreen({ route: { params: draft } }) {
+  const query = useSpace(draft.spaceId, draft);
+  const site = useSite(query.data?.siteId);
+  if (site) return <Draft draft={draft} space={query.data} site={site} />;
+  return (
+    <Screen back title={TITLE}>
+      <Loaded query={query}>{() => null}</Loaded>
     </Screen>
   );
 }

@@ -14,7 +14,13 @@ function OtherSpaces({ booking }) {
   const confirm = useConfirm();
   const edit = useEditBooking();
   const { id, startAt, endAt, siteId } = booking;
-  const search = useSpaceSearch({ startAt, endAt, siteId, type: booking.space.type });
+  const search = useSpaceSearch({
+    startAt,
+    endAt,
+    siteId,
+    type: booking.space.type,
+    capacity: booking.attendeeIds.length + 1,
+  });
 
   async function moveTo(space) {
     const agreed = await confirm({

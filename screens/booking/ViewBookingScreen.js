@@ -1,3 +1,4 @@
+import { BookingPeople } from '../../component/booking/BookingPeople';
 import { BookingStanding } from '../../component/booking/BookingStanding';
 import { BookingSummary } from '../../component/booking/BookingSummary';
 import { OwnerActions } from '../../component/booking/OwnerActions';
@@ -18,8 +19,9 @@ export default function ViewBookingScreen({ route }) {
             <>
               <BookingSummary booking={booking} />
               <BookingStanding booking={booking} />
+              <BookingPeople booking={booking} />
               {booking.ownerId === user.id && <OwnerActions booking={booking} />}
-              <PolicyNotes siteId={booking.siteId} />
+              <PolicyNotes siteId={booking.siteId} space={booking.space} />
             </>
           )}
         </Loaded>

@@ -1,4 +1,4 @@
-import { isBlock, isOpenTo } from '@hereabouts/domain/bookingRules';
+import { isBlock, isOpenTo, matchesSearch } from '@hereabouts/domain/bookingRules';
 import { notFound } from '@hereabouts/domain/refusal';
 import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
 import { given, isAnyOf, prepared } from '../db/prepared.js';
@@ -108,7 +108,7 @@ export async function getSpace(ctx, id, range = {}) {
  * capacity of a team block is the number of its desks that are free.
  */
 export async function listAvailability(ctx, userId, filter) {
-  const { siteIds, floorId = null, type, features = [], capacity = 0 } = filter;
+  const { siteIds, floorId = null } = filter;
   const [candidates, holds] = await Promise.all([
     selectAtSites(ctx.db, { orgId: ctx.orgId, siteIds, floorId }),
     listHolds(ctx, userId, filter),
@@ -124,12 +124,7 @@ export async function listAvailability(ctx, userId, filter) {
   const capacityOf = (space) => (isBlock(space) ? (freeDesks.get(space.id) ?? 0) : space.capacity);
 
   return candidates
-    .filter(
-      (space) =>
-        (!type || space.type === type) &&
-        capacityOf(space) >= capacity &&
-        features.every((feature) => space.features.includes(feature)),
-    )
+    .filter((space) => matchesSearch({ ...space, capacity: capacityOf(space) }, filter))
     .map((space) => ({
       ...presentSpace(space),
       capacity: capacityOf(space),

@@ -5,6 +5,7 @@ import { TUESDAY, at, during } from '../support/dates.js';
 
 const booking = (state, range = during(TUESDAY)) => ({
   state,
+  space: { type: 'desk' },
   ...range,
   ...checkInWindow(range, 30),
 });

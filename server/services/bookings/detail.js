@@ -1,4 +1,4 @@
-import { isBlock } from '@hereabouts/domain/bookingRules';
+import { isBlock, takesAttendees } from '@hereabouts/domain/bookingRules';
 import { and, eq, inArray } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
@@ -29,7 +29,7 @@ export const findOwnDesk = async (ctx, bookingId) =>
 /** Adds what Booking detail shows. Of a block's desks, the caller learns only their own. */
 export async function withDetail(ctx, booking) {
   if (booking.blockBookingId) return { ...booking, block: await blockOf(ctx, booking) };
-  if (booking.space.type === 'desk') return booking;
+  if (!takesAttendees(booking.space) && booking.attendeeIds.length === 0) return booking;
   const people = await listPeopleOn(ctx, booking);
   return {
     ...booking,

@@ -1,0 +1,54 @@
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../common/AppText';
+
+const ZONE_ABOVE_DESKS = 0.075;
+const TOO_SMALL_TO_READ = 260;
+
+/** Names for an image that has none: each zone above its first row of desks, and each other space. */
+export function captionsFor(spaces, markers) {
+  const zones = new Map();
+  for (const desk of spaces.filter(({ type, zone }) => type === 'desk' && zone)) {
+    const { left = 1, right = 0, top = 1 } = zones.get(desk.zone) ?? {};
+    zones.set(desk.zone, {
+      left: Math.min(left, desk.x),
+      right: Math.max(right, desk.x),
+      top: Math.min(top, desk.y),
+    });
+  }
+  const isMarked = (space) => space.type === markers[0]?.type;
+  return [
+    ...[...zones].map(([name, { left, right, top }]) => ({
+      id: `zone ${name}`,
+      name,
+      isZone: true,
+      x: (left + right) / 2,
+      y: Math.max(top - ZONE_ABOVE_DESKS, top / 2),
+    })),
+    ...spaces
+      .filter((space) => space.type === 'room' || (space.type !== 'desk' && isMarked(space)))
+      .map((space) => ({ ...space, underMarker: isMarked(space) })),
+  ];
+}
+
+export function MapCaption({ caption: { name, isZone, underMarker }, drawn, spacing }) {
+  if (drawn.width < TOO_SMALL_TO_READ) return null;
+  return (
+    <AppText
+      aria-hidden
+      centred
+      selectable={false}
+      allowFontScaling={false}
+      numberOfLines={2}
+      variant={isZone ? 'eyebrow' : 'tag'}
+      color="textSoft"
+      style={[styles.caption, underMarker && styles.underMarker(Math.min(spacing, drawn.width))]}
+    >
+      {name}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { fontSize: 10, lineHeight: 12 },
+  underMarker: (maxWidth) => ({ position: 'absolute', top: '50%', marginTop: 18, maxWidth }),
+});

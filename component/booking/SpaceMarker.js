@@ -1,0 +1,82 @@
+import { spaceTitle } from '@hereabouts/domain/wording';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
+
+const KINDS = {
+  free: { label: 'Free', fill: 'success' },
+  suggested: { label: 'Suggested', fill: 'accent', icon: 'star', ink: 'surface' },
+  mine: { label: 'Yours', fill: 'action', icon: 'person', ink: 'surface' },
+  taken: { label: 'Taken', fill: 'border', icon: 'close', ink: 'textSoft' },
+};
+
+const DOT = { least: 6, most: 26, ofSpacing: 0.72 };
+
+function kindOf(space) {
+  if (space.ownBookingId) return 'mine';
+  if (!space.available) return 'taken';
+  return space.reasons ? 'suggested' : 'free';
+}
+
+function Dot({ kind, size }) {
+  const { fill, icon, ink } = KINDS[kind];
+  return (
+    <View style={styles.dot(fill, size)}>
+      {icon && <Icon name={icon} size={size * 0.64} color={ink} />}
+    </View>
+  );
+}
+
+/** `spacing` is the distance to the next marker, which this one must not cover. */
+export const SpaceMarker = memo(function SpaceMarker({ space, spacing, selected, onSelect }) {
+  const kind = kindOf(space);
+  const size = Math.round(Math.min(Math.max(spacing * DOT.ofSpacing, DOT.least), DOT.most));
+  return (
+    <Touchable
+      role="radio"
+      label={`${spaceTitle(space)}, ${KINDS[kind].label}`}
+      aria-checked={selected}
+      onPress={() => onSelect(space.id)}
+      style={styles.ring(selected, size)}
+    >
+      <Dot kind={kind} size={size} />
+    </Touchable>
+  );
+});
+
+export function MarkerLegend() {
+  return (
+    <Row wrap gap={10} justify="center" aria-hidden>
+      {Object.entries(KINDS).map(([kind, { label }]) => (
+        <Row key={kind} gap={4}>
+          <Dot kind={kind} size={13} />
+          <AppText variant="tag" color="textSoft" maxFontSizeMultiplier={1.3}>
+            {label}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  dot: (fill, size) => ({
+    width: size,
+    height: size,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: size / 2,
+    backgroundColor: theme.colors[fill],
+  }),
+  ring: (selected, size) => ({
+    padding: size / 8,
+    borderRadius: size,
+    borderWidth: selected ? 3 : 0,
+    borderColor: theme.colors.action,
+    backgroundColor: selected ? theme.colors.surface : 'transparent',
+  }),
+}));

@@ -1,0 +1,20 @@
+import { blockRoleRefusal } from '@hereabouts/domain/teamBlocks';
+import { ScrollView } from 'react-native';
+import { SPACE_TYPE } from '../../constants/booking';
+import { useAccount } from '../../hooks/useAccount';
+import { ChipGroup } from '../common/Chip';
+
+export function TypeChoice({ value, onChange }) {
+  const locked = blockRoleRefusal(useAccount().user);
+  const options = Object.entries(SPACE_TYPE).map(([type, { label }]) => ({
+    value: type,
+    label,
+    ...(type === 'team_block' &&
+      locked && { icon: 'lock-closed', 'aria-label': `${label}, locked` }),
+  }));
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ChipGroup label="Kind of space" options={options} value={value} onChange={onChange} />
+    </ScrollView>
+  );
+}

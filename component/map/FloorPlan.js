@@ -1,0 +1,149 @@
+import {
+  MAX_ZOOM,
+  enlarged,
+  fitInside,
+  nearestTo,
+  pointOn,
+  typicalSpacing,
+} from '@hereabouts/domain/floorMap';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { usePanZoom } from '../../hooks/usePanZoom';
+import { IconButton } from '../common/Button';
+import { Spinner } from '../common/Icon';
+import { Row, Stack } from '../common/Layout';
+import { Placeholder } from '../common/Placeholder';
+
+const ZOOM_STEP = 2;
+const UNMEASURED = { width: 1, height: 1 };
+const FROM_CORNER = { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' };
+// Room for a marker and a name beside it. Android sends no touch to what lies outside its parent.
+const SLOT = 160;
+
+function Slot({ point, children }) {
+  return (
+    <View
+      pointerEvents="box-none"
+      style={[styles.slot, { left: point.x - SLOT / 2, top: point.y - SLOT / 2 }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/**
+ * An image that fills its parent and can be pinched, panned and zoomed. Give it a `key` per image.
+ * Each of `markers` and `captions` is `{ id, x, y }` in fractions, and is drawn centred there, at a
+ * size that ignores the zoom, by `renderMarker` or `renderCaption`. Those also get `{ drawn, spacing }`:
+ * the size of the image as zoomed, and the usual distance between markers.
+ * `onPressPoint(spot, { marker, spacing, zoomThere })` gets fractions, and any marker within reach.
+ */
+export function FloorPlan({
+  image,
+  label,
+  markers,
+  renderMarker,
+  captions = [],
+  renderCaption,
+  onPressPoint,
+  toolbar,
+}) {
+  const { target } = useUnistyles().theme;
+  const [frame, setFrame] = useState(UNMEASURED);
+  const [imageSize, setImageSize] = useState(UNMEASURED);
+  const [failed, setFailed] = useState(false);
+  const fitted = fitInside(imageSize, frame);
+  const ready = frame !== UNMEASURED && imageSize !== UNMEASURED;
+
+  const { gesture, style, scale, zoomBy } = usePanZoom(fitted, frame, (spot, drawn, zoomThere) => {
+    const { marker, distance } = nearestTo(spot, markers, drawn);
+    onPressPoint?.(spot, {
+      marker: distance <= target / 2 ? marker : undefined,
+      spacing: typicalSpacing(markers, drawn),
+      zoomThere,
+    });
+  });
+  const drawn = enlarged(fitted, scale);
+  const measures = { drawn, spacing: typicalSpacing(markers, drawn) };
+  const place = (items, render) =>
+    items.map((item) => (
+      <Slot key={item.id} point={pointOn(item, drawn)}>
+        {render(item, measures)}
+      </Slot>
+    ));
+
+  // A screen that is out of sight in a browser measures nothing.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setFrame({ width: layout.width, height: layout.height });
+
+  return (
+    <Stack fill gap={6}>
+      <Row gap={6}>
+        <Stack fill>{toolbar}</Stack>
+        <IconButton
+          label="Zoom out"
+          icon="remove"
+          disabled={scale <= 1}
+          onPress={() => zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton
+          label="Zoom in"
+          icon="add"
+          disabled={scale >= MAX_ZOOM}
+          onPress={() => zoomBy(ZOOM_STEP)}
+        />
+      </Row>
+      {failed ? (
+        <Placeholder
+          icon="map-outline"
+          tone="danger"
+          title="The floor plan didn't load"
+          action={{ label: 'Try again', icon: 'refresh', onPress: () => setFailed(false) }}
+        />
+      ) : (
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} onLayout={measure} style={styles.frame}>
+            <Animated.View style={[FROM_CORNER, fitted, style]}>
+              <Image
+                source={image}
+                accessibilityLabel={label}
+                allowDownscaling={false}
+                draggable={false}
+                onLoad={({ source: { width, height } }) => setImageSize({ width, height })}
+                onError={() => setFailed(true)}
+                style={fitted}
+              />
+              {ready && (
+                <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
+                  <View pointerEvents="none">{place(captions, renderCaption)}</View>
+                  {place(markers, renderMarker)}
+                </View>
+              )}
+            </Animated.View>
+            {!ready && <Spinner size="large" />}
+          </View>
+        </GestureDetector>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  frame: {
+    flex: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: theme.radius.control,
+  },
+  slot: {
+    position: 'absolute',
+    width: SLOT,
+    height: SLOT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
