@@ -1,4 +1,7 @@
-import { http } from './http';
+import { AS_UPLOAD, http } from './http';
 
 export const fetchAccount = () => http.get('/me');
+export const putPreferences = (fields) => http.put('/preferences', fields);
+export const putPhoto = (bytes) => http.put('/me/photo', bytes, AS_UPLOAD);
+export const deletePhoto = () => http.delete('/me/photo');
 export const patchProfile = (fields) => http.patch('/me', fields);

@@ -16,6 +16,13 @@ export class ApiError extends Error {
 
 export const http = create({ timeout: 10_000, transitional: { clarifyTimeoutError: true } });
 
+/** The options of a call whose body is a file's bytes. */
+export const AS_UPLOAD = {
+  // Android refuses a body without a type.
+  headers: { 'Content-Type': 'application/octet-stream' },
+  timeout: 120_000,
+};
+
 export function setServerAddress(address) {
   http.defaults.baseURL = address;
 }

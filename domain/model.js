@@ -9,6 +9,19 @@ export const TIME_OFF_TYPES = ['vacation', 'sick', 'other'];
 export const TIME_OFF_STATES = ['pending', 'approved', 'rejected', 'cancelled'];
 export const DAY_HALVES = ['morning', 'afternoon'];
 export const SERVICE_KINDS = ['form', 'link'];
+export const SERVICE_TOPICS = [
+  'general',
+  'food',
+  'it',
+  'parking',
+  'repairs',
+  'visitors',
+  'post',
+  'travel',
+  'wellbeing',
+  'security',
+];
+export const FIELD_TYPES = ['text', 'long_text', 'number', 'choice', 'date', 'yes_no'];
 export const REQUEST_STATES = ['open', 'done', 'cancelled'];
 
 /** The states in which a booking holds its space. */

@@ -1,9 +1,10 @@
 import moment from 'moment-timezone';
-import { addDays, timeIn } from './time.js';
+import { addDays, dateIn, timeIn } from './time.js';
 
 const dateAs = (pattern) => (date) => moment.utc(date).format(pattern);
 
 export const longDate = dateAs('dddd D MMMM');
+export const fullDate = dateAs('ddd D MMM YYYY');
 export const shortDate = dateAs('ddd D MMM');
 export const dayAndMonth = dateAs('D MMMM');
 export const weekdayName = dateAs('dddd');
@@ -26,6 +27,9 @@ export const hoursSpan = ({ start, end }) => `${start} – ${end}`;
 
 export const timeSpan = ({ startAt, endAt }, timezone) =>
   hoursSpan({ start: timeIn(startAt, timezone), end: timeIn(endAt, timezone) });
+
+export const dateAndTime = (instant, timezone) =>
+  `${shortDate(dateIn(instant, timezone))}, ${timeIn(instant, timezone)}`;
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchAccount, patchProfile } from '../api/accountApi';
-import { useChange } from './useChange';
+import { fetchAccount, patchProfile, putPreferences } from '../api/accountApi';
+import { SCHEDULE_DATA, useChange } from './useChange';
 
 export const useAccountQuery = (options) =>
   useQuery({ queryKey: ['account'], queryFn: fetchAccount, ...options });
@@ -10,4 +10,11 @@ export const useAccount = () => useAccountQuery({ refetchOnMount: false }).data;
 
 export const useSite = (siteId) => useAccount().sites.find(({ id }) => id === siteId);
 
-export const useEditProfile = () => useChange(patchProfile, { stale: ['account'], inline: true });
+/** Default hours, suggestions and lists of people all follow from the account. */
+export const ACCOUNT_DATA = ['account', ...SCHEDULE_DATA];
+
+export const useEditProfile = (options) =>
+  useChange(patchProfile, { stale: ACCOUNT_DATA, inline: true, ...options });
+
+export const useEditPreference = (options) =>
+  useChange(putPreferences, { stale: ACCOUNT_DATA, ...options });

@@ -4,15 +4,16 @@ import { Field } from './Field';
 import { PickedValue } from './InputFrame';
 import { Row } from './Layout';
 
-function PickerInput({ text, icon, invalid, ...picker }) {
+function PickerInput({ text, caption, icon, invalid, ...picker }) {
   const { Picker } = useDevice();
   return (
     <Picker {...picker} spokenValue={text}>
-      <PickedValue label={picker.label} text={text} icon={icon} invalid={invalid} />
+      <PickedValue label={caption ?? picker.label} text={text} icon={icon} invalid={invalid} />
     </Picker>
   );
 }
 
+/** Where `value` can be empty, pass the `text` to show and the date that the picker `opensAt`. */
 export const DateInput = (props) => (
   <PickerInput mode="date" icon="calendar-outline" text={longDate(props.value)} {...props} />
 );

@@ -6,8 +6,17 @@ import { Stack } from './Layout';
  * Ties an input, which takes `label`, `value` and `onChange`, to a field of a form, and shows the
  * field's error under it. With `titled`, the label stands above the input.
  */
-export function Field({ control, name, as: Input, titled, fill, onChanged, ...props }) {
-  const { field, fieldState } = useController({ control, name });
+export function Field({
+  control,
+  name,
+  defaultValue,
+  as: Input,
+  titled,
+  fill,
+  onChanged,
+  ...props
+}) {
+  const { field, fieldState } = useController({ control, name, defaultValue });
   function onChange(value) {
     field.onChange(value);
     onChanged?.(value);

@@ -1,5 +1,9 @@
 import { preferenceEdit, profileEdit } from '@hereabouts/domain/schemas/account';
+import { byId } from '@hereabouts/domain/schemas/common';
+import { FileReply } from '../middleware/serveRoutes.js';
 import { editPreference, editProfile, getAccount } from '../services/account.js';
+import { IMAGE_REPLY } from '../services/images.js';
+import { readPhoto, removePhoto, setPhoto } from '../services/photos.js';
 
 export default [
   {
@@ -12,6 +16,23 @@ export default [
     summary: "Change the caller's name",
     body: profileEdit,
     handle: (ctx, { body }) => editProfile(ctx, body),
+  },
+  {
+    route: 'PUT /me/photo',
+    summary: "Set the caller's photo from the bytes of a JPEG, PNG or WebP file",
+    upload: '10 MB',
+    handle: (ctx, { bytes }) => setPhoto(ctx, bytes),
+  },
+  {
+    route: 'DELETE /me/photo',
+    summary: "Remove the caller's photo",
+    handle: removePhoto,
+  },
+  {
+    route: 'GET /photos/:id',
+    summary: "The photo that a colleague's avatarUrl names",
+    params: byId,
+    handle: async (ctx, { params }) => new FileReply(await readPhoto(ctx, params.id), IMAGE_REPLY),
   },
   {
     route: 'GET /preferences',

@@ -1,1 +1,11 @@
-export default [];
+import BookingsPage from '../../screens/bookings/BookingsPage';
+
+export default [
+  {
+    name: 'Bookings',
+    path: 'bookings',
+    title: 'Bookings',
+    icon: 'bookmark',
+    component: BookingsPage,
+  },
+];

@@ -11,6 +11,7 @@ CREATE TYPE "public"."time_off_state" AS ENUM('pending', 'approved', 'rejected',
 CREATE TYPE "public"."time_off_type" AS ENUM('vacation', 'sick', 'other');--> statement-breakpoint
 CREATE TYPE "public"."request_state" AS ENUM('open', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."service_kind" AS ENUM('form', 'link');--> statement-breakpoint
+CREATE TYPE "public"."service_topic" AS ENUM('general', 'food', 'it', 'parking', 'repairs', 'visitors', 'post', 'travel', 'wellbeing', 'security');--> statement-breakpoint
 CREATE TYPE "public"."entry_mode" AS ENUM('qr', 'none');--> statement-breakpoint
 CREATE TYPE "public"."space_type" AS ENUM('desk', 'team_block', 'room', 'amenity');--> statement-breakpoint
 CREATE TABLE "activity_log" (
@@ -132,6 +133,12 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_lower_case" CHECK ("users"."email" = lower("users"."email"))
 );
 --> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bytes" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "day_plans" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -178,20 +185,28 @@ CREATE TABLE "resources" (
 --> statement-breakpoint
 CREATE TABLE "service_requests" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
 	"service_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"fields" jsonb NOT NULL,
 	"payload" jsonb NOT NULL,
 	"state" "request_state" DEFAULT 'open' NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"reply" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"mail_due_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "services" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"org_id" uuid NOT NULL,
 	"name" text NOT NULL,
+	"description" text,
+	"topic" "service_topic" DEFAULT 'general' NOT NULL,
 	"kind" "service_kind" DEFAULT 'form' NOT NULL,
 	"url" text,
 	"fields" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"mail_to" text,
+	"active" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "services_link" CHECK ("services"."kind" <> 'link' or "services"."url" is not null)
 );
 --> statement-breakpoint
@@ -285,12 +300,14 @@ ALTER TABLE "teams" ADD CONSTRAINT "teams_org_id_organisations_id_fk" FOREIGN KE
 ALTER TABLE "teams" ADD CONSTRAINT "teams_lead_id_users_id_fk" FOREIGN KEY ("lead_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_plans" ADD CONSTRAINT "day_plans_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off" ADD CONSTRAINT "time_off_decided_by_id_users_id_fk" FOREIGN KEY ("decided_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "resources" ADD CONSTRAINT "resources_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -322,6 +339,7 @@ CREATE UNIQUE INDEX "users_auth_id" ON "users" USING btree ("org_id","auth_id");
 CREATE INDEX "users_name" ON "users" USING btree ("org_id",searchable("name"),"id");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin (searchable("name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("team_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "day_plans_one_a_day" ON "day_plans" USING btree ("user_id","date");--> statement-breakpoint
 CREATE INDEX "day_plans_occupancy" ON "day_plans" USING btree ("site_id","date","user_id");--> statement-breakpoint
 CREATE INDEX "time_off_user" ON "time_off" USING btree ("user_id","start_date");--> statement-breakpoint
@@ -330,6 +348,8 @@ CREATE INDEX "time_off_decider" ON "time_off" USING btree ("decided_by_id");--> 
 CREATE INDEX "resources_organisation" ON "resources" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "service_requests_user" ON "service_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "service_requests_service" ON "service_requests" USING btree ("service_id","state");--> statement-breakpoint
+CREATE INDEX "service_requests_queue" ON "service_requests" USING btree ("org_id","state","created_at");--> statement-breakpoint
+CREATE INDEX "service_requests_mail" ON "service_requests" USING btree ("mail_due_at") WHERE "service_requests"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "services_organisation" ON "services" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_user" ON "sign_in_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "floors_site" ON "floors" USING btree ("site_id");--> statement-breakpoint

@@ -1,0 +1,21 @@
+import { AppText } from '../../../component/common/AppText';
+import { Row, Stack } from '../../../component/common/Layout';
+
+/** A table cell with a second, quieter line, and perhaps a face or an icon `leading` them. */
+export function TwoLines({ leading, title, caption }) {
+  return (
+    <Row fill gap={10}>
+      {leading}
+      <Stack fill gap={0}>
+        <AppText variant="label" numberOfLines={1}>
+          {title}
+        </AppText>
+        {Boolean(caption) && (
+          <AppText variant="caption" color="textSoft" numberOfLines={1}>
+            {caption}
+          </AppText>
+        )}
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,4 @@
+export const SERVICE_TABS = [
+  { to: 'Services', label: 'All services' },
+  { to: 'RequestQueue', label: 'Request queue' },
+];

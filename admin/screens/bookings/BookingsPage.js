@@ -1,0 +1,93 @@
+import { dotted, shortDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
+import { Avatar } from '../../../component/common/Avatar';
+import { ChipGroup } from '../../../component/common/Chip';
+import { DateInput } from '../../../component/common/DateTimeInputs';
+import { Tag } from '../../../component/common/Tag';
+import { OversightActions } from '../../../component/workplace/OversightActions';
+import { BOOKING_STATE } from '../../../constants/booking';
+import { useAccount } from '../../../hooks/useAccount';
+import { DataTable } from '../../component/common/DataTable';
+import { NamedFilter } from '../../component/common/NamedFilter';
+import { Page } from '../../component/common/Page';
+import { TwoLines } from '../../component/common/TwoLines';
+import { useBookingTable } from '../../hooks/useBookingTable';
+
+const LISTS = [
+  { value: 'active', label: 'Now and upcoming' },
+  { value: 'due', label: 'Due to check in' },
+  { value: 'day', label: 'By date' },
+];
+
+const COLUMNS = [
+  {
+    title: 'Person',
+    sort: 'person',
+    flex: 1.7,
+    cell: ({ owner }) => (
+      <TwoLines leading={<Avatar person={owner} size={36} />} title={owner.name} />
+    ),
+  },
+  {
+    title: 'Space',
+    sort: 'space',
+    flex: 1.9,
+    cell: ({ space, site }) => (
+      <TwoLines title={spaceTitle(space)} caption={dotted(site.name, space.floorName)} />
+    ),
+  },
+  {
+    title: 'When',
+    sort: 'when',
+    width: 124,
+    cell: (booking) => (
+      <TwoLines
+        title={shortDate(booking.date)}
+        caption={timeSpan(booking, booking.site.timezone)}
+      />
+    ),
+  },
+  { title: 'State', width: 130, cell: ({ state }) => <Tag {...BOOKING_STATE[state]} /> },
+  {
+    title: 'Actions',
+    untitled: true,
+    width: 308,
+    cell: (booking) => <OversightActions booking={booking} />,
+  },
+];
+
+export default function BookingsPage() {
+  const { organisation, sites } = useAccount();
+  const table = useBookingTable();
+  const { filters, filter } = table;
+  return (
+    <Page eyebrow={organisation.name} title="Bookings">
+      <ChipGroup
+        label="Show"
+        options={LISTS}
+        value={filters.show}
+        onChange={(show) => filter({ show, date: undefined })}
+      />
+      <DataTable
+        table={table}
+        label="Bookings"
+        columns={COLUMNS}
+        search="Search by person or space"
+        filters={
+          <>
+            {filters.show === 'day' && (
+              <DateInput label="Date" value={filters.date} onChange={(date) => filter({ date })} />
+            )}
+            {sites.length > 1 && (
+              <NamedFilter table={table} name="siteId" label="Site" all="All sites" rows={sites} />
+            )}
+          </>
+        }
+        empty={{
+          icon: 'bookmark-outline',
+          title: 'Nothing is booked',
+          message: 'Bookings that people make in the app are listed here.',
+        }}
+      />
+    </Page>
+  );
+}

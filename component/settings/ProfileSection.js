@@ -1,0 +1,99 @@
+import { profileEdit } from '@hereabouts/domain/schemas/account';
+import { useState } from 'react';
+import { useAccount, useEditProfile } from '../../hooks/useAccount';
+import { useChoosePhoto, useRemovePhoto } from '../../hooks/usePhoto';
+import { AppText } from '../common/AppText';
+import { Avatar } from '../common/Avatar';
+import { Button } from '../common/Button';
+import { Field } from '../common/Field';
+import { Hero } from '../common/Hero';
+import { Row, Stack } from '../common/Layout';
+import { TextBox } from '../common/TextBox';
+import { SettingSheet } from './SettingSheet';
+
+function PhotoChoice({ user }) {
+  const choose = useChoosePhoto();
+  const remove = useRemovePhoto();
+  return (
+    <Row wrap>
+      <Avatar person={user} size={56} />
+      <Button
+        compact
+        label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
+        kind="soft"
+        busy={choose.isPending}
+        onPress={choose.mutate}
+      />
+      {user.avatarUrl && (
+        <Button
+          compact
+          label="Remove"
+          spoken="Remove photo"
+          kind="link"
+          busy={remove.isPending}
+          onPress={remove.mutate}
+        />
+      )}
+    </Row>
+  );
+}
+
+function ProfileSheet({ user, onClose }) {
+  return (
+    <SettingSheet
+      title="Name and photo"
+      schema={profileEdit}
+      values={{ name: user.name }}
+      change={useEditProfile({ done: 'Saved' })}
+      onClose={onClose}
+    >
+      {(control) => (
+        <>
+          <PhotoChoice user={user} />
+          <Field
+            titled
+            control={control}
+            name="name"
+            as={TextBox}
+            label="Full name"
+            autoComplete="name"
+            autoCapitalize="words"
+          />
+        </>
+      )}
+    </SettingSheet>
+  );
+}
+
+export function ProfileSection() {
+  const { user, organisation } = useAccount();
+  const [editing, setEditing] = useState(false);
+  return (
+    <>
+      <Hero>
+        <Row gap={14}>
+          <Avatar person={user} size={68} />
+          <Stack fill gap={2}>
+            <AppText variant="eyebrow" color="onHeroSoft">
+              {organisation.name}
+            </AppText>
+            <AppText variant="subtitle" color="onHero">
+              {user.name}
+            </AppText>
+            <AppText variant="caption" color="onHeroSoft">
+              {user.email}
+            </AppText>
+          </Stack>
+        </Row>
+        <Button
+          compact
+          label="Edit name and photo"
+          kind="glass"
+          icon="create-outline"
+          onPress={() => setEditing(true)}
+        />
+      </Hero>
+      {editing && <ProfileSheet user={user} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { oversightRefusal } from '@hereabouts/domain/bookingOversight';
+import { EARLY_CHECK_IN_MIN } from '@hereabouts/domain/bookingStates';
+import { enforce } from '@hereabouts/domain/refusal';
+import { MINUTE, shift } from '@hereabouts/domain/time';
+import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import { bookings } from '../../db/schema/bookings.js';
+import { users } from '../../db/schema/people.js';
+import { sites, spaces } from '../../db/schema/workplace.js';
+import { matching, tablePage } from '../../db/tables.js';
+import { change } from '../change.js';
+import { colleagueFields } from '../people/visible.js';
+import { checkIn } from './checkIn.js';
+import { endBooking } from './end.js';
+import { isActiveAt, lockBooking, presentBooking, selectBookings } from './read.js';
+
+const SORTS = {
+  when: [bookings.startAt, users.name, bookings.id],
+  person: [sql`searchable(${users.name})`, bookings.startAt, bookings.id],
+  space: [spaces.name, bookings.startAt, bookings.id],
+};
+
+const SHOWN = {
+  active: isActiveAt,
+  // A team block is left out, because it is its desks that people check in to.
+  due: (now) =>
+    and(
+      isActiveAt(now),
+      eq(bookings.state, 'booked'),
+      lte(bookings.startAt, shift(now, EARLY_CHECK_IN_MIN * MINUTE)),
+      ne(spaces.type, 'team_block'),
+    ),
+  day: (_now, date) => eq(bookings.date, date),
+};
+
+/** Anyone's bookings, each with its `owner`. */
+export async function findBookings({ db, orgId, clock }, { q, show, date, siteId, ...view }) {
+  const matches = selectBookings(db)
+    .innerJoin(users, eq(users.id, bookings.ownerId))
+    .where(
+      and(
+        eq(sites.orgId, orgId),
+        SHOWN[show](clock.now(), date),
+        siteId && eq(sites.id, siteId),
+        matching(q, users.name, sql`${spaces.type} || ' ' || ${spaces.name}`),
+      ),
+    );
+  const page = await tablePage(db, matches, SORTS, view);
+  const ownerIds = page.items.map(({ ownerId }) => ownerId);
+  const owners = await db.select(colleagueFields).from(users).where(inArray(users.id, ownerIds));
+  const withOwner = (row) => ({
+    ...presentBooking(row),
+    owner: owners.find(({ id }) => id === row.ownerId),
+  });
+  return { ...page, items: page.items.map(withOwner) };
+}
+
+const ACTIONS = {
+  'check-in': { state: 'checked_in', take: (tx, booking) => checkIn(tx, booking, 'admin') },
+  release: {
+    state: 'released',
+    take: (tx, booking) =>
+      endBooking(tx, booking, { ending: { state: 'released' }, reason: 'Nobody had checked in.' }),
+  },
+  cancel: { state: 'cancelled', take: endBooking },
+};
+
+/** An admin acts on someone's booking. That is logged and its people are told, once. */
+export const oversee = (ctx, id, action) =>
+  change(ctx, async (tx) => {
+    const booking = await lockBooking(tx, id);
+    if (booking.state === ACTIONS[action].state) return booking;
+    enforce(oversightRefusal(action, booking, tx.now));
+    return ACTIONS[action].take(tx, booking);
+  });
