@@ -7,6 +7,8 @@ import Papa from 'papaparse';
 import { withoutFormulaGuard } from './formulas.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_SIZE = 65_536;
+const ROWS_IN_A_SPREADSHEET = 2 ** 20;
 const HEADER_WITHIN_ROWS = 50;
 const MAX_LISTED_ROWS = 1000;
 // How a zip (.xlsx, .ods, .numbers) and an old .xls begin.
@@ -16,9 +18,15 @@ const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
 
 function decode(bytes) {
+  // Analysing megabytes takes seconds, and plain ASCII tells nothing. UTF-16 needs an even start.
+  const from =
+    Math.max(
+      0,
+      bytes.findIndex((byte) => byte > 127),
+    ) & ~1;
   // A list of names is too little to tell one 8-bit code page from the next.
   const unicode = chardet
-    .analyse(bytes)
+    .analyse(bytes.subarray(from, from + SAMPLE_SIZE))
     .find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
   return iconv.decode(bytes, unicode?.name ?? 'windows-1252').replace(/\r\n?/g, '\n');
 }
@@ -77,7 +85,7 @@ export function readCsv(bytes, format) {
     throw badFile('This is a workbook. Save it as CSV, and choose that file.');
   }
   const text = decode(bytes);
-  const header = findHeader(text, format);
+  const header = findHeader(text.slice(0, SAMPLE_SIZE), format);
   const { delimiter, index, titles, fields } = header;
   const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
   if (repeated) throw badFile(`The file has two columns for ${repeated}. Keep one.`, index + 1);
@@ -90,8 +98,9 @@ export function readCsv(bytes, format) {
     step({ data, errors }, parser) {
       row += 1;
       const cells = data.map((cell) => cell.trim());
-      if (row <= index + 1 || !cells.some(Boolean)) return;
-      if (rows.length === MAX_IMPORT_ROWS) {
+      const overlong = row > ROWS_IN_A_SPREADSHEET + 1;
+      if (!overlong && (row <= index + 1 || !cells.some(Boolean))) return;
+      if (overlong || rows.length === MAX_IMPORT_ROWS) {
         throw badFile(
           `A file can hold ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split this one.`,
           row,
