@@ -1,15 +1,21 @@
 import { phaseOf } from './bookingStates.js';
 import { Refusal } from './refusal.js';
-import { instantAt, rangeOn, timeIn } from './time.js';
-import { dateSpan, listed, longDate, shortDate } from './wording.js';
+import { daysBetween, instantAt, rangeOn, timeIn } from './time.js';
+import { counted, dateSpan, listed, longDate, shortDate } from './wording.js';
 
 /** A request takes its days off from the moment that it is made. */
 export const isStanding = ({ state }) => state === 'pending' || state === 'approved';
 
-export function timeOffDates({ startDate, endDate, half }) {
-  if (startDate !== endDate) return dateSpan(startDate, endDate);
-  return half ? `${shortDate(startDate)}, ${half}` : shortDate(startDate);
+/** Given `today`, it names the year of a request that ends in another. */
+export function timeOffDates({ startDate, endDate, half }, today = endDate) {
+  const year = endDate.slice(0, 4);
+  const days = startDate === endDate ? shortDate(startDate) : dateSpan(startDate, endDate);
+  const dates = today.startsWith(year) ? days : `${days} ${year}`;
+  return half ? `${dates}, ${half}` : dates;
 }
+
+export const timeOffLength = ({ startDate, endDate, halfDay }) =>
+  halfDay ? 'Half day' : counted(daysBetween(startDate, endDate) + 1, 'day');
 
 export function middleOfHours(plan) {
   const { startAt, endAt } = rangeOn(plan.date, plan, 'UTC');

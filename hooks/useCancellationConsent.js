@@ -1,15 +1,23 @@
-import { bookingLine } from '@hereabouts/domain/wording';
+import { bookingLine, timeSpan } from '@hereabouts/domain/wording';
 import { useConfirm } from '../context/ConfirmContext';
+
+function outcomeLine(booking) {
+  const { trimmedTo, site } = booking;
+  const outcome = trimmedTo ? `becomes ${timeSpan(trimmedTo, site.timezone)}` : 'is cancelled';
+  return `${bookingLine(booking)} ${outcome}`;
+}
 
 export function cancellationQuestion(bookings) {
   const noun = bookings.length === 1 ? 'booking' : 'bookings';
+  const trims = bookings.some(({ trimmedTo }) => trimmedTo);
+  const verb = trims ? 'Change' : 'Cancel';
   return {
-    title: `Cancel your ${noun}?`,
-    message: 'This change cancels:',
-    lines: bookings.map(bookingLine),
-    confirmLabel: `Cancel ${noun} and continue`,
+    title: `${verb} your ${noun}?`,
+    message: trims ? 'You keep your desk for the half that you work.' : 'This change cancels:',
+    lines: bookings.map(trims ? outcomeLine : bookingLine),
+    confirmLabel: `${verb} ${noun} and continue`,
     cancelLabel: `Keep ${noun}`,
-    danger: true,
+    danger: !trims,
   };
 }
 

@@ -16,7 +16,12 @@ export const usePeopleSearch = ({ q, ...filter }, options) =>
   usePagedQuery(
     ['people', 'list'],
     fetchPeople,
-    { ...filter, q: q || undefined },
+    // Favourites come whole, since Schedule counts them from the same reply.
+    {
+      ...(filter.scope === 'favourites' && { limit: MAX_FAVOURITES }),
+      ...filter,
+      q: q || undefined,
+    },
     { placeholderData: keepPreviousData, ...options },
   );
 
@@ -36,7 +41,7 @@ export const useHeadCounts = (from) =>
 
 /** The favourites who are in an office on `date`: at `siteId`, or without one at any site. */
 export function useFavouritesIn({ date, siteId }) {
-  const filter = { scope: 'favourites', from: weekOf(date).from, limit: MAX_FAVOURITES };
+  const filter = { scope: 'favourites', from: weekOf(date).from };
   const isIn = (day) =>
     day.date === date && day.status === 'office' && (!siteId || day.siteId === siteId);
   return usePeopleSearch(filter).data?.items.filter(({ days }) => days.some(isIn)) ?? [];

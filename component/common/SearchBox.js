@@ -6,15 +6,16 @@ import { TextBox } from './TextBox';
 const PAUSE_MS = 200;
 
 /** Holds its own text, and calls `onSearch` with it, trimmed, whenever the typing pauses. */
-export function SearchBox({ label, placeholder = label, onSearch, ...rest }) {
-  const [text, setText] = useState(null);
+export function SearchBox({ label, placeholder = label, initial = '', onSearch, ...rest }) {
+  const [typed, setTyped] = useState(null);
+  const text = typed ?? initial;
   const search = useEffectEvent(onSearch);
 
   useEffect(() => {
-    if (text === null) return undefined;
-    const timer = setTimeout(() => search(text.trim()), text ? PAUSE_MS : 0);
+    if (typed === null) return undefined;
+    const timer = setTimeout(() => search(typed.trim()), typed ? PAUSE_MS : 0);
     return () => clearTimeout(timer);
-  }, [text]);
+  }, [typed]);
 
   return (
     <TextBox
@@ -22,7 +23,7 @@ export function SearchBox({ label, placeholder = label, onSearch, ...rest }) {
       placeholder={placeholder}
       icon="search"
       value={text}
-      onChange={setText}
+      onChange={setTyped}
       maxLength={MAX_SEARCH}
       autoCapitalize="none"
       autoCorrect={false}
@@ -33,7 +34,7 @@ export function SearchBox({ label, placeholder = label, onSearch, ...rest }) {
             label="Clear search"
             icon="close-circle"
             kind="link"
-            onPress={() => setText('')}
+            onPress={() => setTyped('')}
           />
         ) : null
       }

@@ -1,68 +1,105 @@
-import {
-  dayOfMonth,
-  dotted,
-  hoursSpan,
-  longDate,
-  shortWeekday,
-  weekdayName,
-} from '@hereabouts/domain/wording';
+import { workingHours } from '@hereabouts/domain/timeOffRules';
+import { counted, dotted, hoursSpan, longDate, weekdayName } from '@hereabouts/domain/wording';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
+import { timeOffLine } from '../../constants/timeOff';
 import { useSite } from '../../hooks/useAccount';
+import { useFavouritesIn } from '../../hooks/usePeople';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { Tag } from '../common/Tag';
+import { Touchable } from '../common/Touchable';
+import { FacePile } from '../people/FacePile';
+import { DateBadge } from './DateBadge';
 
-export function DayCard({ plan, desk, isToday, onPress, onBook }) {
+function DayLink({ label, spoken, icon, color, onPress }) {
+  return (
+    <Touchable label={spoken} onPress={onPress} style={styles.link}>
+      <Icon name={icon} size={18} color={color} />
+      <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
   const site = useSite(plan.siteId);
+  const favourites = useFavouritesIn(plan);
   const look = lookOfPlan(plan);
   const status = dotted(look.label, desk?.name);
-  const details = plan.status === 'off' ? 'Not working' : dotted(site?.name, hoursSpan(plan));
+  const working = plan.status !== 'off';
+  const faces = working ? favourites : [];
+  const lines = plan.timeOff.map(timeOffLine);
+  if (working) lines.unshift(dotted(site?.name, hoursSpan(workingHours(plan))));
+  if (lines.length === 0) lines.push('Not working');
+  const spoken = [status, ...lines, faces.length > 0 && `${counted(faces.length, 'favourite')} in`];
+  const weekday = weekdayName(plan.date);
 
   return (
     <Card
       edge={look.tone}
-      label={`${longDate(plan.date)}: ${status}, ${details}`}
+      label={`${longDate(plan.date)}: ${spoken.filter(Boolean).join(', ')}`}
       onPress={onPress}
       action={
-        onBook && (
-          <Button
-            label="Book"
-            spoken={`Book a desk for ${weekdayName(plan.date)}`}
-            kind="link"
-            compact
-            onPress={onBook}
+        <Stack gap={0} style={styles.links}>
+          {onBook && (
+            <DayLink
+              label="Book"
+              spoken={`Book a desk for ${weekday}`}
+              icon="desktop-outline"
+              color="action"
+              onPress={onBook}
+            />
+          )}
+          <DayLink
+            label="Time off"
+            spoken={`Time off on ${weekday}`}
+            icon="sunny-outline"
+            color="textMuted"
+            onPress={onTimeOff}
           />
-        )
+        </Stack>
       }
     >
       <Row>
-        <Stack gap={1} align="center" style={styles.date}>
-          <AppText variant="eyebrow" color={isToday ? 'action' : 'textMuted'}>
-            {shortWeekday(plan.date)}
-          </AppText>
-          <AppText variant="subtitle" color={isToday ? 'action' : 'text'}>
-            {dayOfMonth(plan.date)}
-          </AppText>
-        </Stack>
-        <Stack fill gap={4} align="flex-start">
-          <Tag {...look} label={status} />
-          <AppText variant="caption" color="textSoft">
-            {details}
-          </AppText>
+        <DateBadge date={plan.date} isToday={isToday} />
+        <Stack fill gap={4}>
+          <Row wrap gap={4} justify="space-between">
+            <Tag {...look} label={status} />
+            <FacePile people={faces} most={2} size={26} />
+          </Row>
+          {lines.map((line) => (
+            <AppText key={line} variant="caption" color="textSoft">
+              {line}
+            </AppText>
+          ))}
           {plan.note && (
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {plan.note}
             </AppText>
           )}
         </Stack>
-        {!onBook && <Icon name="chevron-forward" size={18} />}
       </Row>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ date: { minWidth: 36 } });
+const styles = StyleSheet.create((theme) => ({
+  links: {
+    marginVertical: 4,
+    marginLeft: -6,
+    marginRight: -5,
+    paddingLeft: 7,
+    borderLeftWidth: 1,
+    borderLeftColor: theme.colors.border,
+  },
+  link: {
+    minWidth: theme.target,
+    minHeight: theme.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

@@ -1,12 +1,15 @@
-import { likelySite } from '@hereabouts/domain/planRules';
+import { isOnLeave, likelySite } from '@hereabouts/domain/planRules';
 import { MAX_NOTE, dayPlanForm } from '@hereabouts/domain/schemas/dayPlans';
 import { dayAndMonth, weekdayName } from '@hereabouts/domain/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { timeOffLine, timeOffLink } from '../../constants/timeOff';
 import { useAccount } from '../../hooks/useAccount';
 import { useSaveDayPlan } from '../../hooks/useDayPlans';
 import { useDeskNeed } from '../../hooks/useDeskNeed';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { HoursFields } from '../common/DateTimeInputs';
@@ -14,10 +17,13 @@ import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
 import { DeskPrompt } from './DeskPrompt';
+import { FavouritesIn } from './FavouritesIn';
 import { SiteChoice } from './SiteChoice';
 import { StatusChoice } from './StatusChoice';
 
-export function DayEditor({ plan, onClose }) {
+/** `proposal` holds fields that the form starts with in place of the plan's own. */
+export function DayEditor({ plan, proposal, onClose }) {
+  const navigation = useNavigation();
   const account = useAccount();
   const save = useSaveDayPlan();
   const { needsDesk } = useDeskNeed();
@@ -28,9 +34,19 @@ export function DayEditor({ plan, onClose }) {
       ...plan,
       note: plan.note ?? '',
       siteId: likelySite(account.sites, { ...account, plan }).id,
+      ...proposal,
     },
   });
-  const status = useWatch({ control, name: 'status' });
+  const [status, siteId] = useWatch({ control, name: ['status', 'siteId'] });
+  const heading = { eyebrow: dayAndMonth(plan.date), title: weekdayName(plan.date) };
+  const timeOffNote = (
+    <Callout tone="warning" icon="sunny" message={plan.timeOff.map(timeOffLine).join('\n')} />
+  );
+
+  function openTimeOff() {
+    onClose();
+    navigation.navigate('TimeOff', timeOffLink(plan));
+  }
 
   function afterSave(saved) {
     if (saved && needsDesk(saved)) setWithoutDesk(saved);
@@ -45,13 +61,19 @@ export function DayEditor({ plan, onClose }) {
     );
   }
 
+  if (isOnLeave(plan)) {
+    return (
+      <Sheet {...heading} onClose={onClose}>
+        {timeOffNote}
+        <AppText color="textSoft">To work on this day, cancel the time off first.</AppText>
+        <Button label="See your time off" kind="soft" onPress={openTimeOff} />
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet
-      eyebrow={dayAndMonth(plan.date)}
-      title={weekdayName(plan.date)}
-      unsaved={formState.dirtyFields.note}
-      onClose={onClose}
-    >
+    <Sheet {...heading} unsaved={formState.dirtyFields.note} onClose={onClose}>
+      {timeOffNote}
       <Field control={control} name="status" as={StatusChoice} label="Where you work" />
       {status === 'office' && (
         <Field control={control} name="siteId" as={SiteChoice} label="Site" date={plan.date} />
@@ -66,6 +88,16 @@ export function DayEditor({ plan, onClose }) {
         placeholder="Add a note"
         maxLength={MAX_NOTE}
       />
+      {status === 'off' ? (
+        <Button
+          label="On vacation or sick? Add time off"
+          kind="link"
+          compact
+          onPress={openTimeOff}
+        />
+      ) : (
+        <FavouritesIn date={plan.date} siteId={status === 'office' ? siteId : null} />
+      )}
       <Callout message={save.error?.message} />
       <Button
         label="Save"

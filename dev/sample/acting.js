@@ -5,7 +5,7 @@ import { LARKSPUR } from './companies.js';
 export const actingAs = (deps, person, when = deps.clock.now()) => ({
   ...deps,
   clock: { now: () => when },
-  caller: { ...person, organisation: LARKSPUR.organisation },
+  caller: { ...person, organisation: { ...LARKSPUR.organisation, timeOffNeedsApproval: true } },
   orgId: LARKSPUR.organisation.id,
 });
 

@@ -1,7 +1,5 @@
-import { addDays, weekOf } from '@hereabouts/domain/time';
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { IconButton } from '../../component/common/Button';
 import { Chip } from '../../component/common/Chip';
 import { Row, Stack } from '../../component/common/Layout';
 import { Loaded } from '../../component/common/Placeholder';
@@ -9,44 +7,44 @@ import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { DayCard } from '../../component/schedule/DayCard';
 import { DayEditor } from '../../component/schedule/DayEditor';
+import { WeekPager } from '../../component/schedule/WeekPager';
+import { timeOffLink } from '../../constants/timeOff';
 import { useWeekPlans } from '../../hooks/useDayPlans';
 import { useDeskNeed } from '../../hooks/useDeskNeed';
-import { useTodayDate } from '../../hooks/useToday';
+import { useShownWeek } from '../../hooks/useShownWeek';
+import { useLeadsOthers, useWaitingCount } from '../../hooks/useTimeOff';
 
 export default function ScheduleScreen({ navigation }) {
-  const today = useTodayDate();
-  const [weeksAhead, setWeeksAhead] = useState(0);
+  const week = useShownWeek();
   const [editing, setEditing] = useState(null);
-  const { from, to } = weekOf(addDays(today, weeksAhead * 7));
-  const week = useWeekPlans(from);
+  const plans = useWeekPlans(week.from);
   const { deskFor, needsDesk } = useDeskNeed();
+  const approves = useLeadsOthers();
+  const waiting = useWaitingCount();
 
   return (
     <Screen
-      eyebrow={dateSpan(from, to)}
+      eyebrow={dateSpan(week.from, week.to)}
       title="Your week"
-      actions={
-        <>
-          <IconButton
-            label="Previous week"
-            icon="chevron-back"
-            onPress={() => setWeeksAhead(weeksAhead - 1)}
-          />
-          <IconButton
-            label="Next week"
-            icon="chevron-forward"
-            onPress={() => setWeeksAhead(weeksAhead + 1)}
-          />
-        </>
-      }
+      actions={<WeekPager week={week} />}
     >
       <ScrollBody>
-        {weeksAhead !== 0 && (
-          <Row wrap gap={8}>
-            <Chip label="This week" icon="today-outline" onPress={() => setWeeksAhead(0)} />
-          </Row>
-        )}
-        <Loaded query={week}>
+        <Row wrap gap={8}>
+          <Chip
+            label="Time off"
+            icon="sunny-outline"
+            onPress={() => navigation.navigate('TimeOff')}
+          />
+          {approves && (
+            <Chip
+              label={waiting ? `Approvals ${waiting}` : 'Approvals'}
+              icon="checkmark-done"
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+          {!week.isCurrent && <Chip label="This week" icon="today-outline" onPress={week.reset} />}
+        </Row>
+        <Loaded query={plans}>
           {({ items }) => (
             <Stack gap={8}>
               {items.map((plan) => (
@@ -54,11 +52,12 @@ export default function ScheduleScreen({ navigation }) {
                   key={plan.date}
                   plan={plan}
                   desk={deskFor(plan)}
-                  isToday={plan.date === today}
+                  isToday={plan.date === week.today}
                   onPress={() => setEditing(plan)}
                   onBook={
                     needsDesk(plan) && (() => navigation.navigate('Book', { date: plan.date }))
                   }
+                  onTimeOff={() => navigation.navigate('TimeOff', timeOffLink(plan))}
                 />
               ))}
             </Stack>

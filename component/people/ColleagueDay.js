@@ -1,0 +1,51 @@
+import { isOnLeave } from '@hereabouts/domain/planRules';
+import { weekdayName } from '@hereabouts/domain/wording';
+import { lookOfPlan } from '../../constants/planStatus';
+import { useWhereabouts } from '../../hooks/useWhereabouts';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { Row, Stack } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { DateBadge } from '../schedule/DateBadge';
+
+/** One day of a colleague's, held against the viewer's `ownPlan` for it. */
+export function ColleagueDay({ day, ownPlan, today, onJoin }) {
+  const { placeOn } = useWhereabouts();
+  const look = lookOfPlan(day);
+  const inOffice = day.status === 'office';
+  const canMeet = inOffice && ownPlan && day.date >= today && !isOnLeave(ownPlan);
+  const together = canMeet && ownPlan.siteId === day.siteId;
+  return (
+    <Card
+      edge={look.tone}
+      action={
+        canMeet &&
+        !together && (
+          <Button
+            label="Join"
+            spoken={`Join on ${weekdayName(day.date)}`}
+            kind="soft"
+            compact
+            onPress={onJoin}
+          />
+        )
+      }
+    >
+      <Row>
+        <DateBadge date={day.date} isToday={day.date === today} />
+        <Stack fill gap={4}>
+          <Row wrap gap={6}>
+            <Tag {...look} />
+            {together && <Tag label="You're in too" icon="people" tone="accent" />}
+          </Row>
+          {inOffice && (
+            <AppText variant="caption" color="textSoft">
+              {placeOn(day)}
+            </AppText>
+          )}
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

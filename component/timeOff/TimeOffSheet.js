@@ -1,0 +1,103 @@
+import { DAY_HALVES } from '@hereabouts/domain/model';
+import { timeOffForm } from '@hereabouts/domain/schemas/timeOff';
+import { halfDayHours, middleOfHours, timeOffLength } from '@hereabouts/domain/timeOffRules';
+import { capitalise } from '@hereabouts/domain/wording';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { TIME_OFF_TYPE } from '../../constants/timeOff';
+import { usePlanOn } from '../../hooks/useDayPlans';
+import { useRequestTimeOff } from '../../hooks/useTimeOff';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Callout } from '../common/Callout';
+import { ChipGroup } from '../common/Chip';
+import { DateInput } from '../common/DateTimeInputs';
+import { Field } from '../common/Field';
+import { Sheet } from '../common/Sheet';
+
+const TYPES = Object.entries(TIME_OFF_TYPE).map(([value, look]) => ({ value, ...look }));
+
+const LENGTHS = [
+  { value: false, label: 'Whole days' },
+  { value: true, label: 'Half day' },
+];
+
+function HalfChoice({ date, ...chips }) {
+  const splitAt = middleOfHours(usePlanOn(date).plan);
+  const options = DAY_HALVES.map((half) => ({
+    value: half,
+    label: `${capitalise(half)}, ${halfDayHours({ half, splitAt })}`,
+  }));
+  return <ChipGroup {...chips} options={options} />;
+}
+
+export function TimeOffSheet({ date, onSaved, onClose }) {
+  const send = useRequestTimeOff();
+  const { control, handleSubmit, setValue, trigger, formState } = useForm({
+    resolver: zodResolver(timeOffForm),
+    defaultValues: { type: 'vacation', startDate: date, endDate: date, halfDay: false, half: null },
+  });
+  const chosen = useWatch({ control });
+  const { startDate, endDate, halfDay } = chosen;
+
+  function followStart(first) {
+    if (endDate === startDate || endDate < first) setValue('endDate', first);
+    trigger();
+  }
+
+  function followLength(isHalf) {
+    setValue('half', isHalf ? 'afternoon' : null);
+    if (isHalf) setValue('endDate', startDate);
+    trigger();
+  }
+
+  return (
+    <Sheet
+      eyebrow={endDate >= startDate && timeOffLength(chosen)}
+      title="Add time off"
+      unsaved={formState.isDirty}
+      onClose={onClose}
+    >
+      <Field titled control={control} name="type" as={ChipGroup} label="Type" options={TYPES} />
+      <Field
+        titled
+        control={control}
+        name="halfDay"
+        as={ChipGroup}
+        label="Length"
+        options={LENGTHS}
+        onChanged={followLength}
+      />
+      <Field
+        control={control}
+        name="startDate"
+        as={DateInput}
+        label={halfDay ? 'Date' : 'First day'}
+        onChanged={followStart}
+      />
+      {halfDay && (
+        <Field control={control} name="half" as={HalfChoice} label="Which half" date={startDate} />
+      )}
+      {!halfDay && (
+        <Field
+          control={control}
+          name="endDate"
+          as={DateInput}
+          label="Last day"
+          minimum={startDate}
+        />
+      )}
+      <AppText variant="caption" color="textSoft">
+        Only you and your approver see the type. To colleagues, a day off is just “Off”.
+      </AppText>
+      <Callout message={send.error?.message} />
+      <Button
+        label="Save time off"
+        busy={send.isPending}
+        onPress={handleSubmit((fields) =>
+          send.mutate(fields, { onSuccess: (saved) => saved && onSaved(saved) }),
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { dotted, shortWeekday, weekdayName } from '@hereabouts/domain/wording';
+import { lookOfPlan } from '../constants/planStatus';
+import { useAccount } from './useAccount';
+
+/** Words for colleagues and where they are. */
+export function useWhereabouts() {
+  const { sites, user } = useAccount();
+
+  const nameOf = ({ id, name }) => (id === user.id ? `${name} (you)` : name);
+
+  const placeOn = (day) =>
+    dotted(sites.find(({ id }) => id === day.siteId)?.name, day.zone) || lookOfPlan(day).label;
+
+  /** Where they are today, else where they can next be met. */
+  function headline({ days, teamName }, today) {
+    const current = days.find(({ date }) => date === today);
+    const next = days.find(({ date, status }) => date >= today && status === 'office');
+    if (next && next !== current)
+      return dotted(`In on ${shortWeekday(next.date)}`, next.zone ?? placeOn(next));
+    return current ? placeOn(current) : teamName;
+  }
+
+  function spokenWeek(person) {
+    const planned = person.days
+      .filter(({ confirmed }) => confirmed)
+      .map((day) => `${weekdayName(day.date)}: ${placeOn(day)}`);
+    return `${nameOf(person)}. ${planned.join('. ') || 'No plans yet'}`;
+  }
+
+  return { nameOf, placeOn, headline, spokenWeek };
+}
