@@ -6,20 +6,26 @@ import { firstName, listed } from './wording.js';
 export const blockRoleRefusal = ({ role }) =>
   role === 'lead' ? null : forbidden('Only team leads can book a team block.');
 
-const LEFT_OUT = { off: 'Off that day', seated: 'Already booked', spare: 'No desk left for' };
+const LEFT_OUT = {
+  off: 'Off that day:',
+  away: 'At another site:',
+  seated: 'Already booked:',
+  spare: 'No desk is left for',
+};
 
 /** Who of a `team`, as colleagues see them, a block starts with, and a note on who is left out. */
-export function teamToSeat(team, date, places) {
-  const groups = { attendees: [], off: [], seated: [], spare: [] };
+export function teamToSeat(team, date, { siteId, capacity }) {
+  const groups = { attendees: [], off: [], away: [], seated: [], spare: [] };
   for (const person of team) {
     const day = person.days.find((other) => other.date === date);
     if (day.status === 'off') groups.off.push(person);
+    else if (day.siteId && day.siteId !== siteId) groups.away.push(person);
     else if (day.zone) groups.seated.push(person);
-    else groups[groups.attendees.length < places ? 'attendees' : 'spare'].push(person);
+    else groups[groups.attendees.length + 1 < capacity ? 'attendees' : 'spare'].push(person);
   }
   const note = Object.entries(LEFT_OUT)
     .filter(([group]) => groups[group].length > 0)
-    .map(([group, why]) => `${why}: ${listed(groups[group].map(({ name }) => firstName(name)))}.`)
+    .map(([group, why]) => `${why} ${listed(groups[group].map(({ name }) => firstName(name)))}.`)
     .join(' ');
   return { attendees: groups.attendees, note };
 }
@@ -42,6 +48,8 @@ export function shareOutDesks(seats, free) {
 // All that a lead learns of why a colleague cannot join: never a desk or a kind of leave.
 const OBSTACLES = {
   day_off: { code: 'day_off', words: 'is off at that time' },
+  // The block has moved wholly into the half day for which their desk was trimmed.
+  empty_range: { code: 'day_off', words: 'is off at that time' },
   second_desk: { code: 'second_desk', words: 'already has a desk at that time' },
   confirm_cancellation: { code: 'other_site', words: 'has a booking at another site that day' },
 };

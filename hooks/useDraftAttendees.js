@@ -21,5 +21,5 @@ export function useDraftAttendees(space, date) {
     return { attendees: [], note, isPending: !team.error, choose };
   }
   const others = team.data.items.filter(({ id }) => id !== user.id);
-  return { ...teamToSeat(others, date, space.capacity - 1), choose };
+  return { ...teamToSeat(others, date, space), choose };
 }

@@ -38,7 +38,8 @@ function Candidate({ person, date, disabled, onPress }) {
 /** Picks who joins the caller on `date`. `seats`, if known, is how many fit, the caller included. */
 export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onClose }) {
   const { user } = useAccount();
-  const [chosen, setChosen] = useState(attendees);
+  const [changed, setChosen] = useState(null);
+  const chosen = changed ?? attendees;
   const [q, setQ] = useState('');
   const search = usePeopleSearch({
     q,
@@ -57,7 +58,7 @@ export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onC
         seats ? `${heads} of ${counted(seats, 'place')}` : counted(heads, 'person', 'people')
       }
       title="Attendees"
-      unsaved={chosen !== attendees}
+      unsaved={Boolean(changed)}
       onClose={onClose}
     >
       {chosen.length > 0 && (
@@ -98,7 +99,7 @@ export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onC
         </AppText>
       )}
       <Callout message={error?.message} />
-      <Button label="Done" busy={busy} onPress={() => onSave(chosen)} />
+      <Button label="Done" busy={busy} onPress={() => (changed ? onSave(chosen) : onClose())} />
     </Sheet>
   );
 }

@@ -30,8 +30,10 @@ export function captionsFor(spaces, markers) {
   ];
 }
 
-export function MapCaption({ caption: { name, isZone, underMarker }, drawn, spacing }) {
+export function MapCaption({ caption: { name, type, isZone, underMarker }, drawn, spacing }) {
   if (drawn.width < TOO_SMALL_TO_READ) return null;
+  // Amenities stand side by side, so their names wrap.
+  const room = type === 'amenity' ? Math.min(spacing, drawn.width) : drawn.width;
   return (
     <AppText
       aria-hidden
@@ -41,7 +43,7 @@ export function MapCaption({ caption: { name, isZone, underMarker }, drawn, spac
       numberOfLines={2}
       variant={isZone ? 'eyebrow' : 'tag'}
       color="textSoft"
-      style={[styles.caption, underMarker && styles.underMarker(Math.min(spacing, drawn.width))]}
+      style={[styles.caption, underMarker && styles.underMarker(room)]}
     >
       {name}
     </AppText>

@@ -8,10 +8,10 @@ import {
 } from '@hereabouts/domain/floorMap';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useUnistyles } from 'react-native-unistyles';
 import { usePanZoom } from '../../hooks/usePanZoom';
 import { IconButton } from '../common/Button';
 import { Spinner } from '../common/Icon';
@@ -26,10 +26,7 @@ const SLOT = 160;
 
 function Slot({ point, children }) {
   return (
-    <View
-      pointerEvents="box-none"
-      style={[styles.slot, { left: point.x - SLOT / 2, top: point.y - SLOT / 2 }]}
-    >
+    <View style={[styles.slot, { left: point.x - SLOT / 2, top: point.y - SLOT / 2 }]}>
       {children}
     </View>
   );
@@ -52,7 +49,7 @@ export function FloorPlan({
   onPressPoint,
   toolbar,
 }) {
-  const { target } = useUnistyles().theme;
+  const { target, radius } = useUnistyles().theme;
   const [frame, setFrame] = useState(UNMEASURED);
   const [imageSize, setImageSize] = useState(UNMEASURED);
   const [failed, setFailed] = useState(false);
@@ -106,7 +103,11 @@ export function FloorPlan({
         />
       ) : (
         <GestureDetector gesture={gesture}>
-          <View collapsable={false} onLayout={measure} style={styles.frame}>
+          <View
+            collapsable={false}
+            onLayout={measure}
+            style={[styles.frame, { borderRadius: radius.control }]}
+          >
             <Animated.View style={[FROM_CORNER, fitted, style]}>
               <Image
                 source={image}
@@ -119,7 +120,7 @@ export function FloorPlan({
               />
               {ready && (
                 <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
-                  <View pointerEvents="none">{place(captions, renderCaption)}</View>
+                  <View style={styles.captions}>{place(captions, renderCaption)}</View>
                   {place(markers, renderMarker)}
                 </View>
               )}
@@ -132,18 +133,16 @@ export function FloorPlan({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  frame: {
-    flex: 1,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: theme.radius.control,
-  },
+// React Native's own StyleSheet, because in a browser unistyles has no 'box-none'.
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  captions: { pointerEvents: 'none' },
   slot: {
     position: 'absolute',
     width: SLOT,
     height: SLOT,
     alignItems: 'center',
     justifyContent: 'center',
+    pointerEvents: 'box-none',
   },
-}));
+});

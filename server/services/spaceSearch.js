@@ -1,3 +1,4 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { rankSpaces } from '@hereabouts/domain/suggestions';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { and, eq, isNotNull } from 'drizzle-orm';
@@ -48,6 +49,16 @@ export async function suggestSpaces({ db }, person, candidates, { startAt, endAt
   );
 }
 
+/** The blocks worth suggesting: those that hold the caller's team, or else the most of it. */
+async function roomyBlocks({ db, orgId, caller }, blocks) {
+  const teamSize = await db.$count(
+    users,
+    and(eq(users.orgId, orgId), eq(users.teamId, caller.teamId), users.active),
+  );
+  const largest = Math.max(...blocks.map(({ capacity }) => capacity));
+  return blocks.filter(({ capacity }) => capacity >= Math.min(teamSize, largest));
+}
+
 export async function searchSpaces(ctx, query) {
   const { caller } = ctx;
   const roughDate = dateIn(query.startAt, 'UTC');
@@ -67,10 +78,12 @@ export async function searchSpaces(ctx, query) {
       naturally(one.name, other.name) ||
       naturally(one.id, other.id),
   );
+  const free = found.filter((space) => space.available);
+  const candidates = isBlock(query) && !query.capacity ? await roomyBlocks(ctx, free) : free;
   return {
     ...listPage(found, query),
-    freeCount: found.filter((space) => space.available).length,
-    suggestions: await suggestSpaces(ctx, caller, found, {
+    freeCount: free.length,
+    suggestions: await suggestSpaces(ctx, caller, candidates, {
       ...query,
       plannedSiteId: plannedSite?.id,
     }),

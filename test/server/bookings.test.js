@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addDays } from '@hereabouts/domain/time';
+import { eq } from 'drizzle-orm';
 import { bookings } from '../../server/db/schema/bookings.js';
+import { notices } from '../../server/db/schema/notices.js';
 import { ok, refused } from '../support/client.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
@@ -137,6 +139,37 @@ test("the owner counts towards a room's capacity; attendees see it but cannot ch
   assert.equal((await ben.planOn(WEDNESDAY)).confirmed, false);
   await refused(ben.post(`/bookings/${booking.id}/cancel`), 403, 'forbidden');
   await refused(lead.get(`/bookings/${booking.id}`), 404, 'not_found');
+});
+
+test("changing a room's attendees tells those who join or leave, and moving it tells them all", async () => {
+  const { ana, ben, cleo, lead, room } = await server.company();
+  const { id } = await ok(ana.book(room, during(WEDNESDAY), { attendeeIds: [ben.id, cleo.id] }));
+  const counts = () =>
+    Promise.all(
+      [ana, ben, cleo, lead].map((person) =>
+        server.db.$count(notices, eq(notices.userId, person.id)),
+      ),
+    );
+  const edited = await ok(ana.patch(`/bookings/${id}`, { attendeeIds: [ben.id, lead.id] }));
+  assert.deepEqual(
+    edited.attendees.map(({ name }) => name),
+    ['Ben Carter', 'Lena Fischer'],
+  );
+  assert.deepEqual(await counts(), [0, 1, 2, 1]);
+  await ok(ana.patch(`/bookings/${id}`, during(THURSDAY)));
+  assert.deepEqual(await counts(), [0, 2, 2, 2]);
+});
+
+test("a search marks the caller's own space, and holds no code and nobody else's booking", async () => {
+  const { ana, ben, desks } = await server.company();
+  const { id } = await ok(ana.book(desks[0], during(WEDNESDAY)));
+  const search = (person) => ok(person.get('/spaces', during(WEDNESDAY)));
+  assert.deepEqual(
+    (await search(ana)).items.flatMap(({ ownBookingId = [] }) => ownBookingId),
+    [id],
+  );
+  const seen = JSON.stringify(await search(ben));
+  for (const secret of [id, ana.id, desks[0].qrCode]) assert.ok(!seen.includes(secret));
 });
 
 test('a start in the past moves to now, and an edit that leaves it alone does not move it', async () => {

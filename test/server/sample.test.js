@@ -18,6 +18,9 @@ test('the sample company is alive on a Sunday evening, and again a month later',
     const desk = today.bookings.find(({ space }) => space.type === 'desk');
     await ok(maya.post(`/bookings/${desk.id}/check-in`));
   }
+  const chloe = await signInByMail(server, 'chloe@larkspur.example');
+  const { items } = await ok(chloe.get('/bookings'));
+  assert.ok(items.some(({ space }) => space.type === 'team_block'));
   const start = (email) => server.stranger.post('/auth/start', { email });
   await refused(start('lee@lapsed.example'), 403, 'subscription_inactive');
   await refused(start('noor@newco.example'), 403, 'no_sites');

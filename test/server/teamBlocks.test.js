@@ -223,14 +223,21 @@ test('an edit keeps someone who checked in on their desk, and moves another out 
   assert.equal((await deskOf(ben)).spaceId, desks[3].id);
 });
 
+/** Makes a second block of the last two desks. */
+function addPair(company) {
+  company.pair = row({ type: 'team_block', name: 'Quiet Pair' });
+  company.spaces.push(company.pair);
+  for (const desk of company.desks.slice(4)) desk.blockId = company.pair.id;
+}
+
+test('a block too small for the team is listed but not suggested', async () => {
+  const { lead, block } = await withBlock({ adjust: addPair });
+  const found = await ok(lead.get('/spaces', { ...during(WEDNESDAY), type: 'team_block' }));
+  assert.deepEqual([found.freeCount, idsOf(found.suggestions)], [2, [block.id]]);
+});
+
 test('a block moves to another day and another block as a whole, or not at all', async () => {
-  const pair = row({ type: 'team_block', name: 'Quiet Pair' });
-  const { ana, desks, room, edit } = await withBookedBlock({
-    adjust(company) {
-      company.spaces.push(pair);
-      for (const desk of company.desks.slice(4)) desk.blockId = pair.id;
-    },
-  });
+  const { ana, desks, room, pair, edit } = await withBookedBlock({ adjust: addPair });
   const before = await deskOf(ana);
   await refused(edit({ spaceId: pair.id }), 422, 'over_capacity');
   await refused(edit({ spaceId: room.id }), 422, 'other_kind');
@@ -265,4 +272,18 @@ test("ending all of a lead's bookings for them ends the team's desks, with one n
     [await newsFor(lead), await newsFor(ana)],
     [['cancelled'], ['cancelled', 'created']],
   );
+});
+
+test("a half day trims one person's desk, and an edit that reaches into it names them", async () => {
+  const { ana, ben, cleo, edit } = await withBookedBlock();
+  const afternoon = { startDate: WEDNESDAY, endDate: WEDNESDAY, halfDay: true, half: 'afternoon' };
+  await ok(ana.post('/time-off', { ...afternoon, type: 'sick', cancelBookings: true }));
+  await ok(edit({ attendeeIds: idsOf([ana, ben, cleo]) }));
+  assert.equal((await deskOf(ana)).endAt, at(WEDNESDAY, '13:00'));
+  for (const range of [during(WEDNESDAY, '14:00'), during(WEDNESDAY, '09:00', '18:00')]) {
+    assert.equal(
+      (await refused(edit(range), 422, 'day_off')).message,
+      'Ana Silva is off at that time.',
+    );
+  }
 });

@@ -48,8 +48,9 @@ function seatsFor(block, previous, heldDesks, free) {
 async function dropDesks(tx, block, heldDesks) {
   const kept = [];
   for (const desk of heldDesks) {
-    if (phaseOf(desk, tx.now) === 'missed')
-      await endAlone(tx, desk, { ending: { state: 'released' } });
+    const phase = phaseOf(desk, tx.now);
+    if (phase === 'over') continue;
+    if (phase === 'missed') await endAlone(tx, desk, { ending: { state: 'released' } });
     else if (takesPart(block, desk.ownerId)) kept.push(desk);
     else await endAlone(tx, desk);
   }
