@@ -4,7 +4,8 @@ import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Scrim } from './Scrim';
 
-export function Dialog({ title, width = 380, onClose, children }) {
+/** `footer` stays in view while the rest scrolls. */
+export function Dialog({ title, width = 380, footer, onClose, children }) {
   return (
     <Modal
       transparent
@@ -24,6 +25,7 @@ export function Dialog({ title, width = 380, onClose, children }) {
               {children}
             </Stack>
           </ScrollView>
+          {footer && <Stack style={styles.footer}>{footer}</Stack>}
         </View>
       </View>
     </Modal>
@@ -40,4 +42,10 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
   }),
   content: { padding: 20 },
+  footer: {
+    paddingVertical: 14,
+    paddingHorizontal: 20,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+  },
 }));

@@ -17,6 +17,8 @@ export function Field({
   ...props
 }) {
   const { field, fieldState } = useController({ control, name, defaultValue });
+  // Lets a refused form focus its first wrong text box, which scrolls it into view.
+  const { ref: focusTarget, value: current } = field;
   function onChange(value) {
     field.onChange(value);
     onChanged?.(value);
@@ -28,7 +30,13 @@ export function Field({
           {props.label}
         </AppText>
       )}
-      <Input {...props} value={field.value} onChange={onChange} invalid={fieldState.invalid} />
+      <Input
+        {...props}
+        focusTarget={focusTarget}
+        value={current}
+        onChange={onChange}
+        invalid={fieldState.invalid}
+      />
       {fieldState.error && (
         <AppText variant="label" color="danger" role="alert">
           {fieldState.error.message}

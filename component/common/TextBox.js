@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { InputFrame } from './InputFrame';
 import { InSheetContext } from './Sheet';
 
-export function TextBox({ label, icon, value, onChange, invalid, trailing, ...rest }) {
+export function TextBox({ label, icon, value, onChange, invalid, trailing, focusTarget, ...rest }) {
   const { theme } = useUnistyles();
   const [focused, setFocused] = useState(false);
   // A sheet's own input lifts it clear of the keyboard, but throws on blur in a browser.
@@ -16,6 +16,7 @@ export function TextBox({ label, icon, value, onChange, invalid, trailing, ...re
     <InputFrame focused={focused} invalid={invalid}>
       {icon && <Icon name={icon} size={18} color={focused ? 'action' : 'textMuted'} />}
       <Input
+        ref={focusTarget}
         aria-label={label}
         value={value ?? ''}
         onChangeText={onChange}

@@ -13,13 +13,13 @@ export function AdminSection() {
           icon="alarm-outline"
           tone="warning"
           title="Due bookings"
-          caption="Check someone in, or release their space"
+          caption="Check in or release for someone"
           onPress={() => navigate('DueBookings')}
         />
         <MenuRow
           icon="shield-checkmark-outline"
           title="Site policies"
-          caption="Capacity, booking window and grace period"
+          caption="Capacity and booking rules"
           onPress={() => navigate('SitePolicies')}
         />
       </MenuCard>

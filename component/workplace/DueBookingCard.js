@@ -22,7 +22,7 @@ export function DueBookingCard({ booking }) {
       <AppText variant="label" color={tone}>
         {`Check-in ${due ? 'closes' : 'closed'} at ${timeIn(booking.checkInClosesAt, site.timezone)}`}
       </AppText>
-      <OversightActions fill booking={booking} actions={['check-in', 'release']} />
+      <OversightActions booking={booking} actions={['check-in', 'release']} />
     </Card>
   );
 }

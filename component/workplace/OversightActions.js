@@ -19,7 +19,7 @@ const peopleOn = ({ owner, attendeeIds }) =>
     ? `${owner.name} and ${counted(attendeeIds.length, 'other person', 'other people')}`
     : owner.name;
 
-function OversightButton({ action, booking, fill }) {
+function OversightButton({ action, booking, inTable }) {
   const running = booking.state === 'checked_in';
   const { label, kind, done, asks } = running ? END : ACTIONS[action];
   const confirm = useConfirm();
@@ -40,10 +40,10 @@ function OversightButton({ action, booking, fill }) {
   return (
     <Button
       compact
-      fill={fill}
+      fill={!inTable}
       label={label}
       spoken={`${label}: ${booking.owner.name}`}
-      kind={kind}
+      kind={inTable ? 'link' : kind}
       busy={change.isPending}
       onPress={act}
     />
@@ -51,10 +51,10 @@ function OversightButton({ action, booking, fill }) {
 }
 
 /** Those of `actions` that an admin can take on someone's booking just now. */
-export function OversightActions({ booking, actions = Object.keys(ACTIONS), fill }) {
+export function OversightActions({ booking, actions = Object.keys(ACTIONS), inTable }) {
   const now = useNow();
   return (
-    <Row wrap gap={8} fill={!fill} justify="flex-end">
+    <Row wrap gap={8} fill={inTable} justify="flex-end">
       {actions
         .filter((action) => !oversightRefusal(action, booking, now))
         .map((action) => (
@@ -62,7 +62,7 @@ export function OversightActions({ booking, actions = Object.keys(ACTIONS), fill
             key={booking.id + action}
             action={action}
             booking={booking}
-            fill={fill}
+            inTable={inTable}
           />
         ))}
     </Row>

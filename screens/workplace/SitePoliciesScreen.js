@@ -14,7 +14,7 @@ export default function SitePoliciesScreen() {
           <Callout
             tone="neutral"
             icon="lock-closed"
-            message="Read-only here. Change these in the web console."
+            message="These are changed in the web console."
           />
           {sites.map((site) => (
             <SitePolicyCard key={site.id} site={site} />

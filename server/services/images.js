@@ -20,8 +20,8 @@ function refuseUnreadable() {
 }
 
 /**
- * An uploaded picture as `{ bytes, width, height }`: upright, in WebP, and without its metadata,
- * which can say where it was taken. `size` holds sharp's resize options.
+ * An uploaded picture as `{ bytes, width, height }`: upright, opaque, in WebP, and without its
+ * metadata, which can say where it was taken. `size` holds sharp's resize options.
  */
 export async function fitImage(bytes, size) {
   if (bytes.length === 0) refuseUnreadable();
@@ -36,6 +36,7 @@ export async function fitImage(bytes, size) {
   }
   const { data, info } = await image
     .resize(size)
+    .flatten({ background: 'white' })
     .webp({ quality: 85 })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseUnreadable);

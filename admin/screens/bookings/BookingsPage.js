@@ -50,8 +50,8 @@ const COLUMNS = [
   {
     title: 'Actions',
     untitled: true,
-    width: 308,
-    cell: (booking) => <OversightActions booking={booking} />,
+    width: 220,
+    cell: (booking) => <OversightActions inTable booking={booking} />,
   },
 ];
 
