@@ -82,3 +82,17 @@ test('bookings are found by person, space, site, date and whether they are due',
   assert.deepEqual(await owners({ show: 'due' }), []);
   assert.deepEqual(await owners({ show: 'day', date: TUESDAY }), ['Ana Silva', 'Ben Carter']);
 });
+
+test('a team block is due and released desk by desk, and cancelled as a whole', async () => {
+  const { admin, ana, lead, block } = await server.company({ withBlock: true });
+  const { id } = await ok(lead.book(block, during(TUESDAY), { attendeeIds: [ana.id] }));
+  itIs('09:00');
+  const { items } = await ok(admin.get('/admin/bookings', { show: 'due' }));
+  assert.deepEqual(
+    items.map(({ space }) => space.type),
+    ['desk', 'desk'],
+  );
+  await refused(admin.post(`/admin/bookings/${id}/release`), 422, 'own_desk_only');
+  await ok(admin.post(`/admin/bookings/${id}/cancel`));
+  assert.equal((await ok(admin.get('/admin/bookings'))).total, 0);
+});

@@ -2,11 +2,11 @@ import { oversightRefusal } from '@hereabouts/domain/bookingOversight';
 import { EARLY_CHECK_IN_MIN } from '@hereabouts/domain/bookingStates';
 import { enforce } from '@hereabouts/domain/refusal';
 import { MINUTE, shift } from '@hereabouts/domain/time';
-import { and, eq, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, or, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
 import { sites, spaces } from '../../db/schema/workplace.js';
-import { matching, tablePage } from '../../db/tables.js';
+import { alphabetical, matching, tablePage } from '../../db/tables.js';
 import { change } from '../change.js';
 import { colleagueFields } from '../people/visible.js';
 import { checkIn } from './checkIn.js';
@@ -15,7 +15,7 @@ import { isActiveAt, lockBooking, presentBooking, selectBookings } from './read.
 
 const SORTS = {
   when: [bookings.startAt, users.name, bookings.id],
-  person: [sql`searchable(${users.name})`, bookings.startAt, bookings.id],
+  person: [alphabetical(users.name), bookings.startAt, bookings.id],
   space: [spaces.name, bookings.startAt, bookings.id],
 };
 
@@ -32,6 +32,19 @@ const SHOWN = {
   day: (_now, date) => eq(bookings.date, date),
 };
 
+// Finds the people and spaces first, since there are far fewer of them than of bookings.
+function isNamedBy({ db, orgId }, q) {
+  const idsIn = (table, name) =>
+    db
+      .select({ id: table.id })
+      .from(table)
+      .where(and(eq(table.orgId, orgId), matching(q, name)));
+  return or(
+    inArray(bookings.ownerId, idsIn(users, users.name)),
+    inArray(bookings.spaceId, idsIn(spaces, sql`${spaces.type} || ' ' || ${spaces.name}`)),
+  );
+}
+
 /** Anyone's bookings, each with its `owner`. */
 export async function findBookings({ db, orgId, clock }, { q, show, date, siteId, ...view }) {
   const matches = selectBookings(db)
@@ -41,7 +54,7 @@ export async function findBookings({ db, orgId, clock }, { q, show, date, siteId
         eq(sites.orgId, orgId),
         SHOWN[show](clock.now(), date),
         siteId && eq(sites.id, siteId),
-        matching(q, users.name, sql`${spaces.type} || ' ' || ${spaces.name}`),
+        q ? isNamedBy({ db, orgId }, q) : undefined,
       ),
     );
   const page = await tablePage(db, matches, SORTS, view);

@@ -1,7 +1,8 @@
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { queryPage } from '../../db/paging.js';
 import { services } from '../../db/schema/services.js';
+import { alphabetical } from '../../db/tables.js';
 
 export const isOffered = ({ orgId }) => and(eq(services.orgId, orgId), services.active);
 
@@ -16,7 +17,7 @@ export async function listServices(ctx, paging) {
       .select()
       .from(services)
       .where(isOffered(ctx))
-      .orderBy(sql`searchable(${services.name})`, services.id),
+      .orderBy(alphabetical(services.name), services.id),
     paging,
   );
   return { ...page, items: page.items.map(presentService) };

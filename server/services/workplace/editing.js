@@ -1,7 +1,7 @@
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns } from 'drizzle-orm';
 import { resources, serviceRequests, services } from '../../db/schema/services.js';
-import { matching, tablePage } from '../../db/tables.js';
+import { alphabetical, matching, tablePage } from '../../db/tables.js';
 import { change } from '../change.js';
 import { isOffered } from './catalogue.js';
 
@@ -25,7 +25,7 @@ export function listServicesToEdit(ctx, { q, ...view }) {
     )
     .where(and(isOffered(ctx), matching(q, services.name)))
     .groupBy(services.id);
-  const name = [sql`searchable(${services.name})`, services.id];
+  const name = [alphabetical(services.name), services.id];
   return tablePage(ctx.db, matches, { name, open: [open, ...name] }, view);
 }
 

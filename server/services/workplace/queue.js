@@ -1,14 +1,14 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { users } from '../../db/schema/people.js';
 import { serviceRequests, services } from '../../db/schema/services.js';
-import { matching, tablePage } from '../../db/tables.js';
+import { alphabetical, matching, tablePage } from '../../db/tables.js';
 import { colleagueFields } from '../people/visible.js';
 import { closeRequest, selectRequests } from './requests.js';
 
 const IN_ORDER_SENT = [serviceRequests.createdAt, serviceRequests.id];
 const SORTS = {
   sent: IN_ORDER_SENT,
-  person: [sql`searchable(${users.name})`, ...IN_ORDER_SENT],
+  person: [alphabetical(users.name), ...IN_ORDER_SENT],
   service: [services.name, ...IN_ORDER_SENT],
 };
 

@@ -1,11 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { resources } from '../../db/schema/services.js';
-import { matching, tablePage } from '../../db/tables.js';
+import { alphabetical, matching, tablePage } from '../../db/tables.js';
 
-const title = [sql`searchable(${resources.title})`, resources.id];
+const title = [alphabetical(resources.title), resources.id];
 const SORTS = {
   title,
-  category: [sql`searchable(${resources.category})`, resources.category, ...title],
+  category: [alphabetical(resources.category), resources.category, ...title],
 };
 
 /** A page of those that match, with every one of the organisation's `categories`. */
@@ -14,7 +14,7 @@ export async function listResources({ db, orgId }, { q, ...view }) {
   const matches = db
     .select()
     .from(resources)
-    .where(and(isOurs, matching(q, resources.title, resources.category)));
+    .where(and(isOurs, matching(q, sql`${resources.title} || ' ' || ${resources.category}`)));
   const [page, categories] = await Promise.all([
     tablePage(db, matches, SORTS, view),
     db
