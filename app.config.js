@@ -28,7 +28,7 @@ export default {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Hereabouts uses the photo you choose as your profile picture.',
+        photosPermission: 'Hereabouts shows the photo you choose to your colleagues.',
         cameraPermission: CAMERA_USE,
         microphonePermission: false,
       },

@@ -5,13 +5,15 @@ import * as SplashScreen from 'expo-splash-screen';
 import App from './App';
 import { haptics } from './services/device/haptics';
 import { Picker } from './services/device/Picker';
+import { Scanner } from './services/device/Scanner';
 import { secureStore } from './services/device/secureStore';
+import { signOn } from './services/device/signOn';
 
 const { apiUrl } = Constants.expoConfig.extra;
 if (!apiUrl) throw new Error("Set API_URL to your server's address when you build the app.");
 
 SplashScreen.preventAutoHideAsync();
 
-const device = { secureStore, Picker, haptics };
+const device = { secureStore, Picker, Scanner, signOn, haptics };
 
 registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

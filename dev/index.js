@@ -4,10 +4,12 @@ import { registerRootComponent } from 'expo';
 import App from '../App';
 import { Picker } from '../services/browser/Picker';
 import { secureStore } from '../services/browser/secureStore';
+import { signOn } from '../services/browser/signOn';
 import { apiUrl } from './panel/devApi';
 import { Workbench } from './panel/Workbench';
+import { Scanner } from './standIns/Scanner';
 
-const device = { secureStore, Picker };
+const device = { secureStore, Picker, Scanner, signOn };
 
 registerRootComponent(() => (
   <Workbench>

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import CodeScreen from '../screens/auth/CodeScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
+import SignOnScreen from '../screens/auth/SignOnScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -12,6 +13,7 @@ export function SignedOutStack({ forConsole = false }) {
         {(props) => <SignInScreen {...props} forConsole={forConsole} />}
       </Stack.Screen>
       <Stack.Screen name="Code" component={CodeScreen} />
+      <Stack.Screen name="SignOn" component={SignOnScreen} />
     </Stack.Navigator>
   );
 }

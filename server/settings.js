@@ -2,6 +2,13 @@ import * as z from 'zod';
 
 const whole = (fallback, min, max) => z.coerce.number().int().min(min).max(max).default(fallback);
 
+const listOf = (item) =>
+  z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item))
+    .default([]);
+
 const SECRET_RULE = 'must be at least 32 random characters';
 
 const environment = z.object({
@@ -13,11 +20,13 @@ const environment = z.object({
   SECRET: z.string(SECRET_RULE).min(32, SECRET_RULE),
   HOST: z.string().default('0.0.0.0'),
   PORT: whole(4000, 0, 65535),
-  ALLOWED_ORIGINS: z
-    .string()
-    .transform((list) => list.split(',').map((origin) => origin.trim()))
-    .pipe(z.array(z.url('must be web addresses, separated by commas')))
-    .default([]),
+  ALLOWED_ORIGINS: listOf(z.url('must be web addresses, separated by commas')),
+  // Only single sign-on needs it, to tell a provider where to send people back to.
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: "must be this server's address, as people reach it" })
+    .optional(),
+  // Identity providers that may be on a private network, or use plain HTTP.
+  SSO_PRIVATE_HOSTS: listOf(z.hostname('must be host names, separated by commas').toLowerCase()),
   TRUSTED_PROXIES: whole(0, 0, 10),
   DATABASE_POOL_SIZE: whole(10, 2, 500),
   // Ten calls each for 2,000 people behind one office router.
@@ -44,6 +53,8 @@ export function readSettings(variables) {
     host: data.HOST,
     port: data.PORT,
     allowedOrigins: data.ALLOWED_ORIGINS.map((address) => new URL(address).origin),
+    publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).href.replace(/\/$/, ''),
+    ssoPrivateHosts: data.SSO_PRIVATE_HOSTS,
     trustedProxies: data.TRUSTED_PROXIES,
     signInCallsPerHour: data.SIGN_IN_CALLS_PER_HOUR,
     logLevel: data.LOG_LEVEL,

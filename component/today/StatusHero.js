@@ -1,9 +1,15 @@
 import { hoursSpan } from '@hereabouts/domain/wording';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { useSite } from '../../hooks/useAccount';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Hero } from '../common/Hero';
 import { HeroHeading } from '../common/HeroHeading';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
+import { Touchable } from '../common/Touchable';
 
 function wordsFor(plan, site) {
   const caption = hoursSpan(plan);
@@ -16,16 +22,58 @@ function wordsFor(plan, site) {
 }
 
 export function StatusHero({ plan, onEdit }) {
+  const navigation = useNavigation();
   const site = useSite(plan.siteId);
+  const words = wordsFor(plan, site);
+  const openPass = () => navigation.navigate('Pass');
+
+  if (plan.status === 'office') {
+    return (
+      <Hero>
+        <Touchable label={`Change today: ${words.title}, ${words.caption}`} onPress={onEdit}>
+          <HeroHeading {...words} icon="create-outline" />
+        </Touchable>
+        <Row wrap gap={10}>
+          <Button label="Entry pass" kind="onHero" icon="qr-code" fill onPress={openPass} />
+          <Button
+            label="Scan desk"
+            kind="glass"
+            icon="scan"
+            fill
+            onPress={() => navigation.navigate('Scan')}
+          />
+        </Row>
+      </Hero>
+    );
+  }
   return (
     <Hero>
-      <HeroHeading {...wordsFor(plan, site)} icon={lookOfPlan(plan).icon} />
-      <Button
-        label={plan.confirmed ? 'Change today' : 'Plan today'}
-        kind={plan.confirmed ? 'glass' : 'onHero'}
-        icon="create-outline"
-        onPress={onEdit}
-      />
+      <HeroHeading {...words} icon={lookOfPlan(plan).icon} />
+      <Row wrap gap={10} justify="center">
+        <Button
+          label={plan.confirmed ? 'Change today' : 'Plan today'}
+          kind={plan.confirmed ? 'glass' : 'onHero'}
+          icon="create-outline"
+          fill
+          onPress={onEdit}
+        />
+        <Touchable label="Entry pass" onPress={openPass} style={styles.quietLink}>
+          <AppText variant="label" color="onHeroSoft">
+            Entry pass
+          </AppText>
+          <Icon name="chevron-forward" size={14} color="onHeroSoft" />
+        </Touchable>
+      </Row>
     </Hero>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  quietLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: theme.target,
+    paddingLeft: 8,
+  },
+}));

@@ -5,16 +5,19 @@ import { serveRoutes } from '../../server/middleware/serveRoutes.js';
 import { startServer } from '../../server/server.js';
 import { readSettings } from '../../server/settings.js';
 import { databaseUrlFrom, ensureDatabase } from '../database.js';
+import { createDevSignOn } from './devSignOn.js';
 import { createFaultSwitch } from './faultSwitch.js';
 import { startMailCatcher } from './mailCatcher.js';
 import { createMovableClock } from './movableClock.js';
 import { devRoutes } from './routes/index.js';
+import { createSmsCatcher } from './smsCatcher.js';
 
 const LOOPBACK_PAGES = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 
 const devSettings = (environment, mailCatcher) => ({
   ...readSettings({
     LOG_LEVEL: 'warn',
+    SSO_PRIVATE_HOSTS: '127.0.0.1',
     ...environment,
     DATABASE_URL: databaseUrlFrom(environment),
     HOST: '127.0.0.1',
@@ -33,27 +36,35 @@ function withDevRoutes(deps, standIns) {
   return front.use(standIns.faults.intercept, createApp(deps), answerErrors(deps.logger));
 }
 
-/** The real server, handed a mail catcher and a movable clock, with the dev routes in front. */
+/** The real server, handed its stand-ins, with the dev routes in front. */
 export async function startDevServer(environment, options) {
   await ensureDatabase(databaseUrlFrom(environment));
+  const mailCatcher = await startMailCatcher();
+  const settings = devSettings(environment, mailCatcher);
   const standIns = {
-    mailCatcher: await startMailCatcher(),
+    mailCatcher,
+    smsCatcher: createSmsCatcher(),
+    signOn: createDevSignOn(settings),
     clock: createMovableClock(),
     faults: createFaultSwitch(),
   };
   const server = await startServer({
-    settings: devSettings(environment, standIns.mailCatcher),
+    settings,
+    sms: standIns.smsCatcher,
     clock: standIns.clock,
     createHandler: (deps) => withDevRoutes(deps, standIns),
     ...options,
   });
+  const url = `http://127.0.0.1:${server.port}`;
+  // With PORT=0 the address is known only now.
+  settings.publicUrl ??= url;
   return {
     ...standIns,
     deps: server.deps,
-    url: `http://127.0.0.1:${server.port}`,
+    url,
     async stop() {
       await server.stop();
-      await standIns.mailCatcher.stop();
+      await Promise.all([mailCatcher.stop(), standIns.signOn.stop()]);
     },
   };
 }

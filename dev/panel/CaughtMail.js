@@ -5,13 +5,30 @@ import { Card } from '../../component/common/Card';
 import { Section } from '../../component/common/Section';
 import { devApi } from './devApi';
 
-export function CaughtMail() {
-  const { data, isError } = useQuery({
-    queryKey: ['mail'],
-    queryFn: async () => (await devApi.get('/mail', { params: { limit: 2 } })).data.items,
+const useCaught = (path, limit) =>
+  useQuery({
+    queryKey: [path],
+    queryFn: async () => (await devApi.get(path, { params: { limit } })).data.items,
     refetchInterval: 1000,
     retry: false,
   });
+
+const asCard = ({ to, subject, text }, index) => (
+  <Card key={index} gap={3} edge={index === 0 ? 'action' : 'neutral'}>
+    <AppText variant="caption" color="textMuted">
+      To {to}
+    </AppText>
+    <AppText variant="strong">{subject ?? text}</AppText>
+    {subject && (
+      <AppText variant="caption" color="textSoft">
+        {text.split('\n')[0]}
+      </AppText>
+    )}
+  </Card>
+);
+
+export function CaughtMail() {
+  const { data, isError } = useCaught('/mail', 2);
   return (
     <Section title="Latest mail">
       {isError && <Callout message="The dev server isn't answering." />}
@@ -20,17 +37,12 @@ export function CaughtMail() {
           <AppText color="textSoft">Nothing yet. Sign-in codes arrive here.</AppText>
         </Card>
       )}
-      {data?.map(({ to, subject, text }, index) => (
-        <Card key={index} gap={3} edge={index === 0 ? 'action' : 'neutral'}>
-          <AppText variant="caption" color="textMuted">
-            To {to}
-          </AppText>
-          <AppText variant="strong">{subject}</AppText>
-          <AppText variant="caption" color="textSoft">
-            {text.split('\n')[0]}
-          </AppText>
-        </Card>
-      ))}
+      {data?.map(asCard)}
     </Section>
   );
+}
+
+export function CaughtTexts() {
+  const { data } = useCaught('/sms', 1);
+  return data?.length > 0 && <Section title="Latest text message">{data.map(asCard)}</Section>;
 }

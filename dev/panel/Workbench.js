@@ -2,7 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Stack } from '../../component/common/Layout';
-import { CaughtMail } from './CaughtMail';
+import { CaughtMail, CaughtTexts } from './CaughtMail';
 import { TestLogins } from './TestLogins';
 
 const WIDE_FROM = 860;
@@ -20,6 +20,7 @@ export function Workbench({ children }) {
             <ScrollView>
               <Stack>
                 <CaughtMail />
+                <CaughtTexts />
                 <TestLogins />
               </Stack>
             </ScrollView>

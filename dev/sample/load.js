@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { organisations } from '../../server/db/schema/organisations.js';
 import { loadOrganisation } from '../api/loadOrganisation.js';
-import { COMPANIES } from './companies.js';
+import { COMPANIES, TIDEWATER } from './companies.js';
 import { lifeSteps } from './life/index.js';
 
 export const sampleJob = {
@@ -12,7 +12,7 @@ export const sampleJob = {
   },
 };
 
-export async function loadSample({ deps }) {
+export async function loadSample({ deps, signOn }) {
   for (const company of COMPANIES) {
     const loaded = await deps.db.$count(
       organisations,
@@ -20,5 +20,7 @@ export async function loadSample({ deps }) {
     );
     if (!loaded) await loadOrganisation(deps.db, company);
   }
+  // On every start, since the provider's port and keys are new each time.
+  await signOn.connect(deps, TIDEWATER.organisation.id);
   await sampleJob.run(deps);
 }

@@ -1,12 +1,15 @@
 import * as z from 'zod';
 import { email, features, id, name, timeOfDay } from './common.js';
+import { returnAddress } from './signOn.js';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE_MIN = 10;
 
-export const signInStart = z.object({ email, console: z.boolean().optional() });
+const applicant = z.object({ email, console: z.boolean().optional() });
 
-export const signInVerify = signInStart.extend({
+export const signInStart = applicant.extend({ returnTo: returnAddress.optional() });
+
+export const signInVerify = applicant.extend({
   code: z
     .string()
     .trim()

@@ -9,7 +9,11 @@ import { useStartSignIn, useVerifyCode } from '../../hooks/useSignInSteps';
 import { showDone, showFailure } from '../../utils/toast';
 
 export default function CodeScreen({ navigation, route }) {
-  const request = route.params;
+  const { channel, ...request } = route.params;
+  const sentTo =
+    channel === 'sms'
+      ? `your phone, or to ${request.email} if we have no number for you`
+      : request.email;
   const [code, setCode] = useState('');
   const verify = useVerifyCode();
   const resend = useStartSignIn();
@@ -28,7 +32,7 @@ export default function CodeScreen({ navigation, route }) {
   return (
     <WelcomeFrame
       title="Enter your code"
-      message={`We sent six digits to ${request.email}. They work for ${CODE_LIFE_MIN} minutes.`}
+      message={`We sent six digits to ${sentTo}. They work for ${CODE_LIFE_MIN} minutes.`}
     >
       <CodeInput label="Sign-in code" value={code} onChange={enter} />
       <Callout message={verify.error?.message} />

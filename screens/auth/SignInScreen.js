@@ -6,8 +6,9 @@ import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
 import { Field } from '../../component/common/Field';
 import { TextBox } from '../../component/common/TextBox';
+import { useDevice } from '../../context/DeviceContext';
 import { useSignIn } from '../../context/SignInContext';
-import { useStartSignIn } from '../../hooks/useSignInSteps';
+import { useBrowserSignOn, useFinishSignOn, useStartSignIn } from '../../hooks/useSignInSteps';
 
 const FOR_STAFF = { title: 'Sign in', message: 'Use the e-mail address your company gave you.' };
 const FOR_ADMINS = {
@@ -18,14 +19,27 @@ const FOR_ADMINS = {
 export default function SignInScreen({ navigation, forConsole }) {
   const { title, message } = forConsole ? FOR_ADMINS : FOR_STAFF;
   const { prompt } = useSignIn();
+  const { signOn } = useDevice();
   const start = useStartSignIn();
+  const finish = useFinishSignOn();
+  const browse = useBrowserSignOn('signIn', finish.mutate);
+  const steps = [start, browse, finish];
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(signInStart),
     defaultValues: { email: prompt?.email ?? '', console: forConsole },
   });
-  const submit = handleSubmit((request) =>
-    start.mutate(request, { onSuccess: () => navigation.navigate('Code', request) }),
-  );
+
+  function proceed({ method, channel, ...attempt }, request) {
+    if (method === 'code') navigation.navigate('Code', { ...request, channel });
+    else if (attempt.opensIn === 'web_view' && signOn.WebPage)
+      navigation.navigate('SignOn', attempt);
+    else browse.mutate(attempt);
+  }
+
+  const submit = handleSubmit((request) => {
+    for (const step of steps) step.reset();
+    start.mutate(request, { onSuccess: proceed });
+  });
 
   return (
     <WelcomeFrame title={title} message={prompt?.message ?? message}>
@@ -44,8 +58,13 @@ export default function SignInScreen({ navigation, forConsole }) {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Callout message={start.error?.message} />
-      <Button label="Continue" iconAfter="arrow-forward" busy={start.isPending} onPress={submit} />
+      <Callout message={steps.find((step) => step.error)?.error.message} />
+      <Button
+        label="Continue"
+        iconAfter="arrow-forward"
+        busy={steps.some((step) => step.isPending)}
+        onPress={submit}
+      />
     </WelcomeFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { signInStart, signInVerify } from '@hereabouts/domain/schemas/account';
-import { finishSignIn, startSignIn } from '../services/signIn/byCode.js';
+import { finishSignIn } from '../services/signIn/byCode.js';
+import { startSignIn } from '../services/signIn/start.js';
 import { revokeToken } from '../services/signIn/tokens.js';
 
 export default [

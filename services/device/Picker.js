@@ -14,7 +14,7 @@ const MODES = {
   time: { toInstant: (time) => instantAt('2020-01-01', time, ZONE), fromInstant: timeIn },
 };
 
-export function Picker({ mode, value, minimum, label, spokenValue, onChange, children }) {
+export function Picker({ mode, value, opensAt, minimum, label, spokenValue, onChange, children }) {
   const [draft, setDraft] = useState(null);
   const { toInstant, fromInstant } = MODES[mode];
   const options = {
@@ -24,10 +24,10 @@ export function Picker({ mode, value, minimum, label, spokenValue, onChange, chi
   };
 
   function open() {
-    if (Platform.OS !== 'android') return setDraft(toInstant(value));
+    if (Platform.OS !== 'android') return setDraft(toInstant(value || opensAt));
     return DateTimePickerAndroid.open({
       ...options,
-      value: toInstant(value),
+      value: toInstant(value || opensAt),
       is24Hour: true,
       onValueChange: (_event, picked) => onChange(fromInstant(picked, ZONE)),
     });

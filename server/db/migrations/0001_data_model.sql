@@ -12,6 +12,7 @@ CREATE TYPE "public"."time_off_type" AS ENUM('vacation', 'sick', 'other');--> st
 CREATE TYPE "public"."request_state" AS ENUM('open', 'done', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."service_kind" AS ENUM('form', 'link');--> statement-breakpoint
 CREATE TYPE "public"."service_topic" AS ENUM('general', 'food', 'it', 'parking', 'repairs', 'visitors', 'post', 'travel', 'wellbeing', 'security');--> statement-breakpoint
+CREATE TYPE "public"."sign_on_place" AS ENUM('web_view', 'browser');--> statement-breakpoint
 CREATE TYPE "public"."entry_mode" AS ENUM('qr', 'none');--> statement-breakpoint
 CREATE TYPE "public"."space_type" AS ENUM('desk', 'team_block', 'room', 'amenity');--> statement-breakpoint
 CREATE TABLE "activity_log" (
@@ -54,6 +55,7 @@ CREATE TABLE "arrivals" (
 	"method" "arrival_method" NOT NULL,
 	"arrived_at" timestamp (3) with time zone NOT NULL,
 	"left_at" timestamp (3) with time zone,
+	"lapses_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "arrivals_date_site_id_user_id_method_pk" PRIMARY KEY("date","site_id","user_id","method")
 );
 --> statement-breakpoint
@@ -63,6 +65,17 @@ CREATE TABLE "entry_passes" (
 	"site_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gate_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"key_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	CONSTRAINT "gate_keys_hash" UNIQUE("key_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
@@ -227,6 +240,33 @@ CREATE TABLE "sign_in_tokens" (
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_on_attempts" (
+	"state" text PRIMARY KEY NOT NULL,
+	"settings_id" uuid NOT NULL,
+	"nonce" text NOT NULL,
+	"verifier_hash" text NOT NULL,
+	"return_to" text NOT NULL,
+	"for_console" boolean DEFAULT false NOT NULL,
+	"trial_by_id" uuid,
+	"answer" text,
+	"code_hash" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_on_attempts_code" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_on_settings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"org_id" uuid NOT NULL,
+	"issuer" text NOT NULL,
+	"client_id" text NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"opens_in" "sign_on_place" NOT NULL,
+	"proven_at" timestamp (3) with time zone,
+	"enabled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "sign_on_settings_organisation" UNIQUE("org_id"),
+	CONSTRAINT "sign_on_proven_first" CHECK (not "sign_on_settings"."enabled" or "sign_on_settings"."proven_at" is not null)
+);
+--> statement-breakpoint
 CREATE TABLE "booking_policies" (
 	"site_id" uuid PRIMARY KEY NOT NULL,
 	"max_days_ahead" integer DEFAULT 14 NOT NULL,
@@ -290,6 +330,8 @@ ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "arrivals" ADD CONSTRAINT "arrivals_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_passes" ADD CONSTRAINT "entry_passes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entry_passes" ADD CONSTRAINT "entry_passes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +354,9 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_service_id_servi
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "services" ADD CONSTRAINT "services_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_tokens" ADD CONSTRAINT "sign_in_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_settings_id_sign_on_settings_id_fk" FOREIGN KEY ("settings_id") REFERENCES "public"."sign_on_settings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_trial_by_id_users_id_fk" FOREIGN KEY ("trial_by_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_on_settings" ADD CONSTRAINT "sign_on_settings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_policies" ADD CONSTRAINT "booking_policies_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "floors" ADD CONSTRAINT "floors_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -329,6 +374,8 @@ CREATE INDEX "bookings_site_date" ON "bookings" USING btree ("site_id","date");-
 CREATE INDEX "bookings_space" ON "bookings" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "bookings_attendees" ON "bookings" USING gin ("attendee_ids") WITH (fastupdate=false) WHERE "bookings"."attendee_ids" <> '{}';--> statement-breakpoint
 CREATE INDEX "bookings_block" ON "bookings" USING btree ("block_booking_id") WHERE "bookings"."block_booking_id" is not null;--> statement-breakpoint
+CREATE INDEX "arrivals_person" ON "arrivals" USING btree ("user_id","lapses_at");--> statement-breakpoint
+CREATE INDEX "gate_keys_site" ON "gate_keys" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "organisations_domains" ON "organisations" USING gin ("email_domains");--> statement-breakpoint
 CREATE INDEX "favourites_colleague" ON "favourites" USING btree ("colleague_id");--> statement-breakpoint

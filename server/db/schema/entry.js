@@ -1,5 +1,6 @@
-import { date, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { belongsTo, instant } from '../columns.js';
+import { date, index, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { belongsTo, instant, primaryId } from '../columns.js';
+import { organisations } from './organisations.js';
 import { users } from './people.js';
 import { sites } from './workplace.js';
 
@@ -11,6 +12,7 @@ const visit = () => ({
   date: date().notNull(),
 });
 
+// A pass proves itself by its signature, so it is stored only once it has been used.
 export const entryPasses = pgTable('entry_passes', {
   token: text().primaryKey(),
   ...visit(),
@@ -24,6 +26,25 @@ export const arrivals = pgTable(
     method: arrivalMethod().notNull(),
     arrivedAt: instant().notNull(),
     leftAt: instant(),
+    // The end of that date at the site.
+    lapsesAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.date, table.siteId, table.userId, table.method] })],
+  (table) => [
+    primaryKey({ columns: [table.date, table.siteId, table.userId, table.method] }),
+    index('arrivals_person').on(table.userId, table.lapsesAt),
+  ],
+);
+
+export const gateKeys = pgTable(
+  'gate_keys',
+  {
+    id: primaryId(),
+    orgId: belongsTo(() => organisations.id),
+    siteId: belongsTo(() => sites.id),
+    name: text().notNull(),
+    keyHash: text().notNull().unique('gate_keys_hash'),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  (table) => [index('gate_keys_site').on(table.siteId)],
 );

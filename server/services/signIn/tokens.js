@@ -1,4 +1,3 @@
-import { hash, randomBytes } from 'node:crypto';
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { DAY, HOUR, shift } from '@hereabouts/domain/time';
@@ -7,12 +6,11 @@ import { given, prepared } from '../../db/prepared.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { preferences, users } from '../../db/schema/people.js';
 import { signInTokens } from '../../db/schema/signIn.js';
+import { hashSecret, randomSecret } from '../secrets.js';
 import { subscriptionInactive } from './admission.js';
 
 const IDLE_LIFE = 30 * DAY;
 const TOTAL_LIFE = 90 * DAY;
-
-const hashToken = (token) => hash('sha256', token, 'base64url');
 
 const cutoffs = (now) => ({ idleSince: shift(now, -IDLE_LIFE), issuedBy: shift(now, -TOTAL_LIFE) });
 
@@ -41,18 +39,18 @@ const selectBearer = prepared('bearer', (db) =>
 );
 
 export async function issueToken({ db, clock }, userId) {
-  const token = randomBytes(32).toString('base64url');
+  const token = randomSecret();
   const now = clock.now();
   await db
     .insert(signInTokens)
-    .values({ tokenHash: hashToken(token), userId, createdAt: now, lastUsedAt: now });
+    .values({ tokenHash: hashSecret(token), userId, createdAt: now, lastUsedAt: now });
   return token;
 }
 
 /** The caller behind a token. Read afresh each time, so that sign-out takes effect at once. */
 export async function identify({ db, clock }, token = '') {
   const now = clock.now();
-  const tokenHash = hashToken(token);
+  const tokenHash = hashSecret(token);
   const [found] = await selectBearer(db, { tokenHash, ...cutoffs(now) });
   if (!found) throw new Refusal('signed_out', 'Please sign in again.', { status: 401 });
   const { signIn, user, organisation, preference } = found;
@@ -76,7 +74,7 @@ export async function identify({ db, clock }, token = '') {
 export async function revokeToken({ db }, token = '') {
   const { rowCount } = await db
     .delete(signInTokens)
-    .where(eq(signInTokens.tokenHash, hashToken(token)));
+    .where(eq(signInTokens.tokenHash, hashSecret(token)));
   if (rowCount === 0)
     throw new Refusal('signed_out', 'You are already signed out.', { status: 401 });
 }

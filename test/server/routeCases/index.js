@@ -3,7 +3,8 @@ import { loadFolder } from '../../../server/loadFolder.js';
 /**
  * A call that works for every route. Each file here exports a list of `{ route, needs, valid }`.
  * `needs` is "member" (the default), "lead", "admin" or "nothing". `valid(company, server)` sets
- * things up and gives `{ as?, params?, query?, body? }`.
+ * things up and gives `{ as?, params?, query?, body? }`. Another company that names ours gets
+ * 404, unless `outsiderGets` gives the status with which the route refuses what does not exist.
  */
 export const routeCases = await loadFolder(import.meta.url);
 

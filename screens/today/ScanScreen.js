@@ -1,0 +1,87 @@
+import { phaseOf } from '@hereabouts/domain/bookingStates';
+import { timeIn } from '@hereabouts/domain/time';
+import { spaceTitle } from '@hereabouts/domain/wording';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native-unistyles';
+import { BookingCard } from '../../component/booking/BookingCard';
+import { Button } from '../../component/common/Button';
+import { Stack } from '../../component/common/Layout';
+import { Placeholder } from '../../component/common/Placeholder';
+import { Screen } from '../../component/common/Screen';
+import { ScrollBody } from '../../component/common/ScreenBody';
+import { NoCamera } from '../../component/entry/NoCamera';
+import { ScanOutcome } from '../../component/entry/ScanOutcome';
+import { useDevice } from '../../context/DeviceContext';
+import { useLabelScan } from '../../hooks/useLabelScan';
+import { useNow } from '../../hooks/useNow';
+import { useToday } from '../../hooks/useToday';
+
+const TITLE = 'Scan to check in';
+
+function useLikelyBooking(bookingId) {
+  const now = useNow();
+  const bookings =
+    useToday().data?.bookings.filter(({ space }) => space.type !== 'team_block') ?? [];
+  const firstThatIs = (phase) => bookings.find((booking) => phaseOf(booking, now) === phase);
+  if (bookingId) return bookings.find(({ id }) => id === bookingId);
+  return firstThatIs('due') ?? firstThatIs('upcoming');
+}
+
+function CheckedIn({ booking, onDone }) {
+  return (
+    <Screen back title={TITLE} footer={<Button label="Done" onPress={onDone} />}>
+      <ScrollBody>
+        <Placeholder
+          icon="checkmark-circle"
+          tone="success"
+          title="You're checked in"
+          message={`It's yours until ${timeIn(booking.endAt, booking.site.timezone)}.`}
+        />
+        <BookingCard booking={booking} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+export default function ScanScreen({ navigation, route }) {
+  const bookingId = route.params?.bookingId;
+  const { Scanner } = useDevice();
+  const scan = useLabelScan(bookingId);
+  const likely = useLikelyBooking(bookingId);
+  const isFocused = useIsFocused();
+
+  function checkInManually() {
+    const id = bookingId ?? likely?.id;
+    // Goes back to the booking if that is where the person came from, else takes this screen's place.
+    if (id) navigation.popTo('Booking', { id });
+    else navigation.replace('Bookings');
+  }
+
+  if (scan.checkedIn) return <CheckedIn booking={scan.checkedIn} onDone={navigation.goBack} />;
+  return (
+    <Screen back title={TITLE}>
+      <Stack fill style={styles.body}>
+        <Scanner
+          active={isFocused}
+          onCode={scan.onCode}
+          renderBlocked={(problem) => <NoCamera {...problem} onManual={checkInManually} />}
+        >
+          <ScanOutcome
+            scan={scan}
+            wanted={likely && spaceTitle(likely.space)}
+            onBook={() => navigation.popTo('Tabs', { screen: 'Book' })}
+          />
+          <Button label="Check in manually" kind="link" compact onPress={checkInManually} />
+        </Scanner>
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  body: {
+    paddingTop: 4,
+    paddingHorizontal: theme.gutter,
+    paddingBottom: runtime.insets.bottom + 8,
+  },
+}));
