@@ -2,9 +2,9 @@ import { halfDayHours } from '@hereabouts/domain/timeOffRules';
 import { dotted } from '@hereabouts/domain/wording';
 
 export const TIME_OFF_TYPE = {
-  vacation: { label: 'Vacation', icon: 'airplane-outline' },
-  sick: { label: 'Sick', icon: 'medkit-outline' },
-  other: { label: 'Other', icon: 'cafe-outline' },
+  vacation: { label: 'Vacation', icon: 'airplane' },
+  sick: { label: 'Sick', icon: 'medkit' },
+  other: { label: 'Other', icon: 'cafe' },
 };
 
 export const TIME_OFF_STATE = {

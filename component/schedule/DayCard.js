@@ -14,6 +14,8 @@ import { Touchable } from '../common/Touchable';
 import { FacePile } from '../people/FacePile';
 import { DateBadge } from './DateBadge';
 
+const keepHoursWhole = (line) => line.replace(' – ', '\u00A0–\u2060\u00A0');
+
 function DayLink({ label, spoken, icon, color, onPress }) {
   return (
     <Touchable label={spoken} onPress={onPress} style={styles.link}>
@@ -73,7 +75,7 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
           </Row>
           {lines.map((line) => (
             <AppText key={line} variant="caption" color="textSoft">
-              {line}
+              {keepHoursWhole(line)}
             </AppText>
           ))}
           {plan.note && (

@@ -5,6 +5,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { PLAN_STATUS } from '../../constants/planStatus';
 import { timeOffLine, timeOffLink } from '../../constants/timeOff';
 import { useAccount } from '../../hooks/useAccount';
 import { useSaveDayPlan } from '../../hooks/useDayPlans';
@@ -19,7 +20,7 @@ import { TextBox } from '../common/TextBox';
 import { DeskPrompt } from './DeskPrompt';
 import { FavouritesIn } from './FavouritesIn';
 import { SiteChoice } from './SiteChoice';
-import { StatusChoice } from './StatusChoice';
+import { TileChoice } from './TileChoice';
 
 /** `proposal` holds fields that the form starts with in place of the plan's own. */
 export function DayEditor({ plan, proposal, onClose }) {
@@ -74,7 +75,13 @@ export function DayEditor({ plan, proposal, onClose }) {
   return (
     <Sheet {...heading} unsaved={formState.dirtyFields.note} onClose={onClose}>
       {timeOffNote}
-      <Field control={control} name="status" as={StatusChoice} label="Where you work" />
+      <Field
+        control={control}
+        name="status"
+        as={TileChoice}
+        looks={PLAN_STATUS}
+        label="Where you work"
+      />
       {status === 'office' && (
         <Field control={control} name="siteId" as={SiteChoice} label="Site" date={plan.date} />
       )}

@@ -14,8 +14,7 @@ import { ChipGroup } from '../common/Chip';
 import { DateInput } from '../common/DateTimeInputs';
 import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
-
-const TYPES = Object.entries(TIME_OFF_TYPE).map(([value, look]) => ({ value, ...look }));
+import { TileChoice } from '../schedule/TileChoice';
 
 const LENGTHS = [
   { value: false, label: 'Whole days' },
@@ -58,9 +57,8 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
       unsaved={formState.isDirty}
       onClose={onClose}
     >
-      <Field titled control={control} name="type" as={ChipGroup} label="Type" options={TYPES} />
+      <Field control={control} name="type" as={TileChoice} label="Type" looks={TIME_OFF_TYPE} />
       <Field
-        titled
         control={control}
         name="halfDay"
         as={ChipGroup}

@@ -1,5 +1,6 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useRef, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../component/common/Chip';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
@@ -50,7 +51,15 @@ export default function PeopleScreen() {
       controls={
         <>
           <SearchBox ref={searchBox} label="Search colleagues" onSearch={setQ} />
-          {!q && <ChipGroup label="Whom to show" options={tabs} value={tab} onChange={setTab} />}
+          {!q && (
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              keyboardShouldPersistTaps="handled"
+            >
+              <ChipGroup label="Whom to show" options={tabs} value={tab} onChange={setTab} />
+            </ScrollView>
+          )}
         </>
       }
     >

@@ -80,3 +80,16 @@ test('an approval that races a cancellation never brings the request back', asyn
   assert.equal((await ok(ana.get('/time-off'))).items[0].state, 'cancelled');
   assert.equal((await ana.planOn(FRIDAY)).status, 'remote');
 });
+
+test('a request whose last approver has gone does not wait for ever', async () => {
+  const { ana, lead, admin } = await server.company({
+    adjust: (company) => (company.admin.teamId = company.team.id),
+  });
+  for (const person of [ana, admin])
+    assert.equal((await ok(askOff(person, FRIDAY))).state, 'pending');
+  await server.db.update(users).set({ active: false }).where(eq(users.id, lead.id));
+  await server.runJobs();
+  assert.equal((await admin.planOn(FRIDAY)).timeOff[0].state, 'approved');
+  assert.deepEqual(await kindsTo(admin), ['time_off.approved']);
+  assert.deepEqual(await waitingFor(admin), ['Ana Silva']);
+});

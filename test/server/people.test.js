@@ -96,6 +96,6 @@ test('a lead gets daily head counts for a team, even one that they are not in', 
   assert.deepEqual(await found(lead, { scope: 'team' }), ['Ana Silva', 'Ben Carter']);
   assert.deepEqual(await found(cleo, { scope: 'team' }), []);
   const { days } = await ok(lead.get('/team/head-counts'));
-  assert.deepEqual(days[0], { date: MONDAY, office: 0, remote: 2, off: 0 });
-  assert.deepEqual(days[2], { date: WEDNESDAY, office: 1, remote: 0, off: 1 });
+  assert.deepEqual(days[0], { date: MONDAY, office: 0, remote: 0, off: 0, unplanned: 2 });
+  assert.deepEqual(days[2], { date: WEDNESDAY, office: 1, remote: 0, off: 1, unplanned: 0 });
 });

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import { timeOff } from '../../server/db/schema/schedule.js';
 import { bookingPolicies } from '../../server/db/schema/workplace.js';
 import { ok, refused } from '../support/client.js';
+import { row } from '../support/company.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 import { askOff } from '../support/timeOff.js';
@@ -199,4 +200,20 @@ test('two halves make a day off, and cancelling either gives that half back', as
   assert.equal((await ana.planOn(FRIDAY)).status, 'office');
   await refused(ana.book(desks[0], during(FRIDAY)), 422, 'day_off');
   await ok(ana.book(desks[0], during(FRIDAY, '09:00', '13:00')));
+});
+
+test("time off takes or trims only the person's own desk of a team block", async () => {
+  const block = row({ type: 'team_block', name: 'North pod', capacity: 3 });
+  const { ana, ben, lead } = await server.company({
+    adjust({ spaces, desks }) {
+      spaces.push(block);
+      for (const desk of desks.slice(0, 3)) desk.blockId = block.id;
+    },
+  });
+  const booked = await ok(lead.book(block, during(FRIDAY), { attendeeIds: [ana.id, ben.id] }));
+  await ok(askOff(lead, FRIDAY, agreed));
+  await ok(askOff(ana, FRIDAY, { half: 'morning', ...agreed }));
+  assert.equal(await lead.stateOf(booked), 'booked');
+  assert.deepEqual(await heldBy(ana), [during(FRIDAY, '13:00')]);
+  assert.deepEqual(await heldBy(ben), [during(FRIDAY)]);
 });

@@ -385,6 +385,7 @@ CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("org_id","email");--> 
 CREATE UNIQUE INDEX "users_auth_id" ON "users" USING btree ("org_id","auth_id");--> statement-breakpoint
 CREATE INDEX "users_name" ON "users" USING btree ("org_id",searchable("name"),"id");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin (searchable("name") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_admins" ON "users" USING btree ("org_id") WHERE "users"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "day_plans_one_a_day" ON "day_plans" USING btree ("user_id","date");--> statement-breakpoint

@@ -37,6 +37,9 @@ export const users = pgTable(
     uniqueIndex('users_auth_id').on(table.orgId, table.authId),
     index('users_name').on(table.orgId, sql`searchable(${table.name})`, table.id),
     index('users_name_search').using('gin', sql`searchable(${table.name}) gin_trgm_ops`),
+    index('users_admins')
+      .on(table.orgId)
+      .where(sql`${table.role} = 'admin'`),
     index('users_team').on(table.teamId),
     check('users_email_lower_case', sql`${table.email} = lower(${table.email})`),
   ],

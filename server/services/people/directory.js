@@ -1,9 +1,10 @@
 import { notFound } from '@hereabouts/domain/refusal';
 import { addDays, datesBetween, weekOf } from '@hereabouts/domain/time';
-import { and, count, eq, exists, inArray, isNotNull, or, sql } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, isNotNull, or } from 'drizzle-orm';
 import { queryPage } from '../../db/paging.js';
 import { favourites, teams, users } from '../../db/schema/people.js';
 import { dayPlans } from '../../db/schema/schedule.js';
+import { alphabetical } from '../../db/tables.js';
 import { holdsWords } from '../../db/wordSearch.js';
 import { readComingDays } from '../dayPlans/read.js';
 import { findSite } from '../sites.js';
@@ -49,7 +50,7 @@ const selectPeople = (ctx, ...conditions) =>
       and(eq(favourites.userId, ctx.caller.id), eq(favourites.colleagueId, users.id)),
     )
     .where(and(isColleague(ctx), ...conditions.filter(Boolean)))
-    .orderBy(sql`searchable(${users.name})`, users.id);
+    .orderBy(alphabetical(users.name), users.id);
 
 /** Seven dates, which are the caller's own week unless `from` starts them elsewhere. */
 async function weekDates(ctx, from) {
@@ -93,10 +94,10 @@ export async function countTeamHeads(ctx, { from }) {
       .groupBy(dayPlans.date, dayPlans.status),
   ]);
   const days = dates.map((date) => {
-    const [office, off] = ['office', 'off'].map(
+    const [office, remote, off] = ['office', 'remote', 'off'].map(
       (status) => rows.find((row) => row.date === date && row.status === status)?.heads ?? 0,
     );
-    return { date, office, remote: size - office - off, off };
+    return { date, office, remote, off, unplanned: size - office - remote - off };
   });
   return { size, days };
 }

@@ -1,10 +1,11 @@
 // No approver is stored. Each is worked out when asked for, so a pending request follows a change
 // of team, lead or role by itself.
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { teams, users } from '../../db/schema/people.js';
 
 const leads = alias(users, 'leads');
+const admins = alias(users, 'admins');
 
 /** For a query over users: the lead who approves for each, if they have one. */
 const leadId = (db) =>
@@ -21,6 +22,24 @@ const leadId = (db) =>
       ),
     );
 
+/** `person` is one row, or the users table of an outer query. */
+const otherAdmins = (db, person) =>
+  db
+    .select({ id: admins.id })
+    .from(admins)
+    .where(
+      and(
+        eq(admins.orgId, person.orgId),
+        eq(admins.role, 'admin'),
+        ne(admins.id, person.id),
+        admins.active,
+      ),
+    );
+
+/** For a query over users: those for whom nobody could approve. */
+export const answersToNobody = (db) =>
+  and(notExists(leadId(db)), notExists(otherAdmins(db, users)));
+
 /** For a query over users: those for whom the caller approves. */
 export function answersToCaller({ db, caller }) {
   const standIn = caller.role === 'admin' ? caller.id : null;
@@ -32,7 +51,7 @@ export function answersToCaller({ db, caller }) {
 }
 
 /** Who approves for `person`: their `lead`, else every other admin. `ids` may be empty. */
-export async function findApprovers({ db, orgId }, person) {
+export async function findApprovers({ db }, person) {
   const approvers = alias(users, 'approvers');
   const [lead] = await db
     .select({ id: approvers.id, name: approvers.name })
@@ -40,11 +59,5 @@ export async function findApprovers({ db, orgId }, person) {
     .innerJoin(approvers, eq(approvers.id, leadId(db)))
     .where(eq(users.id, person.id));
   if (lead) return { lead, ids: [lead.id] };
-  const admins = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(
-      and(eq(users.orgId, orgId), eq(users.role, 'admin'), ne(users.id, person.id), users.active),
-    );
-  return { ids: admins.map(({ id }) => id) };
+  return { ids: (await otherAdmins(db, person)).map(({ id }) => id) };
 }

@@ -21,7 +21,7 @@ async function trimDesk(tx, { trimmedTo, ...booking }) {
     return placeBooking(tx, trimmed, { previous: booking });
   // A booking that has begun cannot start again, so the afternoon becomes one of its own.
   await endBooking(tx, booking);
-  return placeBooking(tx, { ...trimmed, id: null, requestHash: null });
+  return placeBooking(tx, { ...trimmed, id: null, requestHash: null, blockBookingId: null });
 }
 
 // The site's rules may have changed since the desk was booked, which must not stop the time off.

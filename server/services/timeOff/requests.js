@@ -6,17 +6,19 @@ import {
   overlapRefusal,
   timeOffDates,
 } from '@hereabouts/domain/timeOffRules';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import { users } from '../../db/schema/people.js';
 import { timeOff } from '../../db/schema/schedule.js';
 import { change } from '../change.js';
 import { readPlans } from '../dayPlans/read.js';
 import { lockPeople } from '../locks.js';
-import { findApprovers } from './approvers.js';
+import { answersToNobody, findApprovers } from './approvers.js';
 import { giveDaysBack, takeDaysOff } from './days.js';
 
 // Admins read the log, and a notice can show on a locked phone, so neither holds the leave type.
 const record = (tx, event, request) =>
   tx.log(`time_off.${event}`, {
+    orgId: request.orgId,
     personId: request.userId,
     targetId: request.id,
     summary: `Time off, ${timeOffDates(request)}`,
@@ -30,6 +32,20 @@ function tellApprovers(tx, request, { lead, ids }, notice) {
   for (const userId of new Set(audience)) {
     tx.notify(userId, { ...notice, body: `${timeOffDates(request)}.`, link });
   }
+}
+
+function tellRequester(tx, request) {
+  const sentences = [
+    `${timeOffDates(request)}.`,
+    tx.caller && `By ${tx.caller.name}.`,
+    nowRemoteNote(request),
+  ];
+  tx.notify(request.userId, {
+    kind: `time_off.${request.state}`,
+    title: `Your time off was ${request.state}`,
+    body: sentences.filter(Boolean).join(' '),
+    link: '/time-off',
+  });
 }
 
 export function requestTimeOff(ctx, { cancelBookings, ...fields }) {
@@ -122,14 +138,30 @@ export function decideTimeOff(ctx, id, { state, reason }) {
       decidedById: caller.id,
       rejectionReason: reason || null,
     });
-    tx.notify(person.id, {
-      kind: `time_off.${state}`,
-      title: `Your time off was ${state}`,
-      body: [`${timeOffDates(request)}. By ${caller.name}.`, nowRemoteNote(decided)]
-        .filter(Boolean)
-        .join(' '),
-      link: '/time-off',
-    });
+    tellRequester(tx, decided);
     return decided;
+  });
+}
+
+/** Approves, in every organisation, the requests whose last possible approver has since gone. */
+export function approveStranded(deps) {
+  return change(deps, async (tx) => {
+    const approved = await tx.db
+      .update(timeOff)
+      .set({ state: 'approved' })
+      .from(users)
+      .where(
+        and(
+          eq(timeOff.state, 'pending'),
+          eq(users.id, timeOff.userId),
+          users.active,
+          answersToNobody(tx.db),
+        ),
+      )
+      .returning(getTableColumns(timeOff));
+    for (const request of approved) {
+      record(tx, 'approved', request);
+      tellRequester(tx, request);
+    }
   });
 }

@@ -1,23 +1,23 @@
 import { StyleSheet } from 'react-native-unistyles';
-import { PLAN_STATUS } from '../../constants/planStatus';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
-export function StatusChoice({ label, value, onChange }) {
+/** `looks` gives each value its label and an icon that also comes in outline. */
+export function TileChoice({ label, looks, value, onChange }) {
   return (
     <Row gap={10} align="stretch" role="radiogroup" aria-label={label}>
-      {Object.entries(PLAN_STATUS).map(([status, look]) => {
-        const selected = status === value;
+      {Object.entries(looks).map(([option, look]) => {
+        const selected = option === value;
         const color = selected ? 'action' : 'text';
         return (
           <Touchable
-            key={status}
+            key={option}
             role="radio"
             label={look.label}
             aria-checked={selected}
-            onPress={() => onChange(status)}
+            onPress={() => onChange(option)}
             style={styles.tile(selected)}
           >
             <Icon name={selected ? look.icon : `${look.icon}-outline`} size={24} color={color} />
