@@ -51,6 +51,6 @@ export function MapCaption({ caption: { name, type, isZone, underMarker }, drawn
 }
 
 const styles = StyleSheet.create({
-  caption: { fontSize: 10, lineHeight: 12 },
-  underMarker: (maxWidth) => ({ position: 'absolute', top: '50%', marginTop: 18, maxWidth }),
+  caption: { fontSize: 10, lineHeight: 12, maxWidth: 120 },
+  underMarker: (maxWidth) => ({ maxWidth, top: 18, transform: [{ translateY: '50%' }] }),
 });

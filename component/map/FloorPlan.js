@@ -8,10 +8,10 @@ import {
 } from '@hereabouts/domain/floorMap';
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { usePanZoom } from '../../hooks/usePanZoom';
 import { IconButton } from '../common/Button';
 import { Spinner } from '../common/Icon';
@@ -20,17 +20,13 @@ import { Placeholder } from '../common/Placeholder';
 
 const ZOOM_STEP = 2;
 const UNMEASURED = { width: 1, height: 1 };
-const FROM_CORNER = { position: 'absolute', top: 0, left: 0, transformOrigin: 'left top' };
-// Room for a marker and a name beside it. Android sends no touch to what lies outside its parent.
-const SLOT = 160;
+const IN_CORNER = { position: 'absolute', top: 0, left: 0 };
+const FROM_CORNER = { ...IN_CORNER, transformOrigin: 'left top' };
 
-function Slot({ point, children }) {
-  return (
-    <View style={[styles.slot, { left: point.x - SLOT / 2, top: point.y - SLOT / 2 }]}>
-      {children}
-    </View>
-  );
-}
+const centredOn = ({ x, y }) => ({
+  ...IN_CORNER,
+  transform: [{ translateX: x }, { translateY: y }, { translateX: '-50%' }, { translateY: '-50%' }],
+});
 
 /**
  * An image that fills its parent and can be pinched, panned and zoomed. Give it a `key` per image.
@@ -49,7 +45,7 @@ export function FloorPlan({
   onPressPoint,
   toolbar,
 }) {
-  const { target, radius } = useUnistyles().theme;
+  const { target } = useUnistyles().theme;
   const [frame, setFrame] = useState(UNMEASURED);
   const [imageSize, setImageSize] = useState(UNMEASURED);
   const [failed, setFailed] = useState(false);
@@ -68,9 +64,9 @@ export function FloorPlan({
   const measures = { drawn, spacing: typicalSpacing(markers, drawn) };
   const place = (items, render) =>
     items.map((item) => (
-      <Slot key={item.id} point={pointOn(item, drawn)}>
+      <View key={item.id} style={centredOn(pointOn(item, drawn))}>
         {render(item, measures)}
-      </Slot>
+      </View>
     ));
 
   // A screen that is out of sight in a browser measures nothing.
@@ -103,11 +99,7 @@ export function FloorPlan({
         />
       ) : (
         <GestureDetector gesture={gesture}>
-          <View
-            collapsable={false}
-            onLayout={measure}
-            style={[styles.frame, { borderRadius: radius.control }]}
-          >
+          <View collapsable={false} onLayout={measure} style={styles.frame}>
             <Animated.View style={[FROM_CORNER, fitted, style]}>
               <Image
                 source={image}
@@ -120,7 +112,7 @@ export function FloorPlan({
               />
               {ready && (
                 <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
-                  <View style={styles.captions}>{place(captions, renderCaption)}</View>
+                  {place(captions, renderCaption)}
                   {place(markers, renderMarker)}
                 </View>
               )}
@@ -133,16 +125,11 @@ export function FloorPlan({
   );
 }
 
-// React Native's own StyleSheet, because in a browser unistyles has no 'box-none'.
-const styles = StyleSheet.create({
-  frame: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  captions: { pointerEvents: 'none' },
-  slot: {
-    position: 'absolute',
-    width: SLOT,
-    height: SLOT,
-    alignItems: 'center',
+const styles = StyleSheet.create((theme) => ({
+  frame: {
+    flex: 1,
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    overflow: 'hidden',
+    borderRadius: theme.radius.control,
   },
-});
+}));
