@@ -5,7 +5,7 @@ import { getTableConfig } from 'drizzle-orm/pg-core';
 import { TABLES } from '../../server/db/personalRows.js';
 import { users } from '../../server/db/schema/people.js';
 import { ok, signInByMail } from '../support/client.js';
-import { THURSDAY, WEDNESDAY, during } from '../support/dates.js';
+import { FRIDAY, THURSDAY, WEDNESDAY, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
 const server = await serverPerFile();
@@ -19,6 +19,8 @@ async function companyWithHistory() {
   await ok(ana.plan(WEDNESDAY, 'office', { note: 'Dentist at four' }));
   await ok(ana.book(room, during(WEDNESDAY), { attendeeIds: [ben.id] }));
   await ok(ben.book(room, during(THURSDAY), { attendeeIds: [ana.id] }));
+  await ok(ana.plan(FRIDAY, 'remote', { note: 'Dentist again' }));
+  await ok(ana.post('/time-off', { startDate: FRIDAY, endDate: FRIDAY, type: 'vacation' }));
   await ok(ana.put(`/favourites/${ben.id}`));
   await ok(cleo.put(`/favourites/${ana.id}`));
   await ok(admin.patch(`/admin/people/${ana.id}`, { role: 'lead' }));

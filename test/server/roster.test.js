@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { notices } from '../../server/db/schema/notices.js';
 import { ok, refused, signInByMail } from '../support/client.js';
-import { WEDNESDAY, during } from '../support/dates.js';
+import { FRIDAY, WEDNESDAY, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
 const server = await serverPerFile();
@@ -146,4 +148,21 @@ test('the activity log says who changed what, and holds no note', async () => {
       [['Adam Novak', 'Ben Carter', 'Role changed from employee to admin']],
     );
   }
+});
+
+test("a deactivated lead's approvals pass to the admins, and the log never names the leave", async () => {
+  const { admin, ana, ben, lead } = await server.company();
+  const friday = { startDate: FRIDAY, endDate: FRIDAY };
+  const request = await ok(ana.post('/time-off', { ...friday, type: 'vacation' }));
+  await ok(ben.post('/time-off', { ...friday, type: 'sick' }));
+  const approve = () => admin.post(`/time-off/${request.id}/approve`);
+  await refused(approve(), 404, 'not_found');
+
+  await ok(admin.post(at(lead, '/deactivate')));
+  const [told] = await server.db.select().from(notices).where(eq(notices.userId, admin.id));
+  assert.match(told.body, /1 request still to decide/);
+  await ok(approve());
+  const log = JSON.stringify(await ok(admin.get('/admin/activity', { area: 'schedule' })));
+  assert.match(log, /time_off.approved/);
+  assert.doesNotMatch(log, /sick|vacation/i);
 });

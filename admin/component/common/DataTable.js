@@ -52,7 +52,7 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
   return (
     <Stack>
       {(search || filters) && (
-        <Row wrap>
+        <Row wrap justify="space-between">
           {search && (
             <View style={styles.search}>
               <SearchBox
@@ -91,7 +91,8 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
 
 const styles = StyleSheet.create((theme) => ({
   search: { flexGrow: 1, flexShrink: 1, flexBasis: 240, maxWidth: 400 },
-  filters: { flexShrink: 1 },
+  // The padding leaves room for a focus ring inside the part that scrolls.
+  filters: { flexShrink: 1, padding: 2, _web: { overflowX: 'auto' } },
   pager: {
     minHeight: 52,
     paddingVertical: 8,

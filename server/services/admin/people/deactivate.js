@@ -1,8 +1,9 @@
 import { dateIn } from '@hereabouts/domain/time';
+import { counted } from '@hereabouts/domain/wording';
 import { and, eq, gte, or } from 'drizzle-orm';
 import { deviceTokens } from '../../../db/schema/notices.js';
 import { users } from '../../../db/schema/people.js';
-import { dayPlans } from '../../../db/schema/schedule.js';
+import { dayPlans, timeOff } from '../../../db/schema/schedule.js';
 import { signInTokens } from '../../../db/schema/signIn.js';
 import { spaces } from '../../../db/schema/workplace.js';
 import { endBooking, requireConsent } from '../../bookings/end.js';
@@ -10,8 +11,9 @@ import { listHeldBy } from '../../bookings/read.js';
 import { setDayPlan } from '../../dayPlans/set.js';
 import { lockPeople } from '../../locks.js';
 import { listSites } from '../../sites.js';
+import { answersToCaller } from '../../timeOff/approvers.js';
 import { getPerson } from './list.js';
-import { requireAnAdmin, rosterChange } from './roster.js';
+import { isActiveAdmin, requireAnAdmin, rosterChange } from './roster.js';
 
 /** Office days that nobody will come to must not count against a site's capacity. */
 async function freeOfficeDays(tx, person) {
@@ -27,10 +29,37 @@ async function freeOfficeDays(tx, person) {
     await setDayPlan(tx, person, { ...plan, confirmed: true }, { status: 'remote' });
 }
 
+/** The requests that await a lead pass to the admins by themselves, but someone must hear of it. */
+async function handOverApprovals(tx, lead) {
+  const { db, orgId } = tx;
+  const waiting = await db
+    .select({ userId: timeOff.userId })
+    .from(timeOff)
+    .innerJoin(users, eq(users.id, timeOff.userId))
+    .where(
+      and(
+        eq(timeOff.orgId, orgId),
+        eq(timeOff.state, 'pending'),
+        answersToCaller({ db, caller: { id: lead.id, role: 'lead' } }),
+      ),
+    );
+  for (const admin of await db.select({ id: users.id }).from(users).where(isActiveAdmin(orgId))) {
+    const theirs = waiting.filter(({ userId }) => userId !== admin.id).length;
+    if (theirs === 0 || admin.id === lead.id) continue;
+    tx.notify(admin.id, {
+      kind: 'time_off.requested',
+      title: 'Time off now waits for you',
+      body: `${lead.name} was deactivated with ${counted(theirs, 'request')} still to decide.`,
+      link: '/approvals',
+    });
+  }
+}
+
 export const deactivatePerson = (ctx, id, { cancelBookings }) =>
   rosterChange(ctx, async (tx) => {
     const [person] = await lockPeople(tx, [id]);
     if (!person.active) return getPerson(tx, id);
+    await handOverApprovals(tx, person);
     await tx.db.update(users).set({ active: false }).where(eq(users.id, id));
     await requireAnAdmin(tx);
 

@@ -11,8 +11,9 @@ import { getPerson } from './list.js';
 import { rosterChange } from './roster.js';
 
 const CREDENTIAL = /hash|token|secret/i;
-// A note, wherever it is kept, and these are for the person alone. A notice may name a leave type.
-const PRIVATE = { time_off: ['type'], notices: ['title', 'body'] };
+// A note, wherever it is kept, and these are not for admins. Leave that was approved with no
+// decider is sick leave, so those fields would give the type away.
+const PRIVATE = { time_off: ['type', 'state', 'decidedById', 'rejectionReason'] };
 const WITHHELD = '(private)';
 
 const mapFields = (record, convert) =>
