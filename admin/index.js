@@ -4,11 +4,12 @@ import { registerRootComponent } from 'expo';
 import { AppProviders } from '../context/AppProviders';
 import { Picker } from '../services/browser/Picker';
 import { secureStore } from '../services/browser/secureStore';
+import { signOn } from '../services/browser/signOn';
 import { ConsoleGate } from './navigation/ConsoleGate';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? location.origin;
 
-const device = { secureStore, Picker };
+const device = { secureStore, Picker, signOn };
 
 registerRootComponent(() => (
   <AppProviders device={device} apiUrl={apiUrl}>

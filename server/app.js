@@ -22,6 +22,7 @@ export function createApp(deps) {
   app.set('trust proxy', settings.trustedProxies);
   app.set('etag', false);
   app.use(logRequests(logger), helmet(POLICY), allowOrigins(settings));
+  app.get('/', (_request, response) => response.redirect('/admin'));
   app.use('/admin', serveConsole());
   app.use((_request, response, next) => {
     // The app keeps time by this, because a phone's own clock can be wrong.

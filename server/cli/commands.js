@@ -8,6 +8,7 @@ import {
   listOrganisations,
   setDomains,
   setSubscription,
+  switchOffSignOn,
 } from '../services/organisations.js';
 
 const BAD_DOMAIN = 'Enter a domain such as acme.com.';
@@ -66,6 +67,11 @@ export const COMMANDS = {
     usage: '--org acme.com --set on|off',
     options: { org: domain, set: z.enum(['on', 'off'], 'Choose on or off.') },
     run: (deps, { org, set }) => setSubscription(deps, org, set === 'on'),
+  },
+  'sso-off': {
+    usage: '--org acme.com',
+    options: { org: domain },
+    run: (deps, { org }) => switchOffSignOn(deps, org),
   },
   admin: {
     usage: '--email grace@acme.com --name "Grace Hopper"',

@@ -2,6 +2,7 @@ import { Refusal } from '@hereabouts/domain/refusal';
 import { and, arrayContains, arrayOverlaps, eq, inArray, not, sql } from 'drizzle-orm';
 import { organisations } from '../db/schema/organisations.js';
 import { users } from '../db/schema/people.js';
+import { signOnSettings } from '../db/schema/signIn.js';
 import { domainProblem, isActiveAdmin } from './admin/people/roster.js';
 import { change } from './change.js';
 
@@ -84,6 +85,20 @@ export const setSubscription = operatorChange(
   async (tx, organisation, subscriptionActive) => {
     await update(tx, organisation, { subscriptionActive });
     return { summary: `Subscription switched ${subscriptionActive ? 'on' : 'off'}` };
+  },
+);
+
+export const switchOffSignOn = operatorChange(
+  'switched_off_sign_on',
+  async ({ db }, organisation) => {
+    const { rowCount } = await db
+      .update(signOnSettings)
+      // It is broken, so it must pass another trial before it is switched on again.
+      .set({ enabled: false, provenAt: null })
+      .where(and(eq(signOnSettings.orgId, organisation.id), signOnSettings.enabled));
+    if (rowCount === 0)
+      throw new Refusal('wrong_state', `${organisation.name} already signs in by code.`);
+    return { summary: 'Single sign-on is off, and people sign in by code' };
   },
 );
 
