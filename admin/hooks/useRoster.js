@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useChange } from '../../hooks/useChange';
 import * as api from '../api/rosterApi';
 import { useAffectedConsent } from './useAffectedConsent';
@@ -9,6 +10,20 @@ import { useTable } from './useTable';
 export const ROSTER_DATA = ['roster', 'account'];
 
 const useRosterChange = (send, options) => useChange(send, { stale: ROSTER_DATA, ...options });
+
+/** An edit sends only what was changed in the form, so that it cannot undo another admin's. */
+function useSave(row, post, patch, added) {
+  const [opened] = useState(row);
+  const edit = (fields) =>
+    patch(
+      opened.id,
+      Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== opened[name])),
+    );
+  return useRosterChange(opened.id ? edit : post, {
+    inline: true,
+    done: opened.id ? 'Saved' : added,
+  });
+}
 
 const useMatches = (kind, fetchPage, q) =>
   useQuery({
@@ -29,11 +44,8 @@ export const useMatchingPeople = (q) => useMatches('people', api.fetchPeople, q)
 export const usePerson = (id) =>
   useQuery({ queryKey: ['roster', 'person', id], queryFn: () => api.fetchPerson(id) });
 
-export const useSavePerson = (id) =>
-  useRosterChange(id ? (fields) => api.patchPerson(id, fields) : api.postPerson, {
-    inline: true,
-    done: id ? 'Saved' : 'Person added',
-  });
+export const useSavePerson = (person) =>
+  useSave(person, api.postPerson, api.patchPerson, 'Person added');
 
 export function useDeactivate() {
   return useRosterChange(useAffectedConsent(api.postDeactivation), { done: 'Deactivated' });
@@ -55,10 +67,6 @@ export const useMatchingTeams = (q) => useMatches('teams', api.fetchTeams, q);
 export const useTeam = (id) =>
   useQuery({ queryKey: ['roster', 'team', id], queryFn: () => api.fetchTeam(id) });
 
-export const useSaveTeam = (id) =>
-  useRosterChange(id ? (fields) => api.patchTeam(id, fields) : api.postTeam, {
-    inline: true,
-    done: id ? 'Saved' : 'Team added',
-  });
+export const useSaveTeam = (team) => useSave(team, api.postTeam, api.patchTeam, 'Team added');
 
 export const useDeleteTeam = () => useRosterChange(api.deleteTeam, { done: 'Team deleted' });

@@ -3,7 +3,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 export const PAGE_SIZE = 25;
-const TYPING_PAUSE_MS = 200;
 
 const pageParam = (page) => ({ page: page > 1 ? String(page) : undefined });
 
@@ -31,17 +30,6 @@ export function useTable(key, fetchPage, defaults = {}) {
     staleTime: 0,
   });
 
-  // What is typed reaches the address, and so the server, after a pause.
-  const [draft, setDraft] = useState(null);
-  useEffect(() => {
-    if (draft === null) return undefined;
-    const timer = setTimeout(() => {
-      setParams({ q: draft || undefined, page: undefined });
-      setDraft(null);
-    }, TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [draft, setParams]);
-
   const lastPage = Math.max(1, Math.ceil((query.data?.total ?? 0) / PAGE_SIZE));
   const pastTheEnd = query.isSuccess && !query.isFetching && page > lastPage;
   useEffect(() => {
@@ -49,14 +37,22 @@ export function useTable(key, fetchPage, defaults = {}) {
   }, [pastTheEnd, lastPage, setParams]);
 
   const filter = (changes) => setParams({ ...changes, page: undefined });
+
+  // The search box holds its own text, and starts afresh when this count changes.
+  const [resets, setResets] = useState(0);
+  function reset() {
+    filter(Object.fromEntries(['q', ...names].map((name) => [name, undefined])));
+    setResets(resets + 1);
+  }
+
   return {
     query,
     filters,
     filter,
     narrowed: Boolean(q) || names.some((name) => filters[name] !== firstFilters[name]),
-    reset: () => filter(Object.fromEntries(['q', ...names].map((name) => [name, undefined]))),
-    typed: draft ?? q ?? '',
-    type: setDraft,
+    q,
+    reset,
+    resets,
     sort,
     order,
     sortBy: (next) =>

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { ROLES } from '@hereabouts/domain/model';
 import { Refusal, forbidden } from '@hereabouts/domain/refusal';
 import express from 'express';
+import { checkInput } from '../checkInput.js';
 import { identify } from '../services/signIn/tokens.js';
 
 const JSON_LIMIT = '100 KB';
@@ -29,17 +30,6 @@ async function contextFor(deps, access, bearer) {
     throw forbidden("Your role doesn't allow that.");
   }
   return { ...deps, caller, orgId: caller.orgId };
-}
-
-function check(schema, value) {
-  if (!schema) return undefined;
-  const { data, error } = schema.safeParse(value ?? {});
-  if (!error) return data;
-  const issues = error.issues.slice(0, 20);
-  const fields = Object.fromEntries(
-    issues.toReversed().map(({ path, message }) => [path.join('.'), message]),
-  );
-  throw new Refusal('invalid', issues[0].message, { status: 400, fields });
 }
 
 function bodyReader({ upload }) {
@@ -81,9 +71,9 @@ export function serveRoutes(app, routes, deps) {
       await readBody(request, response);
       const result = await declared.handle(ctx, {
         bearer,
-        params: check(declared.params, request.params),
-        query: check(declared.query, request.query),
-        body: check(declared.body, request.body),
+        params: checkInput(declared.params, request.params),
+        query: checkInput(declared.query, request.query),
+        body: checkInput(declared.body, request.body),
         bytes: declared.upload && (request.body ?? Buffer.alloc(0)),
       });
       reply(response, result);

@@ -1,8 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { ok } from '../support/client.js';
 import { WEDNESDAY, during } from '../support/dates.js';
+import { signOnCompany } from '../support/signOn.js';
 import { expect, test } from './support/fixtures.js';
 import {
+  askForCode,
   button,
   chooseFile,
   dialog,
@@ -132,4 +134,16 @@ test('an import names its bad rows, previews, and takes its own export unchanged
   await chooseFile(page, 'Choose a file', 'people.csv', exported);
   await expect(text(page, '6 unchanged')).toBeVisible();
   await expect(text(page, 'There is nothing new in this file.')).toBeVisible();
+});
+
+test('single sign-on returns an admin to their page, and an employee is kept out', async ({
+  server,
+  openConsole,
+}) => {
+  const { admin, ana } = await signOnCompany(server);
+  const page = await openConsole(null, { path: '/teams' });
+  await askForCode(page, admin.email);
+  await button(page, 'Sign in').click();
+  await expect(tableRow(page, 'Product')).toContainText('Lena Fischer');
+  await expect(text(await openConsole(ana), 'The console is for workplace admins.')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { createOrganisation } from '../../server/services/organisations.js';
 import { ok, refused, signInByMail } from '../support/client.js';
 import { runEntry } from '../support/entryProcess.js';
 import { serverPerFile } from '../support/serverPerFile.js';
+import { signOnCompany } from '../support/signOn.js';
 
 const server = await serverPerFile();
 
@@ -56,6 +57,12 @@ test('of several organisations created at once on one domain, one gets it', asyn
     [1, 2, 3, 4, 5].map(() => createOrganisation(server.deps, fields)),
   );
   assert.equal(tries.filter(({ reason }) => reason?.code === 'domain_taken').length, 4);
+});
+
+test('with a broken single sign-on switched off, its admin gets in by code', async () => {
+  const { admin, domain } = await signOnCompany(server);
+  await org(`sso-off --org ${domain}`);
+  assert.equal((await signInByMail(server, admin.email, { console: true })).id, admin.id);
 });
 
 test('a mistyped command names each option to fix', async () => {

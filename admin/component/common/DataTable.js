@@ -56,10 +56,10 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
           {search && (
             <View style={styles.search}>
               <SearchBox
+                key={table.resets}
                 label={search}
-                placeholder={search}
-                value={table.typed}
-                onChange={table.type}
+                initial={table.q}
+                onSearch={(q) => table.filter({ q: q || undefined })}
               />
             </View>
           )}

@@ -60,11 +60,8 @@ export function FormDialog({
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
   }
 
-  return (
-    <Dialog title={title} width={width} onClose={requestClose}>
-      <DialogForm value={{ control: form.control, submit }}>
-        {typeof children === 'function' ? children(form) : children}
-      </DialogForm>
+  const footer = (
+    <>
       {save.error && fieldErrors(save.error).length === 0 && (
         <Callout message={save.error.message} />
       )}
@@ -72,6 +69,14 @@ export function FormDialog({
         <Button label="Cancel" kind="quiet" compact onPress={requestClose} />
         <Button label={submitLabel} compact busy={save.isPending} onPress={submit} />
       </Row>
+    </>
+  );
+
+  return (
+    <Dialog title={title} width={width} footer={footer} onClose={requestClose}>
+      <DialogForm value={{ control: form.control, submit }}>
+        {typeof children === 'function' ? children(form) : children}
+      </DialogForm>
     </Dialog>
   );
 }

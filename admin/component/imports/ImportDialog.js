@@ -39,8 +39,32 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
     ? `Saving ${counted(affected, noun, kind)}`
     : 'Checking every row';
 
+  const footer = (
+    <Row wrap gap={8} justify="space-between">
+      <Button
+        label="Download a template"
+        kind="link"
+        icon="download-outline"
+        compact
+        busy={template.isPending}
+        onPress={template.mutate}
+      />
+      <Row gap={8}>
+        <Button label="Cancel" kind="quiet" compact disabled={commit.isPending} onPress={onClose} />
+        {affected > 0 && (
+          <Button
+            label={`Import ${counted(affected, noun, kind)}`}
+            compact
+            busy={commit.isPending}
+            onPress={commit.mutate}
+          />
+        )}
+      </Row>
+    </Row>
+  );
+
   return (
-    <Dialog title={title} width={760} onClose={() => commit.isPending || onClose()}>
+    <Dialog title={title} width={760} footer={footer} onClose={() => commit.isPending || onClose()}>
       {!file && <AppText color="textSoft">{help}</AppText>}
       <ActionCard
         icon="document-text-outline"
@@ -57,33 +81,6 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
       <Callout message={error?.message} />
       {error?.rows && error.code !== 'bad_file' && <BadRows rows={error.rows} />}
       {report && !error?.rows && !commit.isPending && <ImportPreview report={report} />}
-      <Row wrap gap={8} justify="space-between">
-        <Button
-          label="Download a template"
-          kind="link"
-          icon="download-outline"
-          compact
-          busy={template.isPending}
-          onPress={template.mutate}
-        />
-        <Row gap={8}>
-          <Button
-            label="Cancel"
-            kind="quiet"
-            compact
-            disabled={commit.isPending}
-            onPress={onClose}
-          />
-          {affected > 0 && (
-            <Button
-              label={`Import ${counted(affected, noun, kind)}`}
-              compact
-              busy={commit.isPending}
-              onPress={commit.mutate}
-            />
-          )}
-        </Row>
-      </Row>
     </Dialog>
   );
 }

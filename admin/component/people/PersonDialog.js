@@ -28,7 +28,7 @@ export function PersonDialog({ person = NEWCOMER, onClose }) {
       title={id ? `Edit ${name}` : 'Add a person'}
       schema={personFields}
       values={{ name, email, phone: phone ?? '', role, teamId }}
-      save={useSavePerson(id)}
+      save={useSavePerson(person)}
       onClose={onClose}
     >
       {({ control }) => (

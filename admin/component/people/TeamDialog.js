@@ -5,13 +5,14 @@ import { useSaveTeam } from '../../hooks/useRoster';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { PersonLookup } from './RosterLookups';
 
-export function TeamDialog({ team: { id, name = '', leadId = null, lead }, onClose }) {
+export function TeamDialog({ team, onClose }) {
+  const { id, name = '', leadId = null, lead } = team;
   return (
     <FormDialog
       title={id ? `Edit ${name}` : 'Add a team'}
       schema={teamFields}
       values={{ name, leadId }}
-      save={useSaveTeam(id)}
+      save={useSaveTeam(team)}
       onClose={onClose}
     >
       {({ control }) => (

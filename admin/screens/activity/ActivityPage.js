@@ -1,5 +1,5 @@
 import { dateIn, timeIn } from '@hereabouts/domain/time';
-import { capitalise, shortDate } from '@hereabouts/domain/wording';
+import { capitalise, fullDate } from '@hereabouts/domain/wording';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Tag } from '../../../component/common/Tag';
 import { useAccount } from '../../../hooks/useAccount';
@@ -19,10 +19,8 @@ const ENDINGS = /cancelled|released|rejected|deleted|deactivated|erased|revoked/
 /** "booking.checked_in" reads "Booking checked in". */
 const actionLabel = (action) => capitalise(action.replace(/[._]|(?=[A-Z])/g, ' ').toLowerCase());
 
-function when(instant, timezone) {
-  const date = dateIn(instant, timezone);
-  return `${shortDate(date)} ${date.slice(0, 4)}, ${timeIn(instant, timezone)}`;
-}
+const when = (instant, timezone) =>
+  `${fullDate(dateIn(instant, timezone))}, ${timeIn(instant, timezone)}`;
 
 export default function ActivityPage() {
   const { organisation } = useAccount();
