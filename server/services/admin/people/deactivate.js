@@ -8,6 +8,7 @@ import { signInTokens } from '../../../db/schema/signIn.js';
 import { spaces } from '../../../db/schema/workplace.js';
 import { endBooking, requireConsent } from '../../bookings/end.js';
 import { listHeldBy } from '../../bookings/read.js';
+import { readPlan } from '../../dayPlans/read.js';
 import { setDayPlan } from '../../dayPlans/set.js';
 import { lockPeople } from '../../locks.js';
 import { listSites } from '../../sites.js';
@@ -20,13 +21,14 @@ async function freeOfficeDays(tx, person) {
   const fromToday = (await listSites(tx)).map(({ id, timezone }) =>
     and(eq(dayPlans.siteId, id), gte(dayPlans.date, dateIn(tx.now, timezone))),
   );
-  const plans = await tx.db
-    .select()
+  const days = await tx.db
+    .select({ date: dayPlans.date })
     .from(dayPlans)
     .where(and(eq(dayPlans.userId, person.id), eq(dayPlans.status, 'office'), or(...fromToday)))
     .orderBy(dayPlans.date);
-  for (const plan of plans)
-    await setDayPlan(tx, person, { ...plan, confirmed: true }, { status: 'remote' });
+  for (const { date } of days) {
+    await setDayPlan(tx, person, await readPlan(tx, person, date), { status: 'remote' });
+  }
 }
 
 /** The requests that await a lead pass to the admins by themselves, but someone must hear of it. */
