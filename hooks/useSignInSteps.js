@@ -8,7 +8,7 @@ import { useSignIn } from '../context/SignInContext';
 export function useStartSignIn() {
   const { signOn } = useDevice();
   return useMutation({
-    mutationFn: (request) => startSignIn({ ...request, returnTo: signOn?.returnAddress() }),
+    mutationFn: (request) => startSignIn({ ...request, returnTo: signOn.returnAddress() }),
   });
 }
 

@@ -1,7 +1,9 @@
+import { workingHours } from '@hereabouts/domain/timeOffRules';
 import { hoursSpan } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
+import { timeOffLine } from '../../constants/timeOff';
 import { useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -12,12 +14,13 @@ import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
 function wordsFor(plan, site) {
-  const caption = hoursSpan(plan);
+  const timeOff = plan.timeOff.map(timeOffLine);
+  const caption = [hoursSpan(workingHours(plan)), ...timeOff].join('\n');
   if (!plan.confirmed) return { eyebrow: 'No plan yet', title: 'Remote, unconfirmed', caption };
   return {
     office: { eyebrow: 'In the office', title: site?.name, caption },
     remote: { eyebrow: 'Today', title: 'Working remotely', caption },
-    off: { eyebrow: 'Today', title: 'Day off', caption: 'Enjoy the break' },
+    off: { eyebrow: 'Today', title: 'Day off', caption: timeOff.join('\n') || 'Enjoy the break' },
   }[plan.status];
 }
 

@@ -26,7 +26,7 @@ export default function PassScreen({ navigation }) {
             kind: 'primary',
             icon: 'business',
             compact: false,
-            onPress: () => setEditing({ ...plan, status: 'office' }),
+            onPress: () => setEditing(plan),
           },
         };
 
@@ -48,7 +48,13 @@ export default function PassScreen({ navigation }) {
           }
         </Loaded>
       </ScrollBody>
-      {editing && <DayEditor plan={editing} onClose={() => setEditing(null)} />}
+      {editing && (
+        <DayEditor
+          plan={editing}
+          proposal={{ status: 'office' }}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Screen>
   );
 }

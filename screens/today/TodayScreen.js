@@ -8,6 +8,7 @@ import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { Touchable } from '../../component/common/Touchable';
 import { DayEditor } from '../../component/schedule/DayEditor';
+import { WaitingApprovals } from '../../component/timeOff/WaitingApprovals';
 import { ColleaguesIn } from '../../component/today/ColleaguesIn';
 import { RenewSignIn } from '../../component/today/RenewSignIn';
 import { StatusHero } from '../../component/today/StatusHero';
@@ -44,6 +45,7 @@ export default function TodayScreen({ navigation }) {
           {(today) => (
             <>
               <StatusHero plan={today.plan} onEdit={() => setEditing(today.plan)} />
+              <WaitingApprovals />
               <TodaysBookings today={today} />
               <ColleaguesIn today={today} />
               <SuggestedDesks today={today} />

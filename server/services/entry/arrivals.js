@@ -49,8 +49,9 @@ const listDue = (db, now, whose) =>
         isWaiting,
         lte(bookings.startAt, shift(now, EARLY_CHECK_IN_MIN * MINUTE)),
         isNull(arrivals.leftAt),
+        // The line after it implies this one, which lets the index skip earlier days.
         gt(arrivals.lapsesAt, startPlus(-EARLY_CHECK_IN_MIN)),
-        lt(dueAt, closesAt),
+        lt(dueAt, sql`least(${closesAt}, ${arrivals.lapsesAt})`),
         vouchesForBooking,
       ),
     )
