@@ -217,3 +217,12 @@ test("time off takes or trims only the person's own desk of a team block", async
   assert.deepEqual(await heldBy(ana), [during(FRIDAY, '13:00')]);
   assert.deepEqual(await heldBy(ben), [during(FRIDAY)]);
 });
+
+test('a half day keeps the entry pass, and a whole day takes it', async () => {
+  const { ana } = await server.company();
+  await ok(ana.plan(TUESDAY, 'office'));
+  await ok(askOff(ana, TUESDAY, { half: 'afternoon' }));
+  await ok(ana.get('/pass'));
+  await ok(askOff(ana, TUESDAY, { half: 'morning' }));
+  assert.equal((await ana.get('/pass')).status, 422);
+});
