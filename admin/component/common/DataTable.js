@@ -94,6 +94,7 @@ const styles = StyleSheet.create((theme) => ({
   // The padding leaves room for a focus ring inside the part that scrolls.
   filters: { flexShrink: 1, padding: 2, _web: { overflowX: 'auto' } },
   pager: {
+    alignContent: 'center',
     minHeight: 52,
     paddingVertical: 8,
     paddingHorizontal: 18,
