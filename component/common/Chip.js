@@ -49,6 +49,7 @@ const styles = StyleSheet.create((theme) => ({
     gap: 6,
     maxWidth: '100%',
     minHeight: theme.target,
+    paddingVertical: 8,
     paddingHorizontal: 15,
     borderWidth: 1,
     borderRadius: theme.target / 2,

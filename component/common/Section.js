@@ -7,7 +7,7 @@ import { Row, Stack } from './Layout';
 export function SectionTitle({ title, link }) {
   return (
     <Row justify="space-between" style={styles.title}>
-      <AppText variant="section" role="heading" aria-level={2}>
+      <AppText variant="section" role="heading" aria-level={2} style={styles.words}>
         {title}
       </AppText>
       {link && <Button kind="link" compact {...link} />}
@@ -26,4 +26,5 @@ export function Section({ children, ...title }) {
 
 const styles = StyleSheet.create((theme) => ({
   title: { minHeight: theme.target, marginTop: -4, marginBottom: -10, paddingHorizontal: 4 },
+  words: { paddingVertical: 10 },
 }));
