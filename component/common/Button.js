@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native-unistyles';
+import { useOffline } from '../../hooks/useOffline';
 import { AppText } from './AppText';
 import { Icon, Spinner } from './Icon';
+import { Stack } from './Layout';
 import { Touchable } from './Touchable';
 
 const KINDS = {
@@ -13,7 +15,12 @@ const KINDS = {
   glass: { background: 'heroGlass', color: 'onHero' },
 };
 
-/** `spoken` replaces the label for a screen reader, where the label alone says too little. */
+const OFFLINE_REASON = 'Needs a connection';
+
+/**
+ * `spoken` replaces the label for a screen reader, where the label alone says too little.
+ * With `needsConnection` the button is disabled while offline, and says why.
+ */
 export function Button({
   label,
   spoken = label,
@@ -24,9 +31,29 @@ export function Button({
   fill,
   busy,
   disabled,
+  needsConnection,
   onPress,
 }) {
   const { background, color } = KINDS[kind];
+  if (useOffline() && needsConnection && !busy) {
+    return (
+      <Stack
+        gap={0}
+        accessible
+        role="button"
+        aria-disabled
+        aria-label={`${spoken}. ${OFFLINE_REASON}`}
+        style={styles.unavailable(compact, fill)}
+      >
+        <AppText variant="label" color="textSoft" centred>
+          {label}
+        </AppText>
+        <AppText variant="tag" color="textSoft" centred>
+          {compact ? 'Offline' : OFFLINE_REASON}
+        </AppText>
+      </Stack>
+    );
+  }
   return (
     <Touchable
       label={spoken}
@@ -71,6 +98,15 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: background ? 16 : 4,
     borderRadius: theme.radius.control,
     backgroundColor: background ? theme.colors[background] : 'transparent',
+  }),
+  unavailable: (compact, fill) => ({
+    flexGrow: fill ? 1 : 0,
+    justifyContent: 'center',
+    minHeight: compact ? theme.target : 50,
+    paddingVertical: 4,
+    paddingHorizontal: 16,
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.neutralSoft,
   }),
   square: (background) => ({
     width: theme.target,
