@@ -2,6 +2,15 @@ import PgBoss from 'pg-boss';
 import { aloneAtStart } from './db/connection.js';
 import { loggable } from './db/errors.js';
 
+export async function runJob(deps, { name, run }) {
+  try {
+    await run(deps);
+  } catch (error) {
+    // Not rethrown: pg-boss would store the query's values, and the next run catches up.
+    deps.logger.error({ job: name, error: loggable(error) }, 'job failed');
+  }
+}
+
 /** Runs each job on its schedule, in whichever server process takes it first. */
 export async function startScheduler(deps, jobs) {
   const { db, logger } = deps;
@@ -22,15 +31,6 @@ export async function startScheduler(deps, jobs) {
       await boss.send(name);
     }
   });
-  for (const { name, run } of jobs) {
-    await boss.work(name, async () => {
-      try {
-        await run(deps);
-      } catch (error) {
-        // Not rethrown: pg-boss would store the query's values, and the next run catches up.
-        logger.error({ job: name, error: loggable(error) }, 'job failed');
-      }
-    });
-  }
+  for (const job of jobs) await boss.work(job.name, () => runJob(deps, job));
   return { stop: () => boss.stop({ timeout: 10_000 }) };
 }

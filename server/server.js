@@ -5,6 +5,7 @@ import { createApp } from './app.js';
 import { migrateDatabase, openDatabase } from './db/connection.js';
 import { recurringJobs } from './jobs/index.js';
 import { createMailer } from './mail.js';
+import { createPromptJobs } from './promptJobs.js';
 import { startScheduler } from './scheduler.js';
 import { StartError } from './settings.js';
 
@@ -38,7 +39,8 @@ export async function startServer({
 }) {
   const db = openDatabase(settings, logger);
   const deps = { db, clock, mail: createMailer(settings, logger), sms, settings, logger };
-  const stops = [() => db.$client.end()];
+  deps.promptJobs = createPromptJobs(deps, recurringJobs);
+  const stops = [() => db.$client.end(), deps.promptJobs.stop];
   async function stop() {
     while (stops.length > 0) await stops.pop()();
   }

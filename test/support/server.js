@@ -4,7 +4,7 @@ import { clientFor, ok } from './client.js';
 import { createCompany } from './company.js';
 import { newDatabaseUrl } from './database.js';
 
-/** The dev server on a new database. Its jobs run only when a test says so. */
+/** The dev server on a new database. Its jobs run only when a test or a change asks for them. */
 export async function startTestServer({ environment, ...options } = {}) {
   const databaseUrl = newDatabaseUrl();
   const server = await startDevServer(
@@ -25,6 +25,8 @@ export async function startTestServer({ environment, ...options } = {}) {
     stranger,
     company: (details) => createCompany(server, details),
     runJobs: () => ok(stranger.post('/dev/jobs')),
+    /** Waits for the jobs that changes have asked to run soon. */
+    settled: server.deps.promptJobs.settled,
     async stop() {
       await server.stop();
       await dropDatabase(databaseUrl);
