@@ -7,11 +7,11 @@ import { runExpo } from './expo.js';
 import { loadSample, sampleJob } from './sample/load.js';
 import { TEST_LOGINS } from './sample/logins.js';
 
-async function startWebApp(root, apiUrl, firstPort) {
+async function startWebApp(root, firstPort, env) {
   const port = await getPort({ port: portNumbers(firstPort, firstPort + 9) });
   const expo = runExpo(root, ['start', '--web', '--localhost', '--port', port], {
     // Headless, Expo neither fetches its desktop debugger nor announces itself on the network.
-    env: { EXPO_PUBLIC_API_URL: apiUrl, EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { ...env, EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(expo, 'exit');
@@ -27,13 +27,15 @@ async function startWebApp(root, apiUrl, firstPort) {
 await runUntilStopped(async (environment) => {
   const server = await startDevServer(environment, { jobs: [...recurringJobs, sampleJob] });
   await loadSample(server);
-  const app = await startWebApp('dev', server.url, 8081);
-  const adminConsole = await startWebApp('admin', server.url, 8091);
+  const env = { EXPO_PUBLIC_API_URL: server.url };
+  const adminConsole = await startWebApp('admin', 8091, env);
+  const consoleUrl = `${adminConsole.url}/admin`;
+  const app = await startWebApp('dev', 8081, { ...env, EXPO_PUBLIC_CONSOLE_URL: consoleUrl });
   console.log(
     [
       '',
       `  Hereabouts  ${app.url}`,
-      `  Console     ${adminConsole.url}/admin`,
+      `  Console     ${consoleUrl}`,
       `  API         ${server.url}`,
       '',
       '  Test logins. Codes show beside the app, for the console too.',

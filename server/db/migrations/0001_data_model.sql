@@ -1,7 +1,7 @@
 CREATE TYPE "public"."booking_source" AS ENUM('manual', 'suggested');--> statement-breakpoint
 CREATE TYPE "public"."booking_state" AS ENUM('booked', 'checked_in', 'released', 'cancelled', 'completed');--> statement-breakpoint
 CREATE TYPE "public"."check_in_method" AS ENUM('manual', 'scan', 'geofence', 'gate', 'admin');--> statement-breakpoint
-CREATE TYPE "public"."arrival_method" AS ENUM('geofence', 'gate');--> statement-breakpoint
+CREATE TYPE "public"."arrival_method" AS ENUM('geofence', 'gate', 'reception');--> statement-breakpoint
 CREATE TYPE "public"."code_channel" AS ENUM('mail', 'sms');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('employee', 'lead', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."day_half" AS ENUM('morning', 'afternoon');--> statement-breakpoint
@@ -78,6 +78,13 @@ CREATE TABLE "gate_keys" (
 	CONSTRAINT "gate_keys_hash" UNIQUE("key_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "turned_away" (
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "turned_away_site_id_date_user_id_pk" PRIMARY KEY("site_id","date","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"user_id" uuid NOT NULL,
 	"push_token" text NOT NULL,
@@ -103,7 +110,9 @@ CREATE TABLE "organisations" (
 	"timezone" text DEFAULT 'UTC' NOT NULL,
 	"invited_only" boolean DEFAULT false NOT NULL,
 	"code_channel" "code_channel" DEFAULT 'mail' NOT NULL,
-	"time_off_needs_approval" boolean DEFAULT true NOT NULL
+	"time_off_needs_approval" boolean DEFAULT true NOT NULL,
+	"history_days" integer,
+	"checklist_hidden" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (
@@ -332,6 +341,8 @@ ALTER TABLE "entry_passes" ADD CONSTRAINT "entry_passes_user_id_users_id_fk" FOR
 ALTER TABLE "entry_passes" ADD CONSTRAINT "entry_passes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +387,7 @@ CREATE INDEX "bookings_attendees" ON "bookings" USING gin ("attendee_ids") WITH 
 CREATE INDEX "bookings_block" ON "bookings" USING btree ("block_booking_id") WHERE "bookings"."block_booking_id" is not null;--> statement-breakpoint
 CREATE INDEX "arrivals_person" ON "arrivals" USING btree ("user_id","lapses_at");--> statement-breakpoint
 CREATE INDEX "gate_keys_site" ON "gate_keys" USING btree ("site_id");--> statement-breakpoint
+CREATE INDEX "turned_away_person" ON "turned_away" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "organisations_domains" ON "organisations" USING gin ("email_domains");--> statement-breakpoint
 CREATE INDEX "favourites_colleague" ON "favourites" USING btree ("colleague_id");--> statement-breakpoint

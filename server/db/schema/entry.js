@@ -4,7 +4,7 @@ import { organisations } from './organisations.js';
 import { users } from './people.js';
 import { sites } from './workplace.js';
 
-export const arrivalMethod = pgEnum('arrival_method', ['geofence', 'gate']);
+export const arrivalMethod = pgEnum('arrival_method', ['geofence', 'gate', 'reception']);
 
 const visit = () => ({
   userId: belongsTo(() => users.id),
@@ -34,6 +34,12 @@ export const arrivals = pgTable(
     index('arrivals_person').on(table.userId, table.lapsesAt),
   ],
 );
+
+// Someone wanted a place on a date when the site was full.
+export const turnedAway = pgTable('turned_away', visit(), (table) => [
+  primaryKey({ columns: [table.siteId, table.date, table.userId] }),
+  index('turned_away_person').on(table.userId),
+]);
 
 export const gateKeys = pgTable(
   'gate_keys',

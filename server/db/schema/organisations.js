@@ -1,4 +1,4 @@
-import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { primaryId, textList } from '../columns.js';
 
 export const codeChannel = pgEnum('code_channel', ['mail', 'sms']);
@@ -14,6 +14,9 @@ export const organisations = pgTable(
     invitedOnly: boolean().notNull().default(false),
     codeChannel: codeChannel().notNull().default('mail'),
     timeOffNeedsApproval: boolean().notNull().default(true),
+    // Empty keeps history for ever.
+    historyDays: integer(),
+    checklistHidden: boolean().notNull().default(false),
   },
   (table) => [index('organisations_domains').using('gin', table.emailDomains)],
 );

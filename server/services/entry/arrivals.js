@@ -24,7 +24,7 @@ const dueAt = sql`greatest(${arrivals.arrivedAt}, ${bookings.createdAt}, ${start
 const closesAt = sql`least(${bookings.endAt}, ${startPlus(bookingPolicies.checkInGraceMin)})`;
 
 const vouchesForBooking = or(
-  and(eq(arrivals.method, 'gate'), eq(spaces.type, 'desk')),
+  and(ne(arrivals.method, 'geofence'), eq(spaces.type, 'desk')),
   and(eq(arrivals.method, 'geofence'), preferences.autoCheckIn, ne(spaces.type, 'team_block')),
 );
 
@@ -32,7 +32,8 @@ const listDue = (db, now, whose) =>
   db
     .selectDistinctOn([bookings.id], {
       id: bookings.id,
-      method: arrivals.method,
+      // To a booking, being let in by reception is the same as passing the gate.
+      method: sql`replace(${arrivals.method}::text, 'reception', 'gate')`,
       at: sql`${dueAt}`.mapWith(arrivals.arrivedAt),
     })
     .from(bookings)
