@@ -9,3 +9,7 @@ export const patchBooking = ({ id, ...fields }) => http.patch(one(id), fields);
 export const postCheckIn = ({ id, qrCode }) => http.post(`${one(id)}/check-in`, { qrCode });
 export const postCancel = ({ id }) => http.post(`${one(id)}/cancel`);
 export const postLeave = ({ id }) => http.post(`${one(id)}/leave`);
+export const postDecline = ({ id }) => http.post(`${one(id)}/decline`);
+export const postRunningLate = ({ id, startAt }) =>
+  http.post(`${one(id)}/running-late`, { startAt });
+export const postDeskTaken = ({ id, spaceId }) => http.post(`${one(id)}/desk-taken`, { spaceId });

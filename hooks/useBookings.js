@@ -1,3 +1,5 @@
+import { timeIn } from '@hereabouts/domain/time';
+import { dotted, spaceTitle } from '@hereabouts/domain/wording';
 import { useQuery } from '@tanstack/react-query';
 import {
   fetchBooking,
@@ -6,8 +8,12 @@ import {
   postBooking,
   postCancel,
   postCheckIn,
+  postDecline,
+  postDeskTaken,
   postLeave,
+  postRunningLate,
 } from '../api/bookingsApi';
+import { showDone } from '../utils/toast';
 import { useCancellationConsent } from './useCancellationConsent';
 import { SCHEDULE_DATA, useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
@@ -20,12 +26,15 @@ export const useBookingList = (when) =>
 export const useBooking = (id) =>
   useQuery({ queryKey: keyOf(id), queryFn: () => fetchBooking(id) });
 
-const useBookingChange = (send, options) =>
+/** `outcome` words the toast from the booking as it now stands. */
+const useBookingChange = (send, { outcome, ...options }) =>
   useChange(send, {
     stale: SCHEDULE_DATA,
     // Not every reply names the attendees, so those already known are kept.
-    onDone: (booking, client) =>
-      client.setQueryData(keyOf(booking.id), (known) => ({ ...known, ...booking })),
+    onDone(booking, client) {
+      client.setQueryData(keyOf(booking.id), (known) => ({ ...known, ...booking }));
+      if (outcome) showDone(outcome(booking));
+    },
     ...options,
   });
 
@@ -42,3 +51,19 @@ export const useCancelBooking = () => useBookingChange(postCancel, { done: 'Book
 
 export const useLeaveEarly = () =>
   useBookingChange(postLeave, { done: 'Thanks for freeing it up' });
+
+/** Takes `{ id, startAt }`, with the start that the person saw. */
+export const useRunningLate = () =>
+  useBookingChange(postRunningLate, {
+    outcome: ({ startAt, checkInClosesAt, site: { timezone } }) =>
+      `Starts at ${timeIn(startAt, timezone)}. Check in by ${timeIn(checkInClosesAt, timezone)}.`,
+  });
+
+export const useDeskTaken = () =>
+  useBookingChange(postDeskTaken, {
+    outcome: ({ space }) => dotted(`Moved to ${spaceTitle(space)}`, space.floorName, space.zone),
+    inline: true,
+  });
+
+export const useDeclineBooking = (onDone) =>
+  useChange(postDecline, { stale: SCHEDULE_DATA, done: "You're off this booking", onDone });

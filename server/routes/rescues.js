@@ -1,0 +1,26 @@
+import { byId } from '@hereabouts/domain/schemas/common';
+import { deskTaken, runningLate } from '@hereabouts/domain/schemas/rescues';
+import { declineBooking, leaveTakenDesk, runLate } from '../services/bookings/rescues.js';
+
+export default [
+  {
+    route: 'POST /bookings/:id/running-late',
+    summary: 'Start a booking half an hour later, if it still starts at the given instant',
+    params: byId,
+    body: runningLate,
+    handle: (ctx, { params, body }) => runLate(ctx, params.id, body),
+  },
+  {
+    route: 'POST /bookings/:id/desk-taken',
+    summary: 'Move a booking to the nearest free desk like it, if it is still at the given desk',
+    params: byId,
+    body: deskTaken,
+    handle: (ctx, { params, body }) => leaveTakenDesk(ctx, params.id, body),
+  },
+  {
+    route: 'POST /bookings/:id/decline',
+    summary: 'Take the caller off a room or an amenity that they attend',
+    params: byId,
+    handle: (ctx, { params }) => declineBooking(ctx, params.id),
+  },
+];

@@ -1,0 +1,83 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
+import { overRefusal } from '@hereabouts/domain/bookingStates';
+import { nearestLike } from '@hereabouts/domain/nearestLike';
+import { Refusal, enforce } from '@hereabouts/domain/refusal';
+import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabouts/domain/rescues';
+import { and, eq, gt } from 'drizzle-orm';
+import { occupiedDesks } from '../../db/schema/deskReports.js';
+import { spaces } from '../../db/schema/workplace.js';
+import { change } from '../change.js';
+import { readSpacesOver } from './freeSpaces.js';
+import { placeBooking } from './place.js';
+import { lockBooking, lockOwnBooking } from './read.js';
+
+const RACES_TO_LOSE = 5;
+
+const edit = (tx, previous, fields) => placeBooking(tx, { ...previous, ...fields }, { previous });
+
+/** Starts a booking half an hour later, unless it has already moved from `startAt`. */
+export const runLate = (ctx, id, { startAt }) =>
+  change(ctx, async (tx) => {
+    const booking = await lockOwnBooking(tx, id);
+    enforce(overRefusal(booking, tx.now));
+    if (+booking.startAt !== +startAt) return booking;
+    enforce(lateRefusal(booking));
+    return edit(tx, booking, { startAt: laterStart(booking) });
+  });
+
+/** Notes that someone sits at a booking's desk, and gives the ids of all such desks. */
+async function reportOccupied({ db, orgId, now }, { spaceId, endAt: until }) {
+  await db
+    .insert(occupiedDesks)
+    .values({ spaceId, until })
+    .onConflictDoUpdate({ target: occupiedDesks.spaceId, set: { until } });
+  const rows = await db
+    .select({ id: spaces.id })
+    .from(occupiedDesks)
+    .innerJoin(spaces, eq(spaces.id, occupiedDesks.spaceId))
+    .where(and(eq(spaces.orgId, orgId), gt(occupiedDesks.until, now)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+async function moveToNearest(tx, id, { spaceId }) {
+  const booking = await lockOwnBooking(tx, id);
+  enforce(deskTakenRefusal(booking, tx.now));
+  if (booking.spaceId !== spaceId) return booking;
+  const occupied = await reportOccupied(tx, booking);
+  const { all, freeOn } = await readSpacesOver(tx, booking.siteId, [booking]);
+  const desk = nearestLike(
+    all.find((space) => space.id === spaceId),
+    freeOn(booking.date).filter((space) => !occupied.has(space.id)),
+  );
+  if (!desk) throw noOtherDesk(booking);
+  return edit(tx, booking, { spaceId: desk.id });
+}
+
+/** Moves a booking to the nearest free desk like it, unless it has already left `spaceId`. */
+export async function leaveTakenDesk(ctx, id, request, racesLeft = RACES_TO_LOSE) {
+  try {
+    return await change(ctx, (tx) => moveToNearest(tx, id, request));
+  } catch (error) {
+    // The person picked no desk, so they cannot be told to pick another.
+    if (error.code !== 'just_taken' || racesLeft === 0) throw error;
+    return leaveTakenDesk(ctx, id, request, racesLeft - 1);
+  }
+}
+
+/** Takes the caller off a room or an amenity that someone else booked. */
+export const declineBooking = (ctx, id) =>
+  change(ctx, async (tx) => {
+    const { caller } = tx;
+    const booking = await lockBooking(tx, id);
+    if (isBlock(booking.space)) {
+      throw new Refusal('own_desk_only', 'To leave a team block, give up your desk in it.');
+    }
+    if (!booking.attendeeIds.includes(caller.id)) {
+      throw new Refusal('not_attendee', "You aren't an attendee of this booking.");
+    }
+    const title = `${caller.name} can't make it`;
+    const notify = (userId, notice) => tx.notify(userId, { ...notice, title });
+    await edit({ ...tx, notify }, booking, {
+      attendeeIds: booking.attendeeIds.filter((other) => other !== caller.id),
+    });
+  });
