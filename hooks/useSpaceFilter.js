@@ -1,4 +1,5 @@
 import { isBlock, windowRefusal } from '@hereabouts/domain/bookingRules';
+import { closedRefusal } from '@hereabouts/domain/closures';
 import { hoursAreOver, likelySite } from '@hereabouts/domain/planRules';
 import { hoursToOffer } from '@hereabouts/domain/suggestions';
 import { blockRoleRefusal } from '@hereabouts/domain/teamBlocks';
@@ -62,7 +63,10 @@ export function useSpaceFilter(askedDate) {
     setType,
     site,
     today,
-    refusal: (isBlock(filter) && blockRoleRefusal(account.user)) || windowRefusal(date, site, now),
+    refusal:
+      (isBlock(filter) && blockRoleRefusal(account.user)) ||
+      closedRefusal(site, date) ||
+      windowRefusal(date, site, now),
     isPending,
   };
 }

@@ -24,7 +24,10 @@ export const text = (max) =>
 
 export const name = text(100)
   .min(1, 'Enter a name.')
-  .regex(/^[^\r\n]*$/, 'Keep the name on one line.');
+  // What pasting brings along: tabs, hard spaces and doubled spaces.
+  .overwrite((value) => value.replace(/[\t \u00A0]+/g, ' '))
+  .regex(/^[^\r\n\u2028\u2029]*$/, { error: 'Keep the name on one line.', abort: true })
+  .regex(/^\P{Cc}*$/u, 'This holds a hidden control character. Type it again.');
 
 const BAD_EMAIL = 'Enter a valid e-mail address.';
 export const email = z

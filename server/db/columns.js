@@ -10,6 +10,8 @@ export const timeOfDay = customType({
   fromDriver: (value) => value.slice(0, 5),
 });
 
+export const bytes = customType({ dataType: () => 'bytea' });
+
 export const textList = () =>
   text()
     .array()

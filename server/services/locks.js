@@ -1,11 +1,13 @@
 // Every change takes its locks in one order, so that none can deadlock: people, then spaces,
 // each by id, then site days by date. A change to several people or spaces locks them all first.
+import { closedRefusal } from '@hereabouts/domain/closures';
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
-import { notFound } from '@hereabouts/domain/refusal';
+import { enforce, notFound } from '@hereabouts/domain/refusal';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { given, isAnyOf, prepared } from '../db/prepared.js';
 import { preferences, users } from '../db/schema/people.js';
 import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
+import { isSiteOf } from './sites.js';
 import { spaceFields } from './spaces.js';
 
 const lockPersonRows = prepared('lock_people', (db) =>
@@ -62,16 +64,31 @@ export const lockSpaces = locker(
 const lockSiteDayRow = prepared('lock_site_day', (db) =>
   db
     .select({
+      name: sites.name,
       capacity: sites.capacity,
+      closures: sites.closures,
       lock: sql`pg_advisory_xact_lock(hashtext(${sites.id}::text), hashtext(${given('date')}))`,
     })
     .from(sites)
-    .where(and(eq(sites.id, given('siteId')), eq(sites.orgId, given('orgId')))),
+    .where(and(eq(sites.id, given('siteId')), isSiteOf(given('orgId'))))
+    .for('key share'),
 );
 
-/** Guards the head count of one site on one date. */
+/**
+ * Guards the head count of one site on one date, and refuses a closed day. Nobody has an office
+ * plan on such a day, so every new plan or booking for it comes through here.
+ */
 export async function lockSiteDay(tx, siteId, date) {
   const [site] = await lockSiteDayRow(tx.db, { siteId, date, orgId: tx.orgId });
   if (!site) throw notFound('site');
+  enforce(closedRefusal(site, date));
   return site;
 }
+
+/** Every day of a site at once: waits for the changes under way there, and holds up new ones. */
+export const lockSite = ({ db, orgId }, id) =>
+  db
+    .select({ id: sites.id })
+    .from(sites)
+    .where(and(eq(sites.id, id), isSiteOf(orgId)))
+    .for('update');

@@ -1,5 +1,5 @@
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, count, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { queryPage } from '../db/paging.js';
 import { given, prepared } from '../db/prepared.js';
 import { dayPlans } from '../db/schema/schedule.js';
@@ -8,12 +8,15 @@ import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.j
 /** Sorts "Floor 2" before "Floor 10". */
 export const naturally = new Intl.Collator('en', { numeric: true }).compare;
 
+/** The sites that an organisation has now. */
+export const isSiteOf = (orgId) => and(eq(sites.orgId, orgId), isNull(sites.deletedAt));
+
 const selectSites = prepared('sites_of_organisation', (db) =>
   db
     .select({ ...getTableColumns(sites), policy: bookingPolicies })
     .from(sites)
     .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
-    .where(eq(sites.orgId, given('orgId')))
+    .where(isSiteOf(given('orgId')))
     .orderBy(sites.name, sites.id),
 );
 
@@ -33,7 +36,7 @@ export async function describeSites(ctx) {
       .select(getTableColumns(floors))
       .from(floors)
       .innerJoin(sites, eq(sites.id, floors.siteId))
-      .where(eq(sites.orgId, ctx.orgId)),
+      .where(and(isSiteOf(ctx.orgId), isNull(floors.deletedAt))),
     ctx.db
       .selectDistinct({ siteId: floors.siteId, type: spaces.type, features: spaces.features })
       .from(spaces)
@@ -60,7 +63,7 @@ export const listPlacesLeft = ({ db, orgId }, { date, ...paging }) =>
       })
       .from(sites)
       .leftJoin(dayPlans, and(eq(dayPlans.siteId, sites.id), eq(dayPlans.date, date)))
-      .where(eq(sites.orgId, orgId))
+      .where(isSiteOf(orgId))
       .groupBy(sites.id)
       .orderBy(sites.id),
     paging,

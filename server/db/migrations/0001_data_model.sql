@@ -290,11 +290,18 @@ CREATE TABLE "booking_policies" (
 	CONSTRAINT "booking_policies_limits" CHECK ("booking_policies"."max_days_ahead" >= 0 and "booking_policies"."max_hours" > 0 and "booking_policies"."check_in_grace_min" >= 0 and "booking_policies"."max_active_bookings_per_user" > 0)
 );
 --> statement-breakpoint
+CREATE TABLE "floor_plans" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"floor_id" uuid NOT NULL,
+	"bytes" "bytea" NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "floors" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"site_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"map_image_url" text
+	"map_image_url" text,
+	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "sites" (
@@ -309,6 +316,8 @@ CREATE TABLE "sites" (
 	"requires_booking" boolean DEFAULT true NOT NULL,
 	"entry_mode" "entry_mode" DEFAULT 'qr' NOT NULL,
 	"gate_instructions" text,
+	"closures" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "sites_sizes" CHECK ("sites"."capacity" >= 0 and "sites"."geofence_radius_m" > 0),
 	CONSTRAINT "sites_position" CHECK (abs("sites"."lat") <= 90 and abs("sites"."lng") <= 180)
 );
@@ -328,6 +337,8 @@ CREATE TABLE "spaces" (
 	"active" boolean DEFAULT true NOT NULL,
 	"block_id" uuid,
 	"assigned_user_id" uuid,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "spaces_deleted" CHECK ("spaces"."deleted_at" is null or not "spaces"."active"),
 	CONSTRAINT "spaces_capacity" CHECK ("spaces"."capacity" > 0),
 	CONSTRAINT "spaces_position" CHECK ("spaces"."x" between 0 and 1 and "spaces"."y" between 0 and 1)
 );
@@ -375,6 +386,7 @@ ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_settings_id_sign
 ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_trial_by_id_users_id_fk" FOREIGN KEY ("trial_by_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_on_settings" ADD CONSTRAINT "sign_on_settings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_policies" ADD CONSTRAINT "booking_policies_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "floor_plans" ADD CONSTRAINT "floor_plans_floor_id_floors_id_fk" FOREIGN KEY ("floor_id") REFERENCES "public"."floors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "floors" ADD CONSTRAINT "floors_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "spaces" ADD CONSTRAINT "spaces_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -418,6 +430,7 @@ CREATE INDEX "service_requests_queue" ON "service_requests" USING btree ("org_id
 CREATE INDEX "service_requests_mail" ON "service_requests" USING btree ("mail_due_at") WHERE "service_requests"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "services_organisation" ON "services" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_user" ON "sign_in_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "floor_plans_floor" ON "floor_plans" USING btree ("floor_id");--> statement-breakpoint
 CREATE INDEX "floors_site" ON "floors" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "sites_organisation" ON "sites" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "spaces_floor" ON "spaces" USING btree ("floor_id");--> statement-breakpoint

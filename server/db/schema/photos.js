@@ -1,8 +1,6 @@
-import { customType, pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
-import { belongsTo, primaryId } from '../columns.js';
+import { pgTable, uniqueIndex } from 'drizzle-orm/pg-core';
+import { belongsTo, bytes, primaryId } from '../columns.js';
 import { users } from './people.js';
-
-export const bytes = customType({ dataType: () => 'bytea' });
 
 export const photos = pgTable(
   'photos',

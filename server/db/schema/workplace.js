@@ -7,18 +7,20 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
-import { belongsTo, mayPointTo, primaryId, textList } from '../columns.js';
+import { belongsTo, bytes, instant, mayPointTo, primaryId, textList } from '../columns.js';
 import { organisations } from './organisations.js';
 import { users } from './people.js';
 
 export const entryMode = pgEnum('entry_mode', ENTRY_MODES);
 export const spaceType = pgEnum('space_type', SPACE_TYPES);
 
+// Deleting a site, a floor or a space only sets its `deletedAt`, so that its history stays.
 export const sites = pgTable(
   'sites',
   {
@@ -33,6 +35,10 @@ export const sites = pgTable(
     requiresBooking: boolean().notNull().default(true),
     entryMode: entryMode().notNull().default('qr'),
     gateInstructions: text(),
+    // Each is `{ startDate, endDate, reason }`. They are on this row so that the statement which
+    // locks a site's day also reads them as they stand once it has the lock.
+    closures: jsonb().notNull().default([]),
+    deletedAt: instant(),
   },
   (table) => [
     index('sites_organisation').on(table.orgId),
@@ -65,8 +71,15 @@ export const floors = pgTable(
     siteId: belongsTo(() => sites.id),
     name: text().notNull(),
     mapImageUrl: text(),
+    deletedAt: instant(),
   },
   (table) => [index('floors_site').on(table.siteId)],
+);
+
+export const floorPlans = pgTable(
+  'floor_plans',
+  { id: primaryId(), floorId: belongsTo(() => floors.id), bytes: bytes().notNull() },
+  (table) => [uniqueIndex('floor_plans_floor').on(table.floorId)],
 );
 
 export const spaces = pgTable(
@@ -90,11 +103,13 @@ export const spaces = pgTable(
     // The space of type team_block that this desk is part of.
     blockId: mayPointTo(() => spaces.id),
     assignedUserId: mayPointTo(() => users.id),
+    deletedAt: instant(),
   },
   (table) => [
     index('spaces_floor').on(table.floorId),
     index('spaces_block').on(table.blockId),
     uniqueIndex('spaces_qr_code').on(table.orgId, table.qrCode),
+    check('spaces_deleted', sql`${table.deletedAt} is null or not ${table.active}`),
     check('spaces_capacity', sql`${table.capacity} > 0`),
     check('spaces_position', sql`${table.x} between 0 and 1 and ${table.y} between 0 and 1`),
   ],

@@ -5,6 +5,7 @@ import { organisations } from '../../db/schema/organisations.js';
 import { users } from '../../db/schema/people.js';
 import { signOnSettings } from '../../db/schema/signIn.js';
 import { sites } from '../../db/schema/workplace.js';
+import { isSiteOf } from '../sites.js';
 
 export const blocked = (code, cause) =>
   new Refusal(code, `${cause} Please contact your workplace team.`, { status: 403 });
@@ -15,7 +16,7 @@ export const subscriptionInactive = () =>
 /** Throws what holds for a whole company. */
 export async function requireOpenCompany({ db }, organisation, forConsole) {
   if (!organisation.subscriptionActive) throw subscriptionInactive();
-  if (!forConsole && (await db.$count(sites, eq(sites.orgId, organisation.id))) === 0) {
+  if (!forConsole && (await db.$count(sites, isSiteOf(organisation.id))) === 0) {
     throw blocked('no_sites', "Your company hasn't added an office yet.");
   }
 }

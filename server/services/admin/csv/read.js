@@ -17,21 +17,14 @@ const WORKBOOKS = ['504b0304', 'd0cf11e0'];
 const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
 
-function decode(bytes) {
-  // Analysing megabytes takes seconds, and plain ASCII tells nothing. UTF-16 needs an even start.
-  const from =
-    Math.max(
-      0,
-      bytes.findIndex((byte) => byte > 127),
-    ) & ~1;
-  // A list of names is too little to tell one 8-bit code page from the next.
-  const unicode = chardet
-    .analyse(bytes.subarray(from, from + SAMPLE_SIZE))
-    .find(({ name, confidence }) => name.startsWith('UTF') && confidence > 20);
-  return iconv.decode(bytes, unicode?.name ?? 'windows-1252').replace(/\r\n?/g, '\n');
-}
+// A short list of names is too little to tell Windows-1252 from other 8-bit code pages.
+const isSupported = ({ name }) => /^(UTF-.+|windows-1252|ISO-8859-1|ASCII)$/.test(name);
+const decode = (bytes) => iconv.decode(bytes, chardet.analyse(bytes).find(isSupported).name);
 
-/** The header is the first row that names every required column. It also settles the separator. */
+/**
+ * The header is the first row that names every required column. It also settles the separator,
+ * which Papa Parse guesses wrongly when a short file has a title row.
+ */
 function findHeader(text, { schema, aliases = {} }) {
   const names = Object.keys(schema.shape);
   const known = new Map([
@@ -84,7 +77,7 @@ export function readCsv(bytes, format) {
   if (WORKBOOKS.includes(bytes.toString('hex', 0, 4))) {
     throw badFile('This is a workbook. Save it as CSV, and choose that file.');
   }
-  const text = decode(bytes);
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
   const header = findHeader(text.slice(0, SAMPLE_SIZE), format);
   const { delimiter, index, titles, fields } = header;
   const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
