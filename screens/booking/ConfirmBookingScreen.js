@@ -45,6 +45,7 @@ function Draft({ draft, space, site }) {
     const able = attendees.filter((person) => !attendeeIds?.includes(person.id));
     return {
       label: attendeeIds ? 'Book without them' : 'Confirm booking',
+      needsConnection: true,
       onPress: () => bookWith(able),
     };
   }

@@ -16,6 +16,7 @@ import { endBooking, requireConsent } from '../bookings/end.js';
 import { listHeldBy } from '../bookings/read.js';
 import { change } from '../change.js';
 import { lockPeople, lockSiteDay } from '../locks.js';
+import { noteTurnedAway } from '../turnedAway.js';
 import { readPlan } from './read.js';
 
 const countOccupants = prepared('site_occupancy', (db) =>
@@ -43,10 +44,12 @@ const storePlan = prepared('store_plan', (db) => {
     .returning();
 });
 
-async function takePlace(tx, { siteId, date }) {
+async function takePlace(tx, person, { siteId, date }) {
   const { capacity } = await lockSiteDay(tx, siteId, date);
   const [{ occupants }] = await countOccupants(tx.db, { siteId, date });
-  if (occupants >= capacity) throw siteFull();
+  if (occupants < capacity) return;
+  noteTurnedAway(tx, { userId: person.id, siteId, date });
+  throw siteFull();
 }
 
 /**
@@ -65,7 +68,7 @@ export async function setDayPlan(
   if (next.status !== 'office') next.siteId = null;
 
   if (isOnLeave(plan) && next.status !== 'off') throw dayOff(plan.date);
-  if (takesNewPlace(plan, next)) await takePlace(tx, next);
+  if (takesNewPlace(plan, next)) await takePlace(tx, person, next);
 
   // Every booking confirms its day, so an unplanned day has none to displace.
   if (plan.confirmed && (next.status !== plan.status || next.siteId !== plan.siteId)) {
