@@ -16,13 +16,14 @@ export function createMailer({ smtpUrl, mailFrom }, logger) {
     async send({ to, subject, text, attachments }) {
       try {
         await transport.sendMail({ from: mailFrom, to, subject, text, attachments });
-      } catch ({ code, responseCode }) {
+      } catch ({ code, responseCode, command }) {
         logger.error({ code, responseCode }, 'could not send mail');
-        throw new Refusal(
+        const refusal = new Refusal(
           'mail_unavailable',
           "We couldn't send the e-mail. Try again in a moment.",
           { status: 503 },
         );
+        throw Object.assign(refusal, { addressRefused: command === 'RCPT TO' });
       }
     },
   };

@@ -4,6 +4,8 @@ import pino from 'pino';
 import { createApp } from './app.js';
 import { migrateDatabase, openDatabase } from './db/connection.js';
 import { recurringJobs } from './jobs/index.js';
+import { serveSockets } from './live/sockets.js';
+import { gatherStaleRooms } from './live/staleRooms.js';
 import { createMailer } from './mail.js';
 import { createPromptJobs } from './promptJobs.js';
 import { startScheduler } from './scheduler.js';
@@ -40,7 +42,8 @@ export async function startServer({
   const db = openDatabase(settings, logger);
   const deps = { db, clock, mail: createMailer(settings, logger), sms, settings, logger };
   deps.promptJobs = createPromptJobs(deps, recurringJobs);
-  const stops = [() => db.$client.end(), deps.promptJobs.stop];
+  deps.staleRooms = gatherStaleRooms(deps);
+  const stops = [() => db.$client.end(), deps.staleRooms.stop, deps.promptJobs.stop];
   async function stop() {
     while (stops.length > 0) await stops.pop()();
   }
@@ -52,10 +55,10 @@ export async function startServer({
     const http = createServer(createHandler(deps));
     // Longer than a proxy keeps its side open, or it may send a call down a closing connection.
     http.keepAliveTimeout = 75_000;
+    stops.push(() => drain(http), (await serveSockets(deps, http)).stop);
     await once(http.listen(settings.port, settings.host), 'listening').catch(({ code }) => {
       throw new StartError(`Can't listen on port ${settings.port} (${code}). Set PORT to another.`);
     });
-    stops.push(() => drain(http));
     const { port } = http.address();
     logger.info({ port }, 'listening');
     return { deps, port, stop };

@@ -26,5 +26,6 @@ export const preferenceEdit = z
     defaultEnd: timeOfDay,
     autoCheckIn: z.boolean(),
     notifyReminders: z.boolean(),
+    notifyChanges: z.boolean(),
   })
   .partial();

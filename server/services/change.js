@@ -1,9 +1,15 @@
+import { personTopic } from '@hereabouts/domain/liveTopics';
+import { relay } from '../db/relay.js';
 import { activityLog } from '../db/schema/activity.js';
 import { notices } from '../db/schema/notices.js';
 import { inTransaction } from '../db/transaction.js';
+import { topicRoom } from '../live/rooms.js';
 
 // A statement takes at most 65,535 values.
 const ROWS_PER_INSERT = 2000;
+
+// After these, someone may no longer be let in, and every process checks its sockets.
+const MAY_END_ACCESS = ['person.deactivated', 'person.edited', 'operator.set_subscription'];
 
 export async function insertAll(db, table, rows) {
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
@@ -14,7 +20,8 @@ export async function insertAll(db, table, rows) {
 /**
  * Runs `work` as one transaction. It gets the context back with the transaction's `db`, one `now`
  * for every rule, and `notify` and `log`, whose rows are stored only if the whole change is.
- * `afterCommit(callback)` and `runSoon(jobName)` wait for the commit too. A callback must not throw.
+ * `stale(...topics)`, `runSoon(jobName)` and `afterCommit(callback)` wait for the commit too, and add
+ * no query. A callback must not throw. A notice is mailed as well, unless it has `mail: false`.
  */
 export async function change(ctx, work) {
   const committed = await inTransaction(ctx.db, async (db) => {
@@ -22,15 +29,23 @@ export async function change(ctx, work) {
     const told = [];
     const logged = [];
     const callbacks = [];
+    // The operator's command has no jobs or sockets, and leaves both to the servers.
+    const runSoon = (name) => callbacks.push(() => ctx.promptJobs?.runSoon(name));
+    const staleIn = (orgId, topics) =>
+      callbacks.push(() => ctx.staleRooms?.add(topics.map((topic) => topicRoom(orgId, topic))));
     const result = await work({
       ...ctx,
       db,
       now,
       locked: { people: new Map(), spaces: new Map() },
       afterCommit: (callback) => callbacks.push(callback),
-      // The operator's command runs no jobs, and leaves them to a server's schedule.
-      runSoon: (name) => callbacks.push(() => ctx.promptJobs?.runSoon(name)),
-      notify: (userId, notice) => told.push({ userId, createdAt: now, ...notice }),
+      runSoon,
+      staleIn,
+      stale(...topics) {
+        staleIn(this.orgId, topics);
+      },
+      notify: (userId, { mail = true, ...notice }) =>
+        told.push({ userId, createdAt: now, mailDueAt: mail ? now : null, ...notice }),
       log: (action, entry) =>
         logged.push({
           orgId: ctx.orgId,
@@ -43,6 +58,16 @@ export async function change(ctx, work) {
     });
     await insertAll(db, notices, told);
     await insertAll(db, activityLog, logged);
+    if (told.length > 0) {
+      staleIn(
+        ctx.orgId,
+        told.map(({ userId }) => personTopic(userId)),
+      );
+      runSoon('deliver-notices');
+    }
+    if (logged.some(({ action }) => MAY_END_ACCESS.includes(action))) {
+      await relay(db, [{ type: 'recheck' }]);
+    }
     return { result, callbacks };
   });
   for (const callback of committed.callbacks) callback();

@@ -50,7 +50,7 @@ export async function refused(call, status, code) {
 }
 
 export const latestCode = (mailCatcher, email) =>
-  mailCatcher.mailTo(email)[0]?.text.match(/\b\d{6}\b/)?.[0];
+  mailCatcher.mailTo(email).flatMap(({ text }) => text.match(/\b\d{6}\b/) ?? [])[0];
 
 /** Signs in as a person would, by the code in their mail. */
 export async function signInByMail({ url, mailCatcher }, email, options) {

@@ -91,20 +91,33 @@ CREATE TABLE "turned_away" (
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
 	"push_token" text NOT NULL,
-	"platform" text NOT NULL,
-	CONSTRAINT "device_tokens_user_id_push_token_pk" PRIMARY KEY("user_id","push_token")
+	"platform" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigserial NOT NULL,
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
 	"title" text NOT NULL,
 	"body" text NOT NULL,
 	"link" text,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"reminder_key" text,
+	"booking_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone,
+	"pushed_at" timestamp (3) with time zone,
+	"mail_due_at" timestamp (3) with time zone,
+	"mail_tries" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "phone_reminders" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"keys" text[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "organisations" (
@@ -135,6 +148,7 @@ CREATE TABLE "preferences" (
 	"default_end" time DEFAULT '17:00' NOT NULL,
 	"auto_check_in" boolean DEFAULT false NOT NULL,
 	"notify_reminders" boolean DEFAULT true NOT NULL,
+	"notify_changes" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "preferences_hours" CHECK ("preferences"."default_start" < "preferences"."default_end")
 );
 --> statement-breakpoint
@@ -360,8 +374,11 @@ ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_org_id_organisations_id_fk" FO
 ALTER TABLE "gate_keys" ADD CONSTRAINT "gate_keys_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "turned_away" ADD CONSTRAINT "turned_away_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_token_hash_sign_in_tokens_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sign_in_tokens"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phone_reminders" ADD CONSTRAINT "phone_reminders_token_hash_sign_in_tokens_token_hash_fk" FOREIGN KEY ("token_hash") REFERENCES "public"."sign_in_tokens"("token_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "phone_reminders" ADD CONSTRAINT "phone_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "favourites" ADD CONSTRAINT "favourites_colleague_id_users_id_fk" FOREIGN KEY ("colleague_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "preferences" ADD CONSTRAINT "preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -406,7 +423,13 @@ CREATE INDEX "bookings_block" ON "bookings" USING btree ("block_booking_id") WHE
 CREATE INDEX "arrivals_person" ON "arrivals" USING btree ("user_id","lapses_at");--> statement-breakpoint
 CREATE INDEX "gate_keys_site" ON "gate_keys" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "turned_away_person" ON "turned_away" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_user" ON "device_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notices_user" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notices_unread" ON "notices" USING btree ("user_id") WHERE "notices"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "notices_to_push" ON "notices" USING btree ("sequence") WHERE "notices"."pushed_at" is null;--> statement-breakpoint
+CREATE INDEX "notices_to_mail" ON "notices" USING btree ("mail_due_at") WHERE "notices"."mail_due_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "notices_reminder" ON "notices" USING btree ("reminder_key") WHERE "notices"."reminder_key" is not null;--> statement-breakpoint
+CREATE INDEX "phone_reminders_user" ON "phone_reminders" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "organisations_domains" ON "organisations" USING gin ("email_domains");--> statement-breakpoint
 CREATE INDEX "favourites_colleague" ON "favourites" USING btree ("colleague_id");--> statement-breakpoint
 CREATE INDEX "teams_organisation" ON "teams" USING btree ("org_id");--> statement-breakpoint

@@ -67,6 +67,7 @@ export const preferences = pgTable(
     defaultEnd: timeOfDay().notNull().default(DEFAULT_PREFERENCE.defaultEnd),
     autoCheckIn: boolean().notNull().default(DEFAULT_PREFERENCE.autoCheckIn),
     notifyReminders: boolean().notNull().default(DEFAULT_PREFERENCE.notifyReminders),
+    notifyChanges: boolean().notNull().default(true),
   },
   (table) => [check('preferences_hours', sql`${table.defaultStart} < ${table.defaultEnd}`)],
 );

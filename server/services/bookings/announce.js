@@ -1,4 +1,5 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
+import { bookingTopics } from '@hereabouts/domain/liveTopics';
 import { bookingLine } from '@hereabouts/domain/wording';
 import { takesPart } from './read.js';
 
@@ -38,12 +39,14 @@ function concerned(booking, previous) {
 
 /**
  * Logs what happened to a booking, and tells each of its people who did not do it themselves.
- * An edit passes `previous`, the booking as it was.
+ * An edit passes `previous`, the booking as it was. With `tx.quiet`, the caller words the notices.
  */
 export function announce(tx, event, booking, { reason, audience, previous } = {}) {
   const summary = bookingLine(booking);
   const { id, orgId, ownerId } = booking;
   tx.log(`booking.${event}`, { orgId, personId: ownerId, targetId: id, summary });
+  tx.staleIn(orgId, [booking, previous].filter(Boolean).flatMap(bookingTopics));
+  if (tx.quiet) return;
   const body = [`${summary}.`, tx.caller && `By ${tx.caller.name}.`, reason]
     .filter(Boolean)
     .join(' ');
@@ -56,6 +59,7 @@ export function announce(tx, event, booking, { reason, audience, previous } = {}
       title: stillOnIt ? TITLES[news](booking) : 'You were taken off a booking',
       body,
       link: stillOnIt ? `/bookings/${id}` : '/bookings',
+      mail: news !== 'checked_in',
     });
   }
 }

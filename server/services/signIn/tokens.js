@@ -2,7 +2,8 @@ import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { DAY, HOUR, shift } from '@hereabouts/domain/time';
 import { and, eq, lte, not, or } from 'drizzle-orm';
-import { given, prepared } from '../../db/prepared.js';
+import { given, isAnyOf, prepared } from '../../db/prepared.js';
+import { relay } from '../../db/relay.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { preferences, users } from '../../db/schema/people.js';
 import { signInTokens } from '../../db/schema/signIn.js';
@@ -17,6 +18,11 @@ const cutoffs = (now) => ({ idleSince: shift(now, -IDLE_LIFE), issuedBy: shift(n
 const hasLapsed = ({ idleSince, issuedBy }) =>
   or(lte(signInTokens.lastUsedAt, idleSince), lte(signInTokens.createdAt, issuedBy));
 
+const isLive = and(
+  users.active,
+  not(hasLapsed({ idleSince: given('idleSince'), issuedBy: given('issuedBy') })),
+);
+
 const selectBearer = prepared('bearer', (db) =>
   db
     .select({
@@ -29,13 +35,7 @@ const selectBearer = prepared('bearer', (db) =>
     .innerJoin(users, eq(users.id, signInTokens.userId))
     .innerJoin(organisations, eq(organisations.id, users.orgId))
     .leftJoin(preferences, eq(preferences.userId, users.id))
-    .where(
-      and(
-        eq(signInTokens.tokenHash, given('tokenHash')),
-        users.active,
-        not(hasLapsed({ idleSince: given('idleSince'), issuedBy: given('issuedBy') })),
-      ),
-    ),
+    .where(and(eq(signInTokens.tokenHash, given('tokenHash')), isLive)),
 );
 
 export async function issueToken({ db, clock }, userId) {
@@ -71,12 +71,30 @@ export async function identify({ db, clock }, token = '') {
   };
 }
 
+const selectAdmitted = prepared('admitted', (db) =>
+  db
+    .select({ tokenHash: signInTokens.tokenHash })
+    .from(signInTokens)
+    .innerJoin(users, eq(users.id, signInTokens.userId))
+    .innerJoin(organisations, eq(organisations.id, users.orgId))
+    .where(
+      and(isAnyOf(signInTokens.tokenHash, 'tokenHashes'), isLive, organisations.subscriptionActive),
+    ),
+);
+
+/** Those of these sign-ins that `identify` would still accept. */
+export async function stillAdmitted({ db, clock }, tokenHashes) {
+  const rows = await selectAdmitted(db, { tokenHashes, ...cutoffs(clock.now()) });
+  return new Set(rows.map(({ tokenHash }) => tokenHash));
+}
+
 export async function revokeToken({ db }, token = '') {
   const { rowCount } = await db
     .delete(signInTokens)
     .where(eq(signInTokens.tokenHash, hashSecret(token)));
   if (rowCount === 0)
     throw new Refusal('signed_out', 'You are already signed out.', { status: 401 });
+  await relay(db, [{ type: 'recheck' }]);
 }
 
 export const forgetLapsedTokens = ({ db, clock }) =>
