@@ -3,6 +3,9 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import * as SplashScreen from 'expo-splash-screen';
 import App from './App';
+import { createCrossingReporter } from './services/autoCheckIn';
+import { display } from './services/device/display';
+import { defineGeofences } from './services/device/geofences';
 import { haptics } from './services/device/haptics';
 import { Picker } from './services/device/Picker';
 import { Scanner } from './services/device/Scanner';
@@ -14,6 +17,8 @@ if (!apiUrl) throw new Error("Set API_URL to your server's address when you buil
 
 SplashScreen.preventAutoHideAsync();
 
-const device = { secureStore, Picker, Scanner, signOn, haptics };
+const geofences = defineGeofences(createCrossingReporter({ secureStore, apiUrl }));
+
+const device = { secureStore, Picker, Scanner, signOn, haptics, geofences, display };
 
 registerRootComponent(() => <App device={device} apiUrl={apiUrl} />);

@@ -1,19 +1,15 @@
-// A phone can have a network that leads nowhere, and iOS cannot tell. So being offline is either
-// having no network, or the last call not reaching the server.
-let state = { hasNetwork: true, serverReached: true };
+// A phone can have a network that leads nowhere, and iOS cannot tell. So the app is online when
+// it last reached the server, and has not lost its network since.
+let online = true;
 const listeners = new Set();
 
-function update(change) {
-  const wasOnline = isOnline();
-  state = { ...state, ...change };
-  if (isOnline() !== wasOnline) for (const listener of listeners) listener(isOnline());
+export const isOnline = () => online;
+
+export function setServerReached(reached) {
+  if (reached === online) return;
+  online = reached;
+  for (const listener of listeners) listener(online);
 }
-
-export const isOnline = () => state.hasNetwork && state.serverReached;
-
-export const setHasNetwork = (hasNetwork) => update({ hasNetwork });
-
-export const setServerReached = (serverReached) => update({ serverReached });
 
 export function onConnectionChange(listener) {
   listeners.add(listener);

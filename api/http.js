@@ -1,4 +1,5 @@
 import { create } from 'axios';
+import { setServerReached } from './connection';
 import { syncClock } from './serverClock';
 
 const NO_REPLY = {
@@ -27,6 +28,11 @@ export function setServerAddress(address) {
   http.defaults.baseURL = address;
 }
 
+const PROBE_PATH = '/health';
+
+/** Finds out whether the server can be reached. The answer shows in api/connection. */
+export const probeServer = () => http.get(PROBE_PATH, { timeout: 4000 }).catch(() => {});
+
 let bearer = null;
 
 /** `next` is `{ token, onRejected }`, or null when signed out. */
@@ -50,13 +56,17 @@ http.interceptors.request.use((request) => {
 http.interceptors.response.use(
   ({ headers, data }) => {
     syncClock(headers['server-time']);
+    setServerReached(true);
     return data;
   },
   ({ response, config, code }) => {
     const cause = code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
-    const refusal = response?.data?.error?.code
-      ? response.data.error
-      : { code: cause, message: NO_REPLY[cause] };
+    // A proxy's error page is not an answer from our server.
+    const answered = Boolean(response?.data?.error?.code);
+    const refusal = answered ? response.data.error : { code: cause, message: NO_REPLY[cause] };
+    // One slow call is not being offline, but a dead network looks just the same.
+    if (cause === 'timeout' && config.url !== PROBE_PATH) probeServer();
+    else setServerReached(answered);
     // A late reply to an earlier sign-in must not end the current one.
     if (refusal.code === 'signed_out' && config.headers.Authorization === authorization())
       bearer.onRejected();

@@ -1,24 +1,15 @@
-import { QueryClientProvider, focusManager } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { createQueryClient } from '../services/queryClient';
 import { useSignIn } from './SignInContext';
 
 function OwnCache({ children }) {
   const [client] = useState(createQueryClient);
-  useEffect(() => {
-    const watch = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
-    return () => {
-      watch.remove();
-      client.clear();
-    };
-  }, [client]);
+  useEffect(() => () => client.clear(), [client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 
-/** Each account gets a cache of its own, so that nothing of one person shows to the next. */
+/** Each account gets a cache of its own, in memory, so that nothing of one person shows to the next. */
 export function AccountDataProvider({ children }) {
   return <OwnCache key={useSignIn().userId}>{children}</OwnCache>;
 }

@@ -2,13 +2,17 @@ import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '../component/common/Toasts';
+import { useConnectionWatch } from '../hooks/useConnectionWatch';
+import { network } from '../services/network';
 import { FONTS } from '../styles/fonts';
 import { AccountDataProvider } from './AccountDataProvider';
 import { ConfirmProvider } from './ConfirmContext';
 import { DeviceContext } from './DeviceContext';
 import { SignInProvider } from './SignInContext';
 
-export function AppProviders({ device, apiUrl, children }) {
+/** `DataProvider` decides where an account's data is kept. By default nothing is stored. */
+export function AppProviders({ device, apiUrl, DataProvider = AccountDataProvider, children }) {
+  useConnectionWatch(device.network ?? network);
   const [fontsLoaded, fontError] = useFonts(FONTS);
   if (!fontsLoaded && !fontError) return null;
   return (
@@ -16,9 +20,9 @@ export function AppProviders({ device, apiUrl, children }) {
       <SafeAreaProvider>
         <DeviceContext value={device}>
           <SignInProvider apiUrl={apiUrl}>
-            <AccountDataProvider>
+            <DataProvider>
               <ConfirmProvider>{children}</ConfirmProvider>
-            </AccountDataProvider>
+            </DataProvider>
           </SignInProvider>
         </DeviceContext>
         <Toasts />

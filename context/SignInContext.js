@@ -1,9 +1,8 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
 import { setBearer, setServerAddress } from '../api/http';
 import { revokeToken } from '../api/signInApi';
+import { SIGN_IN_KEY, readSignIn } from '../services/storedSignIn';
 import { useDevice } from './DeviceContext';
-
-const STORE_KEY = 'hereabouts.signIn';
 
 const SignInContext = createContext(null);
 
@@ -18,7 +17,7 @@ export function SignInProvider({ apiUrl, children }) {
     (prompt) => {
       setBearer(null);
       setState({ status: 'signedOut', prompt });
-      return secureStore.remove(STORE_KEY);
+      return secureStore.remove(SIGN_IN_KEY);
     },
     [secureStore],
   );
@@ -35,8 +34,8 @@ export function SignInProvider({ apiUrl, children }) {
 
   const restore = useCallback(
     () =>
-      secureStore.read(STORE_KEY).then(
-        (stored) => (stored ? enter(JSON.parse(stored)) : setState({ status: 'signedOut' })),
+      readSignIn(secureStore).then(
+        (stored) => (stored ? enter(stored) : setState({ status: 'signedOut' })),
         // A store that cannot be read just now still holds the sign-in.
         () => setState({ status: 'unreadable' }),
       ),
@@ -54,7 +53,7 @@ export function SignInProvider({ apiUrl, children }) {
       restore,
       async signIn({ token, user }) {
         const signIn = { token, userId: user.id, email: user.email };
-        await secureStore.write(STORE_KEY, JSON.stringify(signIn));
+        await secureStore.write(SIGN_IN_KEY, JSON.stringify(signIn));
         enter(signIn);
       },
       /** `prompt`, as `{ email, message }`, is shown on the sign-in screen. */

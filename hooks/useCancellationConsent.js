@@ -29,7 +29,7 @@ export function useCancellationConsent(send, question = cancellationQuestion) {
       return await send(request);
     } catch (error) {
       if (error.code !== 'confirm_cancellation') throw error;
-      const agreed = await confirm(question(error.bookings));
+      const agreed = await confirm(question(error.bookings, error));
       return agreed ? send({ ...request, cancelBookings: true }) : null;
     }
   };

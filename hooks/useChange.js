@@ -5,6 +5,9 @@ import { showDone, showFailure } from '../utils/toast';
 /** Plans, bookings and free spaces all follow from one another. */
 export const SCHEDULE_DATA = ['today', 'dayPlans', 'placesLeft', 'bookings', 'spaces', 'people'];
 
+export const refreshRoots = (client, roots) =>
+  Promise.all(roots.map((root) => client.invalidateQueries({ queryKey: [root] })));
+
 /**
  * A mutation that refreshes the queries under the `stale` roots, after a refusal too, since that
  * means the screen was out of date. `done` is the toast. With `inline`, the screen shows the error.
@@ -13,8 +16,7 @@ export const SCHEDULE_DATA = ['today', 'dayPlans', 'placesLeft', 'bookings', 'sp
 export function useChange(send, { stale, done, inline, onDone }) {
   const client = useQueryClient();
   const { haptics } = useDevice();
-  const refresh = () =>
-    Promise.all(stale.map((root) => client.invalidateQueries({ queryKey: [root] })));
+  const refresh = () => refreshRoots(client, stale);
   return useMutation({
     mutationFn: (request) => send(request),
     async onSuccess(result) {

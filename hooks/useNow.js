@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { onClockSync, serverNow } from '../api/serverClock';
 
@@ -7,10 +8,11 @@ export function useNow(everyMs = 10_000) {
   useEffect(() => {
     const tick = () => setNow(serverNow());
     const timer = setInterval(tick, everyMs);
-    const stopListening = onClockSync(tick);
+    // Timers stand still in the background, for days at a time.
+    const stops = [onClockSync(tick), focusManager.subscribe(tick)];
     return () => {
       clearInterval(timer);
-      stopListening();
+      for (const stop of stops) stop();
     };
   }, [everyMs]);
   return now;

@@ -17,7 +17,8 @@ const fetchOrCatchUp = ({ client }) =>
 /** Renews itself while its screen is in view, and at once on coming back to it. */
 export const usePass = (plan) =>
   useQuery({
-    queryKey: ['pass', plan.siteId, plan.date],
+    // The server gives no pass for a plan that is still waiting, so its arrival asks afresh.
+    queryKey: ['pass', plan.siteId, plan.date, Boolean(plan.waiting)],
     queryFn: fetchOrCatchUp,
     enabled: useIsFocused(),
     staleTime: 0,

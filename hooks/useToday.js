@@ -1,14 +1,61 @@
+import { isActive } from '@hereabouts/domain/bookingRules';
+import { withEdits } from '@hereabouts/domain/planQueue';
 import { personalToday } from '@hereabouts/domain/planRules';
+import { addDays, dateIn } from '@hereabouts/domain/time';
 import { useQuery } from '@tanstack/react-query';
 import { fetchToday } from '../api/dayPlansApi';
+import { useQueuedEdits } from '../context/PlanQueueContext';
 import { useAccount } from './useAccount';
+import { useBookingList } from './useBookings';
+import { useWeekPlans } from './useDayPlans';
 import { useNow } from './useNow';
 
-export const useToday = (options) =>
+const CACHED = { enabled: false };
+
+const useTodayReply = (options) =>
   useQuery({ queryKey: ['today'], queryFn: fetchToday, ...options });
 
+/** The person's date and its plan, from whatever is cached. Home's last reply may be days old. */
+function useKnownDay() {
+  const now = useNow();
+  const edits = useQueuedEdits();
+  // Every zone's date is within a day of UTC's.
+  const roughDate = dateIn(now, 'UTC');
+  const replied = useTodayReply(CACHED).data?.plan;
+  const known = [
+    ...(useWeekPlans(addDays(roughDate, -1), CACHED).data?.items ?? []),
+    ...(useWeekPlans(addDays(roughDate, 1), CACHED).data?.items ?? []),
+    ...(replied ? [withEdits(replied, edits)] : []),
+  ];
+  const byDate = new Map(known.map((plan) => [plan.date, plan]));
+  const date = personalToday({ ...useAccount(), plans: [...byDate.values()] }, now);
+  return { date, plan: byDate.get(date), now };
+}
+
 /** The person's own date, by the server's clock and never by the phone's zone. */
-export function useTodayDate() {
-  const plan = useToday({ enabled: false }).data?.plan;
-  return personalToday({ ...useAccount(), plans: plan ? [plan] : [] }, useNow());
+export const useTodayDate = () => useKnownDay().date;
+
+function rebuild({ date, plan, now }, upcoming) {
+  const active = upcoming.filter((booking) => isActive(booking, now));
+  return {
+    date,
+    plan,
+    bookings: active.filter((booking) => booking.date <= date),
+    nextBooking: active.find((booking) => booking.date > date) ?? null,
+    suggestions: [],
+    colleagues: [],
+    colleagueCount: 0,
+  };
+}
+
+/** All that Home shows. Once the last reply is for a past day, today is rebuilt from the cache. */
+export function useToday(options) {
+  const query = useTodayReply(options);
+  const day = useKnownDay();
+  const edits = useQueuedEdits();
+  const upcoming = useBookingList('upcoming').data?.items ?? [];
+  const reply = query.data;
+  if (!reply) return query;
+  if (reply.date < day.date) return { ...query, data: day.plan && rebuild(day, upcoming) };
+  return { ...query, data: { ...reply, plan: withEdits(reply.plan, edits) } };
 }

@@ -6,6 +6,7 @@ import BlockedScreen from '../screens/auth/BlockedScreen';
 import NameScreen from '../screens/auth/NameScreen';
 import { SignedInStack } from './SignedInStack';
 import { SignedOutStack } from './SignedOutStack';
+import { Upkeep } from './Upkeep';
 
 const NO_SITES = 'Your company has no office set up. Please contact your workplace team.';
 
@@ -28,7 +29,13 @@ function AccountGate() {
         <Loaded query={query} />
       </Screen>
     );
-  return data.user.needsName ? <NameScreen /> : <SignedInStack />;
+  if (data.user.needsName) return <NameScreen />;
+  return (
+    <>
+      <SignedInStack />
+      <Upkeep />
+    </>
+  );
 }
 
 export function AppNavigator() {

@@ -1,10 +1,24 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-export const createQueryClient = () =>
-  new QueryClient({
+/** Any call can be the first to meet a lapsed subscription, and the account's decides the screen. */
+export function recheckAccount(client, error) {
+  if (error.status === 403) {
+    client.invalidateQueries({ queryKey: ['account'] }, { cancelRefetch: false });
+  }
+}
+
+export function createQueryClient() {
+  const client = new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { queryKey }) => queryKey[0] !== 'account' && recheckAccount(client, error),
+    }),
+    mutationCache: new MutationCache({ onError: (error) => recheckAccount(client, error) }),
     defaultOptions: {
-      queries: { staleTime: 15_000, retry: false, networkMode: 'always' },
+      // A paused query would look like an endless spinner.
+      queries: { staleTime: 15_000, retry: false, networkMode: 'always', refetchOnReconnect: true },
       // A paused mutation would fire later by itself, and book a desk that nobody wants by then.
       mutations: { networkMode: 'always' },
     },
   });
+  return client;
+}

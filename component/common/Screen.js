@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
 
 export function Heading({ eyebrow, title, variant = 'title', actions }) {
   return (
@@ -48,6 +49,7 @@ function BackBar({ title, actions }) {
 export function Screen({ back, controls, footer, children, ...heading }) {
   return (
     <View style={styles.screen}>
+      <OfflineBanner />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={styles.column}>
           {heading.title && (

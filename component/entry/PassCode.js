@@ -2,7 +2,9 @@ import { PASS_LIFE_MS, PASS_RENEWAL_MS } from '@hereabouts/domain/schemas/entry'
 import { View, useWindowDimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useBrightScreen } from '../../hooks/useBrightScreen';
 import { useNow } from '../../hooks/useNow';
+import { useOffline } from '../../hooks/useOffline';
 import { usePass } from '../../hooks/usePass';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -38,17 +40,20 @@ function Countdown({ lifeLeft, renewalFailed }) {
   );
 }
 
+const OFFLINE = 'A code needs a connection. It appears here as soon as you are back online.';
+
 function NoCode({ query, side }) {
+  const problem = useOffline() ? OFFLINE : query.error?.message;
   return (
     <Stack align="center" style={styles.gap(side)}>
-      {query.error ? (
+      {problem ? (
         <>
           <Icon name="cloud-offline-outline" size={36} color="onHero" />
           <AppText variant="section" color="onHero" centred>
             No code right now
           </AppText>
           <AppText color="onHeroSoft" role="alert" centred>
-            {query.error.message}
+            {problem}
           </AppText>
           <Button
             label="Try again"
@@ -73,7 +78,9 @@ export function PassCode({ plan }) {
   const query = usePass(plan);
   const lifeLeft = new Date(query.data?.expiresAt ?? 0) - useNow(500);
   const withdrawn = query.error?.status === 422;
-  if (withdrawn || lifeLeft <= LAST_MOMENTS_MS) return <NoCode query={query} side={side} />;
+  const isLive = !withdrawn && lifeLeft > LAST_MOMENTS_MS;
+  useBrightScreen(isLive);
+  if (!isLive) return <NoCode query={query} side={side} />;
   return (
     <>
       <View accessible role="img" aria-label="Entry pass code" style={styles.paper(side)}>

@@ -1,9 +1,11 @@
+import { closedLine } from '@hereabouts/domain/closures';
+import { likelySite } from '@hereabouts/domain/planRules';
 import { workingHours } from '@hereabouts/domain/timeOffRules';
 import { counted, dotted, hoursSpan, longDate, weekdayName } from '@hereabouts/domain/wording';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { timeOffLine } from '../../constants/timeOff';
-import { useSite } from '../../hooks/useAccount';
+import { useAccount, useSite } from '../../hooks/useAccount';
 import { useFavouritesIn } from '../../hooks/usePeople';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -27,7 +29,14 @@ function DayLink({ label, spoken, icon, color, onPress }) {
   );
 }
 
+function deliveryOf({ waiting, refused }) {
+  if (refused)
+    return { label: `Not saved: ${refused.refusal}`, icon: 'alert-circle', tone: 'danger' };
+  return waiting && { label: 'Waiting to send', icon: 'time-outline', tone: 'warning' };
+}
+
 export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
+  const account = useAccount();
   const site = useSite(plan.siteId);
   const favourites = useFavouritesIn(plan);
   const look = lookOfPlan(plan);
@@ -36,8 +45,16 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
   const faces = working ? favourites : [];
   const lines = plan.timeOff.map(timeOffLine);
   if (working) lines.unshift(dotted(site?.name, hoursSpan(workingHours(plan))));
+  const closed = working && closedLine(likelySite(account.sites, { ...account, plan }), plan.date);
+  if (closed) lines.push(closed);
   if (lines.length === 0) lines.push('Not working');
-  const spoken = [status, ...lines, faces.length > 0 && `${counted(faces.length, 'favourite')} in`];
+  const delivery = deliveryOf(plan);
+  const spoken = [
+    status,
+    ...lines,
+    delivery?.label,
+    faces.length > 0 && `${counted(faces.length, 'favourite')} in`,
+  ];
   const weekday = weekdayName(plan.date);
 
   return (
@@ -82,6 +99,14 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {plan.note}
             </AppText>
+          )}
+          {delivery && (
+            <Row gap={4}>
+              <Icon name={delivery.icon} size={14} color={delivery.tone} />
+              <AppText variant="tag" color={delivery.tone}>
+                {delivery.label}
+              </AppText>
+            </Row>
           )}
         </Stack>
       </Row>

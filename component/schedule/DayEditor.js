@@ -1,3 +1,4 @@
+import { closedRefusal } from '@hereabouts/domain/closures';
 import { isOnLeave, likelySite } from '@hereabouts/domain/planRules';
 import { MAX_NOTE, dayPlanForm } from '@hereabouts/domain/schemas/dayPlans';
 import { dayAndMonth, weekdayName } from '@hereabouts/domain/wording';
@@ -7,9 +8,10 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { PLAN_STATUS } from '../../constants/planStatus';
 import { timeOffLine, timeOffLink } from '../../constants/timeOff';
-import { useAccount } from '../../hooks/useAccount';
-import { useSaveDayPlan } from '../../hooks/useDayPlans';
+import { usePlanQueue } from '../../context/PlanQueueContext';
+import { useAccount, useSite } from '../../hooks/useAccount';
 import { useDeskNeed } from '../../hooks/useDeskNeed';
+import { useSaveDayPlan } from '../../hooks/useSaveDayPlan';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
@@ -19,6 +21,7 @@ import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
 import { DeskPrompt } from './DeskPrompt';
 import { FavouritesIn } from './FavouritesIn';
+import { RefusedEdit } from './RefusedEdit';
 import { SiteChoice } from './SiteChoice';
 import { TileChoice } from './TileChoice';
 
@@ -27,21 +30,29 @@ export function DayEditor({ plan, proposal, onClose }) {
   const navigation = useNavigation();
   const account = useAccount();
   const save = useSaveDayPlan();
+  const queue = usePlanQueue();
+  // A refused edit comes back as it was typed, to be mended or discarded.
+  const draft = { ...plan, ...plan.refused?.edit };
   const { needsDesk } = useDeskNeed();
   const [withoutDesk, setWithoutDesk] = useState(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(dayPlanForm),
     defaultValues: {
-      ...plan,
-      note: plan.note ?? '',
-      siteId: likelySite(account.sites, { ...account, plan }).id,
+      ...draft,
+      note: draft.note ?? '',
+      siteId: likelySite(account.sites, { ...account, plan: draft }).id,
       ...proposal,
     },
   });
   const [status, siteId] = useWatch({ control, name: ['status', 'siteId'] });
+  const site = useSite(siteId);
+  const closed = status === 'office' && site ? closedRefusal(site, plan.date) : null;
   const heading = { eyebrow: dayAndMonth(plan.date), title: weekdayName(plan.date) };
-  const timeOffNote = (
-    <Callout tone="warning" icon="sunny" message={plan.timeOff.map(timeOffLine).join('\n')} />
+  const notes = (
+    <>
+      {plan.refused && save.isIdle && <RefusedEdit entry={plan.refused} onDismissed={onClose} />}
+      <Callout tone="warning" icon="sunny" message={plan.timeOff.map(timeOffLine).join('\n')} />
+    </>
   );
 
   function openTimeOff() {
@@ -49,10 +60,14 @@ export function DayEditor({ plan, proposal, onClose }) {
     navigation.navigate('TimeOff', timeOffLink(plan));
   }
 
-  function afterSave(saved) {
-    if (saved && needsDesk(saved)) setWithoutDesk(saved);
-    else if (saved) onClose();
-  }
+  const whileOpen = {
+    onSuccess(saved) {
+      if (saved && !saved.waiting && needsDesk(saved)) setWithoutDesk(saved);
+      else if (saved) onClose();
+    },
+    // The form shows this refusal, so the day need not keep it.
+    onError: () => queue.dismissRefusal(plan.date),
+  };
 
   if (withoutDesk) {
     return (
@@ -65,7 +80,7 @@ export function DayEditor({ plan, proposal, onClose }) {
   if (isOnLeave(plan)) {
     return (
       <Sheet {...heading} onClose={onClose}>
-        {timeOffNote}
+        {notes}
         <AppText color="textSoft">To work on this day, cancel the time off first.</AppText>
         <Button label="See your time off" kind="soft" onPress={openTimeOff} />
       </Sheet>
@@ -74,7 +89,7 @@ export function DayEditor({ plan, proposal, onClose }) {
 
   return (
     <Sheet {...heading} unsaved={formState.dirtyFields.note} onClose={onClose}>
-      {timeOffNote}
+      {notes}
       <Field
         control={control}
         name="status"
@@ -85,6 +100,7 @@ export function DayEditor({ plan, proposal, onClose }) {
       {status === 'office' && (
         <Field control={control} name="siteId" as={SiteChoice} label="Site" date={plan.date} />
       )}
+      <Callout tone="warning" message={closed?.message} />
       {(status !== 'off' || formState.errors.end) && <HoursFields control={control} />}
       <Field
         titled
@@ -108,8 +124,9 @@ export function DayEditor({ plan, proposal, onClose }) {
       <Callout message={save.error?.message} />
       <Button
         label="Save"
+        disabled={Boolean(closed)}
         busy={save.isPending}
-        onPress={handleSubmit((fields) => save.mutate({ plan, fields }, { onSuccess: afterSave }))}
+        onPress={handleSubmit((fields) => save.mutate({ plan, fields }, whileOpen))}
       />
     </Sheet>
   );

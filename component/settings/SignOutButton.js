@@ -1,8 +1,6 @@
-import { useSignIn } from '../../context/SignInContext';
+import { useSignOut } from '../../hooks/useSignOut';
 import { Button } from '../common/Button';
 
 export function SignOutButton() {
-  return (
-    <Button label="Sign out" kind="danger" icon="log-out-outline" onPress={useSignIn().signOut} />
-  );
+  return <Button label="Sign out" kind="danger" icon="log-out-outline" onPress={useSignOut()} />;
 }

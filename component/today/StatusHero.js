@@ -12,19 +12,20 @@ import { HeroHeading } from '../common/HeroHeading';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+import { RefusedEdits } from '../schedule/RefusedEdit';
 
 function wordsFor(plan, site) {
-  const timeOff = plan.timeOff.map(timeOffLine);
-  const caption = [hoursSpan(workingHours(plan)), ...timeOff].join('\n');
+  const notes = [...plan.timeOff.map(timeOffLine), ...(plan.waiting ? ['Waiting to send'] : [])];
+  const caption = [hoursSpan(workingHours(plan)), ...notes].join('\n');
   if (!plan.confirmed) return { eyebrow: 'No plan yet', title: 'Remote, unconfirmed', caption };
   return {
     office: { eyebrow: 'In the office', title: site?.name, caption },
     remote: { eyebrow: 'Today', title: 'Working remotely', caption },
-    off: { eyebrow: 'Today', title: 'Day off', caption: timeOff.join('\n') || 'Enjoy the break' },
+    off: { eyebrow: 'Today', title: 'Day off', caption: notes.join('\n') || 'Enjoy the break' },
   }[plan.status];
 }
 
-export function StatusHero({ plan, onEdit }) {
+function PlanHero({ plan, onEdit }) {
   const navigation = useNavigation();
   const site = useSite(plan.siteId);
   const words = wordsFor(plan, site);
@@ -42,6 +43,7 @@ export function StatusHero({ plan, onEdit }) {
             label="Scan desk"
             kind="glass"
             icon="scan"
+            needsConnection
             fill
             onPress={() => navigation.navigate('Scan')}
           />
@@ -70,6 +72,13 @@ export function StatusHero({ plan, onEdit }) {
     </Hero>
   );
 }
+
+export const StatusHero = (props) => (
+  <>
+    <RefusedEdits />
+    <PlanHero {...props} />
+  </>
+);
 
 const styles = StyleSheet.create((theme) => ({
   quietLink: {

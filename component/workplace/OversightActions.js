@@ -44,6 +44,7 @@ function OversightButton({ action, booking, inTable }) {
       label={label}
       spoken={`${label}: ${booking.owner.name}`}
       kind={inTable ? 'link' : kind}
+      needsConnection={!inTable}
       busy={change.isPending}
       onPress={act}
     />

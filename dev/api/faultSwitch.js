@@ -10,11 +10,11 @@ const HANG_MS = 60_000;
 export function createFaultSwitch() {
   const faults = new Map();
   return {
-    set: ({ path, reply, times }) => void faults.set(path, { reply, times }),
+    set: ({ path, ...fault }) => void faults.set(path, fault),
     clear: () => faults.clear(),
     intercept(request, response, next) {
       const fault = faults.get(request.path);
-      if (!fault?.times) return next();
+      if (!fault?.times || (fault.method && fault.method !== request.method)) return next();
       fault.times -= 1;
       if (fault.reply === 'timeout') return setTimeout(() => response.destroy(), HANG_MS).unref();
       return response.status(fault.reply).json({ error: REFUSALS[fault.reply] });

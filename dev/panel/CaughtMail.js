@@ -3,14 +3,16 @@ import { AppText } from '../../component/common/AppText';
 import { Callout } from '../../component/common/Callout';
 import { Card } from '../../component/common/Card';
 import { Section } from '../../component/common/Section';
+import { TEST_LOGINS } from '../sample/logins';
 import { devApi } from './devApi';
 
-const useCaught = (path, limit) =>
+const useCaught = (path, limit, select) =>
   useQuery({
     queryKey: [path],
     queryFn: async () => (await devApi.get(path, { params: { limit } })).data.items,
     refetchInterval: 1000,
     retry: false,
+    select,
   });
 
 const asCard = ({ to, subject, text }, index) => (
@@ -27,8 +29,12 @@ const asCard = ({ to, subject, text }, index) => (
   </Card>
 );
 
+// Notices to the rest of the sample company would bury a sign-in code.
+const isOfInterest = ({ to, text }) =>
+  /\b\d{6}\b/.test(text) || TEST_LOGINS.some(({ email }) => to.includes(email));
+
 export function CaughtMail() {
-  const { data, isError } = useCaught('/mail', 2);
+  const { data, isError } = useCaught('/mail', 300, (all) => all.filter(isOfInterest).slice(0, 2));
   return (
     <Section title="Latest mail">
       {isError && <Callout message="The dev server isn't answering." />}

@@ -3,10 +3,15 @@ import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Stack } from '../../component/common/Layout';
 import { CaughtMail, CaughtTexts } from './CaughtMail';
+import { ConsoleLink } from './ConsoleLink';
+import { PhoneControls } from './PhoneControls';
+import { ServerFaults } from './ServerFaults';
 import { TestLogins } from './TestLogins';
 
 const WIDE_FROM = 860;
-const panelQueries = new QueryClient();
+// The panel keeps working while the app is offline.
+const always = { networkMode: 'always' };
+const panelQueries = new QueryClient({ defaultOptions: { queries: always, mutations: always } });
 
 /** On a wide window, shows the app at phone width beside the dev panel. */
 export function Workbench({ children }) {
@@ -22,6 +27,9 @@ export function Workbench({ children }) {
                 <CaughtMail />
                 <CaughtTexts />
                 <TestLogins />
+                <ConsoleLink />
+                <PhoneControls />
+                <ServerFaults />
               </Stack>
             </ScrollView>
           </QueryClientProvider>

@@ -1,9 +1,9 @@
 import { WelcomeFrame } from '../../component/auth/WelcomeFrame';
 import { Button } from '../../component/common/Button';
-import { useSignIn } from '../../context/SignInContext';
+import { useSignOut } from '../../hooks/useSignOut';
 
 export default function BlockedScreen({ message, busy, onRetry }) {
-  const { signOut } = useSignIn();
+  const signOut = useSignOut();
   return (
     <WelcomeFrame title="We can't open Hereabouts" message={message}>
       <Button label="Try again" icon="refresh" busy={busy} onPress={onRetry} />

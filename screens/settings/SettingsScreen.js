@@ -1,6 +1,7 @@
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { AdminSection } from '../../component/settings/AdminSection';
+import { AutoCheckInSection } from '../../component/settings/AutoCheckInSection';
 import { PreferencesSection } from '../../component/settings/PreferencesSection';
 import { ProfileSection } from '../../component/settings/ProfileSection';
 import { SignOutButton } from '../../component/settings/SignOutButton';
@@ -12,6 +13,7 @@ export default function SettingsScreen() {
         <ProfileSection />
         <AdminSection />
         <PreferencesSection />
+        <AutoCheckInSection />
         <SignOutButton />
       </ScrollBody>
     </Screen>

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { DeviceContext } from '../../context/DeviceContext';
@@ -36,7 +37,14 @@ test('the token is stored so that it can be read while the phone is locked', asy
   );
 });
 
+test('a sign-in that outlived a reinstall is not used', async () => {
+  await AsyncStorage.clear();
+  SecureStore.getItemAsync.mockResolvedValueOnce(JSON.stringify({ token: 'old', userId: 'ana' }));
+  expect((await startAs('signedOut')).current.token).toBeUndefined();
+});
+
 test('a failed read of the secure store is not a sign-out', async () => {
+  await secureStore.write('hereabouts.signIn', 'an earlier sign-in');
   SecureStore.getItemAsync
     .mockRejectedValueOnce(new Error('User interaction is not allowed'))
     .mockResolvedValueOnce(JSON.stringify({ token: 'secret', userId: 'ana' }));

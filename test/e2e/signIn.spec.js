@@ -63,7 +63,10 @@ test('the app asks for a new sign-in before the 90 days end, and after them', as
   }
   const page = await openApp(ana);
   await expect(button(page, 'Sign in again')).toBeVisible();
+  // The app is closed meanwhile, or a call still under way would meet the refusal first.
+  const address = page.url();
+  await page.goto('about:blank');
   server.clock.moveTo(shift(START, 91 * DAY));
-  await page.reload();
+  await page.goto(address);
   await expect(field(page, 'Work e-mail')).toHaveValue(ana.email);
 });

@@ -35,6 +35,7 @@ export default [
     route: 'PUT /dev/faults',
     body: z.object({
       path: z.string(),
+      method: z.string().optional(),
       reply: z.literal([409, 403, 500, 'timeout']),
       times: z.int().min(0).default(1),
     }),
