@@ -1,6 +1,7 @@
-import { phaseOf } from './bookingStates.js';
+import { EARLY_CHECK_IN_MIN, phaseOf } from './bookingStates.js';
+import { hoursToBook } from './planRules.js';
 import { Refusal } from './refusal.js';
-import { dateIn } from './time.js';
+import { HOUR, MINUTE, dateIn, instantAt, shift } from './time.js';
 import { spaceTitle } from './wording.js';
 
 export const wrongSpace = (scanned, booking) =>
@@ -14,6 +15,12 @@ export const wrongSpace = (scanned, booking) =>
 export const notBooked = (scanned) =>
   new Refusal('not_booked', `You haven't booked ${spaceTitle(scanned)}.`);
 
+export const deskIsTaken = (scanned) =>
+  new Refusal('taken', `Someone else has booked ${spaceTitle(scanned)}.`);
+
+const startsLaterToday = (booking, now) =>
+  phaseOf(booking, now) === 'upcoming' && booking.date === dateIn(now, booking.site.timezone);
+
 /**
  * Which of a person's bookings, in order of start, they mean by scanning a space. It may be one
  * that cannot be checked in there and then, so that the refusal can say why.
@@ -25,8 +32,7 @@ export function bookingMeantBy(scanned, bookings, now) {
     (...phases) =>
     (booking) =>
       phases.includes(phaseOf(booking, now));
-  const isLaterToday = (booking) =>
-    is('upcoming')(booking) && booking.date === dateIn(now, booking.site.timezone);
+  const isLaterToday = (booking) => startsLaterToday(booking, now);
   return (
     here.find(is('due')) ??
     here.find(is('running')) ??
@@ -37,4 +43,34 @@ export function bookingMeantBy(scanned, bookings, now) {
     alike.find(isLaterToday) ??
     here[0]
   );
+}
+
+/** Which of a person's own bookings, in order of start, follows them to a desk that they scan. */
+export function deskToMove(scanned, held, now) {
+  const desks = held.filter(({ space }) => space.type === 'desk');
+  const current = desks.filter((desk) => ['due', 'running'].includes(phaseOf(desk, now)));
+  return (
+    current.find(({ spaceId }) => spaceId === scanned.id) ??
+    current[0] ??
+    desks.find((desk) => startsLaterToday(desk, now))
+  );
+}
+
+const fromNow = (now, { policy }, ...ends) => ({
+  startAt: now,
+  endAt: new Date(Math.min(shift(now, policy.maxHours * HOUR), ...ends)),
+});
+
+/** A booking for later today starts now, since its owner is at the desk. Any other keeps its hours. */
+export const rangeToMove = (booking, site, now) =>
+  startsLaterToday(booking, now) ? fromNow(now, site, booking.endAt) : {};
+
+/**
+ * From now to the end of the person's day, or to `nextHold`, when someone else has the desk.
+ * Null once that someone could be checking in.
+ */
+export function walkInRange(site, plan, nextHold, now) {
+  if (nextHold && nextHold <= shift(now, EARLY_CHECK_IN_MIN * MINUTE)) return null;
+  const dayEnd = instantAt(plan.date, hoursToBook(plan, site, now).end, site.timezone);
+  return fromNow(now, site, dayEnd, nextHold ?? dayEnd);
 }

@@ -1,6 +1,7 @@
 import { isOpenTo } from './bookingRules.js';
 import { HOLDING_STATES } from './model.js';
 import { Refusal, forbidden } from './refusal.js';
+import { overlaps } from './time.js';
 import { firstName, listed } from './wording.js';
 
 export const blockRoleRefusal = ({ role }) =>
@@ -44,6 +45,10 @@ export function shareOutDesks(seats, free) {
     return { ...seat, spaceId: desk?.id };
   });
 }
+
+/** Which of a lead's own bookings their desk in a new block would take the place of. */
+export const desksReplacedBy = (block, held) =>
+  held.filter((own) => own.space.type === 'desk' && own.state === 'booked' && overlaps(own, block));
 
 // All that a lead learns of why a colleague cannot join: never a desk or a kind of leave.
 const OBSTACLES = {

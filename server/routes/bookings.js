@@ -11,6 +11,7 @@ import { withDetail } from '../services/bookings/detail.js';
 import { cancelOwnBooking, leaveEarly } from '../services/bookings/end.js';
 import { getBooking, listBookings } from '../services/bookings/read.js';
 import { checkInToBooking, createBooking, editBooking } from '../services/bookings/requests.js';
+import { orOfferDesk } from '../services/entry/deskClaim.js';
 import { getSpace } from '../services/spaces.js';
 import { searchSpaces } from '../services/spaceSearch.js';
 
@@ -59,7 +60,8 @@ export default [
     summary: 'Check in, by hand or with the scanned code of the space',
     params: byId,
     body: checkInRequest,
-    handle: (ctx, { params, body }) => checkInToBooking(ctx, params.id, body),
+    handle: (ctx, { params, body }) =>
+      orOfferDesk(ctx, body.qrCode, checkInToBooking(ctx, params.id, body)),
   },
   {
     route: 'POST /bookings/:id/cancel',

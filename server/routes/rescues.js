@@ -1,6 +1,7 @@
 import { byId } from '@hereabouts/domain/schemas/common';
-import { deskTaken, runningLate } from '@hereabouts/domain/schemas/rescues';
+import { deskClaim, deskTaken, runningLate } from '@hereabouts/domain/schemas/rescues';
 import { declineBooking, leaveTakenDesk, runLate } from '../services/bookings/rescues.js';
+import { claimDesk } from '../services/entry/deskClaim.js';
 
 export default [
   {
@@ -22,5 +23,11 @@ export default [
     summary: 'Take the caller off a room or an amenity that they attend',
     params: byId,
     handle: (ctx, { params }) => declineBooking(ctx, params.id),
+  },
+  {
+    route: 'POST /desk-claims',
+    summary: "Book a scanned desk, or move today's desk booking there, and check in",
+    body: deskClaim,
+    handle: (ctx, { body }) => claimDesk(ctx, body),
   },
 ];

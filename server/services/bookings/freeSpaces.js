@@ -61,3 +61,8 @@ export async function readSpacesOver({ db, orgId, caller }, siteId, days) {
     },
   };
 }
+
+/** What a reply says of a space that it offers. */
+export function offeredSpace({ id, type, name, zone, floorName, capacity, features }) {
+  return { id, type, name, zone, floorName, capacity, features };
+}

@@ -4,6 +4,7 @@ import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import {
   attendeesRefusal,
   blockRoleRefusal,
+  desksReplacedBy,
   isPersonalObstacle,
   shareOutDesks,
 } from '@hereabouts/domain/teamBlocks';
@@ -11,9 +12,9 @@ import { counted } from '@hereabouts/domain/wording';
 import { lockPeople, lockSpaces } from '../locks.js';
 import { naturally } from '../sites.js';
 import { listHolds } from '../spaces.js';
-import { endAlone } from './end.js';
+import { endAlone, endBooking } from './end.js';
 import { placeBooking } from './place.js';
-import { lockHeldDesks, takesPart } from './read.js';
+import { listHeldBy, lockHeldDesks, takesPart } from './read.js';
 
 const isCheckedIn = ({ state }) => state === 'checked_in';
 
@@ -112,6 +113,10 @@ export async function placeBlock(tx, request, { deskIds, previous, cancelBooking
   enforce(blockRoleRefusal(lead));
   const [, ...allDesks] = await lockSpaces(tx, [request.spaceId, ...deskIds]);
   const block = await placeBooking(tx, request, { previous });
+  if (cancelBookings && !previous) {
+    for (const desk of desksReplacedBy(block, await listHeldBy(tx, lead.id)))
+      await endBooking(tx, desk);
+  }
 
   const heldDesks = previous ? await lockHeldDesks(tx, block.id) : [];
   const kept = await dropDesks(tx, block, heldDesks);

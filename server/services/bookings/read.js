@@ -44,7 +44,7 @@ export function presentBooking({ space, site, graceMin, requestHash: _, ...booki
 
 export const isActiveAt = (now) => and(holdsSpace(), gt(bookings.endAt, now));
 
-const involves = (userId) =>
+export const involves = (userId) =>
   and(
     or(
       eq(bookings.ownerId, userId),

@@ -4,6 +4,7 @@ import { and, arrayContains, eq, gte, or } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { checkInAsCaller } from '../bookings/checkIn.js';
 import { listUpcoming, presentBooking, selectBookings } from '../bookings/read.js';
+import { orOfferDesk } from './deskClaim.js';
 import { findLabelled } from './labels.js';
 
 async function listReleasedToday({ db, caller }, space, now) {
@@ -18,8 +19,7 @@ async function listReleasedToday({ db, caller }, space, now) {
   return rows.map(presentBooking).filter(({ date, site }) => date === dateIn(now, site.timezone));
 }
 
-/** Checks in whichever booking of the caller's the label stands for. */
-export async function checkInByLabel(ctx, { qrCode }) {
+async function checkInMeantBooking(ctx, qrCode) {
   const now = ctx.clock.now();
   const scanned = await findLabelled(ctx, qrCode);
   const candidates = await Promise.all([
@@ -30,3 +30,7 @@ export async function checkInByLabel(ctx, { qrCode }) {
   if (!booking) throw notBooked(scanned);
   return checkInAsCaller(ctx, booking.id, { qrCode });
 }
+
+/** Checks in whichever booking of the caller's the label stands for. */
+export const checkInByLabel = (ctx, { qrCode }) =>
+  orOfferDesk(ctx, qrCode, checkInMeantBooking(ctx, qrCode));

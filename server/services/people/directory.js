@@ -1,6 +1,6 @@
 import { notFound } from '@hereabouts/domain/refusal';
 import { addDays, datesBetween, weekOf } from '@hereabouts/domain/time';
-import { and, count, eq, exists, inArray, isNotNull, or } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { queryPage } from '../../db/paging.js';
 import { favourites, teams, users } from '../../db/schema/people.js';
 import { dayPlans } from '../../db/schema/schedule.js';
@@ -51,6 +51,12 @@ const selectPeople = (ctx, ...conditions) =>
     )
     .where(and(isColleague(ctx), ...conditions.filter(Boolean)))
     .orderBy(alphabetical(users.name), users.id);
+
+export const listColleagues = (ctx, ids) => selectPeople(ctx, inArray(users.id, ids));
+
+/** The rest of the caller's team, up to as many as one booking can name. */
+export const listTeammates = async (ctx) =>
+  selectPeople(ctx, await isInTeam(ctx), ne(users.id, ctx.caller.id)).limit(500);
 
 /** Seven dates, which are the caller's own week unless `from` starts them elsewhere. */
 async function weekDates(ctx, from) {

@@ -16,4 +16,31 @@ export default [
       return { params: { id } };
     },
   },
+  {
+    route: 'POST /desk-claims',
+    outsiderGets: 422,
+    valid: ({ desks }) => ({ body: { qrCode: desks[0].qrCode } }),
+  },
+  { route: 'GET /bookings/:id/other-days', valid: onOwnDesk() },
+  {
+    route: 'POST /bookings/batch',
+    outsiderGets: 200,
+    valid: ({ desks }) => ({ body: { bookings: [{ spaceId: desks[0].id, ...during(TUESDAY) }] } }),
+  },
+  {
+    route: 'GET /team-days',
+    needs: 'lead',
+    valid: ({ london }) => ({ query: { siteId: london.id } }),
+  },
+  { route: 'GET /calendar-feed' },
+  { route: 'POST /calendar-feed' },
+  { route: 'DELETE /calendar-feed' },
+  {
+    route: 'GET /calendars/:secret/hereabouts.ics',
+    needs: 'nothing',
+    async valid({ ana }) {
+      const { path } = await ok(ana.post('/calendar-feed'));
+      return { params: { secret: path.split('/')[2] } };
+    },
+  },
 ];

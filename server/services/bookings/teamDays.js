@@ -1,0 +1,67 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
+import { bookableDates } from '@hereabouts/domain/otherDays';
+import { displacedBookings, hoursToBook } from '@hereabouts/domain/planRules';
+import { enforce } from '@hereabouts/domain/refusal';
+import { blockRoleRefusal, desksReplacedBy } from '@hereabouts/domain/teamBlocks';
+import { rankTeamDays, weighTeamDay } from '@hereabouts/domain/teamDay';
+import { addDays, dateIn, rangeOn } from '@hereabouts/domain/time';
+import { readPlans } from '../dayPlans/read.js';
+import { listTeammates } from '../people/directory.js';
+import { withDays } from '../people/visible.js';
+import { findSite } from '../sites.js';
+import { offeredSpace, readSpacesOver } from './freeSpaces.js';
+import { listHeldBy } from './read.js';
+import { withSiteDays } from './siteDays.js';
+
+const faces = (people) => people.map(({ id, name, avatarUrl }) => ({ id, name, avatarUrl }));
+
+const present = (day, siteId, held) => ({
+  ...day,
+  inOffice: faces(day.inOffice),
+  off: faces(day.off),
+  away: faces(day.away),
+  attendees: faces(day.attendees),
+  block: day.block && offeredSpace(day.block),
+  cancels: [
+    ...new Set([
+      ...desksReplacedBy(day, held),
+      ...displacedBookings(held, { date: day.date, status: 'office', siteId }),
+    ]),
+  ],
+});
+
+async function weighDays(ctx, site, teammates, dates, now) {
+  const plans = await readPlans(ctx, ctx.caller, dates[0], dates.at(-1));
+  const ranges = plans.map((plan) => ({
+    date: plan.date,
+    plan,
+    ...rangeOn(plan.date, hoursToBook(plan, site, now), site.timezone),
+  }));
+  const [team, days, { freeOn }] = await Promise.all([
+    withDays(ctx, teammates, dates),
+    withSiteDays(ctx, site, ranges),
+    readSpacesOver(ctx, site.id, ranges),
+  ]);
+  return days.map(({ startAt, endAt, ...day }) => ({
+    startAt,
+    endAt,
+    ...weighTeamDay({ ...day, siteId: site.id, team, blocks: freeOn(day.date).filter(isBlock) }),
+  }));
+}
+
+/** The days from tomorrow on, best for a team day first, and the blocks already `booked`. */
+export async function listTeamDays(ctx, { siteId }) {
+  enforce(blockRoleRefusal(ctx.caller));
+  const now = ctx.clock.now();
+  const [site, teammates, held] = await Promise.all([
+    findSite(ctx, siteId),
+    listTeammates(ctx),
+    listHeldBy(ctx, ctx.caller.id),
+  ]);
+  const booked = held.filter(({ space }) => isBlock(space));
+  const dates = bookableDates(site, now, addDays(dateIn(now, site.timezone), 1));
+  const days = dates.length > 0 ? await weighDays(ctx, site, teammates, dates, now) : [];
+  const open = days.filter((day) => !booked.some(({ date }) => date === day.date));
+  const items = rankTeamDays(open, teammates.length).map((day) => present(day, siteId, held));
+  return { items, nextCursor: null, booked };
+}
