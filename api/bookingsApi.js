@@ -13,3 +13,7 @@ export const postDecline = ({ id }) => http.post(`${one(id)}/decline`);
 export const postRunningLate = ({ id, startAt }) =>
   http.post(`${one(id)}/running-late`, { startAt });
 export const postDeskTaken = ({ id, spaceId }) => http.post(`${one(id)}/desk-taken`, { spaceId });
+export const fetchOtherDays = (id) => http.get(`${one(id)}/other-days`);
+export const postBookings = (bookings) => http.post('/bookings/batch', { bookings });
+export const fetchTeamDays = (siteId) => http.get('/team-days', { params: { siteId } });
+export const postDeskClaim = (request) => http.post('/desk-claims', request);

@@ -16,6 +16,7 @@ import {
 import { showDone } from '../utils/toast';
 import { useCancellationConsent } from './useCancellationConsent';
 import { SCHEDULE_DATA, useChange } from './useChange';
+import { useOffline } from './useOffline';
 import { usePagedQuery } from './usePagedQuery';
 
 const keyOf = (id) => ['bookings', 'one', id];
@@ -23,8 +24,12 @@ const keyOf = (id) => ['bookings', 'one', id];
 export const useBookingList = (when) =>
   usePagedQuery(['bookings', 'list'], fetchBookings, { when });
 
-export const useBooking = (id) =>
-  useQuery({ queryKey: keyOf(id), queryFn: () => fetchBooking(id) });
+/** Offline, a booking that was never opened still shows, from the list, without its people. */
+export function useBooking(id) {
+  const query = useQuery({ queryKey: keyOf(id), queryFn: () => fetchBooking(id) });
+  const listed = useBookingList('upcoming').data?.items.find((booking) => booking.id === id);
+  return useOffline() && listed ? { ...query, data: { ...query.data, ...listed } } : query;
+}
 
 /** `outcome` words the toast from the booking as it now stands. */
 const useBookingChange = (send, { outcome, ...options }) =>

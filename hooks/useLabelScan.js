@@ -1,6 +1,7 @@
 import { useRef } from 'react';
-import { postCheckIn } from '../api/bookingsApi';
+import { postCheckIn, postDeskClaim } from '../api/bookingsApi';
 import { postLabelScan } from '../api/entryApi';
+import { useCancellationConsent } from './useCancellationConsent';
 import { SCHEDULE_DATA, useChange } from './useChange';
 
 // A camera reports a code in every frame. It counts again only after this long out of view.
@@ -12,12 +13,25 @@ export function useLabelScan(bookingId) {
     stale: SCHEDULE_DATA,
     inline: true,
   });
+  const claim = useChange(useCancellationConsent(postDeskClaim), {
+    stale: SCHEDULE_DATA,
+    inline: true,
+  });
   const lastSeen = useRef(new Map());
   const listening = useRef(true);
 
   function send(request) {
     listening.current = false;
+    claim.reset();
     scan.mutate(request, { onError: () => (listening.current = true) });
+  }
+
+  function takeOffer() {
+    listening.current = false;
+    claim.mutate(
+      { qrCode: scan.variables.qrCode },
+      { onSettled: (booking) => (listening.current = !booking) },
+    );
   }
 
   function onCode(qrCode) {
@@ -30,8 +44,9 @@ export function useLabelScan(bookingId) {
   return {
     onCode,
     retry: () => send(scan.variables),
-    checkedIn: scan.data,
-    error: scan.error,
-    isPending: scan.isPending,
+    takeOffer,
+    checkedIn: scan.data ?? claim.data,
+    error: claim.error ?? scan.error,
+    isPending: scan.isPending || claim.isPending,
   };
 }

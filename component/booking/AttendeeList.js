@@ -13,7 +13,7 @@ export function AttendeeList({ owner, attendees, note, onEdit }) {
   const link =
     attendees.length > 0 ? { label: 'Edit', spoken: 'Edit attendees' } : { label: 'Add people' };
   return (
-    <Section title="Attendees" link={onEdit && { ...link, onPress: onEdit }}>
+    <Section title="Attendees" link={onEdit && { ...link, needsConnection: true, onPress: onEdit }}>
       <Card gap={6}>
         {[organiser, ...attendees].map((person) => (
           <Row key={person.id} gap={10}>

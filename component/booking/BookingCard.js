@@ -1,4 +1,5 @@
 import { phaseOf } from '@hereabouts/domain/bookingStates';
+import { offersRunningLate } from '@hereabouts/domain/rescues';
 import { timeIn } from '@hereabouts/domain/time';
 import {
   capitalise,
@@ -10,6 +11,7 @@ import {
 } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { BOOKING_STATE } from '../../constants/booking';
+import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { useTodayDate } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
@@ -17,13 +19,16 @@ import { Card } from '../common/Card';
 import { Row, Stack } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { CheckInButton } from './CheckInButton';
+import { RunningLateLink } from './RunningLateLink';
 
 const DEADLINE = { due: 'Check in by', missed: 'Check-in closed at' };
 
 export function BookingCard({ booking }) {
   const navigation = useNavigation();
   const { space, site } = booking;
-  const phase = phaseOf(booking, useNow());
+  const now = useNow();
+  const phase = phaseOf(booking, now);
+  const mayBeLate = useAccount().user.id === booking.ownerId && offersRunningLate(booking, now);
   const state = BOOKING_STATE[booking.state];
   const when = dotted(
     capitalise(relativeDate(booking.date, useTodayDate())),
@@ -37,7 +42,14 @@ export function BookingCard({ booking }) {
       edge={state.tone}
       label={`${spaceTitle(space)}, ${when}, ${state.label}`}
       onPress={() => navigation.navigate('Booking', { id: booking.id })}
-      action={phase === 'due' && <CheckInButton booking={booking} compact />}
+      action={
+        (phase === 'due' || mayBeLate) && (
+          <Stack gap={2}>
+            {phase === 'due' && <CheckInButton booking={booking} compact />}
+            {mayBeLate && <RunningLateLink booking={booking} />}
+          </Stack>
+        )
+      }
     >
       <Stack gap={3}>
         <Row wrap gap={6} justify="space-between">

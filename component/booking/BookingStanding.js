@@ -52,6 +52,7 @@ export function BookingStanding({ booking }) {
             label="Scan"
             kind="soft"
             icon="scan-outline"
+            needsConnection
             onPress={() => navigation.navigate('Scan', { bookingId: booking.id })}
           />
         </Stack>

@@ -9,6 +9,7 @@ export function CheckInButton({ booking, compact }) {
       label="Check in"
       spoken={`Check in to ${spaceTitle(booking.space)}`}
       compact={compact}
+      needsConnection
       busy={checkIn.isPending}
       onPress={() => checkIn.mutate({ id: booking.id })}
     />

@@ -65,6 +65,7 @@ export function OwnerActions({ booking }) {
             label="Change time"
             kind="soft"
             icon="time-outline"
+            needsConnection
             onPress={() => setEditingTime(true)}
           />
           <Button
@@ -72,11 +73,27 @@ export function OwnerActions({ booking }) {
             label={`Change ${SPACE_TYPE[booking.space.type].label.toLowerCase()}`}
             kind="soft"
             icon="swap-horizontal"
+            needsConnection
             onPress={() => navigation.navigate('MoveBooking', { id: booking.id })}
           />
         </Row>
       )}
-      <Button label={ending.label} kind="danger" busy={change.isPending} onPress={end} />
+      {phase !== 'missed' && (
+        <Button
+          label="Book other days"
+          kind="soft"
+          icon="copy-outline"
+          needsConnection
+          onPress={() => navigation.navigate('OtherDays', { id: booking.id })}
+        />
+      )}
+      <Button
+        label={ending.label}
+        kind="danger"
+        needsConnection
+        busy={change.isPending}
+        onPress={end}
+      />
       {editingTime && <TimeSheet booking={booking} onClose={() => setEditingTime(false)} />}
     </>
   );

@@ -37,7 +37,15 @@ function Action({ space, onPick }) {
     );
   }
   if (!space.available) return <UnavailableTag space={space} />;
-  return <Button compact label="Book" spoken={`Book ${title}`} onPress={() => onPick(space)} />;
+  return (
+    <Button
+      compact
+      label="Book"
+      needsConnection
+      spoken={`Book ${title}`}
+      onPress={() => onPick(space)}
+    />
+  );
 }
 
 /** The card under the map. Its height is steady, so that the map does not jump at each tap. */

@@ -46,7 +46,7 @@ export function TimeSheet({ booking, onClose }) {
         </>
       )}
       <Callout message={edit.error?.message} />
-      <Button label="Save" busy={edit.isPending} onPress={handleSubmit(save)} />
+      <Button label="Save" needsConnection busy={edit.isPending} onPress={handleSubmit(save)} />
     </Sheet>
   );
 }

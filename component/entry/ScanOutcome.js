@@ -3,6 +3,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Spinner } from '../common/Icon';
 import { InfoRow } from '../common/InfoRow';
+import { DeskOffer } from './DeskOffer';
 
 const REFUSALS = {
   wrong_space: { title: 'Not the one you booked', icon: 'swap-horizontal', tone: 'warning' },
@@ -14,12 +15,18 @@ const REFUSALS = {
     tone: 'warning',
     canBook: true,
   },
+  just_taken: {
+    title: 'No longer free',
+    icon: 'close-circle-outline',
+    tone: 'danger',
+    canBook: true,
+  },
   unknown_code: { title: 'Code not recognised', icon: 'help-circle-outline', tone: 'danger' },
 };
 const FAILURE = { title: "Couldn't check you in", icon: 'alert-circle-outline', tone: 'danger' };
 
 /** What to scan, or why the last scan did not check in. */
-export function ScanOutcome({ scan: { error, isPending, retry }, wanted, onBook }) {
+export function ScanOutcome({ scan: { error, isPending, retry, takeOffer }, wanted, onBook }) {
   if (!error) {
     return (
       <Card>
@@ -32,16 +39,27 @@ export function ScanOutcome({ scan: { error, isPending, retry }, wanted, onBook 
       </Card>
     );
   }
+  if (error.offer) return <DeskOffer refusal={error} busy={isPending} onAccept={takeOffer} />;
   const { canBook, ...look } = REFUSALS[error.code] ?? FAILURE;
   const mayWorkNextTime = !error.status || error.status >= 500;
   return (
     <Card edge={look.tone}>
       <View accessible role="alert" aria-live="assertive">
-        <InfoRow {...look} caption={error.message} />
+        <InfoRow
+          {...look}
+          caption={[error.message, error.obstacle?.message].filter(Boolean).join(' ')}
+        />
       </View>
       {canBook && <Button label="Find a space" kind="soft" compact onPress={onBook} />}
       {mayWorkNextTime && (
-        <Button label="Try again" kind="soft" icon="refresh" compact onPress={retry} />
+        <Button
+          label="Try again"
+          kind="soft"
+          icon="refresh"
+          compact
+          needsConnection
+          onPress={retry}
+        />
       )}
     </Card>
   );

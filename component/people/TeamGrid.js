@@ -14,6 +14,7 @@ import { Loaded } from '../common/Placeholder';
 import { ScrollBody } from '../common/ScreenBody';
 import { Touchable } from '../common/Touchable';
 import { WaitingApprovals } from '../timeOff/WaitingApprovals';
+import { TeamDayLink } from './TeamDayLink';
 import { WeekStrip } from './WeekStrip';
 
 const GridText = (props) => (
@@ -127,6 +128,7 @@ export function TeamGrid({ team, week }) {
   return (
     <ScrollBody>
       <WaitingApprovals />
+      <TeamDayLink />
       <Loaded query={useHeadCounts(week.from)}>
         {({ days }) => (
           <Card gap={0}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BookingCard } from '../../component/booking/BookingCard';
+import { IconButton } from '../../component/common/Button';
 import { ChipGroup } from '../../component/common/Chip';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
@@ -36,6 +37,9 @@ export default function BookingListScreen({ navigation }) {
     <Screen
       back
       title="My bookings"
+      actions={
+        <IconButton label="Scan a desk" icon="scan" onPress={() => navigation.navigate('Scan')} />
+      }
       controls={
         <ChipGroup label="Which bookings" options={LISTS} value={when} onChange={setWhen} />
       }

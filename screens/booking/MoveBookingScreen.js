@@ -6,6 +6,7 @@ import { Loaded, Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useBooking, useEditBooking } from '../../hooks/useBookings';
+import { useOffline } from '../../hooks/useOffline';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { showFailure } from '../../utils/toast';
 
@@ -13,6 +14,7 @@ function OtherSpaces({ booking }) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const edit = useEditBooking();
+  const offline = useOffline();
   const { id, startAt, endAt, siteId } = booking;
   const search = useSpaceSearch({
     startAt,
@@ -35,6 +37,16 @@ function OtherSpaces({ booking }) {
       );
   }
 
+  if (offline) {
+    return (
+      <Placeholder
+        icon="cloud-offline-outline"
+        tone="neutral"
+        title="Moving needs a connection"
+        message={`You still have ${bookingLine(booking)}.`}
+      />
+    );
+  }
   return (
     <SpaceResults
       search={search}

@@ -14,6 +14,7 @@ import { ScanOutcome } from '../../component/entry/ScanOutcome';
 import { useDevice } from '../../context/DeviceContext';
 import { useLabelScan } from '../../hooks/useLabelScan';
 import { useNow } from '../../hooks/useNow';
+import { useOffline } from '../../hooks/useOffline';
 import { useToday } from '../../hooks/useToday';
 
 const TITLE = 'Scan to check in';
@@ -49,6 +50,7 @@ export default function ScanScreen({ navigation, route }) {
   const scan = useLabelScan(bookingId);
   const likely = useLikelyBooking(bookingId);
   const isFocused = useIsFocused();
+  const offline = useOffline();
 
   function checkInManually() {
     const id = bookingId ?? likely?.id;
@@ -58,6 +60,18 @@ export default function ScanScreen({ navigation, route }) {
   }
 
   if (scan.checkedIn) return <CheckedIn booking={scan.checkedIn} onDone={navigation.goBack} />;
+  if (offline) {
+    return (
+      <Screen back title={TITLE}>
+        <Placeholder
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title="Check-in needs a connection"
+          message="The camera opens as soon as you're back online."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen back title={TITLE}>
       <Stack fill style={styles.body}>

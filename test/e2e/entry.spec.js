@@ -59,7 +59,7 @@ test('a denied camera leads to manual check-in, and a late scan to Book', async 
   server,
   openApp,
 }) => {
-  const { ana, ben, desks } = await server.company();
+  const { ana, ben, cleo, desks } = await server.company();
   const booking = await ok(ana.book(desks[0], during(TUESDAY)));
   const missed = await ok(ben.book(desks[1], during(TUESDAY, '08:15')));
   server.clock.moveTo(at(TUESDAY, '08:50'));
@@ -72,6 +72,8 @@ test('a denied camera leads to manual check-in, and a late scan to Book', async 
   await button(page, 'Check in to Desk N-01').click();
   await expect.poll(() => ana.stateOf(booking)).toBe('checked_in');
 
+  await server.runJobs();
+  await ok(cleo.book(desks[1], during(TUESDAY)));
   const late = await openApp(ben, { path: `/scan?bookingId=${missed.id}` });
   await button(late, 'Scan Desk N-02').click();
   await expect(late.getByRole('alert')).toContainText('Check-in closed at 08:45.');

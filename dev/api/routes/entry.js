@@ -1,9 +1,9 @@
 import { byId, id } from '@hereabouts/domain/schemas/common';
-import { and, eq, gt, isNotNull, isNull, min, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, min, ne, sql } from 'drizzle-orm';
 import * as z from 'zod';
-import { bookings } from '../../../server/db/schema/bookings.js';
-import { users } from '../../../server/db/schema/people.js';
-import { spaces } from '../../../server/db/schema/workplace.js';
+import { bookings, holdsSpace } from '../../../server/db/schema/bookings.js';
+import { preferences, users } from '../../../server/db/schema/people.js';
+import { floors, spaces } from '../../../server/db/schema/workplace.js';
 
 const LABELS_SHOWN = 4;
 
@@ -19,13 +19,21 @@ async function listLabels({ db, clock }, { userId, q }) {
         gt(bookings.endAt, clock.now()),
       ),
     )})`;
+  // Those that stay free for longest come first, so that one can be booked by scanning it.
+  const freeUntil = sql`(${db
+    .select({ startAt: min(bookings.startAt) })
+    .from(bookings)
+    .where(and(eq(bookings.spaceId, spaces.id), holdsSpace()))}) desc nulls first`;
+  const isElsewhere = ne(floors.siteId, preferences.defaultSiteId);
   const select = (isBooked, limit) =>
     db
       .select({ type: spaces.type, name: spaces.name, qrCode: spaces.qrCode })
       .from(spaces)
       .innerJoin(users, and(eq(users.orgId, spaces.orgId), eq(users.id, userId)))
+      .innerJoin(floors, eq(floors.id, spaces.floorId))
+      .leftJoin(preferences, eq(preferences.userId, users.id))
       .where(and(isBooked(nextStart), sql`strpos(lower(${spaces.name}), lower(${q})) > 0`))
-      .orderBy(nextStart, spaces.type, spaces.name)
+      .orderBy(nextStart, spaces.type, isElsewhere, freeUntil, spaces.name)
       .limit(limit);
   const booked = await select(isNotNull, LABELS_SHOWN / 2);
   const others = await select(isNull, LABELS_SHOWN - booked.length);

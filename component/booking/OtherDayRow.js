@@ -1,0 +1,69 @@
+import { dotted, featureLabel, listed, longDate, spaceTitle } from '@hereabouts/domain/wording';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { Row, Stack } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { Touchable } from '../common/Touchable';
+import { DateBadge } from '../schedule/DateBadge';
+
+const SAME = { label: 'Free', icon: 'checkmark', tone: 'success' };
+const NEAREST = { label: 'Nearest like it', icon: 'swap-horizontal', tone: 'warning' };
+const PLANNED = {
+  office: 'Already an office day',
+  remote: 'Changes remote to office',
+  off: 'Changes a day off to office',
+};
+
+/** One date on which a booking of `wanted` could be repeated, or the reason why not. */
+export function OtherDayRow({ day, wanted, chosen, disabled, onToggle }) {
+  const { date, space, lacks, obstacle } = day;
+  if (obstacle) {
+    return (
+      <Row accessible aria-label={`${longDate(date)}, ${obstacle.message}`} style={styles.row}>
+        <DateBadge date={date} />
+        <Stack fill>
+          <AppText color="textMuted">{obstacle.message}</AppText>
+        </Stack>
+      </Row>
+    );
+  }
+  const tag = space.id === wanted.id ? SAME : NEAREST;
+  const caption = dotted(
+    tag === NEAREST && dotted(space.floorName, space.zone),
+    lacks.length > 0 && `Lacks ${listed(lacks.map(featureLabel))}`,
+    PLANNED[day.planned],
+    day.note,
+  );
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={chosen}
+      label={[longDate(date), spaceTitle(space), tag.label, caption].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onToggle}
+    >
+      <Row style={styles.row}>
+        <DateBadge date={date} />
+        <Stack fill gap={3}>
+          <Row wrap gap={6}>
+            <AppText variant="strong">{spaceTitle(space)}</AppText>
+            <Tag {...tag} />
+          </Row>
+          {Boolean(caption) && (
+            <AppText variant="caption" color="textSoft">
+              {caption}
+            </AppText>
+          )}
+        </Stack>
+        <Icon
+          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={chosen ? 'action' : 'textMuted'}
+        />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({ row: { minHeight: theme.target } }));

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTeamDaySites } from '../../hooks/useTeamDays';
+import { Card } from '../common/Card';
+import { InfoRow } from '../common/InfoRow';
+
+export function TeamDayLink() {
+  const navigation = useNavigation();
+  if (useTeamDaySites().length === 0) return null;
+  return (
+    <Card label="Plan a team day" onPress={() => navigation.navigate('TeamDay')}>
+      <InfoRow
+        icon="sparkles"
+        tone="accent"
+        title="Plan a team day"
+        caption="Find the best day to sit together"
+        chevron
+      />
+    </Card>
+  );
+}
