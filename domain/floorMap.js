@@ -72,3 +72,30 @@ export function typicalSpacing(markers, size) {
     .sort((one, other) => one - other);
   return gaps[Math.floor(gaps.length / 2)] ?? Infinity;
 }
+
+/** Four places are finer than a pixel of the largest plan, and survive a spreadsheet. */
+export const rounded = (fraction) => Number(fraction.toFixed(4));
+
+/** The smallest area that holds all of `spots`. */
+export function areaAround(spots) {
+  const [xs, ys] = [spots.map(({ x }) => x), spots.map(({ y }) => y)];
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
+}
+
+export const isWithin = ({ x, y }, { left, top, right, bottom }) =>
+  left <= x && x <= right && top <= y && y <= bottom;
+
+/** Moves markers as one: all of them stop when the first meets an edge. */
+export function movedTogether(markers, by) {
+  const { left, top, right, bottom } = areaAround(markers);
+  return markers.map((marker) => ({
+    ...marker,
+    x: rounded(marker.x + clamp(by.x, -left, 1 - right)),
+    y: rounded(marker.y + clamp(by.y, -top, 1 - bottom)),
+  }));
+}

@@ -45,7 +45,7 @@ function Matches({ useMatches, describe, onChoose }) {
 
 /**
  * Picks the id of one row from more than a list can show. `firstName` names the first `value`,
- * `none` stands for null, and `describe(row)` gives the props of its InfoRow.
+ * `none` stands for null if that may be chosen, and `describe(row)` gives the props of its InfoRow.
  */
 export function Lookup({ label, value, firstName, none, invalid, onChange, ...matches }) {
   const [open, setOpen] = useState(false);
@@ -67,7 +67,7 @@ export function Lookup({ label, value, firstName, none, invalid, onChange, ...ma
         <Dialog title={label} width={440} onClose={() => setOpen(false)}>
           <Matches {...matches} onChoose={choose} />
           <Row gap={8} justify="flex-end">
-            {Boolean(value) && <Button label={none} kind="soft" compact onPress={choose} />}
+            {Boolean(value && none) && <Button label={none} kind="soft" compact onPress={choose} />}
             <Button label="Close" kind="quiet" compact onPress={() => setOpen(false)} />
           </Row>
         </Dialog>

@@ -73,7 +73,7 @@ function readRow(cells, { fields }, schema) {
  * `check(values, row)` gives a message for a row that is well formed but cannot be taken.
  * Gives `{ rows, ignoredColumns }`. Rows are numbered as a spreadsheet shows them.
  */
-export function readCsv(bytes, format) {
+export function readCsv(bytes, { maxRows = MAX_IMPORT_ROWS, ...format }) {
   if (WORKBOOKS.includes(bytes.toString('hex', 0, 4))) {
     throw badFile('This is a workbook. Save it as CSV, and choose that file.');
   }
@@ -93,11 +93,8 @@ export function readCsv(bytes, format) {
       const cells = data.map((cell) => cell.trim());
       const overlong = row > ROWS_IN_A_SPREADSHEET + 1;
       if (!overlong && (row <= index + 1 || !cells.some(Boolean))) return;
-      if (overlong || rows.length === MAX_IMPORT_ROWS) {
-        throw badFile(
-          `A file can hold ${MAX_IMPORT_ROWS.toLocaleString('en')} rows. Split this one.`,
-          row,
-        );
+      if (overlong || rows.length + bad.length === maxRows) {
+        throw badFile(`A file can hold ${maxRows.toLocaleString('en')} rows. Split this one.`, row);
       }
       const { values, problem } =
         errors.length > 0

@@ -1,0 +1,26 @@
+import { Refusal } from '@hereabouts/domain/refusal';
+import { sql } from 'drizzle-orm';
+import { change } from '../../change.js';
+
+/**
+ * A change to sites, floors or spaces. They run one at a time in an organisation, ahead of every
+ * other lock, so that what one has read of the layout stays true.
+ */
+export const layoutChange = (ctx, work) =>
+  change(ctx, async (tx) => {
+    await tx.db.execute(
+      sql`select pg_advisory_xact_lock(hashtext('layout'), hashtext(${tx.orgId}))`,
+    );
+    return work(tx);
+  });
+
+export const nameKey = (name) => name.normalize().toLowerCase();
+
+export const fieldRefusal = (code, field, message) =>
+  new Refusal(code, message, { fields: { [field]: message } });
+
+export function requireFreeName({ id, name }, siblings, noun) {
+  if (siblings.some((other) => other.id !== id && nameKey(other.name) === nameKey(name))) {
+    throw fieldRefusal('duplicate', 'name', `There is already a ${noun} named ${name}.`);
+  }
+}
