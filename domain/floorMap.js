@@ -99,3 +99,10 @@ export function movedTogether(markers, by) {
     y: rounded(marker.y + clamp(by.y, -top, 1 - bottom)),
   }));
 }
+
+const SMALLEST_MARKER = 6;
+const MARKER_SHARE_OF_SPACING = 0.72;
+
+/** As large as a marker can be without covering the next, which is `spacing` away. */
+export const markerSize = (spacing, largest) =>
+  Math.round(clamp(spacing * MARKER_SHARE_OF_SPACING, SMALLEST_MARKER, largest));

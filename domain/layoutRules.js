@@ -1,8 +1,10 @@
 import { isBlock, spaceRefusal } from './bookingRules.js';
+import { areaAround, rounded } from './floorMap.js';
 import { spaceTitle } from './wording.js';
 
 export const NEW_SPACE = {
   type: 'desk',
+  name: '',
   zone: null,
   capacity: 1,
   features: [],
@@ -12,6 +14,21 @@ export const NEW_SPACE = {
   blockId: null,
   assignedUserId: null,
 };
+
+/** A team block for these desks. It stands among the first few, where no desk of a grid does. */
+export function blockAround(desks) {
+  const [first, second = first] = desks;
+  const nextRow = desks.find(({ y }) => y !== first.y) ?? first;
+  const { left, top, right, bottom } = areaAround([first, second, nextRow]);
+  return {
+    ...NEW_SPACE,
+    type: 'team_block',
+    zone: first.zone,
+    x: rounded((left + right) / 2),
+    y: rounded((top + bottom) / 2),
+    deskIds: desks.map(({ id }) => id),
+  };
+}
 
 export const MAX_FEATURES = 20;
 

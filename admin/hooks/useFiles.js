@@ -2,7 +2,8 @@ import { MAX_IMPORT_MB } from '@hereabouts/domain/schemas/imports';
 import { useState } from 'react';
 import { useChange } from '../../hooks/useChange';
 import { fetchExport, fetchTemplate, postImport } from '../api/filesApi';
-import { pickFile, saveFile } from '../utils/files';
+import { pickFile, readFile, saveFile } from '../utils/files';
+import { useAffectedConsent } from './useAffectedConsent';
 
 export const useDownload = (name, fetchBytes) =>
   useChange(async () => saveFile(name, await fetchBytes()), { stale: [] });
@@ -16,24 +17,26 @@ export const useTemplate = (kind, params) =>
 /** `choose` picks a file and previews it, and `commit` imports it. `sent` runs from 0 to 1. */
 export function useImport(kind, { params, stale }) {
   const [sent, setSent] = useState(0);
-  function send(bytes, dryRun) {
+  function send({ bytes, ...options }) {
     setSent(0);
     return postImport(kind, bytes, {
-      params: { ...params, dryRun },
+      params: { ...params, ...options },
       onUploadProgress: ({ progress }) => setSent(progress),
     });
   }
 
   async function tryOut(file) {
-    if (file.size > MAX_IMPORT_MB * 2 ** 20)
-      throw new Error(`That file is too large. The limit is ${MAX_IMPORT_MB} MB.`);
     // Read once, so that what is imported is what was previewed, even if the file is saved again.
-    const bytes = await file.arrayBuffer();
-    return { bytes, report: await send(bytes, true) };
+    const bytes = await readFile(file, MAX_IMPORT_MB);
+    return { bytes, report: await send({ bytes, dryRun: true }) };
   }
 
   const preview = useChange(tryOut, { stale: [], inline: true });
-  const commit = useChange(() => send(preview.data.bytes, false), { stale, inline: true });
+  const sendAgreed = useAffectedConsent(send);
+  const commit = useChange(() => sendAgreed({ bytes: preview.data.bytes }), {
+    stale,
+    inline: true,
+  });
 
   async function choose() {
     const file = await pickFile('.csv,.tsv,.txt');

@@ -10,6 +10,12 @@ export const pickFile = (accept) =>
     input.click();
   });
 
+export async function readFile(file, maxMegabytes) {
+  if (file.size > maxMegabytes * 2 ** 20)
+    throw new Error(`That file is too large. The limit is ${maxMegabytes} MB.`);
+  return file.arrayBuffer();
+}
+
 /** Hands text or a Blob to the browser as a download. */
 export function saveFile(name, content) {
   const href = URL.createObjectURL(new Blob([content]));

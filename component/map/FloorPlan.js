@@ -31,8 +31,9 @@ const centredOn = ({ x, y }) => ({
 /**
  * An image that fills its parent and can be pinched, panned and zoomed. Give it a `key` per image.
  * Each of `markers` and `captions` is `{ id, x, y }` in fractions, and is drawn centred there, at a
- * size that ignores the zoom, by `renderMarker` or `renderCaption`. Those also get `{ drawn, spacing }`:
- * the size of the image as zoomed, and the usual distance between markers.
+ * size that ignores the zoom, by `renderMarker` or `renderCaption`. `renderLayer` covers the whole
+ * image, under the markers. All three get `{ drawn, scale, spacing }`: the size of the image as
+ * zoomed, the zoom, and the usual distance between markers.
  * `onPressPoint(spot, { marker, spacing, zoomThere })` gets fractions, and any marker within reach.
  */
 export function FloorPlan({
@@ -42,6 +43,7 @@ export function FloorPlan({
   renderMarker,
   captions = [],
   renderCaption,
+  renderLayer,
   onPressPoint,
   toolbar,
 }) {
@@ -61,7 +63,7 @@ export function FloorPlan({
     });
   });
   const drawn = enlarged(fitted, scale);
-  const measures = { drawn, spacing: typicalSpacing(markers, drawn) };
+  const measures = { drawn, scale, spacing: typicalSpacing(markers, drawn) };
   const place = (items, render) =>
     items.map((item) => (
       <View key={item.id} style={centredOn(pointOn(item, drawn))}>
@@ -113,6 +115,7 @@ export function FloorPlan({
               {ready && (
                 <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
                   {place(captions, renderCaption)}
+                  {renderLayer?.(measures)}
                   {place(markers, renderMarker)}
                 </View>
               )}

@@ -3,20 +3,8 @@ import { ok } from '../support/client.js';
 import { row } from '../support/company.js';
 import { TUESDAY, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
+import { centreOf, planOf, spotOf } from './support/mapSteps.js';
 import { button, radio, text } from './support/steps.js';
-
-const planOf = (page, floor) => page.getByRole('img', { name: `Plan of ${floor}` });
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-/** Where a marker is drawn, as fractions of the image. */
-async function spotOf(marker, image) {
-  const [centre, { x, y, width, height }] = [await centreOf(marker), await image.boundingBox()];
-  return [(centre.x - x) / width, (centre.y - y) / height].map((part) => Number(part.toFixed(2)));
-}
 
 /** Moves real touches through the points that `fingersAt(progress)` gives. */
 async function touch(page, fingersAt) {

@@ -10,7 +10,7 @@ import { Table } from './Table';
 
 const figure = (number) => number.toLocaleString('en-GB');
 
-function Pager({ table: { page, lastPage, turnTo }, total }) {
+export function Pager({ table: { page, lastPage, turnTo }, total }) {
   const first = (page - 1) * PAGE_SIZE + 1;
   const turn = (label, icon, to) => (
     <IconButton

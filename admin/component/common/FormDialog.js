@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createContext, useContext } from 'react';
-import { useForm } from 'react-hook-form';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Dialog } from '../../../component/common/Dialog';
@@ -9,12 +7,13 @@ import { Row } from '../../../component/common/Layout';
 import { DISCARD_QUESTION } from '../../../component/common/Sheet';
 import { TextBox } from '../../../component/common/TextBox';
 import { useConfirm } from '../../../context/ConfirmContext';
+import { useSavingForm } from '../../hooks/useSavingForm';
 
-const DialogForm = createContext(null);
+export const FormScope = createContext(null);
 
-/** A text field of the FormDialog around it. Enter saves the form. */
+/** A text field of the FormDialog or FormScope around it. Enter saves the form. */
 export function TextField(props) {
-  const { control, submit } = useContext(DialogForm);
+  const { control, submit } = useContext(FormScope);
   return (
     <Field
       titled
@@ -42,19 +41,8 @@ export function FormDialog({
   children,
 }) {
   const confirm = useConfirm();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: values });
+  const form = useSavingForm({ schema, save, onSaved: onClose, defaultValues: values });
   const { isDirty } = form.formState;
-  const fieldErrors = (error) =>
-    Object.entries(error.fields ?? {}).filter(([name]) => name in values);
-
-  const submit = form.handleSubmit((fields) => {
-    if (save.isPending) return;
-    save.mutate(fields, {
-      onSuccess: (saved) => saved !== null && onClose(),
-      onError: (error) =>
-        fieldErrors(error).forEach(([name, message]) => form.setError(name, { message })),
-    });
-  });
 
   async function requestClose() {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
@@ -62,21 +50,19 @@ export function FormDialog({
 
   const footer = (
     <>
-      {save.error && fieldErrors(save.error).length === 0 && (
-        <Callout message={save.error.message} />
-      )}
+      <Callout message={form.failure} />
       <Row gap={8} justify="flex-end">
         <Button label="Cancel" kind="quiet" compact onPress={requestClose} />
-        <Button label={submitLabel} compact busy={save.isPending} onPress={submit} />
+        <Button label={submitLabel} compact busy={save.isPending} onPress={form.submit} />
       </Row>
     </>
   );
 
   return (
     <Dialog title={title} width={width} footer={footer} onClose={requestClose}>
-      <DialogForm value={{ control: form.control, submit }}>
+      <FormScope value={form}>
         {typeof children === 'function' ? children(form) : children}
-      </DialogForm>
+      </FormScope>
     </Dialog>
   );
 }

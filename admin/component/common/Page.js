@@ -1,6 +1,7 @@
-import { StackActions, useLinkProps, useRoute } from '@react-navigation/native';
+import { StackActions, useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { IconButton } from '../../../component/common/Button';
 import { Chip } from '../../../component/common/Chip';
 import { Row, Stack } from '../../../component/common/Layout';
 import { Heading } from '../../../component/common/Screen';
@@ -19,13 +20,28 @@ function Tab({ to, params, label }) {
   );
 }
 
-/** The frame of every page. `actions` are buttons, and `tabs` sibling pages: `{ to, label }`. */
-export function Page({ eyebrow, title, actions, tabs, children }) {
+function UpButton({ to, params, label }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      label={`Back to ${label}`}
+      icon="chevron-back"
+      onPress={() => navigation.push(to, params)}
+    />
+  );
+}
+
+/**
+ * The frame of every page. `actions` are buttons. `parent` is the page above, and `tabs` are
+ * sibling pages, each `{ to, params?, label }`.
+ */
+export function Page({ eyebrow, title, parent, actions, tabs, children }) {
   return (
     <View role="main" style={styles.page}>
       <ScrollView>
         <Stack gap={14} style={styles.content}>
           <Row wrap>
+            {parent && <UpButton {...parent} />}
             <View style={styles.heading}>
               <Heading eyebrow={eyebrow} title={title} />
             </View>

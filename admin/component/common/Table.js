@@ -13,7 +13,7 @@ const ORDERS = {
 const widthOf = (columns) =>
   columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * SHARE_MIN_WIDTH), 0);
 
-function ColumnHeader({ column: { title, sort, width, flex, untitled }, sorting }) {
+function ColumnHeader({ column: { title, header, sort, width, flex, untitled }, sorting }) {
   const order = sort && sorting?.sort === sort ? ORDERS[sorting.order] : undefined;
   const label = (
     <AppText
@@ -40,7 +40,7 @@ function ColumnHeader({ column: { title, sort, width, flex, untitled }, sorting 
           />
         </Touchable>
       ) : (
-        label
+        (header ?? label)
       )}
     </View>
   );
@@ -62,8 +62,8 @@ function Cell({ column: { cell, width, flex }, row }) {
 }
 
 /**
- * Rows in a card. A column is `{ title, cell(row), flex? or width?, sort?, untitled? }`, where
- * `cell` gives text or elements. `children` go under the rows.
+ * Rows in a card. A column is `{ title, cell(row), flex? or width?, sort?, untitled?, header? }`,
+ * where `cell` gives text or elements, and `header` stands in for the title. `children` go under the rows.
  */
 export function Table({ label, columns, rows, sorting, busy, children }) {
   return (

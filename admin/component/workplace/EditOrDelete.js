@@ -2,19 +2,20 @@ import { IconButton } from '../../../component/common/Button';
 import { Row } from '../../../component/common/Layout';
 import { useConfirm } from '../../../context/ConfirmContext';
 
+export const deleteQuestion = (name, warning) => ({
+  title: `Delete ${name}?`,
+  message: warning,
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep it',
+  danger: true,
+});
+
 /** The buttons at the end of a row. `warning` says what deleting it will do. */
 export function EditOrDelete({ name, warning, onEdit, onDelete }) {
   const confirm = useConfirm();
 
   async function askToDelete() {
-    const question = {
-      title: `Delete ${name}?`,
-      message: warning,
-      confirmLabel: 'Delete',
-      cancelLabel: 'Keep it',
-      danger: true,
-    };
-    if (await confirm(question)) onDelete();
+    if (await confirm(deleteQuestion(name, warning))) onDelete();
   }
 
   return (

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Button } from '../../../component/common/Button';
+import { useExport } from '../../hooks/useFiles';
+import { LAYOUT_DATA } from '../../hooks/useSites';
+import { ImportDialog } from '../imports/ImportDialog';
+import { DeskGridDialog } from './DeskGridDialog';
+import { LabelsDialog, withLabels } from './LabelsDialog';
+
+const IMPORT_HELP =
+  "The file holds this floor's spaces, and needs only the column name. It may also have type (desk, room, amenity or team block), zone, capacity, features, block, assigned (an e-mail address), x and y (0 to 1) and bookable (yes or no); a blank one changes nothing. Spaces are matched by name, and none is removed.";
+
+export function FloorActions({ floor, selection }) {
+  const params = { floorId: floor.id };
+  const download = useExport('spaces', params);
+  const [open, setOpen] = useState(null);
+  const close = () => setOpen(null);
+  return (
+    <>
+      <Button
+        label="Print QR labels"
+        icon="print-outline"
+        kind="soft"
+        compact
+        disabled={withLabels(floor.spaces).length === 0}
+        onPress={() => setOpen('labels')}
+      />
+      <Button
+        label="Export"
+        icon="download-outline"
+        kind="soft"
+        compact
+        busy={download.isPending}
+        onPress={download.mutate}
+      />
+      <Button
+        label="Import spaces"
+        icon="cloud-upload-outline"
+        kind="soft"
+        compact
+        onPress={() => setOpen('import')}
+      />
+      <Button label="Add desks" icon="add" compact onPress={() => setOpen('grid')} />
+      {open === 'labels' && (
+        <LabelsDialog floor={floor} chosen={selection.spaces} onClose={close} />
+      )}
+      {open === 'import' && (
+        <ImportDialog
+          kind="spaces"
+          noun="space"
+          help={IMPORT_HELP}
+          params={params}
+          stale={LAYOUT_DATA}
+          onClose={close}
+        />
+      )}
+      {open === 'grid' && (
+        <DeskGridDialog floor={floor} onAdded={selection.choose} onClose={close} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { blockAround } from '@hereabouts/domain/layoutRules';
+import { spaceForm } from '@hereabouts/domain/schemas/spaces';
+import * as z from 'zod';
+import { Button } from '../../../component/common/Button';
+import { Field } from '../../../component/common/Field';
+import { useEditSpaces } from '../../hooks/useFloors';
+import { changedFields, useSavingForm } from '../../hooks/useSavingForm';
+import { TextField } from '../common/FormDialog';
+import { Hint } from '../common/Hint';
+import { tallyOf } from '../sites/spaceCounts';
+import { FeaturePicker } from './FeaturePicker';
+import { BlockField, PanelForm } from './PanelForm';
+import { SpaceActions } from './SpaceActions';
+
+const VARIOUS = 'Various';
+const schema = spaceForm
+  .pick({ zone: true, features: true })
+  .extend({ blockId: z.string().nullable() });
+
+const differ = (spaces, field) => spaces.some((space) => space[field] !== spaces[0][field]);
+
+const inCommon = (spaces) => ({
+  zone: differ(spaces, 'zone') ? null : spaces[0].zone,
+  blockId: differ(spaces, 'blockId') ? VARIOUS : spaces[0].blockId,
+  features: spaces[0].features.filter((one) =>
+    spaces.every(({ features }) => features.includes(one)),
+  ),
+});
+
+/** Edits what the chosen spaces have in common, and leaves the rest of each as it is. */
+export function ManySpaces({ floor, selection, spaces }) {
+  const shared = inCommon(spaces);
+  const toEdit = ({ features, ...fields }) => ({
+    changes: changedFields(fields, shared),
+    addFeatures: features,
+    removeFeatures: shared.features.filter((one) => !features.includes(one)),
+  });
+  const save = useEditSpaces(floor, spaces, toEdit, { inline: true });
+  const form = useSavingForm({ schema, save, values: shared });
+  const types = [...new Set(spaces.map(({ type }) => type))];
+
+  return (
+    <PanelForm
+      form={form}
+      selection={selection}
+      title={tallyOf(spaces)}
+      footer={
+        <SpaceActions floor={floor} spaces={spaces} saving={save.isPending} onSave={form.submit} />
+      }
+    >
+      <Hint>What you change here changes for all of them. Drag one to move them together.</Hint>
+      <TextField name="zone" label="Zone" placeholder={differ(spaces, 'zone') ? VARIOUS : 'None'} />
+      <Field
+        titled
+        control={form.control}
+        name="features"
+        as={FeaturePicker}
+        label="Features"
+        types={types}
+      />
+      {types.every((type) => type === 'desk') && (
+        <>
+          <BlockField
+            floor={floor}
+            control={form.control}
+            firstOptions={shared.blockId === VARIOUS ? [{ value: VARIOUS, label: VARIOUS }] : []}
+          />
+          <Button
+            label="Make a team block"
+            icon="people-outline"
+            kind="soft"
+            compact
+            onPress={() => selection.choose([], blockAround(spaces))}
+          />
+        </>
+      )}
+    </PanelForm>
+  );
+}

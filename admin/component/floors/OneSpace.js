@@ -1,0 +1,116 @@
+import { spaceForm } from '@hereabouts/domain/schemas/spaces';
+import { counted, spaceTitle } from '@hereabouts/domain/wording';
+import { Button } from '../../../component/common/Button';
+import { Field } from '../../../component/common/Field';
+import { Tag } from '../../../component/common/Tag';
+import { SPACE_TYPE } from '../../../constants/booking';
+import { useAddSpace, useEditSpaces } from '../../hooks/useFloors';
+import { changedFields, useSavingForm } from '../../hooks/useSavingForm';
+import { Columns } from '../common/Columns';
+import { TextField } from '../common/FormDialog';
+import { Hint } from '../common/Hint';
+import { PersonLookup } from '../people/RosterLookups';
+import { FeaturePicker } from './FeaturePicker';
+import { BlockField, PanelForm } from './PanelForm';
+import { SpaceActions } from './SpaceActions';
+import { standingOf } from './standing';
+
+/** The form follows the space, which may be dragged meanwhile, and keeps what has been typed. */
+function useSpaceForm(space, save) {
+  const form = useSavingForm({
+    schema: spaceForm,
+    save,
+    values: Object.fromEntries(Object.keys(spaceForm.shape).map((name) => [name, space[name]])),
+    resetOptions: { keepDirtyValues: true },
+    onSaved: () => form.reset(form.getValues(), { keepDirtyValues: false }),
+  });
+  return form;
+}
+
+function SpaceFields({ floor, space, control }) {
+  return (
+    <>
+      <Columns least={110} gap={8}>
+        <TextField name="name" label="Name" autoComplete="off" autoFocus={!space.id} />
+        <TextField name="zone" label="Zone" placeholder="None" />
+      </Columns>
+      <Columns least={80} gap={8}>
+        {['room', 'amenity'].includes(space.type) && (
+          <TextField name="capacity" label="Seats" inputMode="numeric" />
+        )}
+        <TextField name="x" label="Across" placeholder="0 to 1" />
+        <TextField name="y" label="Down" placeholder="0 to 1" />
+      </Columns>
+      {space.type === 'desk' && (
+        <>
+          <BlockField floor={floor} control={control} />
+          <Field
+            control={control}
+            name="assignedUserId"
+            as={PersonLookup}
+            label="Assigned to"
+            firstName={space.assignee?.name}
+          />
+        </>
+      )}
+      <Field
+        titled
+        control={control}
+        name="features"
+        as={FeaturePicker}
+        label="Features"
+        types={[space.type]}
+      />
+    </>
+  );
+}
+
+export function OneSpace({ floor, selection, space }) {
+  const save = useEditSpaces(
+    floor,
+    [space],
+    (fields) => ({ changes: changedFields(fields, space) }),
+    { inline: true },
+  );
+  const form = useSpaceForm(space, save);
+  const desks = floor.spaces.filter(({ blockId }) => blockId === space.id);
+  return (
+    <PanelForm
+      form={form}
+      selection={selection}
+      title={spaceTitle(space)}
+      tag={<Tag {...standingOf(space)} />}
+      footer={
+        <SpaceActions floor={floor} spaces={[space]} saving={save.isPending} onSave={form.submit} />
+      }
+    >
+      <SpaceFields floor={floor} space={space} control={form.control} />
+      {desks.length > 0 && (
+        <Button
+          label={`Select its ${counted(desks.length, 'desk')}`}
+          kind="soft"
+          compact
+          onPress={() => selection.choose(desks)}
+        />
+      )}
+    </PanelForm>
+  );
+}
+
+export function NewSpace({ floor, selection, draft }) {
+  const save = useAddSpace(floor, draft, (added) => selection.show([added]));
+  const form = useSpaceForm(draft, save);
+  const noun = SPACE_TYPE[draft.type].label.toLowerCase();
+  return (
+    <PanelForm
+      form={form}
+      selection={selection}
+      title={`New ${noun}`}
+      tag={draft.deskIds && <Tag label={counted(draft.deskIds.length, 'desk')} />}
+      footer={<Button label={`Add ${noun}`} compact busy={save.isPending} onPress={form.submit} />}
+    >
+      <Hint>Click the plan, or drag the blue marker, to say where it stands.</Hint>
+      <SpaceFields floor={floor} space={draft} control={form.control} />
+    </PanelForm>
+  );
+}

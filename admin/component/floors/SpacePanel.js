@@ -1,0 +1,82 @@
+import { NEW_SPACE } from '@hereabouts/domain/layoutRules';
+import { AppText } from '../../../component/common/AppText';
+import { Card } from '../../../component/common/Card';
+import { Chip } from '../../../component/common/Chip';
+import { Row } from '../../../component/common/Layout';
+import { SPACE_TYPE } from '../../../constants/booking';
+import { Columns } from '../common/Columns';
+import { Hint } from '../common/Hint';
+import { tallyOf } from '../sites/spaceCounts';
+import { ManySpaces } from './ManySpaces';
+import { NewSpace, OneSpace } from './OneSpace';
+import { DOT_KINDS, SpaceDot } from './SpaceDot';
+
+const Label = (props) => <AppText variant="eyebrow" color="textMuted" {...props} />;
+
+function NothingChosen({ floor: { spaces }, selection }) {
+  const zones = [...new Set(spaces.flatMap(({ zone }) => zone ?? []))].sort();
+  return (
+    <>
+      <AppText variant="section" role="heading" aria-level={2}>
+        On this floor
+      </AppText>
+      <AppText color="textSoft">
+        {tallyOf(spaces) || 'Nothing yet. Upload the plan, then add a grid of desks.'}
+      </AppText>
+      <Label>Add one</Label>
+      <Row wrap gap={6}>
+        {Object.entries(SPACE_TYPE).map(([type, { label }]) => (
+          <Chip
+            key={type}
+            label={label}
+            aria-label={`New ${label.toLowerCase()}`}
+            icon="add"
+            onPress={() => selection.choose([], { ...NEW_SPACE, type })}
+          />
+        ))}
+      </Row>
+      {zones.length > 0 && (
+        <>
+          <Label>Select a zone</Label>
+          <Row wrap gap={6}>
+            {zones.map((zone) => (
+              <Chip
+                key={zone}
+                label={zone}
+                onPress={() => selection.choose(spaces.filter((space) => space.zone === zone))}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      <Label>On the map</Label>
+      <Columns least={120} gap={8}>
+        {Object.entries(DOT_KINDS).map(([kind, { label }]) => (
+          <Row key={kind} gap={8}>
+            <SpaceDot kind={kind} size={24} />
+            <AppText color="textSoft">{label}</AppText>
+          </Row>
+        ))}
+      </Columns>
+      <Hint>
+        Click a space to edit it. Drag it, or use the arrow keys, to move it. Hold Shift and click,
+        or draw a box, to edit many at once.
+      </Hint>
+    </>
+  );
+}
+
+function Contents(props) {
+  const { draft, spaces } = props.selection;
+  if (draft) return <NewSpace {...props} draft={draft} />;
+  if (spaces.length > 1) return <ManySpaces {...props} spaces={spaces} />;
+  return spaces[0] ? <OneSpace {...props} space={spaces[0]} /> : <NothingChosen {...props} />;
+}
+
+export function SpacePanel(props) {
+  return (
+    <Card>
+      <Contents key={props.selection.version} {...props} />
+    </Card>
+  );
+}
