@@ -1,4 +1,5 @@
 import { isBlock } from './bookingRules.js';
+import { lateRefusal } from './rescues.js';
 import { MINUTE, shift, timeIn } from './time.js';
 import { spaceTitle } from './wording.js';
 
@@ -17,6 +18,8 @@ export function remindersFor(booking) {
     key: [name, id, space.id, +startAt, +checkInClosesAt].join('_'),
     kind: `reminder.${name}`,
     bookingId: id,
+    // The start that "Running late" would move, where it can.
+    lateFrom: lateRefusal(booking) ? null : startAt,
     link: `/bookings/${id}`,
     at,
     ...words,

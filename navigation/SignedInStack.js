@@ -1,5 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLiveSocket } from '../hooks/useLive';
+import { useIncomingNotices } from '../hooks/useNotices';
+import { usePhoneReminders } from '../hooks/useReminders';
 import { STACKED, TABS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -16,13 +19,24 @@ function Tabs() {
   );
 }
 
+// Comes after the navigator, so that a tap which started the app has somewhere to go.
+function KeepInformed() {
+  useLiveSocket();
+  useIncomingNotices();
+  usePhoneReminders();
+  return null;
+}
+
 export function SignedInStack() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      {STACKED.map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {STACKED.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+      <KeepInformed />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { runJob } from './scheduler.js';
 
-// Long enough for a burst of changes to share one run.
+// Long enough for a burst of changes to share one run. A job can set its own `gatherMs`.
 const GATHER_MS = 200;
 
 /**
@@ -15,7 +15,7 @@ export function createPromptJobs(deps, jobs) {
 
   async function runWhileWanted(job) {
     while (wanted.has(job) && !stopped) {
-      await pause(GATHER_MS);
+      await pause(job.gatherMs ?? GATHER_MS);
       wanted.delete(job);
       if (!stopped) await runJob(deps, job);
     }

@@ -7,6 +7,7 @@ import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { Touchable } from '../../component/common/Touchable';
+import { Bell } from '../../component/notices/Bell';
 import { DayEditor } from '../../component/schedule/DayEditor';
 import { WaitingApprovals } from '../../component/timeOff/WaitingApprovals';
 import { ColleaguesIn } from '../../component/today/ColleaguesIn';
@@ -15,6 +16,7 @@ import { StatusHero } from '../../component/today/StatusHero';
 import { SuggestedDesks } from '../../component/today/SuggestedDesks';
 import { TodaysBookings } from '../../component/today/TodaysBookings';
 import { useAccount } from '../../hooks/useAccount';
+import { useLiveToday } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useToday, useTodayDate } from '../../hooks/useToday';
 
@@ -26,6 +28,7 @@ function greetingAt(time) {
 export default function TodayScreen({ navigation }) {
   const account = useAccount();
   const query = useToday({ refetchInterval: MINUTE });
+  useLiveToday(query.data);
   const [editing, setEditing] = useState(null);
   const { timezone } = likelySite(account.sites, { ...account, plan: query.data?.plan });
 
@@ -34,9 +37,12 @@ export default function TodayScreen({ navigation }) {
       eyebrow={longDate(useTodayDate())}
       title={`${greetingAt(timeIn(useNow(), timezone))}, ${firstName(account.user.name)}`}
       actions={
-        <Touchable label="Settings" onPress={() => navigation.navigate('Settings')}>
-          <Avatar person={account.user} />
-        </Touchable>
+        <>
+          <Bell unread={query.data?.unreadNotices} />
+          <Touchable label="Settings" onPress={() => navigation.navigate('Settings')}>
+            <Avatar person={account.user} />
+          </Touchable>
+        </>
       }
     >
       <ScrollBody>

@@ -1,9 +1,10 @@
 import { forgetOldNotices } from '../services/notices/inbox.js';
 import { MAIL_JOB, mailNotices } from '../services/notices/mail.js';
 import { pushNotices } from '../services/notices/push.js';
-import { sendReminders } from '../services/notices/reminders.js';
+import { sendReminders, withdrawReminders } from '../services/notices/reminders.js';
 
 export default [
+  { name: 'withdraw-reminders', cron: '* * * * *', gatherMs: 1000, run: withdrawReminders },
   { name: 'send-reminders', cron: '* * * * *', run: sendReminders },
   {
     name: 'deliver-notices',

@@ -115,6 +115,7 @@ CREATE TABLE "notices" (
 	"link" text,
 	"reminder_key" text,
 	"booking_id" uuid,
+	"late_from" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone,
 	"pushed_at" timestamp (3) with time zone,

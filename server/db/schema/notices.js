@@ -17,9 +17,10 @@ export const notices = pgTable(
     body: text().notNull(),
     // The path in the app that it is about.
     link: text(),
-    // These two are set on a reminder only.
+    // These three are set on a reminder only.
     reminderKey: text(),
     bookingId: uuid(),
+    lateFrom: instant(),
     createdAt: instant().notNull(),
     readAt: instant(),
     pushedAt: instant(),

@@ -1,5 +1,6 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { bookingTopics } from '@hereabouts/domain/liveTopics';
+import { currentReminder } from '@hereabouts/domain/reminders';
 import { bookingLine } from '@hereabouts/domain/wording';
 import { takesPart } from './read.js';
 
@@ -46,6 +47,8 @@ export function announce(tx, event, booking, { reason, audience, previous } = {}
   const { id, orgId, ownerId } = booking;
   tx.log(`booking.${event}`, { orgId, personId: ownerId, targetId: id, summary });
   tx.staleIn(orgId, [booking, previous].filter(Boolean).flatMap(bookingTopics));
+  // Takes a reminder out of the inbox as soon as it has been answered.
+  if (currentReminder(previous ?? booking, tx.now)) tx.runSoon('withdraw-reminders');
   if (tx.quiet) return;
   const body = [`${summary}.`, tx.caller && `By ${tx.caller.name}.`, reason]
     .filter(Boolean)

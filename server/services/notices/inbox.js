@@ -22,9 +22,9 @@ export const countUnread = async ({ db, caller }) =>
   (await selectUnread(db, { userId: caller.id }))[0].unread;
 
 export async function listNotices(ctx, paging) {
-  const { id, kind, title, body, link, createdAt, readAt } = notices;
+  const { id, kind, title, body, link, bookingId, lateFrom, createdAt, readAt } = notices;
   const newestFirst = ctx.db
-    .select({ id, kind, title, body, link, createdAt, readAt })
+    .select({ id, kind, title, body, link, bookingId, lateFrom, createdAt, readAt })
     .from(notices)
     .where(eq(notices.userId, ctx.caller.id))
     .orderBy(desc(createdAt), desc(notices.sequence));

@@ -3,7 +3,7 @@ import { Refusal } from '@hereabouts/domain/refusal';
 import { and, eq, inArray, isNull, lte, sql } from 'drizzle-orm';
 import { notices } from '../../db/schema/notices.js';
 import { users } from '../../db/schema/people.js';
-import { reminderStillHolds } from './reminders.js';
+import { findOutdated } from './reminders.js';
 
 export const MAIL_JOB = 'mail-notices';
 
@@ -55,7 +55,7 @@ function claimDue({ db, clock }) {
 
 /** Gives false when the mail server, and not the address, is at fault. */
 async function deliver(deps, notice) {
-  const wanted = notice.active && (!notice.reminderKey || (await reminderStillHolds(deps, notice)));
+  const wanted = notice.active && (await findOutdated(deps, [notice])).length === 0;
   try {
     if (wanted) await deps.mail.send(compose(notice));
   } catch (error) {

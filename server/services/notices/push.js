@@ -39,10 +39,10 @@ async function pushBatch({ db, now }) {
   const messages = deliveries
     .filter(({ notice, wantsChanges }) => notice.reminderKey || wantsChanges !== false)
     .filter(({ notice }) => now - notice.createdAt < FRESH_FOR)
-    .map(({ notice: { id, kind, title, body, link, bookingId }, device }) => ({
+    .map(({ notice: { id, kind, title, body, link, bookingId, lateFrom }, device }) => ({
       type: 'push',
       room: deviceRoom(device),
-      notice: { id, kind, title: shorten(title), body: shorten(body), link, bookingId },
+      notice: { id, kind, title: shorten(title), body: shorten(body), link, bookingId, lateFrom },
     }));
   await relay(db, messages);
   return waiting.length;

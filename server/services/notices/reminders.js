@@ -46,43 +46,54 @@ async function listCurrent({ db, now }) {
   });
 }
 
-/** Sends the reminders that no phone has scheduled, and takes back those that no longer hold. */
+const selectSent = (db) =>
+  db
+    .select({
+      id: notices.id,
+      userId: notices.userId,
+      bookingId: notices.bookingId,
+      reminderKey: notices.reminderKey,
+    })
+    .from(notices)
+    .where(isNotNull(notices.reminderKey));
+
+/** Sends the reminders that no phone has scheduled, in every organisation. */
 export const sendReminders = (deps) =>
   change(deps, async (tx) => {
     const { db } = tx;
     await db.execute(sql`select pg_advisory_xact_lock(hashtext('hereabouts reminders'))`);
     const current = await listCurrent(tx);
-    const sent = await db
-      .select({ id: notices.id, userId: notices.userId, key: notices.reminderKey })
-      .from(notices)
-      .where(isNotNull(notices.reminderKey));
+    const sent = await selectSent(db);
+    const ownerIds = current.map(({ userId }) => userId);
     const phones = await db
-      .select({ keys: phoneReminders.keys })
+      .select()
       .from(phoneReminders)
-      .where(
-        isAmong(
-          phoneReminders.userId,
-          current.map(({ userId }) => userId),
-        ),
-      );
-
-    const holding = new Set(current.map(({ key }) => key));
-    const outdated = sent.filter(({ key }) => !holding.has(key));
-    await db.delete(notices).where(
-      isAmong(
-        notices.id,
-        outdated.map(({ id }) => id),
-      ),
-    );
-    for (const { userId } of outdated) tx.stale(personTopic(userId));
-
-    const covered = new Set([...sent.map(({ key }) => key), ...phones.flatMap(({ keys }) => keys)]);
+      .where(isAmong(phoneReminders.userId, ownerIds));
+    const covered = new Set([
+      ...sent.map(({ reminderKey }) => reminderKey),
+      ...phones.flatMap(({ keys }) => keys),
+    ]);
     for (const { userId, key, at: _, ...notice } of current) {
       if (!covered.has(key)) tx.notify(userId, { ...notice, reminderKey: key });
     }
   });
 
-export async function reminderStillHolds({ db, clock }, { bookingId, reminderKey }) {
-  const [row] = await selectBookings(db).where(eq(bookings.id, bookingId));
-  return Boolean(row) && currentReminder(presentBooking(row), clock.now())?.key === reminderKey;
+/** Those of these notices that are reminders which the clock or the booking has overtaken. */
+export async function findOutdated({ db, clock }, sent) {
+  const reminders = sent.filter(({ reminderKey }) => reminderKey);
+  if (reminders.length === 0) return [];
+  const ids = reminders.map(({ bookingId }) => bookingId);
+  const rows = await selectBookings(db).where(isAmong(bookings.id, ids));
+  const holding = new Set(
+    rows.map((row) => currentReminder(presentBooking(row), clock.now())?.key),
+  );
+  return reminders.filter(({ reminderKey }) => !holding.has(reminderKey));
 }
+
+export const withdrawReminders = (deps) =>
+  change(deps, async (tx) => {
+    const outdated = await findOutdated(tx, await selectSent(tx.db));
+    const ids = outdated.map(({ id }) => id);
+    await tx.db.delete(notices).where(isAmong(notices.id, ids));
+    for (const { userId } of outdated) tx.stale(personTopic(userId));
+  });
