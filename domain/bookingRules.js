@@ -6,6 +6,8 @@ import { counted, longDate, spaceTitle } from './wording.js';
 export const justTaken = () =>
   new Refusal('just_taken', 'Just taken — pick another', { status: 409 });
 
+export const secondDesk = () => new Refusal('second_desk', 'You already have a desk at that time.');
+
 export const isBlock = (space) => space.type === 'team_block';
 
 export const isActive = (booking, now) =>
@@ -74,7 +76,7 @@ export function spaceRefusal(space, { ownerId, attendeeIds }) {
 export function holdingsRefusal(booking, others) {
   const isDesk = ({ space }) => space.type === 'desk';
   if (isDesk(booking) && others.some((other) => isDesk(other) && overlaps(other, booking))) {
-    return new Refusal('second_desk', 'You already have a desk at that time.');
+    return secondDesk();
   }
   // A team block counts once, against its lead. Its desks count against no one.
   const limit = booking.site.policy.maxActiveBookingsPerUser;

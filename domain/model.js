@@ -41,4 +41,5 @@ export const DEFAULT_PREFERENCE = {
   defaultEnd: '17:00',
   autoCheckIn: false,
   notifyReminders: true,
+  notifyChanges: true,
 };

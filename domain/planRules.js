@@ -21,7 +21,9 @@ export const unplannedDay = (date, preference) => ({
 
 /** A plan that a job filled in always loses to the person's own edit, however old. */
 export const isOutdatedEdit = (editedAt, plan) =>
-  plan.confirmed && plan.origin !== 'job' && new Date(editedAt) < new Date(plan.updatedAt);
+  plan.confirmed &&
+  !['job', 'waitlist'].includes(plan.origin) &&
+  new Date(editedAt) < new Date(plan.updatedAt);
 
 /** Time off covers the whole day: as one request, or as one for each half. */
 export const isOnLeave = ({ timeOff }) => timeOff.length > 1 || timeOff.some(({ half }) => !half);
@@ -90,3 +92,6 @@ export function hoursToBook(plan, { timezone, policy }, now) {
   const latestEnd = shift(range.startAt, policy.maxHours * HOUR);
   return { start, end: latestEnd < range.endAt ? timeIn(latestEnd, timezone) : end };
 }
+
+export const rangeToBook = (plan, site, now) =>
+  rangeOn(plan.date, hoursToBook(plan, site, now), site.timezone);

@@ -30,19 +30,27 @@ function scramble(text, seed = 0) {
   return hash;
 }
 
-/** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
-export function rankSpaces(freeSpaces, taste, count = SUGGESTION_COUNT) {
+function scored(freeSpaces, taste) {
   const seed = scramble(taste.userId);
-  return freeSpaces
-    .map((space) => {
-      const reasons = reasonsFor(space, taste);
-      const score = reasons.reduce((sum, { kind }) => sum + POINTS[kind], 0);
-      return { space, reasons, score, tieBreak: scramble(space.id, seed) };
-    })
-    .sort((one, other) => other.score - one.score || one.tieBreak - other.tieBreak)
+  return freeSpaces.map((space) => {
+    const reasons = reasonsFor(space, taste);
+    const score = reasons.reduce((sum, { kind }) => sum + POINTS[kind], 0);
+    return { space, reasons, score, tieBreak: scramble(space.id, seed) };
+  });
+}
+
+const bestFirst = (one, other) => other.score - one.score || one.tieBreak - other.tieBreak;
+
+/** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
+export const rankSpaces = (freeSpaces, taste, count = SUGGESTION_COUNT) =>
+  scored(freeSpaces, taste)
+    .sort(bestFirst)
     .slice(0, count)
     .map(({ space, score, reasons }) => ({ ...space, score, reasons }));
-}
+
+/** The space that `rankSpaces` puts first, found without sorting. */
+export const bestSpace = (freeSpaces, taste) =>
+  scored(freeSpaces, taste).reduce((best, next) => (bestFirst(next, best) < 0 ? next : best)).space;
 
 /** One hour from the start of the person's day, or from the next half hour once that has passed. */
 function nextSlot({ date, start }, { timezone }, now) {

@@ -19,7 +19,7 @@ export function NoResults({ refusal, site, type, onType, onFilters }) {
       <Placeholder
         icon="calendar-outline"
         tone="warning"
-        title="Too far ahead"
+        title={refusal.code === 'site_closed' ? 'Closed that day' : 'Too far ahead'}
         message={refusal.message}
       />
     );

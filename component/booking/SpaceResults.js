@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
-import { Callout } from '../common/Callout';
 import { ListBody } from '../common/ScreenBody';
 import { SectionTitle } from '../common/Section';
+import { AllTaken } from '../waitlist/AllTaken';
 import { SpaceCard } from './SpaceCard';
-
-const ALL_TAKEN = 'Nothing is free for all of that time. Try other hours or another day.';
 
 const group = (heading, spaces) => (spaces.length > 0 ? [{ id: heading, heading }, ...spaces] : []);
 
@@ -23,7 +21,8 @@ function toRows({ items, suggestions }) {
   ];
 }
 
-export function SpaceResults({ search, header, empty, onPick }) {
+/** With `wanted`, the site and range that were searched, it can offer the waitlist. */
+export function SpaceResults({ search, wanted, header, empty, onPick }) {
   const { data } = search;
   const rows = useMemo(() => (data ? toRows(data) : []), [data]);
   const allTaken = rows.length > 0 && data.freeCount === 0;
@@ -31,7 +30,7 @@ export function SpaceResults({ search, header, empty, onPick }) {
     <ListBody
       query={search}
       items={rows}
-      header={allTaken ? <Callout tone="warning" message={ALL_TAKEN} /> : header}
+      header={allTaken ? <AllTaken results={data} wanted={wanted} /> : header}
       empty={empty}
       getItemType={(row) => (row.heading ? 'heading' : 'space')}
       renderItem={(row) =>

@@ -3,11 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { bookingDraft } from '../../utils/bookingDraft';
 import { SpaceCard } from '../booking/SpaceCard';
 import { Section } from '../common/Section';
+import { WaitlistOffer } from '../waitlist/WaitlistOffer';
 
 const SHOWN = 2;
 
-export function SuggestedDesks({ today: { date, suggestions, suggestedFor } }) {
+export function SuggestedDesks({ today: { date, suggestions, suggestedFor, soldOutSiteId } }) {
   const navigation = useNavigation();
+  if (soldOutSiteId) {
+    return (
+      <Section title={`No desk is free for ${relativeDate(suggestedFor.date, date)}`}>
+        <WaitlistOffer siteId={soldOutSiteId} range={suggestedFor} />
+      </Section>
+    );
+  }
   if (suggestions.length === 0) return null;
   return (
     <Section

@@ -3,11 +3,14 @@ import { BookingCard } from '../booking/BookingCard';
 import { Card } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';
 import { Section } from '../common/Section';
+import { PausedNote } from '../usualWeek/PausedNote';
+import { WaitingCard } from '../waitlist/WaitingCard';
 import { NOTHING_BOOKED } from '../../constants/booking';
 
 export function TodaysBookings({ today }) {
   const navigation = useNavigation();
   const shown = [...today.bookings, today.nextBooking].filter(Boolean);
+  const { waiting = [], usualWeekPaused } = today;
   const seeAll = {
     label: 'See all',
     spoken: 'See all bookings',
@@ -15,10 +18,14 @@ export function TodaysBookings({ today }) {
   };
   return (
     <Section title="Your bookings" link={seeAll}>
+      {usualWeekPaused && <PausedNote />}
       {shown.map((booking) => (
         <BookingCard key={booking.id} booking={booking} />
       ))}
-      {shown.length === 0 && (
+      {waiting.map((entry) => (
+        <WaitingCard key={entry.id} entry={entry} />
+      ))}
+      {shown.length + waiting.length === 0 && (
         <Card label={NOTHING_BOOKED} onPress={() => navigation.navigate('Book')}>
           <InfoRow icon="bookmark-outline" title={NOTHING_BOOKED} chevron />
         </Card>

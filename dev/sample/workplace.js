@@ -24,6 +24,19 @@ export const SINGAPORE = {
   policy: { ...DEFAULT_POLICY, maxDaysAhead: 21, checkInGraceMin: 45 },
 };
 
+export const BOATHOUSE = {
+  id: idFor('The Boathouse'),
+  name: 'The Boathouse',
+  timezone: 'Europe/London',
+  lat: 51.4669,
+  lng: -0.2169,
+  capacity: 3,
+  requiresBooking: false,
+  entryMode: 'none',
+  gateInstructions: 'Three seats in a shared studio. Ask for Larkspur at the front desk.',
+  policy: DEFAULT_POLICY,
+};
+
 const LAYOUT = [
   { site: LONDON, name: 'Floor 3', zones: ['North', 'Quiet'], rooms: ['Wharf', 'Lantern'] },
   { site: LONDON, name: 'Floor 4', zones: ['Studio', 'Terrace'], rooms: ['Skyline', 'Nook'] },
@@ -84,7 +97,7 @@ const roomsOn = ({ name: floorName, rooms: [large, small] }) =>
     ...asFractions(middleOf(at)),
   }));
 
-export const sites = [LONDON, SINGAPORE];
+export const sites = [LONDON, SINGAPORE, BOATHOUSE];
 
 export const floors = LAYOUT.map(({ site, name }) => ({ id: idFor(name), siteId: site.id, name }));
 

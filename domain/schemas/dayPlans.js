@@ -6,19 +6,21 @@ import { date, endAfterStart, id, instant, paging, text, timeOfDay } from './com
 const MAX_DAYS = 366;
 export const MAX_NOTE = 500;
 
-export const dayPlanForm = z
+/** Where and when someone works, on one date or on a weekday of their usual week. */
+export const workDay = z
   .object({
     status: z.enum(PLAN_STATUSES, 'Choose office, remote or off.'),
     siteId: id.nullish(),
     start: timeOfDay,
     end: timeOfDay,
-    note: text(MAX_NOTE).nullish(),
   })
   .check(endAfterStart())
   .refine(({ status, siteId }) => status !== 'office' || siteId, {
     path: ['siteId'],
     error: 'Choose a site.',
   });
+
+export const dayPlanForm = workDay.safeExtend({ note: text(MAX_NOTE).nullish() });
 
 export const dayPlanEdit = dayPlanForm.safeExtend({
   date,

@@ -11,6 +11,7 @@ import { TypeChoice } from '../../component/booking/TypeChoice';
 import { IconButton } from '../../component/common/Button';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
+import { SoldOutOffer } from '../../component/waitlist/AllTaken';
 import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { bookingDraft } from '../../utils/bookingDraft';
@@ -75,11 +76,14 @@ export default function BookScreen({ navigation, route }) {
           {(tall || !onMap) && days}
           {!onMap && types}
           <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
+          {onMap && <SoldOutOffer results={query.data} wanted={search} />}
         </>
       }
     >
       {refusal && <ScrollBody>{nothing}</ScrollBody>}
-      {!refusal && !onMap && <SpaceResults search={query} onPick={pick} empty={nothing} />}
+      {!refusal && !onMap && (
+        <SpaceResults search={query} wanted={search} onPick={pick} empty={nothing} />
+      )}
       {onMap && (
         <SpaceMap
           floors={site.floors}

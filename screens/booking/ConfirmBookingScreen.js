@@ -1,4 +1,4 @@
-import { effectiveStart, takesAttendees } from '@hereabouts/domain/bookingRules';
+import { effectiveStart, isBlock, takesAttendees } from '@hereabouts/domain/bookingRules';
 import { dateIn } from '@hereabouts/domain/time';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -12,6 +12,7 @@ import { Callout } from '../../component/common/Callout';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
+import { WaitlistOffer } from '../../component/waitlist/WaitlistOffer';
 import { useSite } from '../../hooks/useAccount';
 import { useCreateBooking } from '../../hooks/useBookings';
 import { useDraftAttendees } from '../../hooks/useDraftAttendees';
@@ -59,6 +60,9 @@ function Draft({ draft, space, site }) {
   const footer = (
     <>
       <Callout message={create.error?.message} />
+      {create.error?.code === 'site_full' && !isBlock(space) && (
+        <WaitlistOffer siteId={site.id} range={draft} forPlace={space.type !== 'desk'} />
+      )}
       <Button busy={create.isPending || isPending} {...nextStep(create.error ?? {})} />
     </>
   );

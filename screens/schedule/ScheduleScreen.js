@@ -1,5 +1,5 @@
 import { dateSpan } from '@hereabouts/domain/wording';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Chip } from '../../component/common/Chip';
 import { Row, Stack } from '../../component/common/Layout';
 import { Loaded } from '../../component/common/Placeholder';
@@ -8,19 +8,24 @@ import { ScrollBody } from '../../component/common/ScreenBody';
 import { DayCard } from '../../component/schedule/DayCard';
 import { DayEditor } from '../../component/schedule/DayEditor';
 import { WeekPager } from '../../component/schedule/WeekPager';
+import { PausedNote } from '../../component/usualWeek/PausedNote';
+import { WaitingCard } from '../../component/waitlist/WaitingCard';
 import { timeOffLink } from '../../constants/timeOff';
 import { useWeekPlans } from '../../hooks/useDayPlans';
 import { useDeskNeed } from '../../hooks/useDeskNeed';
 import { useShownWeek } from '../../hooks/useShownWeek';
 import { useLeadsOthers, useWaitingCount } from '../../hooks/useTimeOff';
+import { useWaiting } from '../../hooks/useWaitlist';
+import { linkedDate } from '../../utils/linkedDate';
 
-export default function ScheduleScreen({ navigation }) {
-  const week = useShownWeek();
+function Week({ navigation, firstShown }) {
+  const week = useShownWeek(firstShown);
   const [editing, setEditing] = useState(null);
   const plans = useWeekPlans(week.from);
   const { deskFor, needsDesk } = useDeskNeed();
   const approves = useLeadsOthers();
   const waiting = useWaitingCount();
+  const inLine = useWaiting();
 
   return (
     <Screen
@@ -35,6 +40,7 @@ export default function ScheduleScreen({ navigation }) {
             icon="sunny-outline"
             onPress={() => navigation.navigate('TimeOff')}
           />
+          <Chip label="Usual week" icon="repeat" onPress={() => navigation.navigate('UsualWeek')} />
           {approves && (
             <Chip
               label={waiting ? `Approvals ${waiting}` : 'Approvals'}
@@ -44,21 +50,28 @@ export default function ScheduleScreen({ navigation }) {
           )}
           {!week.isCurrent && <Chip label="This week" icon="today-outline" onPress={week.reset} />}
         </Row>
+        <PausedNote />
         <Loaded query={plans}>
           {({ items }) => (
             <Stack gap={8}>
               {items.map((plan) => (
-                <DayCard
-                  key={plan.date}
-                  plan={plan}
-                  desk={deskFor(plan)}
-                  isToday={plan.date === week.today}
-                  onPress={() => setEditing(plan)}
-                  onBook={
-                    needsDesk(plan) && (() => navigation.navigate('Book', { date: plan.date }))
-                  }
-                  onTimeOff={() => navigation.navigate('TimeOff', timeOffLink(plan))}
-                />
+                <Fragment key={plan.date}>
+                  <DayCard
+                    plan={plan}
+                    desk={deskFor(plan)}
+                    isToday={plan.date === week.today}
+                    onPress={() => setEditing(plan)}
+                    onBook={
+                      needsDesk(plan) && (() => navigation.navigate('Book', { date: plan.date }))
+                    }
+                    onTimeOff={() => navigation.navigate('TimeOff', timeOffLink(plan))}
+                  />
+                  {inLine
+                    .filter(({ date }) => date === plan.date)
+                    .map((entry) => (
+                      <WaitingCard key={entry.id} entry={entry} />
+                    ))}
+                </Fragment>
               ))}
             </Stack>
           )}
@@ -67,4 +80,9 @@ export default function ScheduleScreen({ navigation }) {
       {editing && <DayEditor key={editing.date} plan={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
+}
+
+export default function ScheduleScreen({ navigation, route }) {
+  const date = linkedDate(route);
+  return <Week key={date} navigation={navigation} firstShown={date} />;
 }

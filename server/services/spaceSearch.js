@@ -1,5 +1,5 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
-import { rankSpaces } from '@hereabouts/domain/suggestions';
+import { bestSpace, rankSpaces } from '@hereabouts/domain/suggestions';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { listPage } from '../db/paging.js';
@@ -31,23 +31,29 @@ const selectUsed = prepared('spaces_used_before', (db) =>
     .where(and(eq(bookings.ownerId, given('userId')), isNotNull(bookings.checkedInAt))),
 );
 
-/** The best of `candidates` for a person. `plannedSiteId` is their site on that day, if any. */
-export async function suggestSpaces({ db }, person, candidates, { startAt, endAt, plannedSiteId }) {
+async function readTaste({ db }, person, { startAt, endAt, plannedSiteId }) {
   const [neighbours, used] = await Promise.all([
     selectNeighbours(db, { userId: person.id, startAt, endAt }),
     selectUsed(db, { userId: person.id }),
   ]);
-  return rankSpaces(
-    candidates.filter((space) => space.available),
-    {
-      userId: person.id,
-      siteId: plannedSiteId ?? person.preference.defaultSiteId,
-      features: person.preference.deskFeatures,
-      neighbours,
-      usedSpaceIds: new Set(used.map(({ id }) => id)),
-    },
-  );
+  return {
+    userId: person.id,
+    siteId: plannedSiteId ?? person.preference.defaultSiteId,
+    features: person.preference.deskFeatures,
+    neighbours,
+    usedSpaceIds: new Set(used.map(({ id }) => id)),
+  };
 }
+
+/** The best of `candidates` for a person. `day` is a range, and their `plannedSiteId` if any. */
+export const suggestSpaces = async (ctx, person, candidates, day) =>
+  rankSpaces(
+    candidates.filter((space) => space.available),
+    await readTaste(ctx, person, day),
+  );
+
+export const bestSuggestion = async (ctx, person, freeSpaces, day) =>
+  bestSpace(freeSpaces, await readTaste(ctx, person, day));
 
 /** The blocks worth suggesting: those that hold the caller's team, or else the most of it. */
 async function roomyBlocks({ db, orgId, caller }, blocks) {
@@ -58,6 +64,16 @@ async function roomyBlocks({ db, orgId, caller }, blocks) {
   const largest = Math.max(...blocks.map(({ capacity }) => capacity));
   return blocks.filter(({ capacity }) => capacity >= Math.min(teamSize, largest));
 }
+
+/** For a search of one site's desks: whether none is free, on any floor and with any features. */
+async function isSoldOut(ctx, { type, siteId, startAt, endAt }) {
+  if (type !== 'desk' || !siteId) return undefined;
+  const filter = { type, siteIds: [siteId], startAt, endAt };
+  const desks = await listAvailability(ctx, ctx.caller.id, filter);
+  return areAllTaken(desks);
+}
+
+export const areAllTaken = (found) => found.length > 0 && !found.some(({ available }) => available);
 
 export async function searchSpaces(ctx, query) {
   const { caller } = ctx;
@@ -83,6 +99,7 @@ export async function searchSpaces(ctx, query) {
   return {
     ...listPage(found, query),
     freeCount: free.length,
+    soldOut: free.length === 0 ? await isSoldOut(ctx, query) : undefined,
     suggestions: await suggestSpaces(ctx, caller, candidates, {
       ...query,
       plannedSiteId: plannedSite?.id,

@@ -1,22 +1,27 @@
-import { hoursToBook, likelySite } from '@hereabouts/domain/planRules';
+import { likelySite, rangeToBook } from '@hereabouts/domain/planRules';
 import { dayNeedingDesk } from '@hereabouts/domain/suggestions';
-import { rangeOn } from '@hereabouts/domain/time';
+import { addDays } from '@hereabouts/domain/time';
 import { listUpcoming } from './bookings/read.js';
 import { listColleaguesIn } from './colleaguesIn.js';
 import { readComingDays } from './dayPlans/read.js';
+import { countUnread } from './notices/inbox.js';
 import { listAvailability } from './spaces.js';
-import { suggestSpaces } from './spaceSearch.js';
+import { areAllTaken, suggestSpaces } from './spaceSearch.js';
+import { getUsualWeek } from './usualWeek/read.js';
+import { listWaiting } from './waitlist/entries.js';
 
 const DAYS_AHEAD = 7;
 
-async function suggestDesks(ctx, { plans, sites }, bookings, now) {
+async function suggestDesks(ctx, { plans, sites }, bookings, waiting, now) {
   const { caller } = ctx;
-  const days = plans.map((plan) => ({ plan, site: likelySite(sites, { ...caller, plan }) }));
+  const days = plans
+    .filter((plan) => !waiting.some(({ date }) => date === plan.date))
+    .map((plan) => ({ plan, site: likelySite(sites, { ...caller, plan }) }));
   const day = sites.length > 0 && dayNeedingDesk(days, bookings, now);
   if (!day) return { suggestions: [], suggestedFor: null };
 
   const { plan, site } = day;
-  const range = rangeOn(plan.date, hoursToBook(plan, site, now), site.timezone);
+  const range = rangeToBook(plan, site, now);
   const desks = await listAvailability(ctx, caller.id, {
     ...range,
     siteIds: [site.id],
@@ -25,19 +30,24 @@ async function suggestDesks(ctx, { plans, sites }, bookings, now) {
   return {
     suggestions: await suggestSpaces(ctx, caller, desks, { ...range, plannedSiteId: plan.siteId }),
     suggestedFor: { date: plan.date, ...range },
+    // The site at which they plan to be, if every desk there is taken.
+    soldOutSiteId: areAllTaken(desks) ? plan.siteId : null,
   };
 }
 
 /** All that Home shows. */
 export async function getToday(ctx) {
   const now = ctx.clock.now();
-  const [coming, upcoming] = await Promise.all([
+  const [coming, upcoming, waiting, usualWeek, unreadNotices] = await Promise.all([
     readComingDays(ctx, DAYS_AHEAD),
     listUpcoming(ctx, ctx.caller.id),
+    listWaiting(ctx),
+    getUsualWeek(ctx, ctx.caller.id),
+    countUnread(ctx),
   ]);
   const [plan] = coming.plans;
   const [desks, colleagues] = await Promise.all([
-    suggestDesks(ctx, coming, upcoming, now),
+    suggestDesks(ctx, coming, upcoming, waiting, now),
     listColleaguesIn(ctx, coming.sites, plan),
   ]);
   const isToday = (booking) => booking.date === plan.date || booking.checkInOpensAt <= now;
@@ -46,6 +56,9 @@ export async function getToday(ctx) {
     plan,
     bookings: upcoming.filter(isToday),
     nextBooking: upcoming.find((booking) => !isToday(booking)) ?? null,
+    waiting: waiting.filter(({ date }) => date <= addDays(plan.date, 1)),
+    usualWeekPaused: usualWeek.paused,
+    unreadNotices,
     ...desks,
     ...colleagues,
   };

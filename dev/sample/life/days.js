@@ -9,28 +9,33 @@ import {
   shift,
   weekdayOf,
 } from '@hereabouts/domain/time';
+import { usualOn } from '@hereabouts/domain/usualWeek';
 import { and, eq, lte } from 'drizzle-orm';
 import { bookings } from '../../../server/db/schema/bookings.js';
+import { usualWeeks } from '../../../server/db/schema/usualWeek.js';
 import { checkInAsCaller } from '../../../server/services/bookings/checkIn.js';
 import { createBooking } from '../../../server/services/bookings/requests.js';
 import { settleBookings } from '../../../server/services/bookings/settle.js';
 import { readPlans } from '../../../server/services/dayPlans/read.js';
 import { editDayPlan } from '../../../server/services/dayPlans/set.js';
+import { fillUsualWeeks } from '../../../server/services/usualWeek/fill.js';
+import { saveUsualWeek } from '../../../server/services/usualWeek/save.js';
 import { actingAs, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
 import { TEST_LOGINS } from '../logins.js';
 import { chance } from '../stable.js';
+import { USUAL_WEEKS, isTestLogin } from '../usualWeeks.js';
 
 const DAYS_BACK = 6;
 const DAYS_AHEAD = 9;
 
-const isTestLogin = (person) => TEST_LOGINS.some(({ email }) => email === person.email);
-
 function statusOn(person, date) {
   const roll = chance(person.id, date);
   if (isWeekend(date)) return roll < 0.2 ? 'office' : null;
+  const teamIsIn = person.habits.days.includes(weekdayOf(date));
+  if (teamIsIn && isTestLogin(person)) return 'office';
   if (roll > 0.96) return 'off';
-  if (roll < (person.habits.days.includes(weekdayOf(date)) ? 0.85 : 0.25)) return 'office';
+  if (roll < (teamIsIn ? 0.85 : 0.25)) return 'office';
   return roll < 0.88 ? 'remote' : null;
 }
 
@@ -81,6 +86,14 @@ async function turnUp(deps, person, today) {
   }
 }
 
+async function keepUsualWeeks(deps) {
+  for (const [person, week] of USUAL_WEEKS) {
+    const isSet = await deps.db.$count(usualWeeks, eq(usualWeeks.userId, person.id));
+    if (!isSet) await saveUsualWeek(actingAs(deps, person), week).catch(unlessRefused);
+  }
+  await fillUsualWeeks(deps);
+}
+
 /** Fills in the days around today that nobody has planned yet, through the real operations. */
 export default async function liveAroundToday(deps) {
   await Promise.all(
@@ -92,11 +105,14 @@ export default async function liveAroundToday(deps) {
         addDays(today, -DAYS_BACK),
         addDays(today, DAYS_AHEAD),
       );
+      const week = USUAL_WEEKS.get(person);
       for (const plan of plans.filter(({ confirmed }) => !confirmed)) {
+        if (plan.date > today && week && usualOn(week, plan.date)) continue;
         await liveDay(deps, person, plan, today).catch(unlessRefused);
       }
       await turnUp(deps, person, today);
     }),
   );
   await settleBookings(deps);
+  await keepUsualWeeks(deps);
 }

@@ -5,7 +5,7 @@ CREATE TYPE "public"."arrival_method" AS ENUM('geofence', 'gate', 'reception');-
 CREATE TYPE "public"."code_channel" AS ENUM('mail', 'sms');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('employee', 'lead', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."day_half" AS ENUM('morning', 'afternoon');--> statement-breakpoint
-CREATE TYPE "public"."plan_origin" AS ENUM('person', 'job');--> statement-breakpoint
+CREATE TYPE "public"."plan_origin" AS ENUM('person', 'job', 'waitlist');--> statement-breakpoint
 CREATE TYPE "public"."plan_status" AS ENUM('office', 'remote', 'off');--> statement-breakpoint
 CREATE TYPE "public"."time_off_state" AS ENUM('pending', 'approved', 'rejected', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."time_off_type" AS ENUM('vacation', 'sick', 'other');--> statement-breakpoint
@@ -13,6 +13,7 @@ CREATE TYPE "public"."request_state" AS ENUM('open', 'done', 'cancelled');--> st
 CREATE TYPE "public"."service_kind" AS ENUM('form', 'link');--> statement-breakpoint
 CREATE TYPE "public"."service_topic" AS ENUM('general', 'food', 'it', 'parking', 'repairs', 'visitors', 'post', 'travel', 'wellbeing', 'security');--> statement-breakpoint
 CREATE TYPE "public"."sign_on_place" AS ENUM('web_view', 'browser');--> statement-breakpoint
+CREATE TYPE "public"."wait_state" AS ENUM('waiting', 'served', 'left', 'missed');--> statement-breakpoint
 CREATE TYPE "public"."entry_mode" AS ENUM('qr', 'none');--> statement-breakpoint
 CREATE TYPE "public"."space_type" AS ENUM('desk', 'team_block', 'room', 'amenity');--> statement-breakpoint
 CREATE TABLE "activity_log" (
@@ -41,6 +42,7 @@ CREATE TABLE "bookings" (
 	"checked_in_at" timestamp (3) with time zone,
 	"check_in_method" "check_in_method",
 	"source" "booking_source" DEFAULT 'manual' NOT NULL,
+	"origin" "plan_origin" DEFAULT 'person' NOT NULL,
 	"block_booking_id" uuid,
 	"request_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -304,6 +306,39 @@ CREATE TABLE "sign_on_settings" (
 	CONSTRAINT "sign_on_proven_first" CHECK (not "sign_on_settings"."enabled" or "sign_on_settings"."proven_at" is not null)
 );
 --> statement-breakpoint
+CREATE TABLE "declined_days" (
+	"user_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"whole_day" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "declined_days_user_id_date_pk" PRIMARY KEY("user_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "usual_weeks" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"org_id" uuid NOT NULL,
+	"auto_book" boolean NOT NULL,
+	"days" jsonb NOT NULL,
+	"paused" boolean DEFAULT false NOT NULL,
+	"saved_at" timestamp (3) with time zone NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waitlist" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"turn" bigint GENERATED ALWAYS AS IDENTITY (sequence name "waitlist_turn_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"org_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"wants_place" boolean NOT NULL,
+	"wants_desk" boolean NOT NULL,
+	"origin" "plan_origin" NOT NULL,
+	"state" "wait_state" DEFAULT 'waiting' NOT NULL,
+	CONSTRAINT "waitlist_range" CHECK ("waitlist"."start_at" < "waitlist"."end_at")
+);
+--> statement-breakpoint
 CREATE TABLE "booking_policies" (
 	"site_id" uuid PRIMARY KEY NOT NULL,
 	"max_days_ahead" integer DEFAULT 14 NOT NULL,
@@ -412,6 +447,12 @@ ALTER TABLE "sign_in_tokens" ADD CONSTRAINT "sign_in_tokens_user_id_users_id_fk"
 ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_settings_id_sign_on_settings_id_fk" FOREIGN KEY ("settings_id") REFERENCES "public"."sign_on_settings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_on_attempts" ADD CONSTRAINT "sign_on_attempts_trial_by_id_users_id_fk" FOREIGN KEY ("trial_by_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_on_settings" ADD CONSTRAINT "sign_on_settings_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "declined_days" ADD CONSTRAINT "declined_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usual_weeks" ADD CONSTRAINT "usual_weeks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usual_weeks" ADD CONSTRAINT "usual_weeks_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waitlist" ADD CONSTRAINT "waitlist_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_policies" ADD CONSTRAINT "booking_policies_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "floor_plans" ADD CONSTRAINT "floor_plans_floor_id_floors_id_fk" FOREIGN KEY ("floor_id") REFERENCES "public"."floors"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "floors" ADD CONSTRAINT "floors_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -463,6 +504,10 @@ CREATE INDEX "service_requests_queue" ON "service_requests" USING btree ("org_id
 CREATE INDEX "service_requests_mail" ON "service_requests" USING btree ("mail_due_at") WHERE "service_requests"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "services_organisation" ON "services" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_user" ON "sign_in_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "usual_weeks_due" ON "usual_weeks" USING btree ("due_at") WHERE not "usual_weeks"."paused";--> statement-breakpoint
+CREATE UNIQUE INDEX "waitlist_one_a_day" ON "waitlist" USING btree ("user_id","date") WHERE "waitlist"."state" = 'waiting';--> statement-breakpoint
+CREATE INDEX "waitlist_line" ON "waitlist" USING btree ("site_id","date","turn") WHERE "waitlist"."state" = 'waiting';--> statement-breakpoint
+CREATE INDEX "waitlist_history" ON "waitlist" USING btree ("user_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "floor_plans_floor" ON "floor_plans" USING btree ("floor_id");--> statement-breakpoint
 CREATE INDEX "floors_site" ON "floors" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "sites_organisation" ON "sites" USING btree ("org_id");--> statement-breakpoint

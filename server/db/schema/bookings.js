@@ -4,6 +4,7 @@ import { check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-
 import { belongsTo, instant, mayPointTo, primaryId } from '../columns.js';
 import { organisations } from './organisations.js';
 import { users } from './people.js';
+import { planOrigin } from './schedule.js';
 import { sites, spaces } from './workplace.js';
 
 export const bookingState = pgEnum('booking_state', BOOKING_STATES);
@@ -34,6 +35,7 @@ export const bookings = pgTable(
     checkedInAt: instant(),
     checkInMethod: checkInMethod(),
     source: bookingSource().notNull().default('manual'),
+    origin: planOrigin().notNull().default('person'),
     // On each desk of a team block: the lead's booking of the block itself.
     blockBookingId: mayPointTo(() => bookings.id),
     // Tells a retry of the request that made it from another use of its id.

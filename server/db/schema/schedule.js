@@ -23,7 +23,8 @@ import { users } from './people.js';
 import { sites } from './workplace.js';
 
 export const planStatus = pgEnum('plan_status', PLAN_STATUSES);
-export const planOrigin = pgEnum('plan_origin', ['person', 'job']);
+// Who last wrote it. "job" is a usual week, and "waitlist" a turn that the person asked for.
+export const planOrigin = pgEnum('plan_origin', ['person', 'job', 'waitlist']);
 export const timeOffType = pgEnum('time_off_type', TIME_OFF_TYPES);
 export const timeOffState = pgEnum('time_off_state', TIME_OFF_STATES);
 export const dayHalf = pgEnum('day_half', DAY_HALVES);

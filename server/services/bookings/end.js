@@ -5,6 +5,7 @@ import { counted } from '@hereabouts/domain/wording';
 import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
+import { followEndedDesk } from '../waitlist/follow.js';
 import { announce } from './announce.js';
 import { followDesks } from './followDesks.js';
 import { lockHeldDesks, lockOwnBooking } from './read.js';
@@ -33,7 +34,10 @@ export async function endAlone(
     .update(bookings)
     .set(ending)
     .where(and(eq(bookings.id, booking.id), eq(bookings.state, booking.state)));
-  if (rowCount > 0) announce(tx, ending.state, booking, { reason });
+  if (rowCount > 0) {
+    announce(tx, ending.state, booking, { reason });
+    if (booking.space.type === 'desk') await followEndedDesk(tx, booking);
+  }
   return { ...booking, ...ending };
 }
 

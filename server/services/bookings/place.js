@@ -17,10 +17,11 @@ import { users } from '../../db/schema/people.js';
 import { planOfficeDay } from '../dayPlans/forBooking.js';
 import { lockPeople, lockSpaces } from '../locks.js';
 import { holdsSpaceInRange } from '../spaces.js';
+import { followPlacedDesk } from '../waitlist/follow.js';
 import { announce } from './announce.js';
 import { listHeldBy, presentBooking } from './read.js';
 
-const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt'];
+const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt', 'origin'];
 const IDENTITY = ['id', 'orgId', 'ownerId', 'source', 'blockBookingId', 'requestHash', 'createdAt'];
 
 const selectClash = prepared('booking_clash', (db) =>
@@ -77,6 +78,7 @@ export async function placeBooking(tx, request, options = {}) {
     ownerId: owner.id,
     attendeeIds: (request.attendeeIds ?? []).filter((id) => id !== owner.id),
     source: request.source ?? 'manual',
+    origin: options.origin ?? 'person',
     blockBookingId: request.blockBookingId ?? null,
     requestHash: request.requestHash ?? null,
     createdAt: tx.now,
@@ -112,5 +114,6 @@ export async function placeBooking(tx, request, options = {}) {
   const [row] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
   const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
   announce(tx, previous ? 'edited' : 'created', placed, { previous });
+  if (space.type === 'desk') await followPlacedDesk(tx, placed, previous);
   return placed;
 }

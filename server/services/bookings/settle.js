@@ -4,6 +4,8 @@ import { alias } from 'drizzle-orm/pg-core';
 import { bookings, holdsSpace } from '../../db/schema/bookings.js';
 import { bookingPolicies } from '../../db/schema/workplace.js';
 import { change } from '../change.js';
+import { pauseAbsentees } from '../usualWeek/pause.js';
+import { SERVE_WAITLIST } from '../waitlist/entries.js';
 import { announce } from './announce.js';
 import { followDesks } from './followDesks.js';
 import { presentBooking, selectBookings } from './read.js';
@@ -53,14 +55,21 @@ async function settleBatch(tx, { state, isDue, announcement }) {
   for (const booking of rows.map(presentBooking))
     announce(tx, state, booking, announcement(booking));
   await followDesks(tx, rows, state);
-  return rows.length;
+  if (state === 'released' && rows.length > 0) tx.runSoon(SERVE_WAITLIST);
+  return rows;
 }
 
 /** Releases no-shows and completes finished bookings, in every organisation. */
 export async function settleBookings(ctx) {
   for (const move of [RELEASE, COMPLETION]) {
     let settled;
-    do settled = await change(ctx, (tx) => settleBatch(tx, move));
-    while (settled === BATCH);
+    do {
+      settled = await change(ctx, (tx) => settleBatch(tx, move));
+      if (move === RELEASE)
+        await pauseAbsentees(
+          ctx,
+          settled.map(({ ownerId }) => ownerId),
+        );
+    } while (settled.length === BATCH);
   }
 }

@@ -1,3 +1,4 @@
+import { planTopics } from '@hereabouts/domain/liveTopics';
 import {
   dayOff,
   displacedBookings,
@@ -9,7 +10,7 @@ import {
 import { enforce } from '@hereabouts/domain/refusal';
 import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { capitalise, shortDate } from '@hereabouts/domain/wording';
-import { and, count, eq } from 'drizzle-orm';
+import { and, count, eq, isNull } from 'drizzle-orm';
 import { given, givenFields, prepared } from '../../db/prepared.js';
 import { dayPlans } from '../../db/schema/schedule.js';
 import { endBooking, requireConsent } from '../bookings/end.js';
@@ -17,6 +18,8 @@ import { listHeldBy } from '../bookings/read.js';
 import { change } from '../change.js';
 import { lockPeople, lockSiteDay } from '../locks.js';
 import { noteTurnedAway } from '../turnedAway.js';
+import { revisitUsualWeeks } from '../usualWeek/marks.js';
+import { followPlan } from '../waitlist/follow.js';
 import { readPlan } from './read.js';
 
 const countOccupants = prepared('site_occupancy', (db) =>
@@ -44,10 +47,14 @@ const storePlan = prepared('store_plan', (db) => {
     .returning();
 });
 
+export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
+  const [{ occupants }] = await countOccupants(db, { siteId, date });
+  return capacity - occupants;
+}
+
 async function takePlace(tx, person, { siteId, date }) {
   const { capacity } = await lockSiteDay(tx, siteId, date);
-  const [{ occupants }] = await countOccupants(tx.db, { siteId, date });
-  if (occupants < capacity) return;
+  if ((await placesLeftAt(tx, { id: siteId, capacity }, date)) > 0) return;
   noteTurnedAway(tx, { userId: person.id, siteId, date });
   throw siteFull();
 }
@@ -84,12 +91,29 @@ export async function setDayPlan(
     targetId: stored.id,
     summary: `${capitalise(stored.status)} on ${shortDate(stored.date)}`,
   });
-  return { ...stored, confirmed: true, timeOff: plan.timeOff };
+  tx.stale(...planTopics(person.id, plan, stored));
+  const saved = { ...stored, confirmed: true, timeOff: plan.timeOff };
+  await followPlan(tx, plan, saved);
+  return saved;
+}
+
+async function deletePlan(tx, plan) {
+  await tx.db.delete(dayPlans).where(and(eq(dayPlans.id, plan.id), isNull(dayPlans.siteId)));
+  tx.stale(...planTopics(plan.userId, plan));
 }
 
 /** Makes a day that is off, and so holds no place and no booking, unplanned again. */
-export const forgetDayOff = (tx, plan) =>
-  tx.db.delete(dayPlans).where(and(eq(dayPlans.id, plan.id), eq(dayPlans.status, 'off')));
+export async function forgetDayOff(tx, plan) {
+  await deletePlan(tx, plan);
+  await revisitUsualWeeks(tx, plan.userId);
+}
+
+/** Makes a day that a usual week filled unplanned again, giving up its place and its desk. */
+export async function forgetFilledDay(tx, person, plan) {
+  const remote = { status: 'remote', origin: 'job' };
+  if (plan.siteId) await setDayPlan(tx, person, plan, remote, { cancelBookings: true });
+  await deletePlan(tx, plan);
+}
 
 export function editDayPlan(ctx, { date, updatedAt, cancelBookings, note, ...fields }) {
   return change(ctx, async (tx) => {

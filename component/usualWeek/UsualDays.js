@@ -1,0 +1,99 @@
+import { dotted, hoursSpan } from '@hereabouts/domain/wording';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { PLAN_STATUS } from '../../constants/planStatus';
+import { WEEKDAYS, WORKING_WEEKDAYS } from '../../constants/weekdays';
+import { useSite } from '../../hooks/useAccount';
+import { AppText } from '../common/AppText';
+import { ChipGroup } from '../common/Chip';
+import { Icon } from '../common/Icon';
+import { Row, Stack } from '../common/Layout';
+import { MenuCard } from '../common/MenuCard';
+import { Section } from '../common/Section';
+import { Tag } from '../common/Tag';
+import { Touchable } from '../common/Touchable';
+import { UsualDaySheet } from './UsualDaySheet';
+
+const UNPLANNED = { label: 'Unplanned' };
+
+function DayRow({ name, short, day, onPress }) {
+  const site = useSite(day?.status === 'office' && day.siteId);
+  const look = day ? PLAN_STATUS[day.status] : UNPLANNED;
+  const details = day && day.status !== 'off' ? [site?.name, hoursSpan(day)].filter(Boolean) : [];
+  return (
+    <Touchable label={`${name}s: ${dotted(look.label, ...details)}`} onPress={onPress}>
+      <Row gap={8} style={styles.row}>
+        <AppText variant="eyebrow" color="textMuted" style={styles.weekday}>
+          {short}
+        </AppText>
+        <Tag {...look} />
+        <Stack fill gap={0} align="flex-end">
+          {details.map((line) => (
+            <AppText key={line} variant="caption" color="textSoft" numberOfLines={1}>
+              {line}
+            </AppText>
+          ))}
+        </Stack>
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+    </Touchable>
+  );
+}
+
+/** The input for a usual week's days. `defaults` are the site and hours that a new day starts with. */
+export function UsualDays({ value: days, defaults, onChange }) {
+  const [editing, setEditing] = useState(null);
+  const dayOn = (weekday) => days.find((day) => day.weekday === weekday);
+  const inOffice = days.filter(({ status }) => status === 'office').map(({ weekday }) => weekday);
+  const draftOf = (weekday) => ({ weekday, status: 'office', ...defaults, ...dayOn(weekday) });
+
+  function setDay(weekday, day) {
+    onChange([...days.filter((other) => other.weekday !== weekday), ...(day ? [day] : [])]);
+    setEditing(null);
+  }
+
+  function chooseOfficeDays(chosen) {
+    const { weekday } = WEEKDAYS.find(
+      (each) => chosen.includes(each.weekday) !== inOffice.includes(each.weekday),
+    );
+    setDay(weekday, {
+      ...draftOf(weekday),
+      status: chosen.includes(weekday) ? 'office' : 'remote',
+    });
+  }
+
+  return (
+    <Section title="Which days are you in?">
+      <ChipGroup
+        multiple
+        label="Office days"
+        options={WORKING_WEEKDAYS.map(({ weekday, short }) => ({ value: weekday, label: short }))}
+        value={inOffice}
+        onChange={chooseOfficeDays}
+      />
+      <MenuCard>
+        {WEEKDAYS.map((each) => (
+          <DayRow
+            key={each.name}
+            {...each}
+            day={dayOn(each.weekday)}
+            onPress={() => setEditing(each)}
+          />
+        ))}
+      </MenuCard>
+      {editing && (
+        <UsualDaySheet
+          name={editing.name}
+          day={draftOf(editing.weekday)}
+          onDone={(day) => setDay(editing.weekday, day)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { minHeight: theme.target },
+  weekday: { minWidth: 36, flexShrink: 0 },
+}));
