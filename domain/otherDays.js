@@ -1,4 +1,5 @@
-import { holdingsRefusal, lastBookableDate } from './bookingRules.js';
+import { holdingsRefusal, isBlock, lastBookableDate } from './bookingRules.js';
+import { closedLine } from './closures.js';
 import { displacedBookings, isOnLeave, siteFull, takesNewPlace } from './planRules.js';
 import { addDays, dateIn, datesBetween, daysBetween, instantAt, overlaps, timeIn } from './time.js';
 import { halfDayRefusal } from './timeOffRules.js';
@@ -35,13 +36,15 @@ export function rangesLike(booking, site, usualStart, now) {
  * are their active bookings. Booking several days never cancels anything, so that counts too.
  */
 export function dayObstacle(draft, { plan, held, placesLeft }, now) {
+  const closed = closedLine(draft.site, draft.date);
+  if (closed) return { code: 'site_closed', message: closed };
   if (isOnLeave(plan) || halfDayRefusal(draft, plan, now)) {
     return { code: 'day_off', message: 'You have time off' };
   }
   const office = { date: draft.date, status: 'office', siteId: draft.siteId };
   const sameDay = held.filter(({ date }) => date === draft.date);
   // A team block seats its lead too.
-  const seat = draft.space.type === 'team_block' ? { ...draft, space: { type: 'desk' } } : draft;
+  const seat = isBlock(draft.space) ? { ...draft, space: { type: 'desk' } } : draft;
   const own = sameDay.find(
     (other) =>
       (other.spaceId === draft.spaceId && overlaps(other, draft)) ||

@@ -63,7 +63,8 @@ export function OwnerActions({ booking }) {
           <Button
             fill
             label="Change time"
-            kind="soft"
+            kind="quiet"
+            compact
             icon="time-outline"
             needsConnection
             onPress={() => setEditingTime(true)}
@@ -71,7 +72,8 @@ export function OwnerActions({ booking }) {
           <Button
             fill
             label={`Change ${SPACE_TYPE[booking.space.type].label.toLowerCase()}`}
-            kind="soft"
+            kind="quiet"
+            compact
             icon="swap-horizontal"
             needsConnection
             onPress={() => navigation.navigate('MoveBooking', { id: booking.id })}
@@ -81,7 +83,8 @@ export function OwnerActions({ booking }) {
       {phase !== 'missed' && (
         <Button
           label="Book other days"
-          kind="soft"
+          kind="quiet"
+          compact
           icon="copy-outline"
           needsConnection
           onPress={() => navigation.navigate('OtherDays', { id: booking.id })}
@@ -90,6 +93,7 @@ export function OwnerActions({ booking }) {
       <Button
         label={ending.label}
         kind="danger"
+        compact
         needsConnection
         busy={change.isPending}
         onPress={end}

@@ -1,3 +1,4 @@
+import { markerSize } from '@hereabouts/domain/floorMap';
 import { spaceTitle } from '@hereabouts/domain/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -14,7 +15,7 @@ const KINDS = {
   taken: { label: 'Taken', fill: 'border', icon: 'close', ink: 'textSoft' },
 };
 
-const DOT = { least: 6, most: 26, ofSpacing: 0.72 };
+const LARGEST_DOT = 26;
 
 function kindOf(space) {
   if (space.ownBookingId) return 'mine';
@@ -34,7 +35,7 @@ function Dot({ kind, size }) {
 /** `spacing` is the distance to the next marker, which this one must not cover. */
 export const SpaceMarker = memo(function SpaceMarker({ space, spacing, selected, onSelect }) {
   const kind = kindOf(space);
-  const size = Math.round(Math.min(Math.max(spacing * DOT.ofSpacing, DOT.least), DOT.most));
+  const size = markerSize(spacing, LARGEST_DOT);
   return (
     <Touchable
       role="radio"

@@ -42,13 +42,9 @@ export function TeamDayCard({ day, isFirst, onPress }) {
           Best day
         </AppText>
       )}
-      <InfoRow
-        title={title}
-        caption={caption}
-        trailing={<FacePile people={day.inOffice} most={3} size={28} />}
-        chevron={!obstacle}
-      />
+      <InfoRow title={title} caption={caption} chevron={!obstacle} />
       <Row wrap gap={6}>
+        <FacePile people={day.inOffice} most={3} size={28} />
         {reasons.map((reason) => (
           <Tag key={reason.label} {...reason} />
         ))}

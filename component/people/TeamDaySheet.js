@@ -55,8 +55,17 @@ export function TeamDaySheet({ day, site, onClose }) {
         title={counted(attendees.length + 1, 'desk')}
         caption={listed(['You', ...attendees.map(({ name }) => firstName(name))])}
       />
+      {Boolean(day.note) && (
+        <InfoRow
+          icon="person-remove-outline"
+          tone="neutral"
+          title="Not in the block"
+          caption={day.note}
+        />
+      )}
       <AppText variant="caption" color="textSoft">
-        {`It becomes an office day for each of you, and everyone is told. ${day.note}`}
+        It becomes an office day for each of you, and everyone is told. You can change the hours and
+        the people afterwards.
       </AppText>
       <Callout
         tone="warning"

@@ -23,20 +23,26 @@ const bookAll = async (person, bookings) =>
   (await ok(person.post('/bookings/batch', { bookings }))).items;
 
 test('each date in the window shows the same desk, the nearest like it, or what is in the way', async () => {
-  const { ana, ben, cleo, desks, singaporeDesk } = await server.company({ site: { capacity: 2 } });
+  const { ana, ben, cleo, admin, london, desks, singaporeDesk } = await server.company({
+    site: { capacity: 2 },
+  });
   const booking = await ok(ana.book(desks[0], during(TUESDAY)));
   await ok(ben.book(desks[0], during(THURSDAY, '16:00')));
   await ok(ana.post('/time-off', { startDate: FRIDAY, endDate: FRIDAY, type: 'vacation' }));
   await ok(ana.book(desks[4], during(SUNDAY)));
   await ok(ana.book(singaporeDesk, during('2027-01-18', '01:00', '05:00')));
   for (const person of [ben, cleo]) await ok(person.plan('2027-01-19', 'office'));
+  const closure = { startDate: '2027-01-20', endDate: '2027-01-20', reason: 'Rewiring' };
+  await ok(admin.post(`/admin/sites/${london.id}/closures`, closure));
 
   const days = await otherDays(ana, booking);
   assert.equal(days[WEDNESDAY].space.name, 'N-01');
   assert.deepEqual([days[THURSDAY].space.name, days[THURSDAY].lacks], ['N-02', ['Two screens']]);
   assert.deepEqual(
-    [FRIDAY, SUNDAY, '2027-01-18', '2027-01-19'].map((date) => days[date].obstacle.code),
-    ['day_off', 'booked', 'other_site', 'site_full'],
+    [FRIDAY, SUNDAY, '2027-01-18', '2027-01-19', '2027-01-20'].map(
+      (date) => days[date].obstacle.code,
+    ),
+    ['day_off', 'booked', 'other_site', 'site_full', 'site_closed'],
   );
   assert.deepEqual(
     [TUESDAY, '2027-01-26', '2027-01-27'].map((date) => date in days),

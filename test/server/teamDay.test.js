@@ -57,12 +57,14 @@ test("a day books as offered, in place of the lead's own desk once they agree", 
   assert.deepEqual([booked[0].id, items.some((day) => day.date === date)], [made.id, false]);
 });
 
-test('a day cannot be booked when the lead is off or the site has no room for the team', async () => {
+test('a day cannot be booked when the lead is off, or the site is closed or has no room', async () => {
   const company = await withBlock({ site: { capacity: 3 } });
   await ok(company.lead.plan(WEDNESDAY, 'off'));
   await ok(company.cleo.plan(THURSDAY, 'office'));
+  const closure = { startDate: FRIDAY, endDate: FRIDAY, reason: 'Rewiring' };
+  await ok(company.admin.post(`/admin/sites/${company.london.id}/closures`, closure));
   assert.deepEqual(
     (await teamDays(company)).items.map(({ obstacle }) => obstacle?.message),
-    [undefined, undefined, "You're off", 'Only 2 places left'],
+    [undefined, "You're off", 'Only 2 places left'],
   );
 });

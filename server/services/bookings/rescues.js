@@ -3,6 +3,7 @@ import { overRefusal } from '@hereabouts/domain/bookingStates';
 import { nearestLike } from '@hereabouts/domain/nearestLike';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabouts/domain/rescues';
+import { bookingLine } from '@hereabouts/domain/wording';
 import { and, eq, gt } from 'drizzle-orm';
 import { occupiedDesks } from '../../db/schema/deskReports.js';
 import { spaces } from '../../db/schema/workplace.js';
@@ -75,9 +76,13 @@ export const declineBooking = (ctx, id) =>
     if (!booking.attendeeIds.includes(caller.id)) {
       throw new Refusal('not_attendee', "You aren't an attendee of this booking.");
     }
-    const title = `${caller.name} can't make it`;
-    const notify = (userId, notice) => tx.notify(userId, { ...notice, title });
-    await edit({ ...tx, notify }, booking, {
+    tx.notify(booking.ownerId, {
+      kind: 'booking.edited',
+      title: `${caller.name} can't make it`,
+      body: `${bookingLine(booking)}.`,
+      link: `/bookings/${id}`,
+    });
+    await edit({ ...tx, quiet: true }, booking, {
       attendeeIds: booking.attendeeIds.filter((other) => other !== caller.id),
     });
   });

@@ -1,4 +1,5 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
+import { closureOn } from '@hereabouts/domain/closures';
 import { bookableDates } from '@hereabouts/domain/otherDays';
 import { displacedBookings, hoursToBook } from '@hereabouts/domain/planRules';
 import { enforce } from '@hereabouts/domain/refusal';
@@ -61,7 +62,9 @@ export async function listTeamDays(ctx, { siteId }) {
   const booked = held.filter(({ space }) => isBlock(space));
   const dates = bookableDates(site, now, addDays(dateIn(now, site.timezone), 1));
   const days = dates.length > 0 ? await weighDays(ctx, site, teammates, dates, now) : [];
-  const open = days.filter((day) => !booked.some(({ date }) => date === day.date));
+  const open = days.filter(
+    (day) => !closureOn(site, day.date) && !booked.some(({ date }) => date === day.date),
+  );
   const items = rankTeamDays(open, teammates.length).map((day) => present(day, siteId, held));
   return { items, nextCursor: null, booked };
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@hereabouts/domain/refusal';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { spaces } from '../../db/schema/workplace.js';
 
 /** The space that carries a scanned label. */
@@ -7,7 +7,7 @@ export async function findLabelled({ db, orgId }, qrCode) {
   const [space] = await db
     .select({ id: spaces.id, type: spaces.type, name: spaces.name })
     .from(spaces)
-    .where(and(eq(spaces.orgId, orgId), eq(spaces.qrCode, qrCode)));
+    .where(and(eq(spaces.orgId, orgId), eq(spaces.qrCode, qrCode), isNull(spaces.deletedAt)));
   if (!space) throw new Refusal('unknown_code', "That isn't the code of a desk or room here.");
   return space;
 }
