@@ -8,6 +8,7 @@ export const patchPerson = (id, fields) => http.patch(`/admin/people/${id}`, fie
 export const postDeactivation = ({ id, ...body }) =>
   http.post(`/admin/people/${id}/deactivate`, body);
 export const postReactivation = (id) => http.post(`/admin/people/${id}/reactivate`);
+export const deleteSignOnLink = (id) => http.delete(`/admin/people/${id}/sign-on`);
 export const fetchPersonalData = (id) => fetchFile(`/admin/people/${id}/data`);
 export const postDataMail = (id) => http.post(`/admin/people/${id}/data/mail`);
 export const deletePerson = (id) => http.delete(`/admin/people/${id}`);

@@ -53,6 +53,8 @@ export function useDeactivate() {
 
 export const useReactivate = () => useRosterChange(api.postReactivation, { done: 'Reactivated' });
 
+export const useUnlinkSignOn = () => useRosterChange(api.deleteSignOnLink, { done: 'Unlinked' });
+
 export const useDownloadData = ({ id, email }) =>
   useDownload(`${email}.json`, () => api.fetchPersonalData(id));
 

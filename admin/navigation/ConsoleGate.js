@@ -1,6 +1,7 @@
 import { getStateFromPath } from '@react-navigation/native';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { Button } from '../../component/common/Button';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { useSignIn } from '../../context/SignInContext';
@@ -19,10 +20,11 @@ function isAtOpenPage() {
 }
 
 /** Holds the app's own sign-in screens at the size that they were drawn for. */
-function Doorway({ children }) {
+function Doorway({ below, children }) {
   return (
     <View style={styles.ground}>
       <View style={styles.door}>{children}</View>
+      {below}
     </View>
   );
 }
@@ -55,7 +57,9 @@ export function ConsoleGate() {
   if (isAtOpenPage()) return <PageNavigator pages={OPEN_PAGES} />;
   // Sign-in leaves the address alone, so the page that was asked for opens afterwards.
   return (
-    <Doorway>
+    <Doorway
+      below={<Button label="Open reception with a gate key" kind="link" onPress={() => location.assign('/admin/reception')} />}
+    >
       <ThemedNavigation>
         <SignedOutStack forConsole />
       </ThemedNavigation>

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { DAY_HALVES, TIME_OFF_TYPES } from '../model.js';
 import { daysBetween } from '../time.js';
 import { date, paging, text } from './common.js';
+import { tableQuery } from './tables.js';
 
 const MAX_DAYS = 366;
 export const MAX_REASON = 300;
@@ -37,9 +38,9 @@ export const newTimeOff = timeOffForm.safeExtend({ cancelBookings: z.boolean().o
 
 export const timeOffList = z.object({ when: z.enum(['upcoming', 'past']).optional(), ...paging() });
 
-export const approvalList = z.object({
+export const approvalList = tableQuery(['when', 'person'], {
   state: z.enum(['pending', 'decided']).default('pending'),
-  ...paging(),
+  order: z.enum(['asc', 'desc']).optional(),
 });
 
 export const rejection = z.object({ reason: text(MAX_REASON).optional() });

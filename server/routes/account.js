@@ -2,6 +2,7 @@ import { preferenceEdit, profileEdit } from '@hereabouts/domain/schemas/account'
 import { byId } from '@hereabouts/domain/schemas/common';
 import { FileReply } from '../middleware/serveRoutes.js';
 import { editPreference, editProfile, getAccount } from '../services/account.js';
+import { identifyKeyOrMember } from '../services/entry/gateKeys.js';
 import { IMAGE_REPLY } from '../services/images.js';
 import { readPhoto, removePhoto, setPhoto } from '../services/photos.js';
 
@@ -30,7 +31,8 @@ export default [
   },
   {
     route: 'GET /photos/:id',
-    summary: "The photo that a colleague's avatarUrl names",
+    summary: "The photo that a colleague's avatarUrl names; a gate key may fetch it too",
+    access: identifyKeyOrMember,
     params: byId,
     handle: async (ctx, { params }) => new FileReply(await readPhoto(ctx, params.id), IMAGE_REPLY),
   },

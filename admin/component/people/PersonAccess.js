@@ -1,12 +1,35 @@
 import { Section } from '../../../component/common/Section';
 import { useConfirm } from '../../../context/ConfirmContext';
-import { useDeactivate, useReactivate } from '../../hooks/useRoster';
+import { useDeactivate, useReactivate, useUnlinkSignOn } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
 
 const EFFECTS =
   'They are signed out at once, their bookings are cancelled, and time off that awaits them passes to the admins.';
 
-export function PersonAccess({ person: { id, name, active } }) {
+function SignOnLink({ id, name }) {
+  const confirm = useConfirm();
+  const unlink = useUnlinkSignOn();
+  const question = {
+    title: `Unlink ${name}?`,
+    message: 'They are signed out. The next company account to sign in with their address becomes theirs.',
+    confirmLabel: 'Unlink and sign out',
+    danger: true,
+  };
+  return (
+    <ActionCard
+      icon="link-outline"
+      title="Linked to a single sign-on account"
+      caption="Unlink it if your provider has given them a new account and they can't get in."
+      action={{
+        label: 'Unlink',
+        busy: unlink.isPending,
+        onPress: async () => (await confirm(question)) && unlink.mutate(id),
+      }}
+    />
+  );
+}
+
+export function PersonAccess({ person: { id, name, active, signOnLinked } }) {
   const confirm = useConfirm();
   const deactivate = useDeactivate();
   const reactivate = useReactivate();
@@ -49,6 +72,7 @@ export function PersonAccess({ person: { id, name, active } }) {
           }}
         />
       )}
+      {signOnLinked && <SignOnLink id={id} name={name} />}
     </Section>
   );
 }

@@ -1,1 +1,3 @@
-export default [];
+import SettingsPage from '../../screens/settings/SettingsPage';
+
+export default [{ name: 'Settings', path: 'settings', title: 'Settings', icon: 'settings', component: SettingsPage }];

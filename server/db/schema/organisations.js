@@ -1,7 +1,8 @@
+import { CODE_CHANNELS } from '@hereabouts/domain/schemas/organisation';
 import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import { primaryId, textList } from '../columns.js';
 
-export const codeChannel = pgEnum('code_channel', ['mail', 'sms']);
+export const codeChannel = pgEnum('code_channel', CODE_CHANNELS);
 
 export const organisations = pgTable(
   'organisations',

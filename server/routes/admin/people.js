@@ -7,7 +7,7 @@ import {
 } from '@hereabouts/domain/schemas/roster';
 import { FileReply } from '../../middleware/serveRoutes.js';
 import { deactivatePerson, reactivatePerson } from '../../services/admin/people/deactivate.js';
-import { addPerson, editPerson } from '../../services/admin/people/edit.js';
+import { addPerson, editPerson, unlinkSignOn } from '../../services/admin/people/edit.js';
 import { getPerson, listPeople } from '../../services/admin/people/list.js';
 import {
   erasePerson,
@@ -53,6 +53,12 @@ export default [
     summary: 'Let a deactivated person sign in again',
     params: byId,
     handle: (ctx, { params }) => reactivatePerson(ctx, params.id),
+  },
+  {
+    route: 'DELETE /admin/people/:id/sign-on',
+    summary: "Unlink a person's single sign-on account, and sign them out",
+    params: byId,
+    handle: (ctx, { params }) => unlinkSignOn(ctx, params.id),
   },
   {
     route: 'GET /admin/people/:id/data',

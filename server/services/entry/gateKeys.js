@@ -1,4 +1,5 @@
 import { Refusal, forbidden, notFound } from '@hereabouts/domain/refusal';
+import { GATE_KEY_PREFIX } from '@hereabouts/domain/schemas/entry';
 import { MINUTE } from '@hereabouts/domain/time';
 import { and, eq } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
@@ -9,9 +10,6 @@ import { hashSecret, randomSecret } from '../secrets.js';
 import { subscriptionInactive } from '../signIn/admission.js';
 import { identify } from '../signIn/tokens.js';
 import { findSite } from '../sites.js';
-
-// No sign-in token holds a full stop.
-const KEY_PREFIX = 'gate.';
 
 const shownFields = {
   id: gateKeys.id,
@@ -25,7 +23,7 @@ const shownFields = {
 export function createGateKey(ctx, { siteId, name }) {
   return change(ctx, async (tx) => {
     const site = await findSite(tx, siteId);
-    const key = KEY_PREFIX + randomSecret();
+    const key = GATE_KEY_PREFIX + randomSecret();
     const [created] = await tx.db
       .insert(gateKeys)
       .values({ orgId: tx.orgId, siteId, name, keyHash: hashSecret(key), createdAt: tx.now })
@@ -64,11 +62,10 @@ const selectGate = prepared('gate', (db) =>
     .where(eq(gateKeys.keyHash, given('keyHash'))),
 );
 
-/** The context of whoever keeps a gate: it has `gate` for a site's key, `caller` for an admin. */
-export async function identifyGate(deps, bearer) {
-  if (!bearer?.startsWith(KEY_PREFIX)) {
+/** A context with `gate` for a site's key, or `caller` for anyone who is signed in. */
+export async function identifyKeyOrMember(deps, bearer) {
+  if (!bearer?.startsWith(GATE_KEY_PREFIX)) {
     const caller = await identify(deps, bearer);
-    if (caller.role !== 'admin') throw forbidden('This needs a gate key or an admin.');
     return { ...deps, caller, orgId: caller.orgId };
   }
   const [found] = await selectGate(deps.db, { keyHash: hashSecret(bearer) });
@@ -86,4 +83,17 @@ export async function identifyGate(deps, bearer) {
     await deps.db.update(gateKeys).set({ lastUsedAt: now }).where(eq(gateKeys.id, gate.id));
   }
   return { ...deps, gate, orgId: organisation.id };
+}
+
+/** The context of whoever keeps a gate: a site's key or an admin. */
+export async function identifyGate(deps, bearer) {
+  const ctx = await identifyKeyOrMember(deps, bearer);
+  if (!ctx.gate && ctx.caller.role !== 'admin') throw forbidden('This needs a gate key or an admin.');
+  return ctx;
+}
+
+export async function findGuardedSite(ctx, siteId) {
+  const site = await findSite(ctx, siteId);
+  if (ctx.gate && ctx.gate.siteId !== siteId) throw forbidden('This key is for another site.');
+  return site;
 }

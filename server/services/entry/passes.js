@@ -1,13 +1,15 @@
-import { Refusal, forbidden } from '@hereabouts/domain/refusal';
+import { Refusal } from '@hereabouts/domain/refusal';
 import { PASS_LIFE_MS } from '@hereabouts/domain/schemas/entry';
 import { DAY, dateIn, shift } from '@hereabouts/domain/time';
+import { dotted } from '@hereabouts/domain/wording';
 import { lt } from 'drizzle-orm';
 import { entryPasses } from '../../db/schema/entry.js';
 import { change } from '../change.js';
 import { readComingDays, readPlan } from '../dayPlans/read.js';
 import { lockPeople } from '../locks.js';
-import { findSite, listSites } from '../sites.js';
+import { listSites } from '../sites.js';
 import { recordArrival } from './arrivals.js';
+import { findGuardedSite } from './gateKeys.js';
 import { readPass, writePass } from './passToken.js';
 
 const REASONS = {
@@ -36,39 +38,55 @@ export async function issuePass(ctx) {
   return { token, expiresAt, siteId, date };
 }
 
-async function admit(tx, pass, site) {
-  if (pass.expiresAt <= tx.now) return turnAway('expired');
-  const [person] = await lockPeople(tx, [pass.userId]).catch((error) => {
-    // Erased since the pass was made.
-    if (error.code === 'not_found') return [];
-    throw error;
-  });
+/** `pass` is left out when reception has recognised the person instead. */
+async function admit(tx, person, site, pass) {
   if (!person?.active) return turnAway('deactivated');
   const date = dateIn(tx.now, site.timezone);
   if ((await readPlan(tx, person, date)).siteId !== site.id) return turnAway('no_office_plan');
-  const { rowCount } = await tx.db
-    .insert(entryPasses)
-    .values({ ...pass, date })
-    .onConflictDoNothing();
-  if (rowCount === 0) return turnAway('already_used');
-  await recordArrival(tx, person, site, 'gate');
+  if (pass) {
+    const { rowCount } = await tx.db
+      .insert(entryPasses)
+      .values({ ...pass, date })
+      .onConflictDoNothing();
+    if (rowCount === 0) return turnAway('already_used');
+  } else {
+    const summary = `Without a pass, at ${dotted(site.name, tx.gate?.name)}`;
+    tx.log('person.admitted', { personId: person.id, summary });
+  }
+  await recordArrival(tx, person, site, pass ? 'gate' : 'reception');
   return {
     admitted: true,
     person: { id: person.id, name: person.name, avatarUrl: person.avatarUrl },
   };
 }
 
+async function admitByPass(tx, pass, site) {
+  if (pass.expiresAt <= tx.now) return turnAway('expired');
+  const [person] = await lockPeople(tx, [pass.userId]).catch((error) => {
+    // Erased since the pass was made.
+    if (error.code === 'not_found') return [];
+    throw error;
+  });
+  return admit(tx, person, site, pass);
+}
+
+export const admitWithoutPass = (ctx, siteId, userId) =>
+  change(ctx, async (tx) => {
+    const site = await findGuardedSite(tx, siteId);
+    const [person] = await lockPeople(tx, [userId]);
+    return admit(tx, person, site);
+  });
+
 /** Takes the context that `identifyGate` gives. A bad pass is an answer, not an error. */
 export async function verifyPass(ctx, { token, siteId }) {
-  const site = await findSite(ctx, siteId);
-  if (ctx.gate && ctx.gate.siteId !== siteId) throw forbidden('This key is for another site.');
+  const site = await findGuardedSite(ctx, siteId);
   const pass = readPass(ctx, token);
   if (!pass) return turnAway('invalid');
   if (pass.siteId !== siteId) {
     const isOurs = (await listSites(ctx)).some(({ id }) => id === pass.siteId);
     return turnAway(isOurs ? 'wrong_site' : 'invalid');
   }
-  return change(ctx, (tx) => admit(tx, { ...pass, token }, site));
+  return change(ctx, (tx) => admitByPass(tx, { ...pass, token }, site));
 }
 
 export const forgetUsedPasses = ({ db, clock }) =>

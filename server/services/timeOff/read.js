@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { queryPage } from '../../db/paging.js';
 import { users } from '../../db/schema/people.js';
 import { takesDaysOff, timeOff } from '../../db/schema/schedule.js';
+import { alphabetical, matching } from '../../db/tables.js';
 import { readComingDays } from '../dayPlans/read.js';
 import { colleagueFields } from '../people/visible.js';
 import { answersToCaller, findApprovers } from './approvers.js';
@@ -50,12 +51,19 @@ function countTeammatesOff(db) {
 }
 
 /** The requests that wait for the caller, or those that the caller has decided. */
-export async function listApprovals(ctx, { state, ...paging }) {
+export async function listApprovals(ctx, { state, q, sort, order, ...paging }) {
   const { db, caller, orgId } = ctx;
   const pending = state === 'pending';
   const whose = pending
     ? and(eq(timeOff.state, 'pending'), answersToCaller(ctx))
     : eq(timeOff.decidedById, caller.id);
+  // Unless asked otherwise, what waits is listed soonest first and what is decided latest first.
+  const reversed = order ? order === 'desc' : !pending;
+  const name = alphabetical(users.name);
+  const sorts = {
+    when: reversed ? latestFirst : soonestFirst,
+    person: [reversed ? desc(name) : name, ...soonestFirst],
+  };
   const { items, nextCursor } = await queryPage(
     db
       .select({
@@ -66,8 +74,8 @@ export async function listApprovals(ctx, { state, ...paging }) {
       })
       .from(timeOff)
       .innerJoin(users, eq(users.id, timeOff.userId))
-      .where(and(eq(timeOff.orgId, orgId), whose))
-      .orderBy(...(pending ? soonestFirst : latestFirst)),
+      .where(and(eq(timeOff.orgId, orgId), whose, matching(q, users.name)))
+      .orderBy(...sorts[sort]),
     paging,
   );
   return {

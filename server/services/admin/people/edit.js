@@ -19,6 +19,12 @@ async function requireUsableAddress({ db, orgId, caller }, email) {
   if (problem) throw new Refusal('unusable_address', problem, { fields: { email: problem } });
 }
 
+// An admin who does this to themselves keeps the sign-in that they are using.
+const endSignIns = ({ db, caller }, id) =>
+  db
+    .delete(signInTokens)
+    .where(and(eq(signInTokens.userId, id), ne(signInTokens.tokenHash, caller.tokenHash)));
+
 export const addPerson = (ctx, fields) =>
   rosterChange(ctx, async (tx) => {
     if (fields.teamId) await getTeam(tx, fields.teamId);
@@ -44,9 +50,7 @@ export const editPerson = (ctx, id, fields) =>
       await requireUsableAddress(tx, fields.email);
       // Whoever signed in with the old address has not shown that the new one is theirs.
       set.authId = null;
-      await tx.db
-        .delete(signInTokens)
-        .where(and(eq(signInTokens.userId, id), ne(signInTokens.tokenHash, tx.caller.tokenHash)));
+      await endSignIns(tx, id);
     }
     const [after] = await tx.db.update(users).set(set).where(eq(users.id, id)).returning();
     await offerAsLeads(tx, [{ before, after }]);
@@ -62,5 +66,18 @@ export const editPerson = (ctx, id, fields) =>
       personId: id,
       summary: capitalise(listed(changed.map((field) => words[field]))),
     });
+    return getPerson(tx, id);
+  });
+
+/** Their next single sign-on links them afresh, by address. */
+export const unlinkSignOn = (ctx, id) =>
+  rosterChange(ctx, async (tx) => {
+    const [person] = await lockPeople(tx, [id]);
+    if (person.authId) {
+      await tx.db.update(users).set({ authId: null }).where(eq(users.id, id));
+      // The link may have been to somebody else's account.
+      await endSignIns(tx, id);
+      tx.log('person.unlinked', { personId: id, summary: 'Single sign-on unlinked' });
+    }
     return getPerson(tx, id);
   });

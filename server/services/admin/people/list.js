@@ -1,9 +1,11 @@
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, isNotNull, not } from 'drizzle-orm';
 import { teams, users } from '../../../db/schema/people.js';
 import { alphabetical, matching, tablePage } from '../../../db/tables.js';
 
 const { id, name, email, phone, role, teamId, avatarUrl, active } = users;
+
+const signOnLinked = isNotNull(users.authId).as('sign_on_linked');
 
 const BY_NAME = [alphabetical(name), id];
 const SORTS = {
@@ -22,7 +24,7 @@ const SHOWN = {
 
 const selectPeople = ({ db, orgId }, ...conditions) =>
   db
-    .select({ id, name, email, phone, role, teamId, team: teams.name, avatarUrl, active })
+    .select({ id, name, email, phone, role, teamId, team: teams.name, avatarUrl, active, signOnLinked })
     .from(users)
     .leftJoin(teams, eq(teams.id, teamId))
     .where(and(eq(users.orgId, orgId), ...conditions));

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../../../component/common/AppText';
+import { Card } from '../../../component/common/Card';
+import { IconTile } from '../../../component/common/Icon';
+import { Row, Stack } from '../../../component/common/Layout';
+import { figure, percent, sumOf } from './figures';
+
+function Total({ label, value, caption, icon, tone }) {
+  return (
+    <View role="group" aria-label={label} style={styles.total}>
+      <Card gap={4}>
+        <Row align="flex-start">
+          <Stack fill gap={2}>
+            <AppText variant="eyebrow" color="textMuted">{label}</AppText>
+            <AppText variant="title">{value}</AppText>
+          </Stack>
+          <IconTile name={icon} tone={tone} size={38} />
+        </Row>
+        <AppText variant="caption" color="textSoft">{caption}</AppText>
+      </Card>
+    </View>
+  );
+}
+
+export function Totals({ days, noShows }) {
+  const total = (field) => figure(sumOf(days, field));
+  const missed = percent(sumOf(noShows, 'missed'), sumOf(noShows, 'due'));
+  return (
+    <Row wrap gap={14} align="stretch">
+      <Total label="Planned" value={total('planned')} caption="Office days" icon="calendar" tone="action" />
+      <Total label="Attended" value={total('attended')} caption="Arrived or checked in" icon="walk" tone="success" />
+      <Total label="No-show rate" value={missed} caption="Of bookings that came due" icon="alarm" tone="danger" />
+      <Total label="Turned away" value={total('turnedAway')} caption="By a full site" icon="hand-left" tone="warning" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ total: { flexGrow: 1, flexBasis: 210 } });

@@ -1,0 +1,45 @@
+import { gateKeyForm } from '@hereabouts/domain/schemas/entry';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../../../component/common/AppText';
+import { Button } from '../../../component/common/Button';
+import { Callout } from '../../../component/common/Callout';
+import { Card } from '../../../component/common/Card';
+import { Field } from '../../../component/common/Field';
+import { Stack } from '../../../component/common/Layout';
+import { Logo } from '../../../component/common/Logo';
+import { TextBox } from '../../../component/common/TextBox';
+
+export function GateKeyForm({ open }) {
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(gateKeyForm), defaultValues: { key: '' } });
+  const submit = handleSubmit((fields) => open.mutate(fields));
+  return (
+    <ScrollView role="main" style={styles.ground}>
+      <Stack style={styles.column}>
+        <Card>
+          <Stack gap={16} style={styles.form}>
+            <Logo size={52} />
+            <AppText variant="title" role="heading">
+              Open reception
+            </AppText>
+            <AppText variant="lead" color="textSoft">
+              Paste the gate key for your site. A workplace admin makes one on the page of that site.
+            </AppText>
+            <Field titled control={control} name="key" as={TextBox} label="Gate key" icon="key-outline" autoComplete="off" autoFocus secureTextEntry onSubmitEditing={submit} />
+            <Callout message={open.error?.message} />
+            <Button label="Open reception" busy={open.isPending} onPress={submit} />
+          </Stack>
+        </Card>
+        <Button label="Sign in as an admin" kind="link" onPress={() => location.assign('/admin')} />
+      </Stack>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  ground: { backgroundColor: theme.colors.background },
+  column: { width: '100%', maxWidth: 472, alignSelf: 'center', padding: theme.gutter, paddingTop: 120 },
+  form: { padding: 12 },
+}));

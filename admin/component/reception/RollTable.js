@@ -1,0 +1,50 @@
+import { Avatar } from '../../../component/common/Avatar';
+import { Button } from '../../../component/common/Button';
+import { ChipGroup } from '../../../component/common/Chip';
+import { Tag } from '../../../component/common/Tag';
+import { DataTable } from '../common/DataTable';
+import { TwoLines } from '../common/TwoLines';
+import { arrivalOf, expectedHours, howKnown } from './arrivalWords';
+
+const LISTS = { all: 'Everyone', awaited: 'Not yet in', arrived: 'Arrived' };
+
+const columnsFor = ({ timezone }, onAdmit) => [
+  {
+    title: 'Person',
+    sort: 'name',
+    flex: 2.2,
+    cell: (entry) => <TwoLines leading={<Avatar person={entry} />} title={entry.name} caption={entry.team} />,
+  },
+  { title: 'Expected', width: 130, cell: expectedHours },
+  { title: 'Arrival', sort: 'arrival', width: 130, cell: (entry) => <Tag {...arrivalOf(entry, timezone)} /> },
+  { title: 'How we know', flex: 2.2, cell: howKnown },
+  {
+    title: 'Actions',
+    untitled: true,
+    width: 100,
+    cell: ({ id, name, start }) =>
+      start && <Button label="Admit" spoken={`Admit ${name}`} kind="soft" compact onPress={() => onAdmit(id)} />,
+  },
+];
+
+export function RollTable({ site, table, onAdmit }) {
+  const counts = table.query.data?.counts;
+  const lists = Object.entries(LISTS).map(([value, label]) => ({
+    value,
+    label: counts ? `${label} ${counts[value]}` : label,
+  }));
+  return (
+    <DataTable
+      table={table}
+      label="Expected today"
+      columns={columnsFor(site, onAdmit)}
+      search="No pass? Look up their name"
+      filters={<ChipGroup label="Show" options={lists} value={table.filters.show} onChange={(show) => table.filter({ show })} />}
+      empty={{
+        icon: 'people-outline',
+        title: 'Nobody is expected today',
+        message: 'People who plan an office day here are listed as soon as they do.',
+      }}
+    />
+  );
+}

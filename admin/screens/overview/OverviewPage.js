@@ -1,0 +1,82 @@
+import { addDays, dateIn } from '@hereabouts/domain/time';
+import { StyleSheet } from 'react-native-unistyles';
+import { ChipGroup } from '../../../component/common/Chip';
+import { Row, Stack } from '../../../component/common/Layout';
+import { Loaded, Placeholder } from '../../../component/common/Placeholder';
+import { useAccount } from '../../../hooks/useAccount';
+import { useNow } from '../../../hooks/useNow';
+import { NamedFilter } from '../../component/common/NamedFilter';
+import { Page } from '../../component/common/Page';
+import { Checklist } from '../../component/overview/Checklist';
+import { DaysCard } from '../../component/overview/DaysCard';
+import { DeskUse, NoShows } from '../../component/overview/SpaceUse';
+import { Totals } from '../../component/overview/Totals';
+import { useOverview } from '../../hooks/useOrganisation';
+
+const SPANS = ['7', '30', '90'];
+const ATTENDANCE = [
+  { field: 'planned', label: 'Planned', hollow: true },
+  { field: 'attended', label: 'Attended' },
+];
+const TURNED_AWAY = [{ field: 'turnedAway', label: 'Turned away', tone: 'warning' }];
+
+function Charts({ params = {}, setParams }) {
+  const { sites } = useAccount();
+  const site = sites.find(({ id }) => id === params.siteId);
+  const span = SPANS.find((days) => days === params.days) ?? SPANS[0];
+  const now = useNow();
+  // Each site keeps its own calendar, and the one that is furthest ahead must show its today.
+  const to = (site ? [site] : sites).map(({ timezone }) => dateIn(now, timezone)).sort().at(-1);
+  const query = useOverview({ from: addDays(to, 1 - span), to, siteId: site?.id });
+  return (
+    <>
+      <Row wrap justify="space-between">
+        <ChipGroup
+          label="Period"
+          options={SPANS.map((value) => ({ value, label: `Last ${value} days` }))}
+          value={span}
+          onChange={(days) => setParams({ days })}
+        />
+        {sites.length > 1 && (
+          <NamedFilter table={{ filters: { siteId: site?.id }, filter: setParams }} name="siteId" label="Site" all="All sites" rows={sites} />
+        )}
+      </Row>
+      <Loaded query={query}>
+        {({ days, floors, noShows }) => (
+          <Stack gap={14} aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
+            <Totals days={days} noShows={noShows} />
+            <DaysCard title="Planned and attended" days={days} series={ATTENDANCE} height={240} empty="Nobody planned an office day on these days." />
+            <Row wrap gap={14} align="flex-start">
+              <Stack style={styles.half}>
+                <DeskUse floors={floors} />
+              </Stack>
+              <Stack gap={14} style={styles.half}>
+                <NoShows noShows={noShows} />
+                <DaysCard title="Turned away by a full site" days={days} series={TURNED_AWAY} height={170} empty="Everyone who wanted a place got one." />
+              </Stack>
+            </Row>
+          </Stack>
+        )}
+      </Loaded>
+    </>
+  );
+}
+
+export default function OverviewPage({ route, navigation }) {
+  const { organisation, sites } = useAccount();
+  return (
+    <Page eyebrow={organisation.name} title="Overview">
+      <Checklist />
+      {sites.length > 0 ? (
+        <Charts params={route.params} setParams={navigation.setParams} />
+      ) : (
+        <Placeholder icon="stats-chart-outline" title="Nothing to chart yet" message="Attendance and desk use show here once you have a site." />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
+  outdated: { opacity: 0.5 },
+});
