@@ -4,7 +4,7 @@ import { useChange } from '../../hooks/useChange';
 import { useBrowserSignOn } from '../../hooks/useSignInSteps';
 import * as api from '../api/organisationApi';
 
-// New credentials unlink everyone, and a trial links the admin.
+// New credentials unlink everyone.
 const stale = ['signOn', 'roster'];
 
 export const useSignOnSettings = () => useQuery({ queryKey: ['signOn'], queryFn: api.fetchSignOn });
@@ -14,7 +14,8 @@ export const useSaveSignOn = (onDone) =>
 
 export const useSwitchSignOn = () => useChange(api.patchSignOn, { stale, done: 'Saved' });
 
-export const useRemoveSignOn = () => useChange(api.deleteSignOn, { stale, done: 'Provider removed' });
+export const useRemoveSignOn = () =>
+  useChange(api.deleteSignOn, { stale, done: 'Provider removed' });
 
 /** The page leaves for the provider, and finishes the trial when it has loaded again. */
 export function useSignOnTrial() {

@@ -10,14 +10,18 @@ function Total({ label, value, caption, icon, tone }) {
   return (
     <View role="group" aria-label={label} style={styles.total}>
       <Card gap={4}>
-        <Row align="flex-start">
+        <Row gap={2} align="flex-start">
           <Stack fill gap={2}>
-            <AppText variant="eyebrow" color="textMuted">{label}</AppText>
+            <AppText variant="eyebrow" color="textMuted">
+              {label}
+            </AppText>
             <AppText variant="title">{value}</AppText>
           </Stack>
-          <IconTile name={icon} tone={tone} size={38} />
+          <IconTile name={icon} tone={tone} size={32} />
         </Row>
-        <AppText variant="caption" color="textSoft">{caption}</AppText>
+        <AppText variant="caption" color="textSoft">
+          {caption}
+        </AppText>
       </Card>
     </View>
   );
@@ -28,12 +32,36 @@ export function Totals({ days, noShows }) {
   const missed = percent(sumOf(noShows, 'missed'), sumOf(noShows, 'due'));
   return (
     <Row wrap gap={14} align="stretch">
-      <Total label="Planned" value={total('planned')} caption="Office days" icon="calendar" tone="action" />
-      <Total label="Attended" value={total('attended')} caption="Arrived or checked in" icon="walk" tone="success" />
-      <Total label="No-show rate" value={missed} caption="Of bookings that came due" icon="alarm" tone="danger" />
-      <Total label="Turned away" value={total('turnedAway')} caption="By a full site" icon="hand-left" tone="warning" />
+      <Total
+        label="Planned"
+        value={total('planned')}
+        caption="Office days"
+        icon="calendar"
+        tone="action"
+      />
+      <Total
+        label="Attended"
+        value={total('attended')}
+        caption="Arrived or checked in"
+        icon="walk"
+        tone="success"
+      />
+      <Total
+        label="No-show rate"
+        value={missed}
+        caption="Of due bookings"
+        icon="alarm"
+        tone="danger"
+      />
+      <Total
+        label="Turned away"
+        value={total('turnedAway')}
+        caption="By a full site"
+        icon="hand-left"
+        tone="warning"
+      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ total: { flexGrow: 1, flexBasis: 210 } });
+const styles = StyleSheet.create({ total: { flexGrow: 1, flexBasis: 170 } });

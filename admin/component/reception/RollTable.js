@@ -12,18 +12,33 @@ const columnsFor = ({ timezone }, onAdmit) => [
   {
     title: 'Person',
     sort: 'name',
-    flex: 2.2,
-    cell: (entry) => <TwoLines leading={<Avatar person={entry} />} title={entry.name} caption={entry.team} />,
+    flex: 1.8,
+    cell: (entry) => (
+      <TwoLines leading={<Avatar person={entry} />} title={entry.name} caption={entry.team} />
+    ),
   },
   { title: 'Expected', width: 130, cell: expectedHours },
-  { title: 'Arrival', sort: 'arrival', width: 130, cell: (entry) => <Tag {...arrivalOf(entry, timezone)} /> },
-  { title: 'How we know', flex: 2.2, cell: howKnown },
+  {
+    title: 'Arrival',
+    sort: 'arrival',
+    width: 130,
+    cell: (entry) => <Tag {...arrivalOf(entry, timezone)} />,
+  },
+  { title: 'How we know', flex: 1.8, cell: howKnown },
   {
     title: 'Actions',
     untitled: true,
     width: 100,
     cell: ({ id, name, start }) =>
-      start && <Button label="Admit" spoken={`Admit ${name}`} kind="soft" compact onPress={() => onAdmit(id)} />,
+      start && (
+        <Button
+          label="Admit"
+          spoken={`Admit ${name}`}
+          kind="soft"
+          compact
+          onPress={() => onAdmit(id)}
+        />
+      ),
   },
 ];
 
@@ -39,7 +54,14 @@ export function RollTable({ site, table, onAdmit }) {
       label="Expected today"
       columns={columnsFor(site, onAdmit)}
       search="No pass? Look up their name"
-      filters={<ChipGroup label="Show" options={lists} value={table.filters.show} onChange={(show) => table.filter({ show })} />}
+      filters={
+        <ChipGroup
+          label="Show"
+          options={lists}
+          value={table.filters.show}
+          onChange={(show) => table.filter({ show })}
+        />
+      }
       empty={{
         icon: 'people-outline',
         title: 'Nobody is expected today',

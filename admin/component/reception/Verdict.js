@@ -13,7 +13,8 @@ const READY = {
 
 function lookOf({ isPending, error, data }) {
   if (isPending) return { tone: 'neutral', icon: 'hourglass-outline', word: 'Checking' };
-  if (error) return { tone: 'warning', icon: 'warning', word: 'Not checked', message: error.message };
+  if (error)
+    return { tone: 'warning', icon: 'warning', word: 'Not checked', message: error.message };
   if (!data) return READY;
   return data.admitted
     ? { tone: 'success', icon: 'checkmark-circle', word: 'Admit', person: data.person }
@@ -24,7 +25,14 @@ function lookOf({ isPending, error, data }) {
 export function Verdict({ admission }) {
   const { tone, icon, word, message, person } = lookOf(admission);
   return (
-    <Stack role="status" aria-label="Result" aria-live="assertive" align="center" gap={14} style={styles.panel(tone)}>
+    <Stack
+      role="status"
+      aria-label="Result"
+      aria-live="assertive"
+      align="center"
+      gap={14}
+      style={styles.panel(tone)}
+    >
       <Row wrap gap={14} justify="center">
         <Icon name={icon} size={68} color={tone} />
         <AppText variant="display" color={tone} centred style={styles.word}>
@@ -33,7 +41,7 @@ export function Verdict({ admission }) {
       </Row>
       {person && (
         <Row gap={16} style={styles.person}>
-          <Avatar person={person} size={96} />
+          <Avatar person={person} size={84} />
           <AppText variant="title" numberOfLines={2} style={styles.name}>
             {person.name}
           </AppText>
@@ -54,8 +62,8 @@ const styles = StyleSheet.create((theme) => ({
     flexShrink: 1,
     flexBasis: 420,
     justifyContent: 'center',
-    minHeight: 260,
-    padding: 24,
+    minHeight: 208,
+    padding: 16,
     borderWidth: 3,
     borderColor: tone === 'neutral' ? 'transparent' : theme.colors[tone],
     borderRadius: theme.radius.hero,

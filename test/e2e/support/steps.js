@@ -8,6 +8,8 @@ export const checkbox = named('checkbox');
 export const heading = named('heading');
 export const dialog = named('dialog');
 export const link = named('link');
+export const toggle = named('switch');
+export const verdict = (page) => named('status')(page, 'Result');
 export const tableRow = (scope, words) => scope.getByRole('row').filter({ hasText: words });
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
