@@ -78,6 +78,7 @@ function planImport(bytes, known, personIds) {
     const block = given.block && joining(given.block);
     const before = existing.get(key);
     const base = before ?? implied.get(key) ?? freshSpace({ type: given.type ?? 'desk' });
+    implied.delete(key);
     const after = {
       ...base,
       ...given,
