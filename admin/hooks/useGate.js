@@ -37,7 +37,12 @@ export function useGateKey() {
 }
 
 export const useGate = () =>
-  useQuery({ queryKey: ['gate'], queryFn: api.fetchGate, staleTime: 0, refetchInterval: ROLL_REFRESH_MS });
+  useQuery({
+    queryKey: ['gate'],
+    queryFn: api.fetchGate,
+    staleTime: 0,
+    refetchInterval: ROLL_REFRESH_MS,
+  });
 
 export function useRollTable(siteId) {
   const table = useTable(['gate', 'roll', siteId], (view) => api.fetchRollPage(siteId, view), {

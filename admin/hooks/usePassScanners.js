@@ -33,6 +33,9 @@ export function useOncePerShowing(onCode) {
   return (code) => {
     if (!inView.current.has(code)) onCode(code);
     clearTimeout(inView.current.get(code));
-    inView.current.set(code, setTimeout(() => inView.current.delete(code), HELD_UP_MS));
+    inView.current.set(
+      code,
+      setTimeout(() => inView.current.delete(code), HELD_UP_MS),
+    );
   };
 }

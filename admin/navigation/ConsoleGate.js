@@ -58,7 +58,13 @@ export function ConsoleGate() {
   // Sign-in leaves the address alone, so the page that was asked for opens afterwards.
   return (
     <Doorway
-      below={<Button label="Open reception with a gate key" kind="link" onPress={() => location.assign('/admin/reception')} />}
+      below={
+        <Button
+          label="Open reception with a gate key"
+          kind="link"
+          onPress={() => location.assign('/admin/reception')}
+        />
+      }
     >
       <ThemedNavigation>
         <SignedOutStack forConsole />

@@ -22,7 +22,9 @@ export const GATE_KEY_PREFIX = 'gate.';
 
 const BAD_KEY = `Paste the whole key. It starts with "${GATE_KEY_PREFIX}"`;
 export const gateKeyForm = z.object({
-  key: text(200).startsWith(GATE_KEY_PREFIX, BAD_KEY).regex(/^[\w.-]*$/, BAD_KEY),
+  key: text(200)
+    .startsWith(GATE_KEY_PREFIX, BAD_KEY)
+    .regex(/^[\w.-]*$/, BAD_KEY),
 });
 
 export const rollQuery = tableQuery(['name', 'arrival'], {

@@ -8,8 +8,7 @@ export const CODE_CHANNELS = ['mail', 'sms'];
 const MAX_OVERVIEW_DAYS = 92;
 const BAD_HISTORY = 'Keep history for 30 days to 10 years, or for ever.';
 
-export const organisationDetails = z.object({ name,
-  timezone });
+export const organisationDetails = z.object({ name, timezone });
 
 export const settingsEdit = organisationDetails
   .extend({

@@ -16,7 +16,9 @@ const MIRROR = {
 function readFrame(video, canvas) {
   if (video.readyState < video.HAVE_CURRENT_DATA) return undefined;
   const { videoWidth: width, videoHeight: height } = video;
-  const drawing = Object.assign(canvas, { width, height }).getContext('2d', { willReadFrequently: true });
+  const drawing = Object.assign(canvas, { width, height }).getContext('2d', {
+    willReadFrequently: true,
+  });
   drawing.drawImage(video, 0, 0);
   const { data } = drawing.getImageData(0, 0, width, height);
   return jsQR(data, width, height, { inversionAttempts: 'dontInvert' })?.data;
@@ -48,7 +50,9 @@ function Picture({ onCode, onFailure }) {
       opened.then((stream) => stream?.getTracks().forEach((track) => track.stop()));
     };
   }, []);
-  return <video ref={video} aria-label="Webcam picture" style={MIRROR} autoPlay muted playsInline />;
+  return (
+    <video ref={video} aria-label="Webcam picture" style={MIRROR} autoPlay muted playsInline />
+  );
 }
 
 /** A webcam, with the same interface as the phone's camera. */

@@ -6,14 +6,18 @@ import { frontDesk } from '../support/gate.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
 const server = await serverPerFile();
-const overview = (admin, query) => admin.get('/admin/overview', { from: MONDAY, to: WEDNESDAY, ...query });
+const overview = (admin, query) =>
+  admin.get('/admin/overview', { from: MONDAY, to: WEDNESDAY, ...query });
 const daily = ({ days }, field) => days.map((day) => day[field]);
 
 test("the overview totals attendance, use and no-shows, without a block's own record or any name", async () => {
   const company = await server.company({ withBlock: true });
   const { ana, ben, cleo, lead, admin, london, singapore, desks, block } = company;
   const checkIn = (person, { id }) => ok(person.post(`/bookings/${id}/check-in`, {}));
-  await checkIn(lead, await ok(lead.book(block, during(TUESDAY, '08:00'), { attendeeIds: [ben.id] })));
+  await checkIn(
+    lead,
+    await ok(lead.book(block, during(TUESDAY, '08:00'), { attendeeIds: [ben.id] })),
+  );
   await ok(ana.book(desks[4], during(TUESDAY, '08:00')));
   await ok(admin.post('/gate/verify', { ...(await ok(ana.get('/pass'))), siteId: london.id }));
   const cancelled = await ok(cleo.book(desks[5], during(TUESDAY)));
@@ -35,17 +39,25 @@ test("the overview totals attendance, use and no-shows, without a block's own re
   ]);
   const sent = JSON.stringify(totals);
   assert.ok(company.users.every(({ id, name }) => !sent.includes(id) && !sent.includes(name)));
-  assert.deepEqual(daily(await ok(overview(admin, { siteId: singapore.id })), 'planned'), [0, 0, 0]);
+  assert.deepEqual(
+    daily(await ok(overview(admin, { siteId: singapore.id })), 'planned'),
+    [0, 0, 0],
+  );
   assert.equal((await ok(overview(admin))).floors.length, 2);
 });
 
 test('a full site counts each person whom it turns away once a day, however they ask', async () => {
-  const { ana, ben, admin, crowd, desks } = await server.company({ site: { capacity: 1 }, crowd: 20 });
+  const { ana, ben, admin, crowd, desks } = await server.company({
+    site: { capacity: 1 },
+    crowd: 20,
+  });
   for (const date of [TUESDAY, WEDNESDAY]) await ok(ana.plan(date, 'office'));
   await refused(ben.book(desks[0], during(TUESDAY)), 409, 'site_full');
   await refused(ben.plan(TUESDAY, 'office'), 409, 'site_full');
   await Promise.all(
-    [ben, ...crowd, ...crowd].map((person) => refused(person.plan(WEDNESDAY, 'office'), 409, 'site_full')),
+    [ben, ...crowd, ...crowd].map((person) =>
+      refused(person.plan(WEDNESDAY, 'office'), 409, 'site_full'),
+    ),
   );
   const totals = await ok(overview(admin));
   assert.deepEqual(daily(totals, 'turnedAway'), [0, 1, 21]);
@@ -63,7 +75,9 @@ test('the checklist follows the data, and can be hidden', async () => {
   const company = await server.company();
   const { ana, admin, desks } = company;
   const left = async () =>
-    Object.entries((await ok(admin.get('/admin/checklist'))).done).flatMap(([step, done]) => (done ? [] : step));
+    Object.entries((await ok(admin.get('/admin/checklist'))).done).flatMap(([step, done]) =>
+      done ? [] : step,
+    );
   assert.deepEqual(await left(), ['floorPlan', 'gateKey', 'booking']);
   await frontDesk(server, company);
   await ok(ana.book(desks[0], during(TUESDAY)));

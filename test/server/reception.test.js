@@ -85,7 +85,10 @@ test('reception admits an expected person by name, which checks in their desk an
   assert.equal((await admit(ana)).person.name, 'Ana Silva');
   assert.equal(await ana.stateOf(booking), 'checked_in');
   const { items } = await ok(desk.get(`/gate/sites/${london.id}/roll`));
-  assert.deepEqual(items.map(({ knownBy }) => knownBy), [['reception']]);
+  assert.deepEqual(
+    items.map(({ knownBy }) => knownBy),
+    [['reception']],
+  );
   const [entry] = (await ok(admin.get('/admin/activity', { q: 'without a pass' }))).items;
   assert.deepEqual(
     [entry.personName, entry.summary],

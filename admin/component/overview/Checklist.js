@@ -12,12 +12,50 @@ function stepsFor(sites) {
   const toSite = sites[0] ? { to: 'Site', params: { id: sites[0].id } } : { to: 'Sites' };
   const toFloor = floor ? { to: 'Floor', params: { id: floor.id } } : toSite;
   return [
-    { key: 'site', icon: 'business', title: 'Add a site', caption: 'Its name, its time zone and how many people it holds.', link: { to: 'Sites' } },
-    { key: 'floorPlan', icon: 'map', title: 'Upload a floor plan', caption: 'Add a floor to the site, with a PNG or JPEG of its plan.', link: toFloor, optional: true },
-    { key: 'desks', icon: 'grid', title: 'Place desks', caption: 'Add a whole grid in one step, then print their QR labels.', link: toFloor },
-    { key: 'people', icon: 'people', title: 'Bring in your people', caption: 'Import a spreadsheet of names and addresses, or add them one by one.', link: { to: 'People' } },
-    { key: 'gateKey', icon: 'key', title: 'Give reception a gate key', caption: 'It lets a receptionist or a turnstile check entry passes.', link: toSite, optional: true },
-    { key: 'booking', icon: 'bookmark', title: 'Get a first booking', caption: 'Ask a colleague to sign in to the app with their work address.', link: { to: 'Bookings' } },
+    {
+      key: 'site',
+      icon: 'business',
+      title: 'Add a site',
+      caption: 'Its name, its time zone and how many people it holds.',
+      link: { to: 'Sites' },
+    },
+    {
+      key: 'floorPlan',
+      icon: 'map',
+      title: 'Upload a floor plan',
+      caption: 'Add a floor to the site, with a PNG or JPEG of its plan.',
+      link: toFloor,
+      optional: true,
+    },
+    {
+      key: 'desks',
+      icon: 'grid',
+      title: 'Place desks',
+      caption: 'Add a whole grid in one step, then print their QR labels.',
+      link: toFloor,
+    },
+    {
+      key: 'people',
+      icon: 'people',
+      title: 'Bring in your people',
+      caption: 'Import a spreadsheet of names and addresses, or add them one by one.',
+      link: { to: 'People' },
+    },
+    {
+      key: 'gateKey',
+      icon: 'key',
+      title: 'Give reception a gate key',
+      caption: 'It lets a receptionist or a turnstile check entry passes.',
+      link: toSite,
+      optional: true,
+    },
+    {
+      key: 'booking',
+      icon: 'bookmark',
+      title: 'Get a first booking',
+      caption: 'Ask a colleague to sign in to the app with their work address.',
+      link: { to: 'Bookings' },
+    },
   ];
 }
 
@@ -40,7 +78,13 @@ export function Checklist() {
               tone={done[key] ? 'success' : 'action'}
               title={title}
               caption={caption}
-              trailing={done[key] ? <Tag label="Done" tone="success" /> : optional && <Tag label="Optional" />}
+              trailing={
+                done[key] ? (
+                  <Tag label="Done" tone="success" />
+                ) : (
+                  optional && <Tag label="Optional" />
+                )
+              }
               chevron
             />
           </PageLink>

@@ -10,6 +10,7 @@ const EDGE = { top: 20, bottom: 24, left: 46, right: 16 };
 const GRID_LINES = 4;
 const ROOM_FOR_DATE = 84;
 const ROOM_FOR_DIGIT = 8;
+const ROOM_FOR_BAR = 9;
 const WIDEST_BAR = 40;
 
 /** The smallest round step whose grid lines reach `most`. */
@@ -33,11 +34,21 @@ export function DayChart({ days, series, height }) {
   const ground = height - EDGE.bottom;
   const yOf = (value) => ground - (value / (step * GRID_LINES)) * (ground - EDGE.top);
   const slot = Math.max(1, (width - EDGE.left - EDGE.right) / days.length);
-  const pitch = Math.min(WIDEST_BAR, (slot * 0.8) / series.length);
+  // Where a day has no room for bars side by side, the solid one stands inside the hollow one.
+  const abreast = slot < ROOM_FOR_BAR * series.length ? 1 : series.length;
+  const pitch = Math.min(WIDEST_BAR, (slot * 0.8) / abreast);
   const datedEvery = Math.ceil(ROOM_FOR_DATE / slot);
-  const figured = pitch >= figure(step * GRID_LINES).length * ROOM_FOR_DIGIT;
+  const figured =
+    abreast === series.length && pitch >= figure(step * GRID_LINES).length * ROOM_FOR_DIGIT;
   const write = (words, x, y, textAnchor = 'middle') => (
-    <Text x={x} y={y} textAnchor={textAnchor} fill={colors.textSoft} fontFamily={type.tag.fontFamily} fontSize={type.tag.fontSize}>
+    <Text
+      x={x}
+      y={y}
+      textAnchor={textAnchor}
+      fill={colors.textSoft}
+      fontFamily={type.tag.fontFamily}
+      fontSize={type.tag.fontSize}
+    >
       {words}
     </Text>
   );
@@ -48,11 +59,18 @@ export function DayChart({ days, series, height }) {
     return (
       <G key={day.date}>
         {series.map(({ field, tone, hollow }, place) => {
-          const [x, y] = [middle + pitch * (place - series.length / 2), yOf(day[field])];
+          const [x, y] = [middle + pitch * ((place % abreast) - abreast / 2), yOf(day[field])];
           return (
             day[field] > 0 && (
               <G key={field}>
-                <Bar x={x + pitch * 0.05} y={y} width={pitch * 0.9} height={ground - y} tone={tone} hollow={hollow} />
+                <Bar
+                  x={x + pitch * 0.05}
+                  y={y}
+                  width={pitch * 0.9}
+                  height={ground - y}
+                  tone={tone}
+                  hollow={hollow}
+                />
                 {figured && write(figure(day[field]), x + pitch / 2, y - 6)}
               </G>
             )

@@ -26,9 +26,16 @@ export function DaysCard({ title, days, series, height, empty }) {
     ...series.map((each) => ({ title: each.label, cell: (day) => figure(day[each.field]) })),
   ];
   return (
-    <Section title={title} link={{ label, spoken: `${label}: ${title}`, onPress: () => setAsTable(!asTable) }}>
+    <Section
+      title={title}
+      link={{ label, spoken: `${label}: ${title}`, onPress: () => setAsTable(!asTable) }}
+    >
       {asTable ? (
-        <Table label={title} columns={columns} rows={days.map((day) => ({ ...day, id: day.date }))} />
+        <Table
+          label={title}
+          columns={columns}
+          rows={days.map((day) => ({ ...day, id: day.date }))}
+        />
       ) : (
         <Card>
           {series.length > 1 && <Legend series={series} />}

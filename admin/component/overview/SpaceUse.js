@@ -21,12 +21,22 @@ export function DeskUse({ floors }) {
   return (
     <Section title="Desk use by floor and zone">
       <MenuCard>
-        {floors.length > 0 ? <Legend series={USE} /> : <AppText color="textSoft">There are no desks yet.</AppText>}
+        {floors.length > 0 ? (
+          <Legend series={USE} />
+        ) : (
+          <AppText color="textSoft">There are no desks yet.</AppText>
+        )}
         {floors.map((floor) => (
           <Stack key={floor.id} role="list" aria-label={floor.name}>
-            <ShareRow strong name={dotted(floor.name, severalSites && floor.siteName)} {...shares(floor)} />
+            <ShareRow
+              strong
+              name={dotted(floor.name, severalSites && floor.siteName)}
+              {...shares(floor)}
+            />
             {floor.zones.some(({ name }) => name) &&
-              floor.zones.map((zone) => <ShareRow key={String(zone.name)} name={zone.name ?? 'No zone'} {...shares(zone)} />)}
+              floor.zones.map((zone) => (
+                <ShareRow key={String(zone.name)} name={zone.name ?? 'No zone'} {...shares(zone)} />
+              ))}
           </Stack>
         ))}
       </MenuCard>

@@ -11,7 +11,8 @@ function SignOnLink({ id, name }) {
   const unlink = useUnlinkSignOn();
   const question = {
     title: `Unlink ${name}?`,
-    message: 'They are signed out. The next company account to sign in with their address becomes theirs.',
+    message:
+      'They are signed out. The next company account to sign in with their address becomes theirs.',
     confirmLabel: 'Unlink and sign out',
     danger: true,
   };

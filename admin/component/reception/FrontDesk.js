@@ -33,7 +33,10 @@ export function FrontDesk({ site, keyName, actions, children }) {
     >
       {children}
       {site.entryMode === 'none' && (
-        <Callout tone="action" message={`${site.name} doesn't use entry passes. Admit people by name.`} />
+        <Callout
+          tone="action"
+          message={`${site.name} doesn't use entry passes. Admit people by name.`}
+        />
       )}
       <Row ref={top} wrap gap={14} align="stretch">
         <Verdict admission={admission} />

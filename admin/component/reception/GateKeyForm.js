@@ -13,7 +13,10 @@ import { Logo } from '../../../component/common/Logo';
 import { TextBox } from '../../../component/common/TextBox';
 
 export function GateKeyForm({ open }) {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(gateKeyForm), defaultValues: { key: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(gateKeyForm),
+    defaultValues: { key: '' },
+  });
   const submit = handleSubmit((fields) => open.mutate(fields));
   return (
     <ScrollView role="main" style={styles.ground}>
@@ -25,9 +28,21 @@ export function GateKeyForm({ open }) {
               Open reception
             </AppText>
             <AppText variant="lead" color="textSoft">
-              Paste the gate key for your site. A workplace admin makes one on the page of that site.
+              Paste the gate key for your site. A workplace admin makes one on the page of that
+              site.
             </AppText>
-            <Field titled control={control} name="key" as={TextBox} label="Gate key" icon="key-outline" autoComplete="off" autoFocus secureTextEntry onSubmitEditing={submit} />
+            <Field
+              titled
+              control={control}
+              name="key"
+              as={TextBox}
+              label="Gate key"
+              icon="key-outline"
+              autoComplete="off"
+              autoFocus
+              secureTextEntry
+              onSubmitEditing={submit}
+            />
             <Callout message={open.error?.message} />
             <Button label="Open reception" busy={open.isPending} onPress={submit} />
           </Stack>
@@ -40,6 +55,12 @@ export function GateKeyForm({ open }) {
 
 const styles = StyleSheet.create((theme) => ({
   ground: { backgroundColor: theme.colors.background },
-  column: { width: '100%', maxWidth: 472, alignSelf: 'center', padding: theme.gutter, paddingTop: 120 },
+  column: {
+    width: '100%',
+    maxWidth: 472,
+    alignSelf: 'center',
+    padding: theme.gutter,
+    paddingTop: 120,
+  },
   form: { padding: 12 },
 }));

@@ -46,7 +46,11 @@ export function PassReader({ onPass, onStrayScan }) {
   return (
     <View style={styles.column}>
       <Card gap={14}>
-        <InfoRow icon="barcode-outline" title="USB scanner" caption="Plug it in and scan, with this window in front." />
+        <InfoRow
+          icon="barcode-outline"
+          title="USB scanner"
+          caption="Plug it in and scan, with this window in front."
+        />
         <TextBox
           label="Pass code"
           placeholder="Waiting for a scan"
@@ -59,7 +63,13 @@ export function PassReader({ onPass, onStrayScan }) {
           autoFocus
         />
         <Divider />
-        <SwitchRow icon="videocam-outline" label="Webcam" caption="The picture stays on this computer." value={webcam} onChange={setWebcam} />
+        <SwitchRow
+          icon="videocam-outline"
+          label="Webcam"
+          caption="The picture stays on this computer."
+          value={webcam}
+          onChange={setWebcam}
+        />
         {webcam && (
           <Stack style={styles.camera}>
             <Scanner active onCode={onCode} renderBlocked={renderBlocked} />

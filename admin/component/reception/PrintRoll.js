@@ -7,7 +7,7 @@ import { useWholeRoll } from '../../hooks/useGate';
 import { PrintSheet } from '../common/PrintSheet';
 import { arrivalOf, expectedHours, howKnown } from './arrivalWords';
 
-const WIDTHS = { Name: '26%', Team: '16%', Expected: '16%', Arrival: '12%', 'How we know': '30%' };
+const WIDTHS = { Name: '22%', Team: '14%', Expected: '15%', Arrival: '11%', 'How we know': '38%' };
 const CELL = { padding: '3pt 6pt 3pt 0', borderBottom: '0.5pt solid', textAlign: 'left' };
 
 // A real table, so that the browser repeats its head on each page.
@@ -19,7 +19,9 @@ function Group({ title, entries, timezone }) {
         <thead>
           <tr>
             {Object.entries(WIDTHS).map(([heading, width]) => (
-              <th key={heading} style={{ ...CELL, width }}>{heading}</th>
+              <th key={heading} style={{ ...CELL, width }}>
+                {heading}
+              </th>
             ))}
           </tr>
         </thead>
@@ -49,8 +51,16 @@ const RollSheet = memo(function RollSheet({ site: { name, timezone }, roll }) {
       <div style={{ color: colors.ink, font: `9.5pt ${type.body.fontFamily}, sans-serif` }}>
         <h1>{name}</h1>
         <p>{dotted(fullDate(date), `as of ${timeIn(asOf, timezone)}`)}</p>
-        <Group title="Arrived" entries={items.filter(({ arrivedAt }) => arrivedAt)} timezone={timezone} />
-        <Group title="Not yet in" entries={items.filter(({ arrivedAt }) => !arrivedAt)} timezone={timezone} />
+        <Group
+          title="Arrived"
+          entries={items.filter(({ arrivedAt }) => arrivedAt)}
+          timezone={timezone}
+        />
+        <Group
+          title="Not yet in"
+          entries={items.filter(({ arrivedAt }) => !arrivedAt)}
+          timezone={timezone}
+        />
       </div>
     </PrintSheet>
   );
@@ -60,7 +70,14 @@ export function PrintRoll({ site }) {
   const roll = useWholeRoll();
   return (
     <>
-      <Button label="Print list" icon="print-outline" kind="soft" compact busy={roll.isPending} onPress={() => roll.mutate(site.id)} />
+      <Button
+        label="Print list"
+        icon="print-outline"
+        kind="soft"
+        compact
+        busy={roll.isPending}
+        onPress={() => roll.mutate(site.id)}
+      />
       {roll.data && <RollSheet site={site} roll={roll.data} />}
     </>
   );

@@ -4,7 +4,7 @@ import { ChipGroup } from '../../../component/common/Chip';
 import { Tag } from '../../../component/common/Tag';
 import { DataTable } from '../common/DataTable';
 import { TwoLines } from '../common/TwoLines';
-import { arrivalOf, expectedHours, howKnown } from './arrivalWords';
+import { arrivalOf, expectedHours, howKnown, isYetToPassReception } from './arrivalWords';
 
 const LISTS = { all: 'Everyone', awaited: 'Not yet in', arrived: 'Arrived' };
 
@@ -29,14 +29,14 @@ const columnsFor = ({ timezone }, onAdmit) => [
     title: 'Actions',
     untitled: true,
     width: 100,
-    cell: ({ id, name, start }) =>
-      start && (
+    cell: (entry) =>
+      isYetToPassReception(entry) && (
         <Button
           label="Admit"
-          spoken={`Admit ${name}`}
+          spoken={`Admit ${entry.name}`}
           kind="soft"
           compact
-          onPress={() => onAdmit(id)}
+          onPress={() => onAdmit(entry.id)}
         />
       ),
   },

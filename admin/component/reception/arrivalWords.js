@@ -19,10 +19,14 @@ export const howKnown = ({ knownBy }) =>
       .join(', '),
   );
 
+export const isYetToPassReception = ({ start, knownBy }) =>
+  Boolean(start) && !knownBy?.some((sign) => sign === 'gate' || sign === 'reception');
+
 export const expectedHours = (entry) => (entry.start ? hoursSpan(entry) : 'Not planned');
 
 export function arrivalOf({ arrivedAt, leftAt }, timezone) {
   if (!arrivedAt) return { label: 'Not yet', icon: 'time-outline', tone: 'neutral' };
-  if (leftAt) return { label: `Left ${timeIn(leftAt, timezone)}`, icon: 'exit-outline', tone: 'warning' };
+  if (leftAt)
+    return { label: `Left ${timeIn(leftAt, timezone)}`, icon: 'exit-outline', tone: 'warning' };
   return { label: `In ${timeIn(arrivedAt, timezone)}`, icon: 'checkmark', tone: 'success' };
 }

@@ -23,9 +23,15 @@ const HISTORY_DAYS = [null, 1825, 730, 365, 180, 90, 30];
 
 export function OrganisationSettings({ settings }) {
   const edit = useEditSettings();
-  const input = (name) => ({ value: settings[name], onChange: (value) => edit.mutate({ [name]: value }) });
+  const input = (name) => ({
+    value: settings[name],
+    onChange: (value) => edit.mutate({ [name]: value }),
+  });
   const { invitedOnly, emailDomains, codeChannel, canSendTexts, historyDays } = settings;
-  const spans = [...new Set([...HISTORY_DAYS, historyDays])].map((value) => ({ value, label: capitalise(historySpan(value)) }));
+  const spans = [...new Set([...HISTORY_DAYS, historyDays])].map((value) => ({
+    value,
+    label: capitalise(historySpan(value)),
+  }));
   return (
     <>
       <Section title="Signing in">
@@ -33,15 +39,26 @@ export function OrganisationSettings({ settings }) {
           <SettingRow
             icon="person-add-outline"
             title="Who may join"
-            caption={invitedOnly ? 'Only people who are listed under People and teams.' : `Anyone with an address at ${emailDomains.join(' or ')} joins by signing in.`}
+            caption={
+              invitedOnly
+                ? 'Only people who are listed under People and teams.'
+                : `Anyone with an address at ${emailDomains.join(' or ')} joins by signing in.`
+            }
           >
             <ChipGroup label="Who may join" options={JOINERS} {...input('invitedOnly')} />
           </SettingRow>
-          <SettingRow icon="keypad-outline" title="How codes are sent" caption="Someone with no phone number always gets theirs by e-mail.">
+          <SettingRow
+            icon="keypad-outline"
+            title="How codes are sent"
+            caption="Someone with no phone number always gets theirs by e-mail."
+          >
             <ChipGroup label="How codes are sent" options={CHANNELS} {...input('codeChannel')} />
           </SettingRow>
           {codeChannel === 'sms' && !canSendTexts && (
-            <Callout tone="warning" message="This server can't send texts yet, so codes still go by e-mail. Ask whoever runs it." />
+            <Callout
+              tone="warning"
+              message="This server can't send texts yet, so codes still go by e-mail. Ask whoever runs it."
+            />
           )}
         </MenuCard>
       </Section>
@@ -53,7 +70,11 @@ export function OrganisationSettings({ settings }) {
             caption="From the team's lead, or else an admin. Requests already waiting still need an answer."
             {...input('timeOffNeedsApproval')}
           />
-          <SettingRow icon="archive-outline" title="History" caption="Plans, bookings, arrivals, time off, closed requests, notices and the activity log.">
+          <SettingRow
+            icon="archive-outline"
+            title="History"
+            caption="Plans, bookings, arrivals, time off, closed requests, notices and the activity log."
+          >
             <View style={styles.select}>
               <Select label="Keep history" options={spans} {...input('historyDays')} />
             </View>

@@ -11,25 +11,65 @@ export const OPENS_IN = { web_view: 'Web view in the app', browser: 'System brow
 const PLACES = Object.entries(OPENS_IN).map(([value, label]) => ({ value, label }));
 
 export function SignOnDialog({ signOn, onSaved, onClose }) {
-  const { configured, enabled, redirectUri, issuer = '', clientId = '', opensIn = 'web_view' } = signOn;
+  const {
+    configured,
+    enabled,
+    redirectUri,
+    issuer = '',
+    clientId = '',
+    opensIn = 'web_view',
+  } = signOn;
   return (
-    <FormDialog title="Identity provider" schema={signOnForm} values={{ issuer, clientId, clientSecret: '', opensIn }} save={useSaveSignOn(onSaved)} onClose={onClose}>
+    <FormDialog
+      title="Identity provider"
+      schema={signOnForm}
+      values={{ issuer, clientId, clientSecret: '', opensIn }}
+      save={useSaveSignOn(onSaved)}
+      onClose={onClose}
+    >
       {({ control, setValue, getFieldState }) => (
         <>
-          <AppText color="textSoft">Register Hereabouts with your provider as a web application, with this redirect URI:</AppText>
-          <AppText variant="label" selectable>{redirectUri}</AppText>
+          <AppText color="textSoft">
+            Register Hereabouts with your provider as a web application, with this redirect URI:
+          </AppText>
+          <AppText variant="label" selectable>
+            {redirectUri}
+          </AppText>
           <TextField
             name="issuer"
             label="Issuer"
             placeholder="https://login.example.com"
             autoFocus
-            onChanged={(typed) => getFieldState('opensIn').isDirty || setValue('opensIn', usualSignOnPlace(typed.trim()))}
+            onChanged={(typed) =>
+              getFieldState('opensIn').isDirty ||
+              setValue('opensIn', usualSignOnPlace(typed.trim()))
+            }
           />
           <TextField name="clientId" label="Client ID" autoComplete="off" />
-          <TextField name="clientSecret" label="Client secret" placeholder={configured ? 'Leave empty to keep the stored one' : undefined} autoComplete="new-password" secureTextEntry />
-          <Field titled control={control} name="opensIn" as={ChipGroup} label="On a phone, open it in" options={PLACES} />
-          <AppText variant="caption" color="textSoft">Google refuses web views, so it needs the system browser.</AppText>
-          {enabled && <Callout tone="warning" message="A new issuer, client ID or secret switches single sign-on off until it passes another trial." />}
+          <TextField
+            name="clientSecret"
+            label="Client secret"
+            placeholder={configured ? 'Leave empty to keep the stored one' : undefined}
+            autoComplete="new-password"
+            secureTextEntry
+          />
+          <Field
+            titled
+            control={control}
+            name="opensIn"
+            as={ChipGroup}
+            label="On a phone, open it in"
+            options={PLACES}
+          />
+          <AppText variant="caption" color="textSoft">
+            Google refuses web views, so it needs the system browser.
+          </AppText>
+          {enabled && (
+            <Callout
+              tone="warning"
+              message="A new issuer, client ID or secret switches single sign-on off until it passes another trial."
+            />
+          )}
         </>
       )}
     </FormDialog>

@@ -8,7 +8,12 @@ import { Section } from '../../../component/common/Section';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useAccount } from '../../../hooks/useAccount';
-import { useRemoveSignOn, useSignOnSettings, useSignOnTrial, useSwitchSignOn } from '../../hooks/useSignOnSettings';
+import {
+  useRemoveSignOn,
+  useSignOnSettings,
+  useSignOnTrial,
+  useSwitchSignOn,
+} from '../../hooks/useSignOnSettings';
 import { ActionCard } from '../common/ActionCard';
 import { SettingRow } from './SettingRow';
 import { OPENS_IN, SignOnDialog } from './SignOnDialog';
@@ -28,7 +33,11 @@ function Provider({ signOn: { issuer, clientId, opensIn, provenAt, enabled }, tr
   const askToRemove = async () => (await confirm(REMOVAL)) && remove.mutate();
   return (
     <MenuCard>
-      <SettingRow icon="shield-checkmark-outline" title={issuer} caption={dotted(clientId, OPENS_IN[opensIn])}>
+      <SettingRow
+        icon="shield-checkmark-outline"
+        title={issuer}
+        caption={dotted(clientId, OPENS_IN[opensIn])}
+      >
         <Button label="Remove" kind="quiet" compact busy={remove.isPending} onPress={askToRemove} />
         <Button label="Edit" spoken="Edit provider" kind="soft" compact onPress={onEdit} />
       </SettingRow>
@@ -36,15 +45,29 @@ function Provider({ signOn: { issuer, clientId, opensIn, provenAt, enabled }, tr
         icon={provenAt ? 'checkmark' : 'flask-outline'}
         tone={provenAt ? 'success' : 'warning'}
         title="Trial sign-in"
-        caption={provenAt ? `Passed on ${dateAndTime(provenAt, organisation.timezone)}.` : `Sign in once as ${user.email}, so that a mistake can't lock everyone out.`}
+        caption={
+          provenAt
+            ? `Passed on ${dateAndTime(provenAt, organisation.timezone)}.`
+            : `Sign in once as ${user.email}, so that a mistake can't lock everyone out.`
+        }
       >
-        <Button label="Try signing in" kind={provenAt ? 'soft' : 'primary'} compact busy={trial.busy} onPress={trial.start} />
+        <Button
+          label="Try signing in"
+          kind={provenAt ? 'soft' : 'primary'}
+          compact
+          busy={trial.busy}
+          onPress={trial.start}
+        />
       </SettingRow>
       {trial.error && <Callout message={trial.error.message} />}
       <SwitchRow
         icon="log-in-outline"
         label="Use single sign-on"
-        caption={provenAt ? 'Everyone signs in through the provider, and no codes are sent.' : 'This can be switched on once a trial has passed.'}
+        caption={
+          provenAt
+            ? 'Everyone signs in through the provider, and no codes are sent.'
+            : 'This can be switched on once a trial has passed.'
+        }
         value={enabled}
         disabled={!provenAt}
         onChange={switching.mutate}
@@ -63,7 +86,12 @@ export function SignOnSection() {
       <Loaded query={query}>
         {(signOn) => (
           <>
-            {!signOn.redirectUri && <Callout tone="action" message="To use single sign-on, ask whoever runs this server to set its PUBLIC_URL." />}
+            {!signOn.redirectUri && (
+              <Callout
+                tone="action"
+                message="To use single sign-on, ask whoever runs this server to set its PUBLIC_URL."
+              />
+            )}
             {signOn.configured ? (
               <Provider signOn={signOn} trial={trial} onEdit={edit} />
             ) : (
@@ -71,10 +99,20 @@ export function SignOnSection() {
                 icon="shield-checkmark-outline"
                 title="No provider yet"
                 caption="Let people sign in with their company account, through OpenID Connect."
-                action={{ label: 'Connect a provider', disabled: !signOn.redirectUri, onPress: edit }}
+                action={{
+                  label: 'Connect a provider',
+                  disabled: !signOn.redirectUri,
+                  onPress: edit,
+                }}
               />
             )}
-            {editing && <SignOnDialog signOn={signOn} onSaved={trial.reset} onClose={() => setEditing(false)} />}
+            {editing && (
+              <SignOnDialog
+                signOn={signOn}
+                onSaved={trial.reset}
+                onClose={() => setEditing(false)}
+              />
+            )}
           </>
         )}
       </Loaded>

@@ -9,11 +9,20 @@ import { FormDialog, TextField } from '../common/FormDialog';
 export function DecisionButtons({ request, onReject }) {
   const approve = useApprove();
   const decide = (label, props) => (
-    <Button label={label} spoken={`${label} ${request.person.name}, ${timeOffDates(request)}`} compact {...props} />
+    <Button
+      label={label}
+      spoken={`${label} ${request.person.name}, ${timeOffDates(request)}`}
+      compact
+      {...props}
+    />
   );
   return (
     <>
-      {decide('Reject', { kind: 'quiet', disabled: approve.isPending, onPress: () => onReject(request) })}
+      {decide('Reject', {
+        kind: 'quiet',
+        disabled: approve.isPending,
+        onPress: () => onReject(request),
+      })}
       {decide('Approve', { busy: approve.isPending, onPress: () => approve.mutate(request) })}
     </>
   );
@@ -24,9 +33,23 @@ export function RejectionDialog({ request, onClose }) {
   const { id, person } = request;
   const save = { ...reject, mutate: (fields, then) => reject.mutate({ id, ...fields }, then) };
   return (
-    <FormDialog title="Reject this request?" schema={rejection} values={{ reason: '' }} save={save} submitLabel="Reject request" onClose={onClose}>
+    <FormDialog
+      title="Reject this request?"
+      schema={rejection}
+      values={{ reason: '' }}
+      save={save}
+      submitLabel="Reject request"
+      onClose={onClose}
+    >
       <AppText color="textSoft">{dotted(person.name, timeOffDates(request))}</AppText>
-      <TextField name="reason" label="Reason · optional" placeholder={`Tell ${firstName(person.name)} why`} maxLength={MAX_REASON} multiline autoFocus />
+      <TextField
+        name="reason"
+        label="Reason · optional"
+        placeholder={`Tell ${firstName(person.name)} why`}
+        maxLength={MAX_REASON}
+        multiline
+        autoFocus
+      />
     </FormDialog>
   );
 }

@@ -1,3 +1,11 @@
 import SettingsPage from '../../screens/settings/SettingsPage';
 
-export default [{ name: 'Settings', path: 'settings', title: 'Settings', icon: 'settings', component: SettingsPage }];
+export default [
+  {
+    name: 'Settings',
+    path: 'settings',
+    title: 'Settings',
+    icon: 'settings',
+    component: SettingsPage,
+  },
+];

@@ -26,7 +26,10 @@ function Charts({ params = {}, setParams }) {
   const span = SPANS.find((days) => days === params.days) ?? SPANS[0];
   const now = useNow();
   // Each site keeps its own calendar, and the one that is furthest ahead must show its today.
-  const to = (site ? [site] : sites).map(({ timezone }) => dateIn(now, timezone)).sort().at(-1);
+  const to = (site ? [site] : sites)
+    .map(({ timezone }) => dateIn(now, timezone))
+    .sort()
+    .at(-1);
   const query = useOverview({ from: addDays(to, 1 - span), to, siteId: site?.id });
   return (
     <>
@@ -38,21 +41,43 @@ function Charts({ params = {}, setParams }) {
           onChange={(days) => setParams({ days })}
         />
         {sites.length > 1 && (
-          <NamedFilter table={{ filters: { siteId: site?.id }, filter: setParams }} name="siteId" label="Site" all="All sites" rows={sites} />
+          <NamedFilter
+            table={{ filters: { siteId: site?.id }, filter: setParams }}
+            name="siteId"
+            label="Site"
+            all="All sites"
+            rows={sites}
+          />
         )}
       </Row>
       <Loaded query={query}>
         {({ days, floors, noShows }) => (
-          <Stack gap={14} aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && styles.outdated}>
+          <Stack
+            gap={14}
+            aria-busy={query.isPlaceholderData}
+            style={query.isPlaceholderData && styles.outdated}
+          >
             <Totals days={days} noShows={noShows} />
-            <DaysCard title="Planned and attended" days={days} series={ATTENDANCE} height={240} empty="Nobody planned an office day on these days." />
+            <DaysCard
+              title="Planned and attended"
+              days={days}
+              series={ATTENDANCE}
+              height={240}
+              empty="Nobody planned an office day on these days."
+            />
             <Row wrap gap={14} align="flex-start">
               <Stack style={styles.half}>
                 <DeskUse floors={floors} />
               </Stack>
               <Stack gap={14} style={styles.half}>
                 <NoShows noShows={noShows} />
-                <DaysCard title="Turned away by a full site" days={days} series={TURNED_AWAY} height={170} empty="Everyone who wanted a place got one." />
+                <DaysCard
+                  title="Turned away by a full site"
+                  days={days}
+                  series={TURNED_AWAY}
+                  height={170}
+                  empty="Everyone who wanted a place got one."
+                />
               </Stack>
             </Row>
           </Stack>
@@ -70,7 +95,11 @@ export default function OverviewPage({ route, navigation }) {
       {sites.length > 0 ? (
         <Charts params={route.params} setParams={navigation.setParams} />
       ) : (
-        <Placeholder icon="stats-chart-outline" title="Nothing to chart yet" message="Attendance and desk use show here once you have a site." />
+        <Placeholder
+          icon="stats-chart-outline"
+          title="Nothing to chart yet"
+          message="Attendance and desk use show here once you have a site."
+        />
       )}
     </Page>
   );

@@ -30,10 +30,22 @@ function Reception({ onForgetKey }) {
     return (
       <Page title="Reception">
         {revoked ? (
-          <Placeholder icon="key-outline" tone="warning" title="This key was revoked" message={gate.error.message} action={{ label: 'Enter another key', onPress: onForgetKey }} />
+          <Placeholder
+            icon="key-outline"
+            tone="warning"
+            title="This key was revoked"
+            message={gate.error.message}
+            action={{ label: 'Enter another key', onPress: onForgetKey }}
+          />
         ) : (
           <Loaded query={gate}>
-            {() => <Placeholder icon="business-outline" title="There is no site yet" message="Add one under Sites and floors, and its reception opens here." />}
+            {() => (
+              <Placeholder
+                icon="business-outline"
+                title="There is no site yet"
+                message="Add one under Sites and floors, and its reception opens here."
+              />
+            )}
           </Loaded>
         )}
       </Page>
@@ -44,7 +56,17 @@ function Reception({ onForgetKey }) {
       key={site.id}
       site={site}
       keyName={keyName}
-      actions={onForgetKey && <Button label="Forget key" icon="lock-closed-outline" kind="quiet" compact onPress={askToForget} />}
+      actions={
+        onForgetKey && (
+          <Button
+            label="Forget key"
+            icon="lock-closed-outline"
+            kind="quiet"
+            compact
+            onPress={askToForget}
+          />
+        )
+      }
     >
       {sites.length > 1 && (
         <ChipGroup

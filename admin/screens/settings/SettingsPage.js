@@ -17,13 +17,20 @@ import { useEditSettings, useSettings } from '../../hooks/useOrganisation';
 function DetailsDialog({ settings: { name, timezone }, onClose }) {
   const save = useEditSettings({ inline: true });
   return (
-    <FormDialog title="Name and time zone" schema={organisationDetails} values={{ name, timezone }} save={save} onClose={onClose}>
+    <FormDialog
+      title="Name and time zone"
+      schema={organisationDetails}
+      values={{ name, timezone }}
+      save={save}
+      onClose={onClose}
+    >
       {({ control }) => (
         <>
           <TextField name="name" label="Name" autoFocus />
           <Field control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
           <AppText variant="caption" color="textSoft">
-            New sites start in this zone. The sites that you have keep their own, so no booking moves.
+            New sites start in this zone. The sites that you have keep their own, so no booking
+            moves.
           </AppText>
         </>
       )}
@@ -43,7 +50,11 @@ export default function SettingsPage() {
               icon="business-outline"
               title={settings.name}
               caption={`Time zone: ${settings.timezone}`}
-              action={{ label: 'Edit', spoken: 'Edit name and time zone', onPress: () => setEditing(true) }}
+              action={{
+                label: 'Edit',
+                spoken: 'Edit name and time zone',
+                onPress: () => setEditing(true),
+              }}
             />
             <OrganisationSettings settings={settings} />
             <SignOnSection />

@@ -22,7 +22,9 @@ const columnsFor = (onReject) => [
     title: 'Person',
     sort: 'person',
     flex: 2,
-    cell: ({ person }) => <TwoLines leading={<Avatar person={person} size={36} />} title={person.name} />,
+    cell: ({ person }) => (
+      <TwoLines leading={<Avatar person={person} size={36} />} title={person.name} />
+    ),
   },
   {
     title: 'Dates',
@@ -34,20 +36,26 @@ const columnsFor = (onReject) => [
   {
     title: 'Also off',
     width: 130,
-    cell: ({ teammatesOff }) => (teammatesOff > 0 ? counted(teammatesOff, 'teammate') : 'No teammates'),
+    cell: ({ teammatesOff }) =>
+      teammatesOff > 0 ? counted(teammatesOff, 'teammate') : 'No teammates',
   },
   {
     title: 'Decision',
     width: 200,
     cell: (request) =>
-      request.state === 'pending' ? <DecisionButtons request={request} onReject={onReject} /> : <Tag {...TIME_OFF_STATE[request.state]} />,
+      request.state === 'pending' ? (
+        <DecisionButtons request={request} onReject={onReject} />
+      ) : (
+        <Tag {...TIME_OFF_STATE[request.state]} />
+      ),
   },
 ];
 
 export default function TimeOffPage() {
   const table = useApprovalTable();
   const [rejecting, setRejecting] = useState(null);
-  const show = (state) => table.filter({ state, sort: undefined, order: state === 'decided' ? 'desc' : undefined });
+  const show = (state) =>
+    table.filter({ state, sort: undefined, order: state === 'decided' ? 'desc' : undefined });
   return (
     <Page eyebrow={useAccount().organisation.name} title="Time off">
       <DataTable
@@ -55,11 +63,14 @@ export default function TimeOffPage() {
         label="Time off"
         columns={columnsFor(setRejecting)}
         search="Search by name"
-        filters={<ChipGroup label="Show" options={LISTS} value={table.filters.state} onChange={show} />}
+        filters={
+          <ChipGroup label="Show" options={LISTS} value={table.filters.state} onChange={show} />
+        }
         empty={{
           icon: 'sunny-outline',
           title: 'Nothing is waiting',
-          message: "Team leads approve their own team's time off. Requests from everyone else come here.",
+          message:
+            "Team leads approve their own team's time off. Requests from everyone else come here.",
         }}
       />
       {rejecting && <RejectionDialog request={rejecting} onClose={() => setRejecting(null)} />}

@@ -12,7 +12,9 @@ import { chance } from '../stable.js';
 
 const cameByGate = (id, date) =>
   chance(id, date, 'gate') < 0.8 &&
-  LARKSPUR.users.some((user) => user.id === id && !TEST_LOGINS.some(({ email }) => email === user.email));
+  LARKSPUR.users.some(
+    (user) => user.id === id && !TEST_LOGINS.some(({ email }) => email === user.email),
+  );
 
 /** Most of those who have checked in today showed their pass a few minutes before. */
 export default async function passTheGate(deps) {

@@ -35,6 +35,7 @@ export const editSettings = (ctx, { deleteHistory, ...fields }) =>
     }
     const changed = Object.keys(fields).filter((field) => after[field] !== before[field]);
     if (changed.length > 0) await tx.db.update(organisations).set(fields).where(ours);
-    for (const field of changed) tx.log('settings.changed', { summary: SUMMARIES[field](after[field]) });
+    for (const field of changed)
+      tx.log('settings.changed', { summary: SUMMARIES[field](after[field]) });
     return present(tx, after);
   });

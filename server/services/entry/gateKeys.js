@@ -88,7 +88,8 @@ export async function identifyKeyOrMember(deps, bearer) {
 /** The context of whoever keeps a gate: a site's key or an admin. */
 export async function identifyGate(deps, bearer) {
   const ctx = await identifyKeyOrMember(deps, bearer);
-  if (!ctx.gate && ctx.caller.role !== 'admin') throw forbidden('This needs a gate key or an admin.');
+  if (!ctx.gate && ctx.caller.role !== 'admin')
+    throw forbidden('This needs a gate key or an admin.');
   return ctx;
 }
 

@@ -68,7 +68,10 @@ async function todaysRoll(ctx, siteId) {
 export async function pageRoll(ctx, siteId, { q, show, ...view }) {
   const { date, seen, select, entry } = await todaysRoll(ctx, siteId);
   const shown = { awaited: isNull(seen.userId), arrived: isNotNull(seen.userId) }[show];
-  const sorts = { name: BY_NAME, arrival: [sql`coalesce(${seen.arrivedAt}, '-infinity')`, ...BY_NAME] };
+  const sorts = {
+    name: BY_NAME,
+    arrival: [sql`coalesce(${seen.arrivedAt}, '-infinity')`, ...BY_NAME],
+  };
   const [page, [counts]] = await Promise.all([
     tablePage(ctx.db, select(entry, shown, matching(q, users.name)), sorts, view),
     select({ all: count(), arrived: count(seen.userId) }),

@@ -1,3 +1,5 @@
+import jsQR from 'jsqr';
+import sharp from 'sharp';
 import { latestCode } from '../../support/client.js';
 
 const named = (role) => (scope, name) => scope.getByRole(role, { name, exact: true });
@@ -40,4 +42,14 @@ export async function chooseFile(page, label, name, content) {
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
   });
+}
+
+/** What a camera would read from a page, or from a part of one. */
+export async function readQrCode(shown) {
+  const { data, info } = await sharp(await shown.screenshot())
+    .resize(780)
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }

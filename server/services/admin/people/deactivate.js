@@ -1,6 +1,7 @@
 import { dateIn } from '@hereabouts/domain/time';
 import { counted } from '@hereabouts/domain/wording';
 import { and, eq, gte, or } from 'drizzle-orm';
+import { calendarFeeds } from '../../../db/schema/calendarFeeds.js';
 import { deviceTokens } from '../../../db/schema/notices.js';
 import { users } from '../../../db/schema/people.js';
 import { dayPlans, timeOff } from '../../../db/schema/schedule.js';
@@ -13,6 +14,7 @@ import { setDayPlan } from '../../dayPlans/set.js';
 import { lockPeople } from '../../locks.js';
 import { listSites } from '../../sites.js';
 import { answersToCaller } from '../../timeOff/approvers.js';
+import { endUsualWeekAndWaiting } from '../../usualWeek/save.js';
 import { getPerson } from './list.js';
 import { isActiveAdmin, requireAnAdmin, rosterChange } from './roster.js';
 
@@ -64,6 +66,7 @@ export const deactivatePerson = (ctx, id, { cancelBookings }) =>
     await handOverApprovals(tx, person);
     await tx.db.update(users).set({ active: false }).where(eq(users.id, id));
     await requireAnAdmin(tx);
+    await endUsualWeekAndWaiting(tx, id);
 
     const held = await listHeldBy(tx, id);
     requireConsent(held, cancelBookings);
@@ -73,7 +76,7 @@ export const deactivatePerson = (ctx, id, { cancelBookings }) =>
       .set({ assignedUserId: null })
       .where(and(eq(spaces.orgId, tx.orgId), eq(spaces.assignedUserId, id)));
     await freeOfficeDays(tx, person);
-    for (const table of [signInTokens, deviceTokens])
+    for (const table of [signInTokens, deviceTokens, calendarFeeds])
       await tx.db.delete(table).where(eq(table.userId, id));
     tx.log('person.deactivated', { personId: id, summary: 'Can no longer sign in' });
     return getPerson(tx, id);

@@ -24,7 +24,18 @@ const SHOWN = {
 
 const selectPeople = ({ db, orgId }, ...conditions) =>
   db
-    .select({ id, name, email, phone, role, teamId, team: teams.name, avatarUrl, active, signOnLinked })
+    .select({
+      id,
+      name,
+      email,
+      phone,
+      role,
+      teamId,
+      team: teams.name,
+      avatarUrl,
+      active,
+      signOnLinked,
+    })
     .from(users)
     .leftJoin(teams, eq(teams.id, teamId))
     .where(and(eq(users.orgId, orgId), ...conditions));
