@@ -6,12 +6,12 @@ const LOOKS = {
   'booking.released': { icon: 'hourglass-outline', tone: 'danger' },
   reminder: { icon: 'alarm-outline', tone: 'warning' },
   request: { icon: 'briefcase-outline', tone: 'accent' },
-  team_day: { icon: 'people-outline', tone: 'accent' },
+  plan: { icon: 'business-outline', tone: 'warning' },
   time_off: { icon: 'sunny-outline', tone: 'warning' },
   'time_off.approved': { icon: 'sunny-outline', tone: 'success' },
   'time_off.rejected': { icon: 'sunny-outline', tone: 'danger' },
   usual_week: { icon: 'repeat-outline', tone: 'action' },
-  waitlist: { icon: 'ticket-outline', tone: 'success' },
+  waitlist: { icon: 'ticket-outline', tone: 'accent' },
 };
 
 export const noticeLook = (kind) =>

@@ -8,6 +8,9 @@ export const personTopic = (userId) => `person:${userId}`;
 
 export const isPersonTopic = (topic) => topic.startsWith('person:');
 
+/** The organisation's sites, floors and spaces. All its sockets get it. */
+export const LAYOUT_TOPIC = 'layout';
+
 export const colleagueTopic = (userId) => `colleague:${userId}`;
 
 export const dayTopic = (date) => `day:${date}`;

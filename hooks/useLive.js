@@ -1,4 +1,4 @@
-import { dayTopic, personTopic, spacesTopic } from '@hereabouts/domain/liveTopics';
+import { LAYOUT_TOPIC, dayTopic, personTopic, spacesTopic } from '@hereabouts/domain/liveTopics';
 import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
@@ -15,6 +15,9 @@ const OWN_DATA = [
   'waitlist',
   'usualWeek',
 ];
+const LAYOUT_DATA = ['account', 'spaces'];
+
+const under = (roots) => ({ predicate: ({ queryKey }) => roots.includes(queryKey[0]) });
 
 // Cancelling a fetch for each new event could starve a slow connection.
 const JOIN_FETCH = { cancelRefetch: false };
@@ -61,13 +64,8 @@ export function useLiveSocket() {
     () => openLiveSocket(token, () => refresh(client, { queryKey: ['account'] })),
     [client, token],
   );
-  useEffect(
-    () =>
-      follow(client, [personTopic(userId)], {
-        predicate: ({ queryKey }) => OWN_DATA.includes(queryKey[0]),
-      }),
-    [client, userId],
-  );
+  useEffect(() => follow(client, [personTopic(userId)], under(OWN_DATA)), [client, userId]);
+  useEffect(() => follow(client, [LAYOUT_TOPIC], under(LAYOUT_DATA)), [client]);
 }
 
 /** While its screen is focused, keeps the query at `queryKey` in step with `topics`. */

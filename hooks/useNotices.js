@@ -27,7 +27,12 @@ export function useOpenNotice() {
   });
   return ({ id, link, readAt }) => {
     if (id && !readAt) markRead(id);
-    linkTo(link ?? '/inbox');
+    try {
+      linkTo(link);
+    } catch {
+      // A newer server can name a screen that this version of the app lacks.
+      linkTo('/inbox');
+    }
   };
 }
 

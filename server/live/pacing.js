@@ -1,4 +1,4 @@
-const REST_MS = 700;
+const REST_MS = 600;
 const BUSY_FOR_MS = 10_000;
 // A process invites 100 refetches a second, or twice that while changes keep coming.
 export const MS_PER_REFETCH = 10;

@@ -1,4 +1,4 @@
-import { isPersonTopic, personTopic } from '@hereabouts/domain/liveTopics';
+import { LAYOUT_TOPIC, isPersonTopic, personTopic } from '@hereabouts/domain/liveTopics';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { watchedTopics } from '@hereabouts/domain/schemas/notices';
 import { MINUTE } from '@hereabouts/domain/time';
@@ -25,7 +25,11 @@ function serveSocket(socket, limiter) {
       if (typeof values.at(-1) === 'function') values.at(-1)(reply);
     });
 
-  socket.join([personTopic(userId), deviceRoom({ userId, pushToken })]);
+  socket.join([
+    personTopic(userId),
+    topicRoom(orgId, LAYOUT_TOPIC),
+    deviceRoom({ userId, pushToken }),
+  ]);
   socket.onAny(() => limiter.consume(socket.id).catch(() => socket.disconnect(true)));
   answer('register', () => pushToken);
   answer('watch', (topics) => {

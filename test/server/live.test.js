@@ -147,9 +147,9 @@ test('a rush is told once per rest, and a crowd spreads out without delaying a s
     ['map', 80],
   ];
   assert.deepEqual(told, round);
-  t.mock.timers.tick(700);
-  t.mock.timers.tick(700);
-  assert.deepEqual(told, [...round, ...round]);
+  t.mock.timers.tick(600);
+  t.mock.timers.tick(600);
+  assert.deepEqual(told, [...round, ['home', 50_040], ['map', 80]]);
 });
 
 test('a job asked for many times runs once, again if asked meanwhile, and not after a stop', async () => {

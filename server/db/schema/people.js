@@ -67,7 +67,7 @@ export const preferences = pgTable(
     defaultEnd: timeOfDay().notNull().default(DEFAULT_PREFERENCE.defaultEnd),
     autoCheckIn: boolean().notNull().default(DEFAULT_PREFERENCE.autoCheckIn),
     notifyReminders: boolean().notNull().default(DEFAULT_PREFERENCE.notifyReminders),
-    notifyChanges: boolean().notNull().default(true),
+    notifyChanges: boolean().notNull().default(DEFAULT_PREFERENCE.notifyChanges),
   },
   (table) => [check('preferences_hours', sql`${table.defaultStart} < ${table.defaultEnd}`)],
 );
