@@ -6,17 +6,19 @@ import { Row, Stack } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { DateBadge } from '../schedule/DateBadge';
+import { WaitForDay } from './WaitForDay';
 
 const SAME = { label: 'Free', icon: 'checkmark', tone: 'success' };
 const NEAREST = { label: 'Nearest like it', icon: 'swap-horizontal', tone: 'warning' };
+const WORTH_WAITING = ['site_full', 'nothing_free'];
 const PLANNED = {
   office: 'Already an office day',
   remote: 'Changes remote to office',
   off: 'Changes a day off to office',
 };
 
-/** One date on which a booking of `wanted` could be repeated, or the reason why not. */
-export function OtherDayRow({ day, wanted, chosen, disabled, onToggle }) {
+/** One date on which a booking could be repeated, or the reason why not. */
+export function OtherDayRow({ day, booking, chosen, disabled, onToggle }) {
   const { date, space, lacks, obstacle } = day;
   if (obstacle) {
     return (
@@ -25,10 +27,13 @@ export function OtherDayRow({ day, wanted, chosen, disabled, onToggle }) {
         <Stack fill>
           <AppText color="textMuted">{obstacle.message}</AppText>
         </Stack>
+        {booking.space.type === 'desk' && WORTH_WAITING.includes(obstacle.code) && (
+          <WaitForDay day={day} siteId={booking.siteId} />
+        )}
       </Row>
     );
   }
-  const tag = space.id === wanted.id ? SAME : NEAREST;
+  const tag = space.id === booking.spaceId ? SAME : NEAREST;
   const caption = dotted(
     tag === NEAREST && dotted(space.floorName, space.zone),
     lacks.length > 0 && `Lacks ${listed(lacks.map(featureLabel))}`,

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
+import { useToday } from '../../hooks/useToday';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Spinner } from '../common/Icon';
 import { InfoRow } from '../common/InfoRow';
+import { PlaceOffer } from '../waitlist/WaitlistOffer';
 import { DeskOffer } from './DeskOffer';
 
 const REFUSALS = {
@@ -27,6 +29,7 @@ const FAILURE = { title: "Couldn't check you in", icon: 'alert-circle-outline', 
 
 /** What to scan, or why the last scan did not check in. */
 export function ScanOutcome({ scan: { error, isPending, retry, takeOffer }, wanted, onBook }) {
+  const plan = useToday().data?.plan;
   if (!error) {
     return (
       <Card>
@@ -41,6 +44,7 @@ export function ScanOutcome({ scan: { error, isPending, retry, takeOffer }, want
   }
   if (error.offer) return <DeskOffer refusal={error} busy={isPending} onAccept={takeOffer} />;
   const { canBook, ...look } = REFUSALS[error.code] ?? FAILURE;
+  const isFull = plan && error.obstacle?.code === 'site_full';
   const mayWorkNextTime = !error.status || error.status >= 500;
   return (
     <Card edge={look.tone}>
@@ -50,7 +54,8 @@ export function ScanOutcome({ scan: { error, isPending, retry, takeOffer }, want
           caption={[error.message, error.obstacle?.message].filter(Boolean).join(' ')}
         />
       </View>
-      {canBook && <Button label="Find a space" kind="soft" compact onPress={onBook} />}
+      {isFull && <PlaceOffer plan={{ ...plan, siteId: error.obstacle.siteId }} />}
+      {canBook && !isFull && <Button label="Find a space" kind="soft" compact onPress={onBook} />}
       {mayWorkNextTime && (
         <Button
           label="Try again"

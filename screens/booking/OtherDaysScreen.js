@@ -14,7 +14,8 @@ import { SPACE_TYPE } from '../../constants/booking';
 import { useBooking } from '../../hooks/useBookings';
 import { useDayChoice, useOtherDays } from '../../hooks/useOtherDays';
 
-function Weeks({ booking: { space, site, attendeeIds }, days, choice, atLimit }) {
+function Weeks({ booking, days, choice, atLimit }) {
+  const { space, site, attendeeIds } = booking;
   if (days.length === 0) {
     return (
       <Placeholder
@@ -47,7 +48,7 @@ function Weeks({ booking: { space, site, attendeeIds }, days, choice, atLimit })
                 <OtherDayRow
                   key={day.date}
                   day={day}
-                  wanted={space}
+                  booking={booking}
                   chosen={choice.isChosen(day)}
                   disabled={choice.isPending || (atLimit && !choice.isChosen(day))}
                   onToggle={() => choice.toggle(day)}

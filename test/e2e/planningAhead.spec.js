@@ -1,6 +1,6 @@
 import { readCalendar } from '../support/calendar.js';
 import { ok } from '../support/client.js';
-import { FRIDAY, THURSDAY, TUESDAY, WEDNESDAY, during } from '../support/dates.js';
+import { FRIDAY, SUNDAY, THURSDAY, TUESDAY, WEDNESDAY, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
 import { button, checkbox, heading, radio, text } from './support/steps.js';
 
@@ -11,11 +11,18 @@ test('several days are booked at once, with the nearest desk where the same one 
   server,
   openApp,
 }) => {
-  const { ana, ben, desks } = await server.company({ policy: { maxActiveBookingsPerUser: 4 } });
+  const { ana, ben, cleo, desks } = await server.company({
+    site: { capacity: 2 },
+    policy: { maxActiveBookingsPerUser: 4 },
+  });
   const { id } = await ok(ana.book(desks[0], during(TUESDAY)));
   await ok(ben.book(desks[0], during(THURSDAY)));
+  for (const person of [ben, cleo]) await ok(person.plan(SUNDAY, 'office'));
   const page = await openApp(ana, { path: `/bookings/${id}` });
   await button(page, 'Book other days').click();
+  await button(page, 'Waitlist for Sunday 17 January').click();
+  await expect(button(page, 'Join the waitlist')).toBeVisible();
+  await button(page, 'Close').click();
   await checkbox(page, 'Wednesday 13 January, Desk N-01, Free').click();
   await checkbox(
     page,

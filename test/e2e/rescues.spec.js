@@ -39,7 +39,7 @@ test("scanning a free desk books it, or moves today's booking there, with one co
   server,
   openApp,
 }) => {
-  const { ana, ben, desks } = await server.company();
+  const { ana, ben, cleo, desks } = await server.company({ site: { capacity: 2 } });
   const booking = await ok(ben.book(desks[2], during(TUESDAY)));
   server.clock.moveTo(at(TUESDAY, '08:50'));
   const walkIn = await openApp(ana, { path: '/bookings' });
@@ -62,6 +62,11 @@ test("scanning a free desk books it, or moves today's booking there, with one co
   expect((await ok(ben.get('/bookings'))).items).toMatchObject([
     { id: booking.id, spaceId: desks[1].id, state: 'checked_in' },
   ]);
+
+  const oneTooMany = await openApp(cleo, { path: '/scan' });
+  await button(oneTooMany, 'Scan Desk Q-01').click();
+  await expect(oneTooMany.getByRole('alert')).toContainText('Site full');
+  await expect(button(oneTooMany, 'Join the waitlist')).toBeVisible();
 });
 
 test('an attendee takes themselves off a room', async ({ server, openApp }) => {

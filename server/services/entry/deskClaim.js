@@ -85,7 +85,7 @@ async function rehearseClaim(ctx, scanned) {
     if (error === rollback) return { offer };
     if (!(error instanceof Refusal)) throw error;
     const { code, message } = error.code === 'just_taken' ? deskIsTaken(scanned) : error;
-    return { obstacle: { code, message } };
+    return { obstacle: { code, message, siteId: scanned.siteId } };
   }
 }
 
