@@ -71,7 +71,11 @@ test('a desk dragged in the console stands at the same spot in the app, at any z
     const { x, y } = (await spacesOn(admin, floor)).find(({ name }) => name === 'N-01');
     return [x, y].map((part) => Number(part.toFixed(2)));
   };
-  await desk.click();
+  await checkbox(page, 'Desk N-02').press('Space');
+  await checkbox(page, 'Desk N-03').press('Space');
+  await expect(heading(page, '2 desks')).toBeVisible();
+  await desk.press('Enter');
+  await expect(field(page, 'Name')).toBeFocused();
   await field(page, 'Zone').fill('Typed before the move');
   await dragOver(image, [0.12, 0.13], [0.2, 0.4]);
   await desk.press('Shift+ArrowRight');
@@ -149,6 +153,8 @@ test('spaces are edited many at once, placed, imported and taken out of use', as
   await expect(tableRow(dialog(page, 'Import spaces'), 'Q-01')).toContainText('Bookable: no → yes');
   await button(page, 'Import 2 spaces').click();
   await button(page, 'Done').click();
+  await button(page, 'Sort by name').click();
+  await expect(page.getByRole('row').nth(1)).toContainText('Q-04');
   await checkbox(page, 'Select all 10').press('Space');
   await expect(heading(page, '7 desks · 2 rooms · 1 team block')).toBeVisible();
 });

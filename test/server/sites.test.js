@@ -4,6 +4,7 @@ import { clientFor, ok, refused } from '../support/client.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { agreeTo, loggedAbout, titlesToldTo } from '../support/layout.js';
 import { serverPerFile } from '../support/serverPerFile.js';
+import { bookingsOf, officeOn, setUsualWeek } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
 const REWIRING = { startDate: THURSDAY, endDate: FRIDAY, reason: 'Rewiring' };
@@ -99,6 +100,19 @@ test('closing a site counts and tells its people, and then refuses every way in'
   await ok(cleo.plan(FRIDAY, 'office', { siteId: singapore.id }));
   await ok(reopen());
   await ok(ben.book(desks[1], during(THURSDAY)));
+});
+
+test('a usual week gives up a day that closes, and takes it back when the site reopens', async () => {
+  const { close, reopen, ana, london } = await company({ policy: { maxDaysAhead: 5 } });
+  await setUsualWeek(ana, officeOn(london, [3, 4]));
+  async function deskDates() {
+    await server.settled();
+    return (await bookingsOf(ana)).map(({ date }) => date);
+  }
+  await agreeTo(close);
+  assert.deepEqual(await deskDates(), [WEDNESDAY]);
+  await ok(reopen());
+  assert.deepEqual(await deskDates(), [WEDNESDAY, THURSDAY]);
 });
 
 test('closed days cannot be past, backwards or closed already', async () => {

@@ -10,7 +10,7 @@ import { Table } from './Table';
 
 const figure = (number) => number.toLocaleString('en-GB');
 
-export function Pager({ table: { page, lastPage, turnTo }, total }) {
+function Pager({ table: { page, lastPage, turnTo }, total }) {
   const first = (page - 1) * PAGE_SIZE + 1;
   const turn = (label, icon, to) => (
     <IconButton

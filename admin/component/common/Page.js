@@ -1,10 +1,12 @@
 import { StackActions, useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../../../component/common/Button';
 import { Chip } from '../../../component/common/Chip';
 import { Row, Stack } from '../../../component/common/Layout';
 import { Heading } from '../../../component/common/Screen';
+
+const NARROW = 600;
 
 function Tab({ to, params, label }) {
   const selected = useRoute().name === to;
@@ -36,10 +38,11 @@ function UpButton({ to, params, label }) {
  * sibling pages, each `{ to, params?, label }`.
  */
 export function Page({ eyebrow, title, parent, actions, tabs, children }) {
+  const narrow = useWindowDimensions().width < NARROW;
   return (
     <View role="main" style={styles.page}>
       <ScrollView>
-        <Stack gap={14} style={styles.content}>
+        <Stack gap={14} style={styles.content(narrow)}>
           <Row wrap>
             {parent && <UpButton {...parent} />}
             <View style={styles.heading}>
@@ -65,7 +68,12 @@ export function Page({ eyebrow, title, parent, actions, tabs, children }) {
 
 const styles = StyleSheet.create((theme) => ({
   page: { flex: 1, backgroundColor: theme.colors.background },
-  content: { width: '100%', maxWidth: 1440, alignSelf: 'center', padding: 28 },
+  content: (narrow) => ({
+    width: '100%',
+    maxWidth: 1440,
+    alignSelf: 'center',
+    padding: narrow ? 12 : 28,
+  }),
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   actions: { flexShrink: 1 },
 }));

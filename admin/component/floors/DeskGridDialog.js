@@ -1,6 +1,6 @@
 import { deskGrid, nextNumber } from '@hereabouts/domain/deskGrid';
 import { newDeskGrid } from '@hereabouts/domain/schemas/spaces';
-import { counted } from '@hereabouts/domain/wording';
+import { capitalise, counted } from '@hereabouts/domain/wording';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -47,7 +47,12 @@ function GridPreview({ floor, control, setValue }) {
         toolbar={toolbar}
         markers={[...floor.spaces, ...desks]}
         renderMarker={(space, { spacing }) => (
-          <SpaceDot kind={space.isNew ? 'selected' : dotKind(space)} size={dotSize(spacing)} />
+          <SpaceDot
+            kind={space.isNew ? 'desk' : dotKind(space)}
+            name={space.name}
+            room={dotSize(spacing)}
+            faint={!space.isNew}
+          />
         )}
         renderLayer={({ scale }) => (
           <AreaLayer
@@ -89,6 +94,16 @@ export function DeskGridDialog({ floor, onAdded, onClose }) {
                 }
               />
               <TextField name="first" label="First number" inputMode="numeric" />
+            </Columns>
+            <Columns least={80} gap={8}>
+              {Object.keys(FIRST_GRID.area).map((edge) => (
+                <TextField
+                  key={edge}
+                  name={`area.${edge}`}
+                  label={capitalise(edge)}
+                  placeholder="0 to 1"
+                />
+              ))}
             </Columns>
             <TextField name="zone" label="Zone" placeholder="Optional, such as North" />
             <Field

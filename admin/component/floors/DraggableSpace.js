@@ -22,6 +22,7 @@ export function DraggableSpace({
   selected,
   offset,
   onSelect,
+  onOpen,
   onMove,
   onDrop,
 }) {
@@ -36,9 +37,16 @@ export function DraggableSpace({
     onCancel: () => onMove(null),
   });
 
-  function nudge(event) {
-    if (!ARROWS[event.key]) return;
+  function pressKey(event) {
+    // The map's own gesture would take these for a tap on the floor.
+    if (['Enter', ' '].includes(event.key)) event.stopPropagation();
+    if (event.key !== 'Enter' && !ARROWS[event.key]) return;
     event.preventDefault();
+    if (event.key === 'Enter') onOpen();
+    else nudge(event);
+  }
+
+  function nudge(event) {
     const [across, down] = ARROWS[event.key];
     const step = event.shiftKey ? STEP.coarse : STEP.fine;
     onMove({ x: (offset?.x ?? 0) + across * step, y: (offset?.y ?? 0) + down * step });
@@ -52,13 +60,17 @@ export function DraggableSpace({
       aria-label={spaceTitle(space)}
       title={spaceTitle(space)}
       style={BARE_BUTTON}
-      // A click that the pointer made has been handled already.
-      onClick={(event) => event.detail === 0 && onSelect(addsToSelection(event))}
-      onKeyDown={nudge}
+      // The space bar. A click that the pointer made has been handled already.
+      onClick={(event) => event.detail === 0 && onSelect(true)}
+      onKeyDownCapture={pressKey}
       onKeyUp={({ key }) => ARROWS[key] && offset && onDrop(offset)}
       {...handlers}
     >
-      <SpaceDot kind={selected ? 'selected' : dotKind(space)} size={dotSize(spacing)} />
+      <SpaceDot
+        kind={selected ? 'selected' : dotKind(space)}
+        name={space.name}
+        room={dotSize(spacing)}
+      />
     </button>
   );
 }

@@ -23,7 +23,11 @@ const captionsOf = (spaces) => [
 
 /** The app's own map, with spaces that can be chosen and moved. */
 export function FloorEditor({ floor, selection }) {
-  const height = Math.max(useWindowDimensions().height - AROUND_THE_MAP, LEAST_HEIGHT);
+  const screen = useWindowDimensions();
+  const height = Math.min(
+    Math.max(screen.height - AROUND_THE_MAP, LEAST_HEIGHT),
+    screen.width * 1.2,
+  );
   const move = useMoveSpaces(floor);
   const [moving, setMoving] = useState(null);
   const draft = selection.draft && { ...selection.draft, id: 'draft', name: 'to be added' };
@@ -76,6 +80,7 @@ export function FloorEditor({ floor, selection }) {
               selected={selection.has(space) || space.id === draft?.id}
               offset={moving?.dropped ? null : moving?.by}
               onSelect={(adding) => select(space, adding)}
+              onOpen={() => space.id === draft?.id || selection.open(space)}
               onMove={(by) => setMoving(by && { spaces: groupOf(space), by })}
               onDrop={(by) => drop(space, by)}
             />

@@ -48,7 +48,7 @@ export function ManySpaces({ floor, selection, spaces }) {
         <SpaceActions floor={floor} spaces={spaces} saving={save.isPending} onSave={form.submit} />
       }
     >
-      <Hint>What you change here changes for all of them. Drag one to move them together.</Hint>
+      <Hint>What you change here changes for all of them. On the map they move together.</Hint>
       <TextField name="zone" label="Zone" placeholder={differ(spaces, 'zone') ? VARIOUS : 'None'} />
       <Field
         titled
@@ -70,7 +70,7 @@ export function ManySpaces({ floor, selection, spaces }) {
             icon="people-outline"
             kind="soft"
             compact
-            onPress={() => selection.choose([], blockAround(spaces))}
+            onPress={() => selection.startDraft(blockAround(spaces))}
           />
         </>
       )}

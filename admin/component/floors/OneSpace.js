@@ -27,11 +27,11 @@ function useSpaceForm(space, save) {
   return form;
 }
 
-function SpaceFields({ floor, space, control }) {
+function SpaceFields({ floor, space, control, autoFocus }) {
   return (
     <>
       <Columns least={110} gap={8}>
-        <TextField name="name" label="Name" autoComplete="off" autoFocus={!space.id} />
+        <TextField name="name" label="Name" autoComplete="off" autoFocus={autoFocus} />
         <TextField name="zone" label="Zone" placeholder="None" />
       </Columns>
       <Columns least={80} gap={8}>
@@ -84,7 +84,12 @@ export function OneSpace({ floor, selection, space }) {
         <SpaceActions floor={floor} spaces={[space]} saving={save.isPending} onSave={form.submit} />
       }
     >
-      <SpaceFields floor={floor} space={space} control={form.control} />
+      <SpaceFields
+        floor={floor}
+        space={space}
+        autoFocus={selection.opened}
+        control={form.control}
+      />
       {desks.length > 0 && (
         <Button
           label={`Select its ${counted(desks.length, 'desk')}`}
@@ -110,7 +115,7 @@ export function NewSpace({ floor, selection, draft }) {
       footer={<Button label={`Add ${noun}`} compact busy={save.isPending} onPress={form.submit} />}
     >
       <Hint>Click the plan, or drag the blue marker, to say where it stands.</Hint>
-      <SpaceFields floor={floor} space={draft} control={form.control} />
+      <SpaceFields floor={floor} space={draft} autoFocus control={form.control} />
     </PanelForm>
   );
 }

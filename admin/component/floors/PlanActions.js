@@ -13,7 +13,7 @@ export function PlanActions({ floor }) {
   const remove = useRemovePlan();
   const askToRemove = async () => (await confirm(QUESTION)) && remove.mutate(floor.id);
   return (
-    <Row wrap>
+    <Row wrap gap={8}>
       <Button
         label={floor.mapImageUrl ? 'Replace plan' : 'Upload plan'}
         icon="image-outline"
@@ -31,7 +31,7 @@ export function PlanActions({ floor }) {
           onPress={askToRemove}
         />
       ) : (
-        <Hint>A PNG or JPEG, in place of this built-in one</Hint>
+        <Hint>PNG or JPEG</Hint>
       )}
     </Row>
   );

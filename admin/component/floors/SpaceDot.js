@@ -2,6 +2,7 @@ import { markerSize } from '@hereabouts/domain/floorMap';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../../../component/common/AppText';
 import { Icon } from '../../../component/common/Icon';
 
 export const DOT_KINDS = {
@@ -9,12 +10,13 @@ export const DOT_KINDS = {
   assigned: { label: 'Assigned desk', fill: 'success', icon: 'person' },
   room: { label: 'Room', fill: 'accent', icon: 'easel' },
   amenity: { label: 'Amenity', fill: 'accent', icon: 'cafe' },
-  team_block: { label: 'Team block', fill: 'warning', icon: 'people' },
+  team_block: { label: 'Team block', fill: 'warning', icon: 'people', share: 0.66 },
   unused: { label: 'Out of use', fill: 'textMuted', icon: 'close' },
   selected: { label: 'Selected', fill: 'action', icon: 'checkmark' },
 };
 
 const LARGEST = 32;
+const FITS_A_NUMBER = 22;
 
 export const dotSize = (spacing) => markerSize(spacing, LARGEST);
 
@@ -23,11 +25,19 @@ export function dotKind({ active, assignedUserId, type }) {
   return assignedUserId ? 'assigned' : type;
 }
 
-export const SpaceDot = memo(function SpaceDot({ kind, size }) {
-  const { fill, icon } = DOT_KINDS[kind];
+/** A plain desk shows the number that its `name` ends in. A team block fits between its desks. */
+export const SpaceDot = memo(function SpaceDot({ kind, name, room, faint }) {
+  const { fill, icon, share = 1 } = DOT_KINDS[kind];
+  const size = room * share;
+  const number = !icon && size >= FITS_A_NUMBER && name?.match(/\d{1,3}$/)?.[0];
   return (
-    <View style={styles.dot(fill, size, kind === 'selected')}>
+    <View style={[styles.dot(fill, size, kind === 'selected'), faint && styles.faint]}>
       {icon && <Icon name={icon} size={size * 0.54} color="surface" />}
+      {number && (
+        <AppText variant="tag" color="surface" selectable={false} style={styles.number(size)}>
+          {number}
+        </AppText>
+      )}
     </View>
   );
 });
@@ -45,4 +55,6 @@ const styles = StyleSheet.create((theme) => ({
     boxShadow: halo ? `0 0 0 ${size / 6}px ${theme.colors.fill}44` : undefined,
     pointerEvents: 'none',
   }),
+  faint: { opacity: 0.3 },
+  number: (size) => ({ fontSize: size * 0.38 }),
 }));

@@ -1,15 +1,11 @@
 import { dotted, featureLabel, spaceTitle } from '@hereabouts/domain/wording';
-import { useState } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { Button } from '../../../component/common/Button';
 import { Stack } from '../../../component/common/Layout';
-import { Placeholder } from '../../../component/common/Placeholder';
-import { SearchBox } from '../../../component/common/SearchBox';
 import { Tag } from '../../../component/common/Tag';
 import { SPACE_TYPE } from '../../../constants/booking';
-import { PAGE_SIZE } from '../../hooks/useTable';
-import { Pager } from '../common/DataTable';
-import { Table } from '../common/Table';
+import { useTable } from '../../hooks/useTable';
+import { DataTable } from '../common/DataTable';
 import { TwoLines } from '../common/TwoLines';
 import { standingOf } from './standing';
 
@@ -43,7 +39,7 @@ export const nameColumn = (selection) => ({
         spoken={`Edit ${spaceTitle(space)}`}
         kind="link"
         compact
-        onPress={() => selection.choose([space])}
+        onPress={() => selection.open(space)}
       />
     </Stack>
   ),
@@ -64,79 +60,72 @@ function describe(spaces) {
       space.type === 'room' && `seats ${space.capacity}`,
       space.assignee?.name,
     ),
+    status: standingOf(space).label,
     blockName: names.get(space.blockId),
     featureList: space.features.map(featureLabel).join(', '),
   }));
 }
 
 function holdsWords(row, q) {
-  const all = dotted(
-    row.name,
-    row.kind,
-    row.zone,
-    row.blockName,
-    row.featureList,
-    standingOf(row).label,
-  );
+  const all = dotted(row.name, row.kind, row.zone, row.blockName, row.featureList, row.status);
   return q
     .toLowerCase()
     .split(' ')
     .every((word) => all.toLowerCase().includes(word));
 }
 
-export function SpaceList({ floor, selection }) {
-  const [{ q, asked }, setView] = useState({ q: '', asked: 1 });
-  const rows = describe(floor.spaces).filter((row) => holdsWords(row, q));
-  const lastPage = Math.max(1, Math.ceil(rows.length / PAGE_SIZE));
-  const page = Math.min(asked, lastPage);
+const { compare } = new Intl.Collator('en', { numeric: true });
+
+/** The whole floor is at hand, so its table is searched, sorted and paged here. */
+function pageOf(spaces, { q = '', sort, order, cursor, limit }) {
+  const matches = describe(spaces)
+    .filter((row) => holdsWords(row, q))
+    .sort(
+      (one, other) => compare(one[sort] ?? '', other[sort] ?? '') * (order === 'desc' ? -1 : 1),
+    );
+  return { matches, items: matches.slice(cursor, cursor + limit), total: matches.length };
+}
+
+export function SpaceList({ floor, readAt, selection }) {
+  const table = useTable(['floorList', floor.id, readAt], (view) => pageOf(floor.spaces, view), {
+    sort: 'name',
+  });
+  const matches = table.query.data?.matches ?? [];
   const columns = [
     {
       title: 'Select',
       width: 44,
-      header: <Tick label={`Select all ${rows.length}`} spaces={rows} selection={selection} />,
+      header: (
+        <Tick label={`Select all ${matches.length}`} spaces={matches} selection={selection} />
+      ),
       cell: (space) => <Tick label={spaceTitle(space)} spaces={[space]} selection={selection} />,
     },
-    nameColumn(selection),
+    { ...nameColumn(selection), sort: 'name' },
     {
       title: 'Kind',
+      sort: 'kind',
       flex: 2,
       cell: (row) => <TwoLines title={row.kind} caption={row.featureList} />,
     },
     {
       title: 'Zone',
+      sort: 'zone',
       flex: 1.3,
       cell: (row) => <TwoLines title={row.zone} caption={row.blockName} />,
     },
-    STATUS_COLUMN,
+    { ...STATUS_COLUMN, sort: 'status' },
   ];
   return (
-    <Stack>
-      <SearchBox
-        label="Search by name, zone, feature or person"
-        onSearch={(next) => setView({ q: next, asked: 1 })}
-      />
-      <Table
-        label="Spaces"
-        columns={columns}
-        rows={rows.slice((page - 1) * PAGE_SIZE, page * PAGE_SIZE)}
-      >
-        {rows.length > 0 ? (
-          <Pager
-            table={{ page, lastPage, turnTo: (next) => setView({ q, asked: next }) }}
-            total={rows.length}
-          />
-        ) : (
-          <Placeholder
-            icon={q ? 'search-outline' : 'desktop-outline'}
-            title={q ? 'Nothing matches' : 'No spaces yet'}
-            message={
-              q
-                ? 'Check the spelling, or use fewer words.'
-                : 'Add a grid of desks, or import a list.'
-            }
-          />
-        )}
-      </Table>
-    </Stack>
+    <DataTable
+      table={table}
+      label="Spaces"
+      columns={columns}
+      search="Search by name, zone, feature or person"
+      empty={{
+        icon: 'desktop-outline',
+        title: 'No spaces yet',
+        message: 'Add a grid of desks, or import a list.',
+      }}
+    />
   );
 }

@@ -31,7 +31,7 @@ function NothingChosen({ floor: { spaces }, selection }) {
             label={label}
             aria-label={`New ${label.toLowerCase()}`}
             icon="add"
-            onPress={() => selection.choose([], { ...NEW_SPACE, type })}
+            onPress={() => selection.startDraft({ ...NEW_SPACE, type })}
           />
         ))}
       </Row>
@@ -53,14 +53,14 @@ function NothingChosen({ floor: { spaces }, selection }) {
       <Columns least={120} gap={8}>
         {Object.entries(DOT_KINDS).map(([kind, { label }]) => (
           <Row key={kind} gap={8}>
-            <SpaceDot kind={kind} size={24} />
+            <SpaceDot kind={kind} room={26} />
             <AppText color="textSoft">{label}</AppText>
           </Row>
         ))}
       </Columns>
       <Hint>
         Click a space to edit it. Drag it, or use the arrow keys, to move it. Hold Shift and click,
-        or draw a box, to edit many at once.
+        or draw a box, to edit many at once. By keyboard, Enter edits and Space selects.
       </Hint>
     </>
   );

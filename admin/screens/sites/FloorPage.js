@@ -16,7 +16,7 @@ import { useSelection } from '../../hooks/useSelection';
 
 const VIEWS = { map: FloorEditor, list: SpaceList, blocks: BlockList };
 
-function Floor({ floor, view, onView }) {
+function Floor({ floor, readAt, view, onView }) {
   const selection = useSelection(floor);
   const Shown = VIEWS[view];
   const views = [
@@ -34,7 +34,7 @@ function Floor({ floor, view, onView }) {
       <ChipGroup label="View" options={views} value={view} onChange={onView} />
       <Row wrap gap={14} align="flex-start">
         <View style={styles.view}>
-          <Shown floor={floor} selection={selection} />
+          <Shown floor={floor} readAt={readAt} selection={selection} />
         </View>
         <View role="region" aria-label="Selection" style={styles.panel}>
           <SpacePanel floor={floor} selection={selection} />
@@ -52,6 +52,7 @@ export default function FloorPage({ navigation, route: { params } }) {
     return (
       <Floor
         floor={query.data}
+        readAt={query.dataUpdatedAt}
         view={view}
         onView={(next) => navigation.setParams({ view: next })}
       />

@@ -1,7 +1,5 @@
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { plainPicture } from '../../support/pictures.js';
-import { button, chooseFile, dialog, field, heading, link } from './steps.js';
+import { button, chooseFile, dialog, field, heading, link, readQrCode } from './steps.js';
 
 async function submitDialog(page, { opener, title, fields, submit = 'Save' }) {
   await button(page, opener).click();
@@ -60,15 +58,8 @@ export const addDeskGrid = (page, { prefix, rows, columns }) =>
 export async function readPrintedLabel(page, title) {
   await button(page, 'Print QR labels').click();
   await page.emulateMedia({ media: 'print' });
-  const picture = await page
-    .getByRole('img', { name: `Label for ${title}`, exact: true })
-    .screenshot();
+  const code = await readQrCode(page.getByRole('img', { name: `Label for ${title}`, exact: true }));
   await page.emulateMedia({ media: null });
   await dialog(page, 'Print QR labels').getByText('Close', { exact: true }).click();
-  const { data, info } = await sharp(picture)
-    .resize(720)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height).data;
+  return code;
 }

@@ -20,8 +20,8 @@ export async function findFloor({ db, orgId }, id) {
 }
 
 /** A layout change whose `work` also gets the floor. */
-export const floorChange = (ctx, id, work) =>
-  layoutChange(ctx, async (tx) => work(tx, await findFloor(tx, id)));
+export const floorChange = (ctx, id, work, options) =>
+  layoutChange(ctx, async (tx) => work(tx, await findFloor(tx, id)), options);
 
 export const logOnFloor = (tx, floor, action, what) =>
   tx.log(action, {

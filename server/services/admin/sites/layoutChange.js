@@ -1,17 +1,25 @@
 import { Refusal } from '@hereabouts/domain/refusal';
 import { sql } from 'drizzle-orm';
 import { change } from '../../change.js';
+import { revisitUsualWeeks } from '../../usualWeek/marks.js';
+import { SERVE_WAITLIST } from '../../waitlist/entries.js';
 
 /**
  * A change to sites, floors or spaces. They run one at a time in an organisation, ahead of every
- * other lock, so that what one has read of the layout stays true.
+ * other lock, so that what one has read of the layout stays true. Usual weeks and the waitlist
+ * then use what it has opened up, unless it is `minor`.
  */
-export const layoutChange = (ctx, work) =>
+export const layoutChange = (ctx, work, { minor } = {}) =>
   change(ctx, async (tx) => {
     await tx.db.execute(
       sql`select pg_advisory_xact_lock(hashtext('layout'), hashtext(${tx.orgId}))`,
     );
-    return work(tx);
+    const result = await work(tx);
+    if (!minor) {
+      await revisitUsualWeeks(tx);
+      tx.runSoon(SERVE_WAITLIST);
+    }
+    return result;
   });
 
 export const nameKey = (name) => name.normalize().toLowerCase();

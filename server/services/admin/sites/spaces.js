@@ -34,9 +34,14 @@ function pick(known, ids) {
   return ids.map((id) => known.get(id));
 }
 
+const isOnlyAMove = ({ moveBy, changes }) => moveBy && Object.keys(changes).length === 0;
+
 const spacesChange = (work) => (ctx, floorId, input) =>
-  floorChange(ctx, floorId, async (tx, floor) =>
-    work(tx, floor, await readSpaces(tx, floor), input),
+  floorChange(
+    ctx,
+    floorId,
+    async (tx, floor) => work(tx, floor, await readSpaces(tx, floor), input),
+    { minor: isOnlyAMove(input) },
   );
 
 /** A floor with every space on it, each with its label's code and its count of coming bookings. */

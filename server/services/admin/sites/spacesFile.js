@@ -135,40 +135,39 @@ function describeStep(step) {
   return { name, details: dotted(...details) };
 }
 
-/** Spaces are matched by name on one floor. None is removed. */
-export const importSpaces = (ctx, bytes, { floorId, dryRun, cancelBookings }) =>
-  floorChange(ctx, floorId, async (tx, floor) => {
-    const known = await readSpaces(tx, floor);
-    const people = await tx.db
-      .select({ id: users.id, email: users.email })
-      .from(users)
-      .where(and(eq(users.orgId, tx.orgId), users.active));
-    const plan = planImport(bytes, known, new Map(people.map(({ id, email }) => [email, id])));
-    const { file, newBlocks } = plan;
-    const steps = plan.steps.filter((step) => step.isNew || differences(step).length > 0);
-    const unplaced = [
-      ...steps.filter((step) => step.unplaced).map(({ after }) => after),
-      ...newBlocks,
-    ];
-    spreadOut(unplaced);
-    const changed = [...newBlocks, ...steps.map(({ after }) => after)];
+async function importOnto(tx, floor, bytes, { dryRun, cancelBookings }) {
+  const known = await readSpaces(tx, floor);
+  const people = await tx.db
+    .select({ id: users.id, email: users.email })
+    .from(users)
+    .where(and(eq(users.orgId, tx.orgId), users.active));
+  const plan = planImport(bytes, known, new Map(people.map(({ id, email }) => [email, id])));
+  const { file, newBlocks } = plan;
+  const steps = plan.steps.filter((step) => step.isNew || differences(step).length > 0);
+  const unplaced = [
+    ...steps.filter((step) => step.unplaced).map(({ after }) => after),
+    ...newBlocks,
+  ];
+  spreadOut(unplaced);
+  const changed = [...newBlocks, ...steps.map(({ after }) => after)];
 
-    const notes = [
-      newBlocks.length > 0 &&
-        `Adds ${counted(newBlocks.length, 'team block')}: ${listed(newBlocks.map(({ name }) => name))}.`,
-      unplaced.length > 0 &&
-        `${counted(unplaced.length, 'space')} with no position will be spread over the map, for you to drag into place.`,
-    ];
-    const report = importReport(file, steps, describeStep, notes.filter(Boolean));
-    if (dryRun) checkSpaces(known, changed);
-    else if (changed.length > 0) {
-      await storeSpaces(tx, floor, known, changed, { cancelBookings });
-      logOnFloor(
-        tx,
-        floor,
-        'spaces.imported',
-        `${report.created} added, ${report.updated} changed`,
-      );
-    }
-    return report;
+  const notes = [
+    newBlocks.length > 0 &&
+      `Adds ${counted(newBlocks.length, 'team block')}: ${listed(newBlocks.map(({ name }) => name))}.`,
+    unplaced.length > 0 &&
+      `${counted(unplaced.length, 'space')} with no position will be spread over the map, for you to drag into place.`,
+  ];
+  const report = importReport(file, steps, describeStep, notes.filter(Boolean));
+  if (dryRun) checkSpaces(known, changed);
+  else if (changed.length > 0) {
+    await storeSpaces(tx, floor, known, changed, { cancelBookings });
+    logOnFloor(tx, floor, 'spaces.imported', `${report.created} added, ${report.updated} changed`);
+  }
+  return report;
+}
+
+/** Spaces are matched by name on one floor. None is removed. */
+export const importSpaces = (ctx, bytes, { floorId, ...options }) =>
+  floorChange(ctx, floorId, (tx, floor) => importOnto(tx, floor, bytes, options), {
+    minor: options.dryRun,
   });

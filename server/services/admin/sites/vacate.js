@@ -43,7 +43,7 @@ async function makeRemote(tx, plans, reason) {
     const [person] = await lockPeople(tx, [plan.userId]);
     // An office day is never wholly time off, and this one has no bookings left to look for.
     const day = { ...plan, timeOff: [], confirmed: false };
-    await setDayPlan(tx, person, day, { status: 'remote', origin: 'job' });
+    await setDayPlan(tx, person, day, { status: 'remote', origin: plan.origin });
     datesOf.set(person.id, [...(datesOf.get(person.id) ?? []), shortDate(plan.date)]);
   }
   for (const [userId, dates] of datesOf) {
