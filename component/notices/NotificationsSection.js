@@ -60,7 +60,7 @@ export function NotificationsSection() {
           field="notifyChanges"
           icon="notifications-outline"
           label="Changes and decisions"
-          caption="An alert as they happen. They always reach your inbox and e-mail"
+          caption="As alerts. Your inbox and mail always get them"
         />
       </MenuCard>
     </Section>

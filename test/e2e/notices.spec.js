@@ -10,6 +10,7 @@ test("Home, Book, the map and People follow other people's changes", async ({
   openApp,
 }) => {
   const { ana, ben, admin, desks } = await server.company();
+  await ok(ana.plan(TUESDAY, 'office'));
   const page = await openApp(ana);
   await button(page, /^Desk N-01/).waitFor();
   await ok(ben.book(desks[0], during(TUESDAY)));
