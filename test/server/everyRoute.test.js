@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { eq } from 'drizzle-orm';
+import { activityLog } from '../../server/db/schema/activity.js';
 import { routes } from '../../server/routes/index.js';
 import { ok } from '../support/client.js';
 import { TUESDAY, during } from '../support/dates.js';
@@ -9,6 +11,10 @@ import { prepareCall, routeCases, send } from './routeCases/index.js';
 const server = await serverPerFile();
 const TOO_LOW = { lead: ['ben'], admin: ['ben', 'lead'] };
 const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
+
+// Beginning a trial changes no setting. Its outcome is logged.
+const isAdminChange = ({ route }) =>
+  /^(?!GET)\w+ \/admin\//.test(route) && route !== 'POST /admin/sign-on/trial';
 
 const textOf = (value) => (Buffer.isBuffer(value) ? value.toString() : JSON.stringify(value));
 const idsIn = (value) => textOf(value).match(ID) ?? [];
@@ -20,9 +26,14 @@ async function assertKeptFromOutsiders(call, company, { outsiderGets = 404 }) {
   const { status, body } = await send({ ...call, as: outsider });
   if (idsIn([call.params, call.body]).length > 0) assert.equal(status, outsiderGets);
   assert.ok(status < 500, textOf(body));
+  // A refusal may quote an address that the caller sent.
+  const sent = textOf(call.body ?? '');
+  const told = textOf(body).replace(/\w+@[\w.-]+\w/g, (address) =>
+    sent.includes(address) ? '' : address,
+  );
   const secrets = [company.domain, ...idsIn(company)];
   assert.deepEqual(
-    secrets.filter((secret) => textOf(body).includes(secret)),
+    secrets.filter((secret) => told.includes(secret)),
     [],
   );
 }
@@ -44,7 +55,12 @@ for (const routeCase of routeCases) {
       }
       await assertKeptFromOutsiders(call, company, routeCase);
     }
+    const logged = () =>
+      server.db.$count(activityLog, eq(activityLog.orgId, company.organisation.id));
+    const loggedBefore = await logged();
     const { status, body } = await send(call);
     assert.ok(status < 400, `${status} ${textOf(body)}`);
+    if (isAdminChange(routeCase))
+      assert.ok((await logged()) > loggedBefore, 'not in the activity log');
   });
 }

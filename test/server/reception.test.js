@@ -52,7 +52,7 @@ test('the roll says who is expected, who has arrived and how that is known', asy
       ['Ana Silva', at(TUESDAY, '08:00'), null, ['gate']],
       ['Ben Carter', at(TUESDAY, '08:50'), null, ['scan']],
       ['Cleo Park', at(TUESDAY, '08:00'), at(TUESDAY, '08:50'), ['geofence']],
-      ['Lena Fischer', null, null, null],
+      ['Lena Fischer', null, null, []],
     ],
   );
   assert.doesNotMatch(JSON.stringify(roll), /Dentist|@|N-01/);

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
 import { IconTile } from '../../../component/common/Icon';
 import { Row, Stack } from '../../../component/common/Layout';
+import { Columns } from '../common/Columns';
 import { figure, percent, sumOf } from './figures';
 
 function Total({ label, value, caption, icon, tone }) {
   return (
-    <View role="group" aria-label={label} style={styles.total}>
+    <View role="group" aria-label={label}>
       <Card gap={4}>
         <Row gap={2} align="flex-start">
           <Stack fill gap={2}>
@@ -31,7 +31,7 @@ export function Totals({ days, noShows }) {
   const total = (field) => figure(sumOf(days, field));
   const missed = percent(sumOf(noShows, 'missed'), sumOf(noShows, 'due'));
   return (
-    <Row wrap gap={14} align="stretch">
+    <Columns least={170} gap={14}>
       <Total
         label="Planned"
         value={total('planned')}
@@ -60,8 +60,6 @@ export function Totals({ days, noShows }) {
         icon="hand-left"
         tone="warning"
       />
-    </Row>
+    </Columns>
   );
 }
-
-const styles = StyleSheet.create({ total: { flexGrow: 1, flexBasis: 170 } });

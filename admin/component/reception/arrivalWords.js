@@ -14,13 +14,13 @@ const SIGNS = {
 export const howKnown = ({ knownBy }) =>
   capitalise(
     Object.keys(SIGNS)
-      .filter((sign) => knownBy?.includes(sign))
+      .filter((sign) => knownBy.includes(sign))
       .map((sign) => SIGNS[sign])
       .join(', '),
   );
 
 export const isYetToPassReception = ({ start, knownBy }) =>
-  Boolean(start) && !knownBy?.some((sign) => sign === 'gate' || sign === 'reception');
+  Boolean(start) && !knownBy.some((sign) => sign === 'gate' || sign === 'reception');
 
 export const expectedHours = (entry) => (entry.start ? hoursSpan(entry) : 'Not planned');
 

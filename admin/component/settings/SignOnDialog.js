@@ -1,10 +1,11 @@
 import { signOnForm, usualSignOnPlace } from '@hereabouts/domain/schemas/signOn';
-import { AppText } from '../../../component/common/AppText';
 import { Callout } from '../../../component/common/Callout';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Field } from '../../../component/common/Field';
 import { useSaveSignOn } from '../../hooks/useSignOnSettings';
+import { CopyBox } from '../common/CopyBox';
 import { FormDialog, TextField } from '../common/FormDialog';
+import { Hint } from '../common/Hint';
 
 export const OPENS_IN = { web_view: 'Web view in the app', browser: 'System browser' };
 
@@ -29,12 +30,10 @@ export function SignOnDialog({ signOn, onSaved, onClose }) {
     >
       {({ control, setValue, getFieldState }) => (
         <>
-          <AppText color="textSoft">
-            Register Hereabouts with your provider as a web application, with this redirect URI:
-          </AppText>
-          <AppText variant="label" selectable>
-            {redirectUri}
-          </AppText>
+          <CopyBox label="Redirect URI" value={redirectUri} />
+          <Hint>
+            Register a web application with this address, and enter what your provider gives you.
+          </Hint>
           <TextField
             name="issuer"
             label="Issuer"
@@ -61,9 +60,7 @@ export function SignOnDialog({ signOn, onSaved, onClose }) {
             label="On a phone, open it in"
             options={PLACES}
           />
-          <AppText variant="caption" color="textSoft">
-            Google refuses web views, so it needs the system browser.
-          </AppText>
+          <Hint>Google refuses web views, so it needs the system browser.</Hint>
           {enabled && (
             <Callout
               tone="warning"

@@ -5,6 +5,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { useAccount } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';
+import { Columns } from '../../component/common/Columns';
 import { NamedFilter } from '../../component/common/NamedFilter';
 import { Page } from '../../component/common/Page';
 import { Checklist } from '../../component/overview/Checklist';
@@ -65,11 +66,9 @@ function Charts({ params = {}, setParams }) {
               height={240}
               empty="Nobody planned an office day on these days."
             />
-            <Row wrap gap={14} align="flex-start">
-              <Stack style={styles.half}>
-                <DeskUse floors={floors} />
-              </Stack>
-              <Stack gap={14} style={styles.half}>
+            <Columns least={380} gap={14}>
+              <DeskUse floors={floors} />
+              <Stack gap={14}>
                 <NoShows noShows={noShows} />
                 <DaysCard
                   title="Turned away by a full site"
@@ -79,7 +78,7 @@ function Charts({ params = {}, setParams }) {
                   empty="Everyone who wanted a place got one."
                 />
               </Stack>
-            </Row>
+            </Columns>
           </Stack>
         )}
       </Loaded>
@@ -106,6 +105,5 @@ export default function OverviewPage({ route, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 380 },
   outdated: { opacity: 0.5 },
 });

@@ -1,13 +1,13 @@
 import { organisationDetails } from '@hereabouts/domain/schemas/organisation';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '../../../component/common/AppText';
 import { Field } from '../../../component/common/Field';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { useAccount } from '../../../hooks/useAccount';
 import { ActionCard } from '../../component/common/ActionCard';
 import { FormDialog, TextField } from '../../component/common/FormDialog';
+import { Hint } from '../../component/common/Hint';
 import { Page } from '../../component/common/Page';
 import { TimezoneLookup } from '../../component/common/TimezoneLookup';
 import { OrganisationSettings } from '../../component/settings/OrganisationSettings';
@@ -28,10 +28,10 @@ function DetailsDialog({ settings: { name, timezone }, onClose }) {
         <>
           <TextField name="name" label="Name" autoFocus />
           <Field control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
-          <AppText variant="caption" color="textSoft">
+          <Hint>
             New sites start in this zone. The sites that you have keep their own, so no booking
             moves.
-          </AppText>
+          </Hint>
         </>
       )}
     </FormDialog>

@@ -1,11 +1,12 @@
 import { dateIn } from '@hereabouts/domain/time';
 import { and, count, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
+import { arrivals } from '../../db/schema/entry.js';
 import { teams, users } from '../../db/schema/people.js';
 import { dayPlans } from '../../db/schema/schedule.js';
 import { alphabetical, matching, tablePage } from '../../db/tables.js';
 import { listSites } from '../sites.js';
 import { findGuardedSite } from './gateKeys.js';
-import { sightings } from './sightings.js';
+import { sightings, within } from './sightings.js';
 
 const BY_NAME = [alphabetical(users.name), users.id];
 
@@ -17,64 +18,73 @@ export async function describeGate(ctx) {
   };
 }
 
-/** The roll holds everyone who plans to be at a site today, or was seen there, and nobody else. */
-async function todaysRoll(ctx, siteId) {
-  const { db, orgId } = ctx;
-  const date = dateIn(ctx.clock.now(), (await findGuardedSite(ctx, siteId)).timezone);
-  const signs = sightings(db, { siteIds: [siteId], from: date, to: date });
-  const leftAt = sql`case when max(${signs.leftAt}) >= max(${signs.at}) then max(${signs.leftAt}) end`;
-  const asInstant = (value) => new Date(value);
-  const seen = db
+// Plans and sightings are stacked and grouped, not joined. PostgreSQL has no statistics for today
+// yet, and would join them in a nested loop.
+function visitsOn(db, siteId, date) {
+  const scope = { siteIds: [siteId], from: date, to: date };
+  const signs = sightings(db, scope);
+  const { userId, start, end } = dayPlans;
+  const rows = db
     .select({
       userId: signs.userId,
-      arrivedAt: sql`min(${signs.at})`.mapWith(asInstant).as('first_seen_at'),
-      leftAt: leftAt.mapWith(asInstant).as('last_left_at'),
-      knownBy: sql`array_agg(distinct ${signs.method})`.as('known_by'),
+      method: signs.method,
+      at: signs.at,
+      leftAt: signs.leftAt,
+      start: sql`null::time`.as('start'),
+      end: sql`null::time`.as('end'),
     })
     .from(signs)
-    .groupBy(signs.userId)
-    .as('seen');
+    .unionAll(
+      db
+        .select({ userId, method: sql`null`, at: sql`null`, leftAt: sql`null`, start, end })
+        .from(dayPlans)
+        .where(within(dayPlans, scope)),
+    )
+    .as('stacked');
+  const leftAt = sql`case when max(${rows.leftAt}) >= max(${rows.at}) then max(${rows.leftAt}) end`;
+  return db
+    .select({
+      userId: rows.userId,
+      start: sql`min(${rows.start})`.mapWith(start).as('planned_start'),
+      end: sql`min(${rows.end})`.mapWith(end).as('planned_end'),
+      arrivedAt: sql`min(${rows.at})`.mapWith(arrivals.arrivedAt).as('first_seen_at'),
+      leftAt: leftAt.mapWith(arrivals.leftAt).as('last_left_at'),
+      knownBy: sql`array_remove(array_agg(distinct ${rows.method}), null)`.as('known_by'),
+    })
+    .from(rows)
+    .groupBy(rows.userId)
+    .as('visits');
+}
+
+/** The roll holds everyone who plans to be at a site today, or was seen there, and nobody else. */
+async function todaysRoll(ctx, siteId) {
+  const date = dateIn(ctx.clock.now(), (await findGuardedSite(ctx, siteId)).timezone);
+  const visits = visitsOn(ctx.db, siteId, date);
+  const { start, end, arrivedAt, leftAt, knownBy } = visits;
+  const { id, name, avatarUrl } = users;
+  const team = sql`${teams.name}`.as('team');
   const select = (fields, ...conditions) =>
-    db
+    ctx.db
       .select(fields)
-      .from(users)
+      .from(visits)
+      .innerJoin(users, eq(id, visits.userId))
       .leftJoin(teams, eq(teams.id, users.teamId))
-      .leftJoin(seen, eq(seen.userId, users.id))
-      .leftJoin(
-        dayPlans,
-        and(eq(dayPlans.userId, users.id), eq(dayPlans.date, date), eq(dayPlans.siteId, siteId)),
-      )
-      .where(
-        and(
-          eq(users.orgId, orgId),
-          or(and(isNotNull(dayPlans.userId), users.active), isNotNull(seen.userId)),
-          ...conditions,
-        ),
-      );
-  const entry = {
-    id: users.id,
-    name: users.name,
-    avatarUrl: users.avatarUrl,
-    team: sql`${teams.name}`.as('team'),
-    start: dayPlans.start,
-    end: dayPlans.end,
-    arrivedAt: seen.arrivedAt,
-    leftAt: seen.leftAt,
-    knownBy: seen.knownBy,
+      .where(and(or(users.active, isNotNull(arrivedAt)), ...conditions));
+  return {
+    date,
+    select,
+    entry: { id, name, avatarUrl, team, start, end, arrivedAt, leftAt, knownBy },
   };
-  return { date, seen, select, entry };
 }
 
 export async function pageRoll(ctx, siteId, { q, show, ...view }) {
-  const { date, seen, select, entry } = await todaysRoll(ctx, siteId);
-  const shown = { awaited: isNull(seen.userId), arrived: isNotNull(seen.userId) }[show];
-  const sorts = {
-    name: BY_NAME,
-    arrival: [sql`coalesce(${seen.arrivedAt}, '-infinity')`, ...BY_NAME],
-  };
+  const { date, select, entry } = await todaysRoll(ctx, siteId);
+  const { arrivedAt } = entry;
+  const shown = { awaited: isNull(arrivedAt), arrived: isNotNull(arrivedAt) }[show];
+  const sorts = { name: BY_NAME, arrival: [sql`coalesce(${arrivedAt}, '-infinity')`, ...BY_NAME] };
   const [page, [counts]] = await Promise.all([
     tablePage(ctx.db, select(entry, shown, matching(q, users.name)), sorts, view),
-    select({ all: count(), arrived: count(seen.userId) }),
+    select({ all: count(), arrived: count(arrivedAt) }),
   ]);
   return { ...page, date, counts: { ...counts, awaited: counts.all - counts.arrived } };
 }

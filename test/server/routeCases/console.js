@@ -3,6 +3,11 @@ import { ok } from '../../support/client.js';
 const ana = (company) => ({ params: { id: company.ana.id } });
 const team = (company) => ({ params: { id: company.team.id } });
 
+async function deactivatedAna(company) {
+  await ok(company.admin.post(`/admin/people/${company.ana.id}/deactivate`));
+  return ana(company);
+}
+
 const adminCases = [
   { route: 'GET /admin/activity' },
   { route: 'GET /admin/people', valid: (company) => ({ query: { teamId: company.team.id } }) },
@@ -18,16 +23,10 @@ const adminCases = [
     valid: (company) => ({ ...ana(company), body: { role: 'admin' } }),
   },
   { route: 'POST /admin/people/:id/deactivate', valid: ana },
-  { route: 'POST /admin/people/:id/reactivate', valid: ana },
+  { route: 'POST /admin/people/:id/reactivate', valid: deactivatedAna },
   { route: 'GET /admin/people/:id/data', valid: ana },
   { route: 'POST /admin/people/:id/data/mail', valid: ana },
-  {
-    route: 'DELETE /admin/people/:id',
-    async valid(company) {
-      await ok(company.admin.post(`/admin/people/${company.ana.id}/deactivate`));
-      return ana(company);
-    },
-  },
+  { route: 'DELETE /admin/people/:id', valid: deactivatedAna },
   { route: 'GET /admin/teams' },
   {
     route: 'POST /admin/teams',
@@ -39,7 +38,10 @@ const adminCases = [
     valid: (company) => ({ ...team(company), body: { name: 'Design' } }),
   },
   { route: 'DELETE /admin/teams/:id', valid: team },
-  { route: 'POST /admin/imports/people', valid: () => ({ body: 'name,email' }) },
+  {
+    route: 'POST /admin/imports/people',
+    valid: ({ domain }) => ({ body: `name,email\nNia,nia@${domain}` }),
+  },
   { route: 'GET /admin/exports/people' },
   { route: 'GET /admin/templates/people' },
 ];

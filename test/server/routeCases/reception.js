@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { users } from '../../../server/db/schema/people.js';
 import { ok } from '../../support/client.js';
 import { MONDAY, TUESDAY } from '../../support/dates.js';
 
@@ -18,5 +20,11 @@ export default [
   { route: 'GET /admin/overview', valid: () => ({ query: { from: MONDAY, to: TUESDAY } }) },
   { route: 'GET /admin/settings' },
   { route: 'PATCH /admin/settings', valid: () => ({ body: { name: 'Acme Group' } }) },
-  { route: 'DELETE /admin/people/:id/sign-on', valid: ({ ana }) => ({ params: { id: ana.id } }) },
+  {
+    route: 'DELETE /admin/people/:id/sign-on',
+    async valid({ ana }, { db }) {
+      await db.update(users).set({ authId: 'issuer subject' }).where(eq(users.id, ana.id));
+      return { params: { id: ana.id } };
+    },
+  },
 ].map((routeCase) => ({ ...routeCase, needs: 'admin' }));
