@@ -37,5 +37,5 @@ export const USUAL_WEEKS = new Map([
       ...(fridayCrew.includes(person) && { 5: BOATHOUSE }),
     }),
   ),
-  weekOf(firstLogin, { 2: LONDON, 5: BOATHOUSE }),
+  weekOf(firstLogin, { 4: LONDON, 5: BOATHOUSE }),
 ]);

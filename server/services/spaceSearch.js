@@ -1,7 +1,7 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { bestSpace, rankSpaces } from '@hereabouts/domain/suggestions';
 import { addDays, dateIn } from '@hereabouts/domain/time';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { listPage } from '../db/paging.js';
 import { given, prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
@@ -11,37 +11,39 @@ import { readPlans } from './dayPlans/read.js';
 import { listSites, naturally } from './sites.js';
 import { holdsSpaceInRange, listAvailability } from './spaces.js';
 
-const selectNeighbours = prepared('favourites_at_desks', (db) =>
+const favouritesAtDesks = (db) =>
   db
-    .select({ name: users.name, floorId: spaces.floorId, zone: spaces.zone })
+    .select({
+      all: sql`json_agg(json_build_object(
+        'name', ${users.name}, 'floorId', ${spaces.floorId}, 'zone', ${spaces.zone}
+      ) order by ${users.name})`,
+    })
     .from(favourites)
     .innerJoin(users, eq(users.id, favourites.colleagueId))
     .innerJoin(bookings, eq(bookings.ownerId, favourites.colleagueId))
     .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
     .where(
       and(eq(favourites.userId, given('userId')), eq(spaces.type, 'desk'), holdsSpaceInRange()),
-    )
-    .orderBy(users.name),
-);
+    );
 
-const selectUsed = prepared('spaces_used_before', (db) =>
+const selectHabits = prepared('neighbours_and_spaces_used', (db) =>
   db
-    .selectDistinct({ id: bookings.spaceId })
+    .select({
+      neighbours: sql`${favouritesAtDesks(db)}`,
+      usedIds: sql`json_agg(distinct ${bookings.spaceId})`,
+    })
     .from(bookings)
     .where(and(eq(bookings.ownerId, given('userId')), isNotNull(bookings.checkedInAt))),
 );
 
 async function readTaste({ db }, person, { startAt, endAt, plannedSiteId }) {
-  const [neighbours, used] = await Promise.all([
-    selectNeighbours(db, { userId: person.id, startAt, endAt }),
-    selectUsed(db, { userId: person.id }),
-  ]);
+  const [{ neighbours, usedIds }] = await selectHabits(db, { userId: person.id, startAt, endAt });
   return {
     userId: person.id,
     siteId: plannedSiteId ?? person.preference.defaultSiteId,
     features: person.preference.deskFeatures,
-    neighbours,
-    usedSpaceIds: new Set(used.map(({ id }) => id)),
+    neighbours: neighbours ?? [],
+    usedSpaceIds: new Set(usedIds),
   };
 }
 

@@ -12,12 +12,15 @@ import { listWaiting } from './waitlist/entries.js';
 
 const DAYS_AHEAD = 7;
 
-async function suggestDesks(ctx, { plans, sites }, bookings, waiting, now) {
-  const { caller } = ctx;
-  const days = plans
-    .filter((plan) => !waiting.some(({ date }) => date === plan.date))
+/** The coming days on which the caller is in no line, each with its likely site. */
+const openDays = (caller, { plans, sites }, waiting) =>
+  plans
+    .filter((plan) => sites.length > 0 && !waiting.some(({ date }) => date === plan.date))
     .map((plan) => ({ plan, site: likelySite(sites, { ...caller, plan }) }));
-  const day = sites.length > 0 && dayNeedingDesk(days, bookings, now);
+
+async function suggestDesks(ctx, days, bookings, now) {
+  const { caller } = ctx;
+  const day = dayNeedingDesk(days, bookings, now);
   if (!day) return { suggestions: [], suggestedFor: null };
 
   const { plan, site } = day;
@@ -27,6 +30,10 @@ async function suggestDesks(ctx, { plans, sites }, bookings, waiting, now) {
     siteIds: [site.id],
     type: 'desk',
   });
+  if (desks.length === 0) {
+    const elsewhere = days.filter((other) => other.site !== site);
+    return suggestDesks(ctx, elsewhere, bookings, now);
+  }
   return {
     suggestions: await suggestSpaces(ctx, caller, desks, { ...range, plannedSiteId: plan.siteId }),
     suggestedFor: { date: plan.date, ...range },
@@ -47,7 +54,7 @@ export async function getToday(ctx) {
   ]);
   const [plan] = coming.plans;
   const [desks, colleagues] = await Promise.all([
-    suggestDesks(ctx, coming, upcoming, waiting, now),
+    suggestDesks(ctx, openDays(ctx.caller, coming, waiting), upcoming, now),
     listColleaguesIn(ctx, coming.sites, plan),
   ]);
   const isToday = (booking) => booking.date === plan.date || booking.checkInOpensAt <= now;

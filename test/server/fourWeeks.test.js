@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { datesBetween, instantAt, isWeekend, timeIn, weekdayOf } from '@hereabouts/domain/time';
 import { chance, idFor } from '../../dev/sample/stable.js';
+import { checkInAsCaller } from '../../server/services/bookings/checkIn.js';
+import { cancelOwnBooking } from '../../server/services/bookings/end.js';
 import { settleBookings } from '../../server/services/bookings/settle.js';
 import { fillUsualWeeks } from '../../server/services/usualWeek/fill.js';
-import { ok } from '../support/client.js';
+import { serveWaitlist } from '../../server/services/waitlist/serve.js';
 import { BROKEN_RULES } from '../support/brokenRules.js';
 import { serverPerFile } from '../support/serverPerFile.js';
-import { officeOn, setUsualWeek } from '../support/usualWeek.js';
+import { closeSite, officeOn, setUsualWeek } from '../support/usualWeek.js';
 
 const SEED = process.env.SEED ?? 'spring';
 // London's clocks go forward on 28 March.
@@ -25,11 +27,14 @@ const UNRELIABLE = 0.1;
 const STAYS_AWAY = 0.4;
 
 const server = await serverPerFile();
+// The test runs the jobs itself, so that it never waits for a timer or for mail.
+const deps = { ...server.deps, promptJobs: undefined, staleRooms: undefined };
+const actingAs = (caller) => ({ ...deps, caller, orgId: caller.orgId });
 const query = async (text, ...values) => (await server.db.$client.query(text, values)).rows;
 
 async function loadCompany() {
   const patterns = PATTERNS.flatMap((pattern) => Array(pattern.people).fill(pattern));
-  const { crowd, london } = await server.company({
+  const { crowd, london, organisation } = await server.company({
     crowd: patterns.length,
     policy: POLICY,
     site: { capacity: patterns.length },
@@ -42,9 +47,12 @@ async function loadCompany() {
       }));
     },
   });
+  // Spares the test from booking a fifth week, which it would never reach.
+  await closeSite(server, london, '2027-04-12', '2027-04-30');
   const people = crowd
     .map((person, index) => ({
       ...person,
+      orgId: organisation.id,
       pattern: patterns[index],
       turnsUp: chance(person.id, 'unreliable') >= UNRELIABLE,
       cancelled: new Set(),
@@ -55,7 +63,6 @@ async function loadCompany() {
 }
 
 async function assertNoRuleIsBroken() {
-  await server.settled();
   for (const [rule, text] of Object.entries(BROKEN_RULES)) {
     const found = await query(
       `with clock as (select $1::timestamptz as now) ${text}`,
@@ -74,11 +81,11 @@ async function liveDay(people, date) {
   }
   const arrive = (person, desk) =>
     (person.turnsUp || chance(person.id, date, 'away') >= STAYS_AWAY) &&
-    ok(person.post(`/bookings/${desk.id}/check-in`));
+    checkInAsCaller(actingAs(person), desk.id, {});
 
   stopAt('00:01');
-  await settleBookings(server.deps);
-  await fillUsualWeeks(server.deps);
+  await settleBookings(deps);
+  await fillUsualWeeks(deps);
   if (isWeekend(date)) return;
 
   stopAt('07:30');
@@ -86,16 +93,17 @@ async function liveDay(people, date) {
     assert.equal(timeIn(desk.start_at, 'Europe/London'), person.pattern.start);
     if (chance(person.id, date, 'cancel') >= CANCELS) return;
     person.cancelled.add(date);
-    await ok(person.post(`/bookings/${desk.id}/cancel`));
+    await cancelOwnBooking(actingAs(person), desk.id);
   });
+  await serveWaitlist(deps);
   await assertNoRuleIsBroken();
 
   stopAt('08:55');
   await forEachDesk(arrive);
   for (const time of ['09:35', '10:10']) {
     stopAt(time);
-    await settleBookings(server.deps);
-    await server.settled();
+    await settleBookings(deps);
+    await serveWaitlist(deps);
     await forEachDesk(arrive);
   }
   await assertNoRuleIsBroken();

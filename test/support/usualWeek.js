@@ -20,10 +20,10 @@ export const waitsOf = async (person) => (await ok(person.get('/waitlist'))).ite
 export const noticesOf = async (person, kind) =>
   (await ok(person.get('/notices'))).items.filter((notice) => !kind || notice.kind === kind);
 
-export const closeSite = ({ db }, site, date) =>
+export const closeSite = ({ db }, site, startDate, endDate = startDate) =>
   db
     .update(sites)
-    .set({ closures: [{ startDate: date, endDate: date, reason: 'Repairs' }] })
+    .set({ closures: [{ startDate, endDate, reason: 'Repairs' }] })
     .where(eq(sites.id, site.id));
 
 /** For `server.company({ adjust })`: leaves the London site with only its first few desks. */

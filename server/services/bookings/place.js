@@ -64,7 +64,8 @@ async function requireColleagues({ db, orgId }, ids) {
 /**
  * The booking operation: the only code that makes or moves a booking, under every booking rule.
  * `request` is `{ ownerId, spaceId, startAt, endAt, id?, attendeeIds?, source?, blockBookingId? }`.
- * `options` are `previous` (the locked booking, for an edit), `cancelBookings`, and `origin`.
+ * `options` are `previous` (the locked booking, for an edit), `cancelBookings`, `origin`, and
+ * `plan`, the owner's day if this change has just read it.
  * For a team block, call `placeBlock`, which calls this for the block and for each desk.
  */
 export async function placeBooking(tx, request, options = {}) {

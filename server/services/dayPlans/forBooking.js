@@ -9,9 +9,9 @@ export async function planOfficeDay(
   tx,
   owner,
   booking,
-  { previous, cancelBookings, origin = 'person' },
+  { previous, cancelBookings, origin = 'person', plan: known },
 ) {
-  const plan = await readPlan(tx, owner, booking.date);
+  const plan = known?.date === booking.date ? known : await readPlan(tx, owner, booking.date);
   // People may book over a day that they marked off by hand. Nobody else may do it for them.
   if (plan.status === 'off' && owner.id !== tx.caller?.id) throw dayOff(plan.date);
   enforce(halfDayRefusal(booking, plan, tx.now));

@@ -39,15 +39,16 @@ async function fillDay(tx, userId, date, { sites, site, pool, owed }) {
   const free = need.desk ? await pool.freeFor(tx, userId, range) : [];
   const mayTake = free.length > owed || free[0]?.assignedUserId;
   const desk = mayTake && (await pool.choose(tx, person, free, range));
-  const hasPlace = plan.confirmed || (need.plan && (await fillPlan().catch(unlessFull)));
-  if (hasPlace && free.length > 0) {
-    return { committed: desk && (await pool.book(tx, person, desk, range, 'job')) };
+  const officeDay = plan.confirmed ? plan : need.plan && (await fillPlan().catch(unlessFull));
+  if (officeDay && free.length > 0) {
+    const options = { origin: 'job', plan: officeDay };
+    return { committed: desk && (await pool.book(tx, person, desk, range, options)) };
   }
 
   const wantsDesk = need.desk && (await pool.openTo(tx, userId)).length > 0;
-  if (wantsDesk || !hasPlace) {
+  if (wantsDesk || !officeDay) {
     const wanted = { userId, siteId: site.id, date, ...range };
-    await enterLine(tx, { ...wanted, wantsDesk, wantsPlace: !hasPlace, origin: 'job' });
+    await enterLine(tx, { ...wanted, wantsDesk, wantsPlace: !officeDay, origin: 'job' });
   }
   return { committed: wantsDesk };
 }

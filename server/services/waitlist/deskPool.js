@@ -102,9 +102,9 @@ export function createDeskPool(site, date, ranges) {
       return desk;
     },
 
-    async book(tx, person, desk, range, origin) {
+    async book(tx, person, desk, range, options) {
       const request = { ownerId: person.id, spaceId: desk.id, source: 'suggested', ...range };
-      const booking = await placeBooking({ ...tx, quiet: true }, request, { origin });
+      const booking = await placeBooking({ ...tx, quiet: true }, request, options);
       tx.afterCommit(() => desk.holds.push({ from: +booking.startAt, to: +booking.endAt }));
       return booking;
     },

@@ -60,7 +60,7 @@ async function serveEntry(tx, { id, userId, date }, site, pool) {
   }
   const booking =
     desk &&
-    (await pool.book(tx, person, desk, range, origin).catch((error) => {
+    (await pool.book(tx, person, desk, range, { origin }).catch((error) => {
       // Someone at their booking limit can still take the place.
       if (!entry.wantsPlace || !(error instanceof Refusal) || isLostRace(error)) throw error;
     }));
