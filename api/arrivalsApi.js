@@ -1,14 +1,14 @@
 import { http } from './http';
 
-// Android gives a background task about 15 seconds, and two tries must fit.
-const TIMEOUT_MS = 6000;
+// These are called while the app is closed, so each takes the address and the token itself.
+// Android gives a background task about 15 seconds, and three calls must fit.
+const from = ({ apiUrl, token }) => ({
+  baseURL: apiUrl,
+  headers: { Authorization: `Bearer ${token}` },
+  timeout: 4500,
+});
 
-/** Takes the address and the token itself, since it is called while the app is closed. */
-export const sendCrossing = ({ apiUrl, token }, { siteId, entered }) =>
-  http.request({
-    method: entered ? 'PUT' : 'DELETE',
-    baseURL: apiUrl,
-    url: `/arrivals/${siteId}`,
-    headers: { Authorization: `Bearer ${token}` },
-    timeout: TIMEOUT_MS,
-  });
+export const sendCrossing = (caller, { siteId, entered }) =>
+  http.request({ method: entered ? 'PUT' : 'DELETE', url: `/arrivals/${siteId}`, ...from(caller) });
+
+export const fetchTodayAs = (caller) => http.get('/today', from(caller));

@@ -11,6 +11,7 @@ import { apiUrl } from './panel/devApi';
 import { Workbench } from './panel/Workbench';
 import { standInGeofences } from './standIns/geofences';
 import { switchableNetwork } from './standIns/network';
+import { pushChannel } from './standIns/pushChannel';
 import { Scanner } from './standIns/Scanner';
 
 const device = {
@@ -18,6 +19,7 @@ const device = {
   Picker,
   Scanner,
   signOn,
+  pushChannel,
   network: switchableNetwork(http),
   geofences: standInGeofences(createCrossingReporter({ secureStore, apiUrl })),
 };

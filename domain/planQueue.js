@@ -71,7 +71,8 @@ export function createPlanQueue({ storage, userId, send }) {
       const rest = all.filter((entry) => entry.id !== id);
       const editedSince = rest.some((entry) => entry.edit.date === edit.date);
       if (!outcome.error || editedSince) return rest;
-      return [{ id, edit, refusal: outcome.error.message }, ...rest];
+      const { code, message } = outcome.error;
+      return [{ id, edit, refusal: { code, message } }, ...rest];
     });
   }
 

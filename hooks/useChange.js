@@ -3,7 +3,15 @@ import { useDevice } from '../context/DeviceContext';
 import { showDone, showFailure } from '../utils/toast';
 
 /** Plans, bookings and free spaces all follow from one another. */
-export const SCHEDULE_DATA = ['today', 'dayPlans', 'placesLeft', 'bookings', 'spaces', 'people'];
+export const SCHEDULE_DATA = [
+  'today',
+  'dayPlans',
+  'placesLeft',
+  'bookings',
+  'spaces',
+  'people',
+  'waitlist',
+];
 
 export const refreshRoots = (client, roots) =>
   Promise.all(roots.map((root) => client.invalidateQueries({ queryKey: [root] })));

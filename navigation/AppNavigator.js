@@ -2,6 +2,7 @@ import { Loaded } from '../component/common/Placeholder';
 import { Screen } from '../component/common/Screen';
 import { useSignIn } from '../context/SignInContext';
 import { useAccountQuery } from '../hooks/useAccount';
+import { useSilenceWhenSignedOut } from '../hooks/useReminders';
 import BlockedScreen from '../screens/auth/BlockedScreen';
 import NameScreen from '../screens/auth/NameScreen';
 import { SignedInStack } from './SignedInStack';
@@ -40,6 +41,7 @@ function AccountGate() {
 
 export function AppNavigator() {
   const { status, restore } = useSignIn();
+  useSilenceWhenSignedOut();
   if (status === 'unreadable') {
     return (
       <BlockedScreen

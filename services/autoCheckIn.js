@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { sendCrossing } from '../api/arrivalsApi';
+import { fetchTodayAs, sendCrossing } from '../api/arrivalsApi';
 import { readSignIn } from './storedSignIn';
 
 // The key exists while auto check-in is chosen on this phone, and lists the sites it is inside.
@@ -26,7 +26,14 @@ export function sitesToWatch({ sites, preference }, bookings) {
     .map(({ id, name, lat, lng, geofenceRadiusM }) => ({ id, name, lat, lng, geofenceRadiusM }));
 }
 
-async function report({ secureStore, apiUrl }, crossing) {
+// The server checks these in now or when their window opens, so their reminders would mislead.
+async function silenceReminders(caller, siteId, notifier) {
+  const { bookings } = await fetchTodayAs(caller);
+  const covered = bookings.filter((one) => one.siteId === siteId && one.ownerId === caller.userId);
+  for (const { id } of covered) await notifier.forgetBooking(id);
+}
+
+async function report({ secureStore, notifier, apiUrl }, crossing) {
   const signIn = await readSignIn(secureStore);
   const inside = signIn && JSON.parse(await AsyncStorage.getItem(keyFor(signIn.userId)));
   if (!inside) return false;
@@ -36,10 +43,12 @@ async function report({ secureStore, apiUrl }, crossing) {
 
   const others = inside.filter((id) => id !== siteId);
   const remember = (ids) => AsyncStorage.setItem(keyFor(signIn.userId), JSON.stringify(ids));
-  const send = () => sendCrossing({ apiUrl, token: signIn.token }, crossing);
+  const caller = { ...signIn, apiUrl };
+  const send = () => sendCrossing(caller, crossing);
   if (entered) await remember([...others, siteId]);
   await send().catch((error) => (error.status < 500 ? Promise.reject(error) : send()));
   if (!entered && (await isChosenHere(signIn.userId))) await remember(others);
+  if (entered && notifier) await silenceReminders(caller, siteId, notifier);
   return true;
 }
 

@@ -15,6 +15,8 @@ const STORED = [
   ['bookings'],
   ['timeOff', 'own'],
   ['notices'],
+  ['waitlist'],
+  ['usualWeek'],
 ];
 
 // Android cannot read back an entry over 2 MB, and a character can take three bytes.

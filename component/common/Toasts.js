@@ -1,6 +1,7 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
+import { NoticeToast } from '../notices/NoticeToast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -18,6 +19,7 @@ function ToastBody({ tone, icon, text1, isVisible }) {
 }
 
 const config = {
+  notice: (toast) => <NoticeToast {...toast} />,
   success: (toast) => <ToastBody {...toast} tone="success" icon="checkmark-circle" />,
   error: (toast) => <ToastBody {...toast} tone="danger" icon="alert-circle" />,
 };

@@ -31,7 +31,7 @@ function DayLink({ label, spoken, icon, color, onPress }) {
 
 function deliveryOf({ waiting, refused }) {
   if (refused)
-    return { label: `Not saved: ${refused.refusal}`, icon: 'alert-circle', tone: 'danger' };
+    return { label: `Not saved: ${refused.refusal.message}`, icon: 'alert-circle', tone: 'danger' };
   return waiting && { label: 'Waiting to send', icon: 'time-outline', tone: 'warning' };
 }
 

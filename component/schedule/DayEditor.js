@@ -19,6 +19,7 @@ import { HoursFields } from '../common/DateTimeInputs';
 import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
+import { PlaceOffer } from '../waitlist/WaitlistOffer';
 import { DeskPrompt } from './DeskPrompt';
 import { FavouritesIn } from './FavouritesIn';
 import { RefusedEdit } from './RefusedEdit';
@@ -54,6 +55,11 @@ export function DayEditor({ plan, proposal, onClose }) {
       <Callout tone="warning" icon="sunny" message={plan.timeOff.map(timeOffLine).join('\n')} />
     </>
   );
+
+  const refusal = save.isIdle ? plan.refused?.refusal : save.error;
+  const refusedPlan = { ...draft, ...save.variables?.fields };
+  const isFull =
+    refusal?.code === 'site_full' && status === 'office' && siteId === refusedPlan.siteId;
 
   function openTimeOff() {
     onClose();
@@ -122,6 +128,7 @@ export function DayEditor({ plan, proposal, onClose }) {
         <FavouritesIn date={plan.date} siteId={status === 'office' ? siteId : null} />
       )}
       <Callout message={save.error?.message} />
+      {isFull && <PlaceOffer plan={refusedPlan} />}
       <Button
         label="Save"
         disabled={Boolean(closed)}

@@ -1,5 +1,4 @@
-import { hoursToBook } from '@hereabouts/domain/planRules';
-import { rangeOn } from '@hereabouts/domain/time';
+import { rangeToBook } from '@hereabouts/domain/planRules';
 import { useNavigation } from '@react-navigation/native';
 import { useSite } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
@@ -10,11 +9,12 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Loaded } from '../common/Placeholder';
+import { WaitlistOffer } from '../waitlist/WaitlistOffer';
 
 export function DeskPrompt({ plan, onClose }) {
   const navigation = useNavigation();
   const site = useSite(plan.siteId);
-  const range = rangeOn(plan.date, hoursToBook(plan, site, useNow()), site.timezone);
+  const range = rangeToBook(plan, site, useNow());
   const search = useSpaceSearch({ ...range, type: 'desk', siteId: site.id, limit: 1 });
 
   function leaveFor(screen, params) {
@@ -26,14 +26,17 @@ export function DeskPrompt({ plan, onClose }) {
     <>
       <AppText color="textSoft">Desks at {site.name} need a booking.</AppText>
       <Loaded query={search}>
-        {({ suggestions: [best] }) =>
+        {({ suggestions: [best], soldOut }) =>
           best ? (
             <SpaceCard
               space={best}
               onPress={() => leaveFor('ConfirmBooking', bookingDraft(best, range))}
             />
           ) : (
-            <Callout tone="warning" message="No desk is free for all of those hours." />
+            <>
+              <Callout tone="warning" message="No desk is free for all of those hours." />
+              {soldOut && <WaitlistOffer siteId={site.id} range={range} />}
+            </>
           )
         }
       </Loaded>

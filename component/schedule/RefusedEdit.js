@@ -8,7 +8,7 @@ export function RefusedEdit({ entry: { edit, refusal }, onDismissed }) {
   const queue = usePlanQueue();
   return (
     <Callout
-      message={`${longDate(edit.date)} wasn't saved: ${refusal}`}
+      message={`${longDate(edit.date)} wasn't saved: ${refusal.message}`}
       action={
         <Button
           label="Discard"

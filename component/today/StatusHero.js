@@ -25,11 +25,21 @@ function wordsFor(plan, site) {
   }[plan.status];
 }
 
+const QuietLink = ({ label, onPress }) => (
+  <Touchable label={label} onPress={onPress} style={styles.quietLink}>
+    <AppText variant="label" color="onHeroSoft">
+      {label}
+    </AppText>
+    <Icon name="chevron-forward" size={14} color="onHeroSoft" />
+  </Touchable>
+);
+
 function PlanHero({ plan, onEdit }) {
   const navigation = useNavigation();
   const site = useSite(plan.siteId);
   const words = wordsFor(plan, site);
   const openPass = () => navigation.navigate('Pass');
+  const openScan = () => navigation.navigate('Scan');
 
   if (plan.status === 'office') {
     return (
@@ -45,7 +55,7 @@ function PlanHero({ plan, onEdit }) {
             icon="scan"
             needsConnection
             fill
-            onPress={() => navigation.navigate('Scan')}
+            onPress={openScan}
           />
         </Row>
       </Hero>
@@ -62,12 +72,8 @@ function PlanHero({ plan, onEdit }) {
           fill
           onPress={onEdit}
         />
-        <Touchable label="Entry pass" onPress={openPass} style={styles.quietLink}>
-          <AppText variant="label" color="onHeroSoft">
-            Entry pass
-          </AppText>
-          <Icon name="chevron-forward" size={14} color="onHeroSoft" />
-        </Touchable>
+        <QuietLink label="Entry pass" onPress={openPass} />
+        {!plan.confirmed && <QuietLink label="Scan desk" onPress={openScan} />}
       </Row>
     </Hero>
   );

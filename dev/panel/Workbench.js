@@ -7,6 +7,7 @@ import { ConsoleLink } from './ConsoleLink';
 import { PhoneControls } from './PhoneControls';
 import { ServerFaults } from './ServerFaults';
 import { TestLogins } from './TestLogins';
+import { TestMessage } from './TestMessage';
 
 const WIDE_FROM = 860;
 // The panel keeps working while the app is offline.
@@ -29,6 +30,7 @@ export function Workbench({ children }) {
                 <TestLogins />
                 <ConsoleLink />
                 <PhoneControls />
+                <TestMessage />
                 <ServerFaults />
               </Stack>
             </ScrollView>

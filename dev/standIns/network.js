@@ -4,7 +4,8 @@ import { onPhoneChange, phoneState } from './phoneState';
 
 /** The browser's network with a switch in it. While that is off, every call of `client` fails. */
 export function switchableNetwork(client) {
-  const send = getAdapter(client.defaults.adapter);
+  // Unlike XMLHttpRequest, this times out by the page's clock, which a test can move.
+  const send = getAdapter('fetch');
   client.defaults.adapter = async (config) => {
     const reply = !phoneState().offline && (await send(config));
     if (phoneState().offline) throw new AxiosError('Offline', AxiosError.ERR_NETWORK, config);

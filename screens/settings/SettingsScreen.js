@@ -1,5 +1,7 @@
+import { CalendarSection } from '../../component/calendar/CalendarSection';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
+import { NotificationsSection } from '../../component/notices/NotificationsSection';
 import { AdminSection } from '../../component/settings/AdminSection';
 import { AutoCheckInSection } from '../../component/settings/AutoCheckInSection';
 import { PreferencesSection } from '../../component/settings/PreferencesSection';
@@ -13,7 +15,9 @@ export default function SettingsScreen() {
         <ProfileSection />
         <AdminSection />
         <PreferencesSection />
+        <NotificationsSection />
         <AutoCheckInSection />
+        <CalendarSection />
         <SignOutButton />
       </ScrollBody>
     </Screen>
