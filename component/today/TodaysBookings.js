@@ -9,8 +9,8 @@ import { NOTHING_BOOKED } from '../../constants/booking';
 
 export function TodaysBookings({ today }) {
   const navigation = useNavigation();
-  const shown = [...today.bookings, today.nextBooking].filter(Boolean);
   const { waiting = [], usualWeekPaused } = today;
+  const isEmpty = today.bookings.length + waiting.length === 0 && !today.nextBooking;
   const seeAll = {
     label: 'See all',
     spoken: 'See all bookings',
@@ -19,13 +19,14 @@ export function TodaysBookings({ today }) {
   return (
     <Section title="Your bookings" link={seeAll}>
       {usualWeekPaused && <PausedNote />}
-      {shown.map((booking) => (
+      {today.bookings.map((booking) => (
         <BookingCard key={booking.id} booking={booking} />
       ))}
       {waiting.map((entry) => (
         <WaitingCard key={entry.id} entry={entry} />
       ))}
-      {shown.length + waiting.length === 0 && (
+      {today.nextBooking && <BookingCard booking={today.nextBooking} />}
+      {isEmpty && (
         <Card label={NOTHING_BOOKED} onPress={() => navigation.navigate('Book')}>
           <InfoRow icon="bookmark-outline" title={NOTHING_BOOKED} chevron />
         </Card>

@@ -94,6 +94,6 @@ export function UsualDays({ value: days, defaults, onChange }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { minHeight: theme.target },
+  row: { minHeight: theme.target, marginVertical: -7 },
   weekday: { minWidth: 36, flexShrink: 0 },
 }));

@@ -34,7 +34,7 @@ export function WaitlistOffer({ siteId, range: { startAt, endAt }, forPlace }) {
         }
       />
       <AppText variant="caption" color="textMuted" centred>
-        {`When your turn comes, the ${forPlace ? 'place' : 'desk'} is yours and we tell you.`}
+        {`We'll tell you as soon as a ${forPlace ? 'place' : 'desk'} is yours.`}
       </AppText>
     </Stack>
   );

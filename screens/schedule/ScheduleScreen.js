@@ -26,6 +26,7 @@ function Week({ navigation, firstShown }) {
   const approves = useLeadsOthers();
   const waiting = useWaitingCount();
   const inLine = useWaiting();
+  const entryOn = (plan) => inLine.find(({ date }) => date === plan.date);
 
   return (
     <Screen
@@ -62,15 +63,13 @@ function Week({ navigation, firstShown }) {
                     isToday={plan.date === week.today}
                     onPress={() => setEditing(plan)}
                     onBook={
-                      needsDesk(plan) && (() => navigation.navigate('Book', { date: plan.date }))
+                      needsDesk(plan) &&
+                      !entryOn(plan) &&
+                      (() => navigation.navigate('Book', { date: plan.date }))
                     }
                     onTimeOff={() => navigation.navigate('TimeOff', timeOffLink(plan))}
                   />
-                  {inLine
-                    .filter(({ date }) => date === plan.date)
-                    .map((entry) => (
-                      <WaitingCard key={entry.id} entry={entry} />
-                    ))}
+                  {entryOn(plan) && <WaitingCard entry={entryOn(plan)} />}
                 </Fragment>
               ))}
             </Stack>

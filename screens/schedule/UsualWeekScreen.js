@@ -36,7 +36,7 @@ const STOP_QUESTION = {
 
 const deskCaption = (allowance) =>
   allowance > 0
-    ? `Your best match for up to ${counted(allowance, 'office day')} ahead, or the waitlist when none is free.`
+    ? `Your best match, up to ${counted(allowance, 'office day')} ahead`
     : "Your site's booking limit is too low for this.";
 
 /** Every day of the form holds a site that exists, ready for when it is made an office day. */

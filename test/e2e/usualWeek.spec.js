@@ -46,5 +46,5 @@ test('Home says when no-shows have paused it, and one tap resumes it', async ({
   await expect(text(page, /^Your usual week is paused after/)).toBeVisible();
   await button(page, 'Resume your usual week').click();
   await expect(text(page, /^Your usual week is paused after/)).toBeHidden();
-  await expect(text(page, /Fri 15 Jan/)).toBeVisible();
+  await expect(text(page, /^Tomorrow · 09:00/)).toBeVisible();
 });
