@@ -17,16 +17,11 @@ import { IconButton } from '../common/Button';
 import { Spinner } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { Placeholder } from '../common/Placeholder';
+import { CentredOn, IN_CORNER } from './CentredOn';
 
 const ZOOM_STEP = 2;
 const UNMEASURED = { width: 1, height: 1 };
-const IN_CORNER = { position: 'absolute', top: 0, left: 0 };
 const FROM_CORNER = { ...IN_CORNER, transformOrigin: 'left top' };
-
-const centredOn = ({ x, y }) => ({
-  ...IN_CORNER,
-  transform: [{ translateX: x }, { translateY: y }, { translateX: '-50%' }, { translateY: '-50%' }],
-});
 
 /**
  * An image that fills its parent and can be pinched, panned and zoomed. Give it a `key` per image.
@@ -66,9 +61,9 @@ export function FloorPlan({
   const measures = { drawn, scale, spacing: typicalSpacing(markers, drawn) };
   const place = (items, render) =>
     items.map((item) => (
-      <View key={item.id} style={centredOn(pointOn(item, drawn))}>
+      <CentredOn key={item.id} point={pointOn(item, drawn)}>
         {render(item, measures)}
-      </View>
+      </CentredOn>
     ));
 
   // A screen that is out of sight in a browser measures nothing.

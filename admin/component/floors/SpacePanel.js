@@ -21,7 +21,7 @@ function NothingChosen({ floor: { spaces }, selection }) {
         On this floor
       </AppText>
       <AppText color="textSoft">
-        {tallyOf(spaces) || 'Nothing yet. Upload the plan, then add a grid of desks.'}
+        {tallyOf(spaces) || 'Nothing yet. Add a grid of desks, or import a list.'}
       </AppText>
       <Label>Add one</Label>
       <Row wrap gap={6}>

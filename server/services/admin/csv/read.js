@@ -42,7 +42,9 @@ function findHeader(text, { schema, aliases = {} }) {
         return { delimiter, index, titles, fields };
     }
   }
-  throw badFile(`The file needs a header row with the columns ${listed(required)}.`);
+  throw badFile(
+    `The file needs a header row with the ${required.length > 1 ? 'columns' : 'column'} ${listed(required)}.`,
+  );
 }
 
 function readRow(cells, { fields }, schema) {
