@@ -1,7 +1,7 @@
 import { EARLY_CHECK_IN_MIN, phaseOf } from './bookingStates.js';
-import { hoursToBook } from './planRules.js';
+import { rangeToBook } from './planRules.js';
 import { Refusal } from './refusal.js';
-import { HOUR, MINUTE, dateIn, instantAt, shift } from './time.js';
+import { HOUR, MINUTE, dateIn, shift } from './time.js';
 import { spaceTitle } from './wording.js';
 
 export const wrongSpace = (scanned, booking) =>
@@ -71,6 +71,6 @@ export const rangeToMove = (booking, site, now) =>
  */
 export function walkInRange(site, plan, nextHold, now) {
   if (nextHold && nextHold <= shift(now, EARLY_CHECK_IN_MIN * MINUTE)) return null;
-  const dayEnd = instantAt(plan.date, hoursToBook(plan, site, now).end, site.timezone);
+  const dayEnd = rangeToBook(plan, site, now).endAt;
   return fromNow(now, site, dayEnd, nextHold ?? dayEnd);
 }

@@ -1,24 +1,14 @@
-import jsQR from 'jsqr';
-import sharp from 'sharp';
 import { ok } from '../support/client.js';
 import { TUESDAY, at, during } from '../support/dates.js';
 import { signOnCompany } from '../support/signOn.js';
 import { expect, test } from './support/fixtures.js';
-import { askForCode, button, heading, text } from './support/steps.js';
+import { askForCode, button, heading, readQrCode, text } from './support/steps.js';
 
 const passCode = (page) => page.getByRole('img', { name: 'Entry pass code' });
 
-async function readScreen(page) {
-  const { data, info } = await sharp(await page.screenshot())
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
-}
-
 async function newCodeOnScreen(page, earlier) {
   let token;
-  await expect.poll(async () => (token = (await readScreen(page)) ?? earlier)).not.toBe(earlier);
+  await expect.poll(async () => (token = (await readQrCode(page)) ?? earlier)).not.toBe(earlier);
   return token;
 }
 
@@ -89,7 +79,7 @@ test('with no office plan there is no code, until the offer to set today to offi
   const page = await openApp(ana);
   await button(page, 'Entry pass').click();
   await expect(text(page, 'No pass for today')).toBeVisible();
-  expect(await readScreen(page)).toBeUndefined();
+  expect(await readQrCode(page)).toBeUndefined();
   await button(page, 'Set today to office').click();
   await button(page, 'Save').click();
   await expect(passCode(page)).toBeVisible();
@@ -130,7 +120,7 @@ test('the pass on the screen admits once, renews itself, and is never shown expi
   await letPass(60_000);
   await expect(text(page, 'No code right now')).toBeVisible();
   await expect(text(page, gateInstructions)).toBeVisible();
-  expect(await readScreen(page)).toBeUndefined();
+  expect(await readQrCode(page)).toBeUndefined();
   expect((await verify(onReturn)).reason).toBe('expired');
 
   server.faults.clear();

@@ -90,6 +90,8 @@ test('an address dies when it is replaced or revoked, with its person, and with 
   const leaver = await issue(ben);
   await ok(admin.post(`/admin/people/${ben.id}/deactivate`));
   await isGone(leaver);
+  await ok(admin.post(`/admin/people/${ben.id}/reactivate`));
+  await isGone(leaver);
 
   const lapsed = await issue(cleo);
   await server.db

@@ -1,11 +1,11 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { closureOn } from '@hereabouts/domain/closures';
 import { bookableDates } from '@hereabouts/domain/otherDays';
-import { displacedBookings, hoursToBook } from '@hereabouts/domain/planRules';
+import { displacedBookings, rangeToBook } from '@hereabouts/domain/planRules';
 import { enforce } from '@hereabouts/domain/refusal';
 import { blockRoleRefusal, desksReplacedBy } from '@hereabouts/domain/teamBlocks';
 import { rankTeamDays, weighTeamDay } from '@hereabouts/domain/teamDay';
-import { addDays, dateIn, rangeOn } from '@hereabouts/domain/time';
+import { addDays, dateIn } from '@hereabouts/domain/time';
 import { readPlans } from '../dayPlans/read.js';
 import { listTeammates } from '../people/directory.js';
 import { withDays } from '../people/visible.js';
@@ -36,7 +36,7 @@ async function weighDays(ctx, site, teammates, dates, now) {
   const ranges = plans.map((plan) => ({
     date: plan.date,
     plan,
-    ...rangeOn(plan.date, hoursToBook(plan, site, now), site.timezone),
+    ...rangeToBook(plan, site, now),
   }));
   const [team, days, { freeOn }] = await Promise.all([
     withDays(ctx, teammates, dates),
