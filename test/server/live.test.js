@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import {
+  LAYOUT_TOPIC,
   MAX_WATCHED,
   colleagueTopic,
   dayTopic,
@@ -78,6 +79,13 @@ test('a plan, a move away and a release each reach their watchers', async (t) =>
   t.after(() => server.clock.stopAt(START));
   await reaches(spacesTopic(floor.id, WEDNESDAY), server.runJobs);
   assert.equal(await ana.stateOf({ id }), 'released');
+});
+
+test('a removed desk reaches every open app of its company', async (t) => {
+  const { ana, admin, desks } = await server.company();
+  const socket = await watching(t, ana);
+  await ok(admin.delete(`/admin/spaces/${desks[0].id}`));
+  assert.deepEqual(await allHeard(socket, ana), [LAYOUT_TOPIC]);
 });
 
 test('a change that is rolled back tells nobody', async (t) => {

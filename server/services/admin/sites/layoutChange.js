@@ -1,3 +1,4 @@
+import { LAYOUT_TOPIC } from '@hereabouts/domain/liveTopics';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { sql } from 'drizzle-orm';
 import { change } from '../../change.js';
@@ -18,6 +19,7 @@ export const layoutChange = (ctx, work, { minor } = {}) =>
     if (!minor) {
       await revisitUsualWeeks(tx);
       tx.runSoon(SERVE_WAITLIST);
+      tx.stale(LAYOUT_TOPIC);
     }
     return result;
   });
