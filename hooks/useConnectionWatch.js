@@ -12,9 +12,14 @@ export function useConnectionWatch(network) {
     const lookForServer = () => !isOnline() && focusManager.isFocused() && probeServer();
     onlineManager.setEventListener(onConnectionChange);
     const timer = setInterval(lookForServer, PROBE_MS);
-    const stopWatching = network.watch((hasNetwork) =>
-      hasNetwork ? lookForServer() : setServerReached(false),
-    );
+    let hasNetwork = true;
+    const stopWatching = network.watch((connected) => {
+      hasNetwork = connected;
+      if (connected) lookForServer();
+      else setServerReached(false);
+    });
+    // A reply can come in just after the network has gone.
+    const stopDoubting = onConnectionChange((online) => online && !hasNetwork && probeServer());
     const appState = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active');
       lookForServer();
@@ -22,6 +27,7 @@ export function useConnectionWatch(network) {
     return () => {
       clearInterval(timer);
       stopWatching();
+      stopDoubting();
       appState.remove();
     };
   }, [network]);

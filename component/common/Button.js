@@ -15,6 +15,8 @@ const KINDS = {
   glass: { background: 'heroGlass', color: 'onHero' },
 };
 
+const MUTED = { background: 'neutralSoft', color: 'textSoft' };
+const MUTED_ON_HERO = { background: 'heroGlass', color: 'onHeroSoft' };
 const OFFLINE_REASON = 'Needs a connection';
 
 /**
@@ -36,6 +38,7 @@ export function Button({
 }) {
   const { background, color } = KINDS[kind];
   if (useOffline() && needsConnection && !busy) {
+    const muted = kind === 'glass' ? MUTED_ON_HERO : MUTED;
     return (
       <Stack
         gap={0}
@@ -43,13 +46,13 @@ export function Button({
         role="button"
         aria-disabled
         aria-label={`${spoken}. ${OFFLINE_REASON}`}
-        style={styles.unavailable(compact, fill)}
+        style={styles.unavailable(muted.background, compact, fill)}
       >
-        <AppText variant="label" color="textSoft" centred>
+        <AppText variant="label" color={muted.color} centred>
           {label}
         </AppText>
-        <AppText variant="tag" color="textSoft" centred>
-          {compact ? 'Offline' : OFFLINE_REASON}
+        <AppText variant="tag" color={muted.color} centred>
+          {compact ? 'No connection' : OFFLINE_REASON}
         </AppText>
       </Stack>
     );
@@ -99,14 +102,14 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: background ? theme.colors[background] : 'transparent',
   }),
-  unavailable: (compact, fill) => ({
+  unavailable: (background, compact, fill) => ({
     flexGrow: fill ? 1 : 0,
     justifyContent: 'center',
     minHeight: compact ? theme.target : 50,
     paddingVertical: 4,
-    paddingHorizontal: 16,
+    paddingHorizontal: 8,
     borderRadius: theme.radius.control,
-    backgroundColor: theme.colors.neutralSoft,
+    backgroundColor: theme.colors[background],
   }),
   square: (background) => ({
     width: theme.target,

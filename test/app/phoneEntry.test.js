@@ -1,0 +1,83 @@
+import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
+import { unplannedDay } from '@hereabouts/domain/planRules';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { http } from '../../api/http';
+import { setChosenHere } from '../../services/autoCheckIn';
+import { secureStore } from '../../services/device/secureStore';
+import { SIGN_IN_KEY } from '../../services/storedSignIn';
+import { START, TUESDAY } from '../support/dates';
+import { cross, locator } from './support/location';
+
+// Only native libraries and the wire are replaced. Everything of ours is real.
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { scheme: 'hereabouts', extra: { apiUrl: 'http://127.0.0.1' } } },
+}));
+jest.mock('expo-location', () => require('./support/location'));
+jest.mock('expo-task-manager', () => require('./support/location'));
+jest.mock('expo-notifications', () => require('./support/notifications'));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('socket.io-client', () => require('./support/socket'));
+jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+jest.mock('expo-secure-store', () => {
+  const { getItem, setItem } = require('../support/memoryStorage').memoryStorage();
+  return { getItemAsync: getItem, setItemAsync: setItem };
+});
+
+configure({ asyncUtilTimeout: 30_000 });
+
+const timezone = 'Europe/London';
+const preference = { ...DEFAULT_PREFERENCE, autoCheckIn: true };
+const plan = {
+  ...unplannedDay(TUESDAY, preference),
+  status: 'office',
+  siteId: 'hq',
+  confirmed: true,
+};
+const REPLIES = {
+  '/me': {
+    user: { id: 'ana', name: 'Ana Silva', role: 'employee' },
+    organisation: { name: 'Acme', timezone },
+    preference,
+    signedInUntil: '2027-04-01T00:00Z',
+    sites: [
+      { id: 'hq', name: 'Riverside House', timezone, lat: 51.5, lng: 0, geofenceRadiusM: 150 },
+    ],
+  },
+  '/today': { date: TUESDAY, plan, bookings: [], suggestions: [], colleagueCount: 0 },
+};
+
+const server = jest.fn(async ({ url }) => ({
+  headers: { 'server-time': START },
+  data: REPLIES[url] ?? { items: [], nextCursor: null },
+}));
+http.defaults.adapter = server;
+
+test('index.js reports an arrival with no screen, opens on Home, and opens again offline', async () => {
+  await secureStore.write(SIGN_IN_KEY, JSON.stringify({ token: 'secret', userId: 'ana' }));
+  await setChosenHere('ana', true);
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+
+  await cross('Enter', 'hq');
+  expect(server.mock.calls[0][0]).toMatchObject({ method: 'put', url: '/arrivals/hq' });
+
+  const Root = register.mock.lastCall[1]();
+  render(<Root />);
+  await screen.findByText('Morning, Ana');
+  await waitFor(() => expect(locator.regions).toMatchObject([{ identifier: 'hq' }]));
+  await waitFor(async () =>
+    expect(await AsyncStorage.getItem('hereabouts.cache')).toContain('["today"]'),
+  );
+  screen.unmount();
+
+  server.mockImplementation((config) => Promise.reject({ config }));
+  render(<Root />);
+  await screen.findByText('Offline');
+  expect(screen.getByText('Riverside House')).toBeOnTheScreen();
+});
