@@ -81,10 +81,10 @@ test('a plan, a move away and a release each reach their watchers', async (t) =>
   assert.equal(await ana.stateOf({ id }), 'released');
 });
 
-test('a removed desk reaches every open app of its company', async (t) => {
-  const { ana, admin, desks } = await server.company();
+test('a removed floor reaches every open app of its company', async (t) => {
+  const { ana, admin, floor } = await server.company();
   const socket = await watching(t, ana);
-  await ok(admin.delete(`/admin/spaces/${desks[0].id}`));
+  await ok(admin.delete(`/admin/floors/${floor.id}`, {}));
   assert.deepEqual(await allHeard(socket, ana), [LAYOUT_TOPIC]);
 });
 
