@@ -25,8 +25,12 @@ async function startWebApp(root, firstPort, env) {
 }
 
 await runUntilStopped(async (environment) => {
-  const server = await startDevServer(environment, { jobs: [...recurringJobs, sampleJob] });
+  let loaded = false;
+  // Every job runs once as the server starts, when a new database has no sample yet.
+  const officeLife = { ...sampleJob, run: (deps) => loaded && sampleJob.run(deps) };
+  const server = await startDevServer(environment, { jobs: [...recurringJobs, officeLife] });
   await loadSample(server);
+  loaded = true;
   const env = { EXPO_PUBLIC_API_URL: server.url };
   const adminConsole = await startWebApp('admin', 8091, env);
   const consoleUrl = `${adminConsole.url}/admin`;
