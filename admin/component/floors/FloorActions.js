@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../../component/common/Button';
-import { useExport } from '../../hooks/useFiles';
 import { LAYOUT_DATA } from '../../hooks/useSites';
+import { ExportButton } from '../imports/ExportButton';
 import { ImportDialog } from '../imports/ImportDialog';
 import { DeskGridDialog } from './DeskGridDialog';
 import { LabelsDialog, withLabels } from './LabelsDialog';
@@ -11,7 +11,6 @@ const IMPORT_HELP =
 
 export function FloorActions({ floor, selection }) {
   const params = { floorId: floor.id };
-  const download = useExport('spaces', params);
   const [open, setOpen] = useState(null);
   const close = () => setOpen(null);
   return (
@@ -24,14 +23,7 @@ export function FloorActions({ floor, selection }) {
         disabled={withLabels(floor.spaces).length === 0}
         onPress={() => setOpen('labels')}
       />
-      <Button
-        label="Export"
-        icon="download-outline"
-        kind="soft"
-        compact
-        busy={download.isPending}
-        onPress={download.mutate}
-      />
+      <ExportButton kind="spaces" params={params} />
       <Button
         label="Import spaces"
         icon="cloud-upload-outline"

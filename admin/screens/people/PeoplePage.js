@@ -7,11 +7,11 @@ import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
 import { Page } from '../../component/common/Page';
 import { PageLink } from '../../component/common/PageLink';
+import { ExportButton } from '../../component/imports/ExportButton';
 import { ImportDialog } from '../../component/imports/ImportDialog';
 import { PersonDialog } from '../../component/people/PersonDialog';
 import { standingOf } from '../../component/people/roles';
 import { ROSTER_TABS } from '../../component/people/tabs';
-import { useExport } from '../../hooks/useFiles';
 import { ROSTER_DATA, usePeopleTable, useTeam } from '../../hooks/useRoster';
 
 const SHOWN = [
@@ -49,7 +49,6 @@ function TeamFilter({ id, onRemove }) {
 export default function PeoplePage() {
   const { organisation } = useAccount();
   const table = usePeopleTable();
-  const download = useExport('people');
   const [editing, setEditing] = useState(null);
   const [importing, setImporting] = useState(false);
   const { show, teamId } = table.filters;
@@ -75,14 +74,7 @@ export default function PeoplePage() {
       tabs={ROSTER_TABS}
       actions={
         <>
-          <Button
-            label="Export"
-            icon="download-outline"
-            kind="soft"
-            compact
-            busy={download.isPending}
-            onPress={download.mutate}
-          />
+          <ExportButton kind="people" />
           <Button
             label="Import people"
             icon="cloud-upload-outline"
