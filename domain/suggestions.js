@@ -30,27 +30,38 @@ function scramble(text, seed = 0) {
   return hash;
 }
 
-function scored(freeSpaces, taste) {
+// Random ids differ enough in their last characters, and thousands are hashed for each person.
+const HASHED_CHARACTERS = 8;
+
+function scorer(taste) {
   const seed = scramble(taste.userId);
-  return freeSpaces.map((space) => {
+  return (space) => {
     const reasons = reasonsFor(space, taste);
     const score = reasons.reduce((sum, { kind }) => sum + POINTS[kind], 0);
-    return { space, reasons, score, tieBreak: scramble(space.id, seed) };
-  });
+    return { space, reasons, score, tieBreak: scramble(space.id.slice(-HASHED_CHARACTERS), seed) };
+  };
 }
 
 const bestFirst = (one, other) => other.score - one.score || one.tieBreak - other.tieBreak;
 
 /** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
 export const rankSpaces = (freeSpaces, taste, count = SUGGESTION_COUNT) =>
-  scored(freeSpaces, taste)
+  freeSpaces
+    .map(scorer(taste))
     .sort(bestFirst)
     .slice(0, count)
     .map(({ space, score, reasons }) => ({ ...space, score, reasons }));
 
 /** The space that `rankSpaces` puts first, found without sorting. */
-export const bestSpace = (freeSpaces, taste) =>
-  scored(freeSpaces, taste).reduce((best, next) => (bestFirst(next, best) < 0 ? next : best)).space;
+export function bestSpace(freeSpaces, taste) {
+  const score = scorer(taste);
+  let best = score(freeSpaces[0]);
+  for (const space of freeSpaces) {
+    const next = score(space);
+    if (bestFirst(next, best) < 0) best = next;
+  }
+  return best.space;
+}
 
 /** One hour from the start of the person's day, or from the next half hour once that has passed. */
 function nextSlot({ date, start }, { timezone }, now) {

@@ -45,7 +45,7 @@ async function fillDay(tx, userId, date, { sites, site, pool, owed }) {
     return { committed: desk && (await pool.book(tx, person, desk, range, options)) };
   }
 
-  const wantsDesk = need.desk && (await pool.openTo(tx, userId)).length > 0;
+  const wantsDesk = need.desk && (await pool.hasAnyFor(tx, userId));
   if (wantsDesk || !officeDay) {
     const wanted = { userId, siteId: site.id, date, ...range };
     await enterLine(tx, { ...wanted, wantsDesk, wantsPlace: !officeDay, origin: 'job' });

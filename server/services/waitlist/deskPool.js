@@ -51,14 +51,23 @@ const commonTo = (ranges) => ({
   endAt: new Date(ranges.reduce((first, { endAt }) => Math.min(first, endAt), Infinity)),
 });
 
+// Every desk is looked at for every person, which is much faster on small objects of one shape.
+const poolDesk = ({ id, siteId, floorId, zone, features, assignedUserId, occupiedUntil }) => ({
+  id,
+  siteId,
+  floorId,
+  zone,
+  features,
+  assignedUserId,
+  // A desk at which someone is reported to sit is no use to anyone else.
+  holds: occupiedUntil ? [{ from: 0, to: +occupiedUntil }] : [],
+});
+
 async function readDesks({ db, orgId }, site, date, ranges) {
   const hopeless = ranges ? commonTo(ranges) : { startAt: null, endAt: null };
   const rows = await selectDesks(db, { orgId, siteId: site.id, ...hopeless });
   if (rows.length === 0) return [];
-  // A desk at which someone is reported to sit is no use to anyone else.
-  const desks = new Map(
-    rows.map((desk) => [desk.id, { ...desk, holds: [{ from: 0, to: +desk.occupiedUntil }] }]),
-  );
+  const desks = new Map(rows.map((row) => [row.id, poolDesk(row)]));
   const holds = await selectHolds(db, {
     siteId: site.id,
     startAt: instantAt(date, '00:00', site.timezone),
@@ -77,22 +86,21 @@ async function readDesks({ db, orgId }, site, date, ranges) {
 export function createDeskPool(site, date, ranges) {
   let desks;
 
-  async function openTo(ctx, userId) {
-    desks ??= await readDesks(ctx, site, date, ranges);
-    return desks.filter((desk) => isOpenTo(desk, userId));
-  }
+  const all = async (ctx) => (desks ??= await readDesks(ctx, site, date, ranges));
 
   return {
-    openTo,
+    hasAnyFor: async (ctx, userId) => (await all(ctx)).some((desk) => isOpenTo(desk, userId)),
 
     /** Someone whose own desk is free is offered no other. */
     async freeFor(ctx, userId, { startAt, endAt }) {
       const [from, to] = [Math.max(startAt, ctx.clock.now()), +endAt];
-      const free = (await openTo(ctx, userId)).filter(({ holds }) =>
-        holds.every((hold) => hold.to <= from || hold.from >= to),
-      );
-      const own = free.filter(({ assignedUserId }) => assignedUserId);
-      return own.length > 0 ? own : free;
+      const clashes = (hold) => hold.to > from && hold.from < to;
+      const [own, shared] = [[], []];
+      for (const desk of await all(ctx)) {
+        if (!isOpenTo(desk, userId) || desk.holds.some(clashes)) continue;
+        (desk.assignedUserId ? own : shared).push(desk);
+      }
+      return own.length > 0 ? own : shared;
     },
 
     /** Locks the best of `free`. Do this before taking a place, to keep the order of locks. */

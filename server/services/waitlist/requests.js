@@ -50,8 +50,8 @@ export const joinWaitlist = (ctx, { siteId, startAt, endAt, wantsDesk: asked }) 
     enforce(halfDayRefusal({ ...wanted, site, space: { type: 'desk' } }, plan, tx.now));
     enforce(heldRefusal(await listHeldBy(tx, person.id), wanted));
 
-    const desks = unbookable ? [] : await createDeskPool(site, date).openTo(tx, person.id);
-    const wantsDesk = desks.length > 0 && (!wantsPlace || (asked ?? site.requiresBooking));
+    const hasDesks = !unbookable && (await createDeskPool(site, date).hasAnyFor(tx, person.id));
+    const wantsDesk = hasDesks && (!wantsPlace || (asked ?? site.requiresBooking));
     if (!wantsPlace && !wantsDesk) {
       throw new Refusal(
         'nothing_to_wait_for',
