@@ -1,6 +1,7 @@
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { unplannedDay } from '@hereabouts/domain/planRules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { http } from '../../api/http';
@@ -14,7 +15,10 @@ import { cross, locator } from './support/location';
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { scheme: 'hereabouts', extra: { apiUrl: 'http://127.0.0.1' } } },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: { scheme: 'hereabouts', extra: { apiUrl: 'http://127.0.0.1' } },
+  },
 }));
 jest.mock('expo-location', () => require('./support/location'));
 jest.mock('expo-task-manager', () => require('./support/location'));
@@ -29,6 +33,13 @@ jest.mock('expo-secure-store', () => {
   return { getItemAsync: getItem, setItemAsync: setItem };
 });
 
+// The cache's clean-up timers run for minutes, and would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, ms) => setTimeout(run, ms).unref(),
+  setInterval: (run, ms) => setInterval(run, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
 configure({ asyncUtilTimeout: 30_000 });
 
 const timezone = 'Europe/London';
@@ -58,11 +69,12 @@ const server = jest.fn(async ({ url }) => ({
 }));
 http.defaults.adapter = server;
 
+const register = jest.spyOn(AppRegistry, 'registerComponent');
+require('../../index');
+
 test('index.js reports an arrival with no screen, opens on Home, and opens again offline', async () => {
   await secureStore.write(SIGN_IN_KEY, JSON.stringify({ token: 'secret', userId: 'ana' }));
   await setChosenHere('ana', true);
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
 
   await cross('Enter', 'hq');
   expect(server.mock.calls[0][0]).toMatchObject({ method: 'put', url: '/arrivals/hq' });
