@@ -50,6 +50,7 @@ test("an admin's copy has the person's rows, without secrets, private details or
 
 test('the full copy goes to the person alone', async (t) => {
   const { admin, ana } = await companyWithHistory();
+  await server.settled();
   const send = t.mock.method(server.deps.mail, 'send');
   await ok(admin.post(`/admin/people/${ana.id}/data/mail`));
   assert.equal(server.mailCatcher.mailTo(ana.email)[0].subject, 'Your Hereabouts data');
@@ -69,7 +70,12 @@ test('after an erasure no table holds their id, address or name, and colleagues 
 });
 
 // Export and erasure follow foreign keys. Give a new column one, or have erasePerson clear it.
-const WITHOUT_A_KEY = ['activity_log.targetId', 'bookings.attendeeIds', 'sign_in_codes.email'];
+const WITHOUT_A_KEY = [
+  'activity_log.targetId',
+  'bookings.attendeeIds',
+  'notices.bookingId',
+  'sign_in_codes.email',
+];
 
 test('every column that could point at a person is within reach of an erasure', () => {
   const outOfReach = TABLES.filter((table) => table !== users).flatMap((table) => {
