@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+// Runs in the page.
+async function graveViolations() {
+  // Colours are read as they are drawn, so a fade or a change of theme must be over first.
+  await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+  const fades = document
+    .getAnimations()
+    .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+  await Promise.allSettled(fades.map(({ finished }) => finished));
+  const { violations } = await globalThis.axe.run({ resultTypes: ['violations'] });
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+    );
+}
+
+/**
+ * Fails the test if axe finds a serious or critical violation, in either theme, in what the page
+ * shows now. The test carries on, so that one run reports every screen.
+ */
+export async function expectAccessible(page, name) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    expect.soft(await page.evaluate(graveViolations), `${name}, ${colorScheme}`).toEqual([]);
+  }
+}
