@@ -12,6 +12,8 @@ export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: 8000,
+    // Compiling the larger queries takes longer than running them.
+    options: '-c jit=off',
   });
   // An unheard "error" event ends the process. The pool only listens to idle connections.
   const report = ({ code }) => logger.warn({ code }, 'lost a database connection');
