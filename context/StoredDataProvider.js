@@ -7,6 +7,7 @@ import { sendPlanEdit, useQueueDelivery } from '../hooks/useQueueDelivery';
 import { createStoredCache, forgetStoredCache } from '../services/storedCache';
 import { AccountDataProvider } from './AccountDataProvider';
 import { useDevice } from './DeviceContext';
+import { launch } from './launch';
 import { PlanQueueContext } from './PlanQueueContext';
 import { useSignIn } from './SignInContext';
 
@@ -22,8 +23,9 @@ function OwnQueue({ userId, children }) {
 
 function OwnStores({ userId, children }) {
   const [cache] = useState(() => createStoredCache(userId));
+  const onRestored = () => launch(cache.client);
   return (
-    <PersistQueryClientProvider {...cache}>
+    <PersistQueryClientProvider {...cache} onSuccess={onRestored} onError={onRestored}>
       <OwnQueue userId={userId}>{children}</OwnQueue>
     </PersistQueryClientProvider>
   );

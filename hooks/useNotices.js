@@ -5,6 +5,7 @@ import { AppState, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { fetchNotices, postAllRead, postDeviceToken, postNoticeRead } from '../api/noticesApi';
 import { useDevice } from '../context/DeviceContext';
+import { reportChange } from '../services/queryClient';
 import { useRunningLate } from './useBookings';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
@@ -38,13 +39,16 @@ export function useOpenNotice() {
 
 /** Registers with the push channel, shows what comes through it, and answers taps. */
 export function useIncomingNotices() {
+  const client = useQueryClient();
   const { pushChannel, notifier } = useDevice();
   const open = useOpenNotice();
   const runningLate = useRunningLate();
 
   const { mutate: register } = useMutation({
-    mutationFn: async () =>
-      postDeviceToken({ pushToken: await pushChannel.register(), platform: Platform.OS }),
+    async mutationFn() {
+      const device = { pushToken: await pushChannel.register(), platform: Platform.OS };
+      await reportChange(client, 'device', device, postDeviceToken);
+    },
     retry: (_tries, error) => !(error.status < 500),
   });
   useEffect(() => {

@@ -1,10 +1,11 @@
 import { HOUR } from '@hereabouts/domain/time';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { fetchReminders, putScheduledReminders } from '../api/noticesApi';
 import { serverNow } from '../api/serverClock';
 import { useDevice } from '../context/DeviceContext';
 import { useSignIn } from '../context/SignInContext';
+import { reportChange } from '../services/queryClient';
 
 /** `permission` is "granted", "askable" or "denied", and undefined where there is no notifier. */
 export function useNotificationPermission() {
@@ -30,26 +31,22 @@ const byPhoneClock = (at) => new Date(Date.now() + (new Date(at) - serverNow()))
 export function usePhoneReminders() {
   const { notifier } = useDevice();
   const { permission, ask, hasAsked } = useNotificationPermission();
-  const reported = useRef(null);
-  const { data, dataUpdatedAt, isSuccess, isFetchedAfterMount } = useQuery({
+  const client = useQueryClient();
+  const { data, dataUpdatedAt, isSuccess, isStale } = useQuery({
     queryKey: ['bookings', 'reminders'],
     queryFn: fetchReminders,
     enabled: Boolean(notifier),
     staleTime: HOUR,
-    refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',
   });
-  // A stored list may be from before a check-in that was made with the app closed.
-  const reminders = isSuccess && isFetchedAfterMount ? data.items : null;
+  // A stored list comes back stale: it may be from before a check-in made with the app closed.
+  const reminders = isSuccess && !isStale ? data.items : null;
 
   const { mutate: report } = useMutation({
     scope: { id: 'reminders' },
     retry: 3,
-    async mutationFn(scheduling) {
-      const keys = await scheduling;
-      if (String(keys) !== reported.current) await putScheduledReminders(keys);
-      reported.current = String(keys);
-    },
+    mutationFn: async (scheduling) =>
+      reportChange(client, 'reminders', await scheduling, putScheduledReminders),
   });
   useEffect(() => {
     if (!reminders || !permission) return;

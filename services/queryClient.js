@@ -7,6 +7,16 @@ export function recheckAccount(client, error) {
   }
 }
 
+/** Sends `value`, unless it is what this sign-in last reported under `name`, in any run. */
+export async function reportChange(client, name, value, send) {
+  const [key, report] = [['reported', name], JSON.stringify(value)];
+  if (client.getQueryData(key) === report) return;
+  // If the reply is lost, the server may hold either value.
+  client.removeQueries({ queryKey: key });
+  await send(value);
+  client.setQueryData(key, report);
+}
+
 export function createQueryClient() {
   const client = new QueryClient({
     queryCache: new QueryCache({

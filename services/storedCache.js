@@ -17,6 +17,7 @@ const STORED = [
   ['notices'],
   ['waitlist'],
   ['usualWeek'],
+  ['reported'],
 ];
 
 // Android cannot read back an entry over 2 MB, and a character can take three bytes.

@@ -2,7 +2,7 @@ import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { unplannedDay } from '@hereabouts/domain/planRules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { http } from '../../api/http';
 import { setChosenHere } from '../../services/autoCheckIn';
@@ -10,6 +10,7 @@ import { secureStore } from '../../services/device/secureStore';
 import { SIGN_IN_KEY } from '../../services/storedSignIn';
 import { START, TUESDAY } from '../support/dates';
 import { cross, locator } from './support/location';
+import { sockets } from './support/socket';
 
 // Only native libraries and the wire are replaced. Everything of ours is real.
 jest.mock('expo-constants', () => ({
@@ -63,16 +64,26 @@ const REPLIES = {
   '/today': { date: TUESDAY, plan, bookings: [], suggestions: [], colleagueCount: 0 },
 };
 
+const NONE = { items: [], nextCursor: null };
+REPLIES['/launch'] = {
+  account: REPLIES['/me'],
+  today: REPLIES['/today'],
+  bookings: NONE,
+  dayPlans: NONE,
+  reminders: NONE,
+  approvals: NONE,
+};
+
 const server = jest.fn(async ({ url }) => ({
   headers: { 'server-time': START },
-  data: REPLIES[url] ?? { items: [], nextCursor: null },
+  data: REPLIES[url] ?? NONE,
 }));
 http.defaults.adapter = server;
 
 const register = jest.spyOn(AppRegistry, 'registerComponent');
 require('../../index');
 
-test('index.js reports an arrival with no screen, opens on Home, and opens again offline', async () => {
+test('index.js reports an arrival with no screen, opens on Home, again on one request, then offline', async () => {
   await secureStore.write(SIGN_IN_KEY, JSON.stringify({ token: 'secret', userId: 'ana' }));
   await setChosenHere('ana', true);
 
@@ -83,9 +94,23 @@ test('index.js reports an arrival with no screen, opens on Home, and opens again
   render(<Root />);
   await screen.findByText('Morning, Ana');
   await waitFor(() => expect(locator.regions).toMatchObject([{ identifier: 'hq' }]));
+  act(() => sockets.at(-1).receive('connect'));
+  for (const key of ['["today"]', '["reported","device"]', '["reported","reminders"]']) {
+    await waitFor(async () =>
+      expect(await AsyncStorage.getItem('hereabouts.cache')).toContain(key),
+    );
+  }
+  screen.unmount();
+
+  server.mockClear();
+  REPLIES['/me'].user.name = 'Anna Silva';
+  render(<Root />);
+  await screen.findByText('Morning, Anna');
+  await act(async () => sockets.at(-1).receive('connect'));
   await waitFor(async () =>
-    expect(await AsyncStorage.getItem('hereabouts.cache')).toContain('["today"]'),
+    expect(await AsyncStorage.getItem('hereabouts.cache')).toContain('Anna'),
   );
+  expect(server.mock.calls.map(([{ url }]) => url)).toEqual(['/launch']);
   screen.unmount();
 
   server.mockImplementation((config) => Promise.reject({ config }));
