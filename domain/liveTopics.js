@@ -34,3 +34,25 @@ export const bookingTopics = (booking) => [
   spacesTopic(booking.siteId, booking.date),
   spacesTopic(booking.space.floorId, booking.date),
 ];
+
+/**
+ * Runs `refetch` at a random moment within the spread that an event gives, and once for all the
+ * events that come before that moment.
+ */
+export function spreadRefetches(refetch) {
+  let timer;
+  let dueAt = Infinity;
+  return {
+    plan({ spreadMs }) {
+      if (dueAt <= Date.now() + spreadMs) return;
+      const wait = Math.random() * spreadMs;
+      dueAt = Date.now() + wait;
+      clearTimeout(timer);
+      timer = setTimeout(() => {
+        dueAt = Infinity;
+        refetch();
+      }, wait);
+    },
+    stop: () => clearTimeout(timer),
+  };
+}

@@ -1,4 +1,4 @@
-import { isOpenTo } from './bookingRules.js';
+import { isBlock, isOpenTo } from './bookingRules.js';
 import { HOLDING_STATES } from './model.js';
 import { Refusal, forbidden } from './refusal.js';
 import { overlaps } from './time.js';
@@ -6,6 +6,13 @@ import { firstName, listed } from './wording.js';
 
 export const blockRoleRefusal = ({ role }) =>
   role === 'lead' ? null : forbidden('Only team leads can book a team block.');
+
+/** Gives `capacityOf(space)`. For a team block, that is how many of its desks are among `free`. */
+export function capacityAmong(free) {
+  const desks = new Map();
+  for (const { blockId } of free) if (blockId) desks.set(blockId, (desks.get(blockId) ?? 0) + 1);
+  return (space) => (isBlock(space) ? (desks.get(space.id) ?? 0) : space.capacity);
+}
 
 const LEFT_OUT = {
   off: 'Off that day:',

@@ -2,10 +2,11 @@ import { isActive, isBlock } from '@hereabouts/domain/bookingRules';
 import { earlyEnding, overRefusal } from '@hereabouts/domain/bookingStates';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { counted } from '@hereabouts/domain/wording';
-import { and, eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
+import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
-import { followEndedDesk } from '../waitlist/follow.js';
+import { followEndedDesks } from '../waitlist/follow.js';
 import { announce } from './announce.js';
 import { followDesks } from './followDesks.js';
 import { lockHeldDesks, lockOwnBooking } from './read.js';
@@ -23,38 +24,57 @@ export function requireConsent(affected, agreed) {
   );
 }
 
-/** Ends one row, for code that looks after the rest of its team block itself. */
-export async function endAlone(
-  tx,
-  booking,
-  { reason, ending = earlyEnding(booking, tx.now) } = {},
-) {
-  // The release job takes no lock on people, so it may have ended this one a moment ago.
-  const { rowCount } = await tx.db
+// The release job takes no lock on people, so it may have ended any of these a moment ago.
+const storeEndings = prepared('end_bookings', (db) =>
+  db
     .update(bookings)
-    .set(ending)
-    .where(and(eq(bookings.id, booking.id), eq(bookings.state, booking.state)));
-  if (rowCount > 0) {
-    announce(tx, ending.state, booking, { reason });
-    if (booking.space.type === 'desk') await followEndedDesk(tx, booking);
-  }
-  return { ...booking, ...ending };
+    .set({ state: sql`ending.state`, endAt: sql`coalesce(ending."endAt", ${bookings.endAt})` })
+    .from(
+      sql`json_to_recordset(${given('endings')}) as ending(id uuid, was booking_state, state booking_state, "endAt" timestamptz)`,
+    )
+    .where(sql`${bookings.id} = ending.id and ${bookings.state} = ending.was`)
+    .returning({ id: bookings.id }),
+);
+
+/** Ends just these rows, for code that looks after the rest of their team blocks itself. */
+export async function endAlone(tx, list, { reason, ending } = {}) {
+  if (list.length === 0) return [];
+  const endingOf = (booking) => ending ?? earlyEnding(booking, tx.now);
+  const endings = list.map((each) => ({ id: each.id, was: each.state, ...endingOf(each) }));
+  const rows = await storeEndings(tx.db, { endings: JSON.stringify(endings) });
+  const endedIds = new Set(rows.map(({ id }) => id));
+  const ended = list.filter(({ id }) => endedIds.has(id));
+  for (const booking of ended) announce(tx, endingOf(booking).state, booking, { reason });
+  await followEndedDesks(
+    tx,
+    ended.filter(({ space }) => space.type === 'desk'),
+  );
+  return list.map((booking) => ({ ...booking, ...endingOf(booking) }));
 }
 
 /**
- * Ends an active booking, whose owner is locked, and frees its space. `options` are `reason` and
+ * Ends active bookings, whose owners are locked, and frees their spaces. `options` are `reason` and
  * `ending`. A team block takes its desks with it. That locks their rows and not their people, so
  * it is safe after spaces have been locked.
  */
-export async function endBooking(tx, booking, options = {}) {
-  const desks = isBlock(booking.space) ? await lockHeldDesks(tx, booking.id) : [];
-  const ended = await endAlone(tx, booking, options);
-  for (const desk of desks.filter((held) => isActive(held, tx.now))) {
-    await endAlone(tx, desk, { reason: options.reason });
+export async function endBookings(tx, list, options = {}) {
+  const blocks = list.filter(({ space }) => isBlock(space));
+  const others = list.filter(({ space }) => !isBlock(space));
+  const desks = [];
+  for (const { id } of blocks) desks.push(...(await lockHeldDesks(tx, id)));
+  // Blocks first, so that a lead is told about the block and not about their own desk in it.
+  const ended = await endAlone(tx, [...blocks, ...others], options);
+  const stillHeld = desks.filter((desk) => isActive(desk, tx.now));
+  await endAlone(tx, stillHeld, { reason: options.reason });
+  for (const state of new Set(ended.map((booking) => booking.state))) {
+    const alike = ended.filter((booking) => booking.state === state);
+    await followDesks(tx, alike, state);
   }
-  await followDesks(tx, [ended], ended.state);
   return ended;
 }
+
+export const endBooking = async (tx, booking, options) =>
+  (await endBookings(tx, [booking], options))[0];
 
 const ownEnding = (state, otherwise) => (ctx, id) =>
   change(ctx, async (tx) => {

@@ -1,65 +1,85 @@
-import { isBlock, isOpenTo } from '@hereabouts/domain/bookingRules';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { isOpenTo } from '@hereabouts/domain/bookingRules';
+import { featuresLacking, nearestLike } from '@hereabouts/domain/nearestLike';
+import { capacityAmong } from '@hereabouts/domain/teamBlocks';
+import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
-import { bookings, holdsSpace } from '../../db/schema/bookings.js';
+import { bookings } from '../../db/schema/bookings.js';
 import { floors, spaces } from '../../db/schema/workplace.js';
-import { spaceFields } from '../spaces.js';
+import { holdsSpaceInRange, spaceFields } from '../spaces.js';
 
-const selectAtSite = prepared('every_space_at_site', (db) =>
-  db
-    .select({ ...spaceFields, active: spaces.active })
-    .from(spaces)
-    .innerJoin(floors, eq(floors.id, spaces.floorId))
-    .where(and(eq(spaces.orgId, given('orgId')), eq(floors.siteId, given('siteId')))),
-);
+const milliseconds = (instant) => sql`date_part('epoch', ${instant}) * 1000`;
 
-const selectHeld = prepared('spaces_held_by_day', (db) =>
+const holds = (db) =>
   db
     .select({
-      date: sql`days.date`,
-      spaceIds: sql`${db
-        .select({ ids: sql`json_agg(${bookings.spaceId})` })
-        .from(bookings)
-        .where(
-          and(
-            eq(bookings.orgId, given('orgId')),
-            eq(bookings.siteId, given('siteId')),
-            holdsSpace(),
-            lt(bookings.startAt, sql`days."endAt"`),
-            gt(bookings.endAt, sql`days."startAt"`),
-          ),
-        )}`,
+      all: sql`json_agg(array[${milliseconds(bookings.startAt)}, ${milliseconds(bookings.endAt)}])`,
     })
-    .from(
-      sql`json_to_recordset(${given('days')}) as days(date text, "startAt" timestamptz, "endAt" timestamptz)`,
-    ),
-);
+    .from(bookings)
+    .where(and(eq(bookings.spaceId, spaces.id), holdsSpaceInRange()));
 
-/** The capacity of a team block is the number of its desks that are free. */
-function withBlockSizes(free) {
-  const desks = new Map();
-  for (const { blockId } of free) desks.set(blockId, (desks.get(blockId) ?? 0) + 1);
-  return free.map((space) =>
-    isBlock(space) ? { ...space, capacity: desks.get(space.id) ?? 0 } : space,
+const selectIn = (name, place) =>
+  prepared(name, (db) =>
+    db
+      .select({ ...spaceFields, active: spaces.active, holds: sql`coalesce(${holds(db)}, '[]')` })
+      .from(spaces)
+      .innerJoin(floors, eq(floors.id, spaces.floorId))
+      .where(
+        and(
+          eq(spaces.orgId, given('orgId')),
+          place,
+          or(
+            eq(spaces.type, given('type')),
+            and(sql`${given('type')} = 'team_block'`, isNotNull(spaces.blockId)),
+          ),
+        ),
+      ),
   );
-}
+
+const selectOnFloor = selectIn('held_on_floor', eq(floors.id, given('floorId')));
+const selectAtSite = selectIn('held_at_site', eq(floors.siteId, given('siteId')));
 
 /**
- * Reads a site once for many `days`, each `{ date, startAt, endAt }`. Gives `all` its spaces, and
- * `freeOn(date)`: those that the caller could have for the whole of that day's range.
+ * Reads one `type` of space, on a floor or at a whole site, once for many ranges. Gives `all` of
+ * them, and `freeFor(range)`: those that the caller could have for the whole of it.
  */
-export async function readSpacesOver({ db, orgId, caller }, siteId, days) {
-  const all = await selectAtSite(db, { orgId, siteId });
-  const ranges = days.map(({ date, startAt, endAt }) => ({ date, startAt, endAt }));
-  const held = await selectHeld(db, { orgId, siteId, days: JSON.stringify(ranges) });
+export async function readSpacesOver({ db, orgId, caller }, scope, ranges) {
+  const all = await (scope.floorId ? selectOnFloor : selectAtSite)(db, {
+    ...scope,
+    orgId,
+    startAt: new Date(Math.min(...ranges.map(({ startAt }) => startAt))),
+    endAt: new Date(Math.max(...ranges.map(({ endAt }) => endAt))),
+  });
   const open = all.filter((space) => space.active && isOpenTo(space, caller.id));
   return {
     all,
-    freeOn(date) {
-      const taken = new Set(held.find((day) => day.date === date).spaceIds);
-      return withBlockSizes(open.filter(({ id }) => !taken.has(id)));
+    freeFor({ startAt, endAt }) {
+      const [start, end] = [+startAt, +endAt];
+      const free = open.filter(
+        ({ holds }) => !holds.some(([from, to]) => from < end && to > start),
+      );
+      const capacityOf = capacityAmong(free);
+      return free
+        .filter(({ type }) => type === scope.type)
+        .map((space) => ({ ...space, capacity: capacityOf(space) }));
     },
   };
+}
+
+/**
+ * Gives a booking's space as `wanted`, and `find(range, { people, isUsable })`, the nearest free
+ * one like it. The rest of the site is read only if its own floor has no full match.
+ */
+export async function searchAround(ctx, { siteId, space: { id, type, floorId } }, ranges) {
+  const floor = await readSpacesOver(ctx, { type, floorId }, ranges);
+  const wanted = floor.all.find((space) => space.id === id);
+  let site;
+  async function find(range, { people, isUsable = () => true }) {
+    const nearestIn = ({ freeFor }) => nearestLike(wanted, freeFor(range).filter(isUsable), people);
+    const near = nearestIn(floor);
+    if (near && featuresLacking(near, wanted).length === 0) return near;
+    return nearestIn(await (site ??= readSpacesOver(ctx, { type, siteId }, ranges)));
+  }
+  return { wanted, find };
 }
 
 /** What a reply says of a space that it offers. */

@@ -1,5 +1,5 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
-import { featuresLacking, nearestLike } from '@hereabouts/domain/nearestLike';
+import { featuresLacking } from '@hereabouts/domain/nearestLike';
 import { dayObstacle, rangesLike } from '@hereabouts/domain/otherDays';
 import { Refusal, forbidden } from '@hereabouts/domain/refusal';
 import { teamToSeat } from '@hereabouts/domain/teamBlocks';
@@ -8,18 +8,18 @@ import { readPlans } from '../dayPlans/read.js';
 import { listColleagues } from '../people/directory.js';
 import { withDays } from '../people/visible.js';
 import { findSite } from '../sites.js';
-import { offeredSpace, readSpacesOver } from './freeSpaces.js';
+import { offeredSpace, searchAround } from './freeSpaces.js';
 import { getBooking, listHeldBy } from './read.js';
 import { createBooking } from './requests.js';
 import { withSiteDays } from './siteDays.js';
 
 const NOTHING_FREE = { code: 'nothing_free', message: 'Nothing like it is free' };
 
-function offerOn(date, wanted, free, people) {
+async function offerFor(range, { wanted, find }, people) {
   const { attendees, note } = isBlock(wanted)
-    ? teamToSeat(people, date, { siteId: wanted.siteId, capacity: Infinity })
+    ? teamToSeat(people, range.date, { siteId: wanted.siteId, capacity: Infinity })
     : { attendees: people };
-  const space = nearestLike(wanted, free, attendees.length + 1);
+  const space = await find(range, { people: attendees.length + 1 });
   if (!space) return { obstacle: NOTHING_FREE };
   return {
     space: offeredSpace(space),
@@ -50,25 +50,24 @@ export async function listOtherDays(ctx, id) {
   if (ranges.length === 0) return { items: [], nextCursor: null, allowance };
 
   const span = [ranges[0].date, ranges.at(-1).date];
-  const [days, plans, people, { all, freeOn }] = await Promise.all([
+  const [days, plans, people, search] = await Promise.all([
     withSiteDays(ctx, site, ranges),
     readPlans(ctx, caller, ...span),
     listColleagues(ctx, booking.attendeeIds).then((found) =>
       withDays(ctx, found, datesBetween(...span)),
     ),
-    readSpacesOver(ctx, site.id, ranges),
+    searchAround(ctx, booking, ranges),
   ]);
-  const wanted = all.find((space) => space.id === booking.spaceId);
-  const items = days.map(({ placesLeft, ...range }) => {
+  const items = days.map(async ({ placesLeft, ...range }) => {
     const plan = plans.find(({ date }) => date === range.date);
     const obstacle = dayObstacle({ ...booking, ...range, site }, { plan, held, placesLeft }, now);
     return {
       ...range,
       planned: plan.confirmed ? plan.status : null,
-      ...(obstacle ? { obstacle } : offerOn(range.date, wanted, freeOn(range.date), people)),
+      ...(obstacle ? { obstacle } : await offerFor(range, search, people)),
     };
   });
-  return { items, nextCursor: null, allowance };
+  return { items: await Promise.all(items), nextCursor: null, allowance };
 }
 
 /** Each is a booking of its own, so one that was just taken does not cost the others. */

@@ -51,9 +51,9 @@ async function dropDesks(tx, block, heldDesks) {
   for (const desk of heldDesks) {
     const phase = phaseOf(desk, tx.now);
     if (phase === 'over') continue;
-    if (phase === 'missed') await endAlone(tx, desk, { ending: { state: 'released' } });
+    if (phase === 'missed') await endAlone(tx, [desk], { ending: { state: 'released' } });
     else if (takesPart(block, desk.ownerId)) kept.push(desk);
-    else await endAlone(tx, desk);
+    else await endAlone(tx, [desk]);
   }
   return kept;
 }

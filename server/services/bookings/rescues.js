@@ -1,14 +1,11 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { overRefusal } from '@hereabouts/domain/bookingStates';
-import { nearestLike } from '@hereabouts/domain/nearestLike';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabouts/domain/rescues';
 import { bookingLine } from '@hereabouts/domain/wording';
-import { and, eq, gt } from 'drizzle-orm';
-import { occupiedDesks } from '../../db/schema/deskReports.js';
-import { spaces } from '../../db/schema/workplace.js';
 import { change } from '../change.js';
-import { readSpacesOver } from './freeSpaces.js';
+import { searchAround } from './freeSpaces.js';
+import { listOccupied, reportOccupied } from './occupied.js';
 import { placeBooking } from './place.js';
 import { lockBooking, lockOwnBooking } from './read.js';
 
@@ -26,38 +23,25 @@ export const runLate = (ctx, id, { startAt }) =>
     return edit(tx, booking, { startAt: laterStart(booking) });
   });
 
-/** Notes that someone sits at a booking's desk, and gives the ids of all such desks. */
-async function reportOccupied({ db, orgId, now }, { spaceId, endAt: until }) {
-  await db
-    .insert(occupiedDesks)
-    .values({ spaceId, until })
-    .onConflictDoUpdate({ target: occupiedDesks.spaceId, set: { until } });
-  const rows = await db
-    .select({ id: spaces.id })
-    .from(occupiedDesks)
-    .innerJoin(spaces, eq(spaces.id, occupiedDesks.spaceId))
-    .where(and(eq(spaces.orgId, orgId), gt(occupiedDesks.until, now)));
-  return new Set(rows.map(({ id }) => id));
-}
-
 async function moveToNearest(tx, id, { spaceId }) {
   const booking = await lockOwnBooking(tx, id);
   enforce(deskTakenRefusal(booking, tx.now));
-  if (booking.spaceId !== spaceId) return booking;
-  const occupied = await reportOccupied(tx, booking);
-  const { all, freeOn } = await readSpacesOver(tx, booking.siteId, [booking]);
-  const desk = nearestLike(
-    all.find((space) => space.id === spaceId),
-    freeOn(booking.date).filter((space) => !occupied.has(space.id)),
-  );
-  if (!desk) throw noOtherDesk(booking);
-  return edit(tx, booking, { spaceId: desk.id });
+  if (booking.spaceId !== spaceId) return { booking };
+  await reportOccupied(tx, booking);
+  const occupied = new Set((await listOccupied(tx, tx.now)).map((desk) => desk.id));
+  const { find } = await searchAround(tx, booking, [booking]);
+  const desk = await find(booking, { isUsable: (space) => !occupied.has(space.id) });
+  // Not thrown, because the report must stand: at a full site, the waitlist gets this desk next.
+  if (!desk) return { refusal: noOtherDesk(booking) };
+  return { booking: await edit(tx, booking, { spaceId: desk.id }) };
 }
 
 /** Moves a booking to the nearest free desk like it, unless it has already left `spaceId`. */
 export async function leaveTakenDesk(ctx, id, request, racesLeft = RACES_TO_LOSE) {
   try {
-    return await change(ctx, (tx) => moveToNearest(tx, id, request));
+    const { booking, refusal } = await change(ctx, (tx) => moveToNearest(tx, id, request));
+    enforce(refusal);
+    return booking;
   } catch (error) {
     // The person picked no desk, so they cannot be told to pick another.
     if (error.code !== 'just_taken' || racesLeft === 0) throw error;

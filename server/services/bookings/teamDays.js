@@ -38,15 +38,15 @@ async function weighDays(ctx, site, teammates, dates, now) {
     plan,
     ...rangeToBook(plan, site, now),
   }));
-  const [team, days, { freeOn }] = await Promise.all([
+  const [team, days, { freeFor }] = await Promise.all([
     withDays(ctx, teammates, dates),
     withSiteDays(ctx, site, ranges),
-    readSpacesOver(ctx, site.id, ranges),
+    readSpacesOver(ctx, { type: 'team_block', siteId: site.id }, ranges),
   ]);
   return days.map(({ startAt, endAt, ...day }) => ({
     startAt,
     endAt,
-    ...weighTeamDay({ ...day, siteId: site.id, team, blocks: freeOn(day.date).filter(isBlock) }),
+    ...weighTeamDay({ ...day, siteId: site.id, team, blocks: freeFor({ startAt, endAt }) }),
   }));
 }
 

@@ -6,6 +6,7 @@ import { and, eq, lte, not, sql } from 'drizzle-orm';
 import { organisations } from '../../db/schema/organisations.js';
 import { usualWeeks } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
+import { contained, eachContained } from '../contained.js';
 import { readPlan } from '../dayPlans/read.js';
 import { setDayPlan } from '../dayPlans/set.js';
 import { lockPeople } from '../locks.js';
@@ -60,8 +61,9 @@ async function shareOutDay(ctx, needs, date, site, sites) {
     const { week, plan, desk, later } = needs.get(userId);
     if (plan || desk) {
       const share = { sites, site, pool, owed };
-      const { committed } = await pool.takeTurn(ctx, (tx) => fillDay(tx, userId, date, share));
-      if (committed) week.commitments += 1;
+      const turn = await pool.takeTurn(ctx, (tx) => fillDay(tx, userId, date, share));
+      if (turn.committed) week.commitments += 1;
+      if (turn.failed) week.unfinished = true;
     }
     if (later) owed += 1;
   }
@@ -79,8 +81,11 @@ export async function fillWindow(context, userIds) {
   const outdated = weeks.filter((week) =>
     week.plans.some((plan) => plan.date > window.from && isOutOfStep(week, plan)),
   );
+  // Whoever meets a fault stays due, and is tried again by the next run.
+  const done = new Set(userIds);
   for (const { userId } of outdated) {
-    await change(ctx, async (tx) => withdrawOutdatedDays(tx, ...(await lockPeople(tx, [userId]))));
+    const withdraw = async (tx) => withdrawOutdatedDays(tx, ...(await lockPeople(tx, [userId])));
+    if ((await contained(ctx, () => change(ctx, withdraw)))?.failed) done.delete(userId);
   }
   if (outdated.length > 0) weeks = await readProgress(ctx, userIds, window);
 
@@ -94,11 +99,14 @@ export async function fillWindow(context, userIds) {
     }
   }
 
+  for (const { userId, unfinished } of weeks) if (unfinished) done.delete(userId);
   const midnights = sites.map((site) => instantAt(addDays(site.today, 1), '00:00', site.timezone));
   await ctx.db
     .update(usualWeeks)
     .set({ dueAt: new Date(Math.min(+now + 2 * DAY, ...midnights)) })
-    .where(and(sql`${usualWeeks.userId} = any(${sql.param(userIds)})`, lte(usualWeeks.dueAt, now)));
+    .where(
+      and(sql`${usualWeeks.userId} = any(${sql.param([...done])})`, lte(usualWeeks.dueAt, now)),
+    );
 }
 
 /** Fills every usual week that is due. Between one midnight and the next, that is one query. */
@@ -117,5 +125,5 @@ export async function fillUsualWeeks(deps) {
     .groupBy(usualWeeks.orgId);
   // Those already in line come before anyone new.
   if (due.length > 0) await serveWaitlist(deps);
-  for (const { orgId, userIds } of due) await fillWindow({ ...deps, orgId }, userIds);
+  await eachContained(deps, due, (ctx, { userIds }) => fillWindow(ctx, userIds));
 }

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { declinedDays, usualWeeks } from '../../db/schema/usualWeek.js';
 
 export const FILL_USUAL_WEEKS = 'fill-usual-weeks';
@@ -12,11 +12,15 @@ export const declineDay = ({ db }, userId, date, { wholeDay = false } = {}) =>
     .values({ userId, date, wholeDay })
     .onConflictDoUpdate({ target: [declinedDays.userId, declinedDays.date], set: { wholeDay } });
 
-/** Has one person's usual week, or else the whole organisation's, looked at before midnight. */
-export async function revisitUsualWeeks(tx, userId) {
+/**
+ * Has usual weeks looked at before midnight. `whose` is one person's id or a list of them, and
+ * without it they are the whole organisation's.
+ */
+export async function revisitUsualWeeks(tx, whose) {
+  const named = whose && sql`${usualWeeks.userId} = any(${sql.param([whose].flat())})`;
   const { rowCount } = await tx.db
     .update(usualWeeks)
     .set({ dueAt: tx.now })
-    .where(and(eq(usualWeeks.orgId, tx.orgId), userId && eq(usualWeeks.userId, userId)));
+    .where(and(eq(usualWeeks.orgId, tx.orgId), named));
   if (rowCount > 0) tx.runSoon(FILL_USUAL_WEEKS);
 }

@@ -3,6 +3,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { usualWeeks } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
+import { eachContained } from '../contained.js';
 import { lockPeople } from '../locks.js';
 import { withdrawOutdatedDays } from './withdraw.js';
 
@@ -50,6 +51,5 @@ export async function pauseAbsentees(ctx, userIds) {
     .select({ userId: usualWeeks.userId, orgId: usualWeeks.orgId })
     .from(usualWeeks)
     .where(and(sql`${usualWeeks.userId} = any(${sql.param(userIds)})`, keepsStayingAway));
-  for (const { userId, orgId } of absent)
-    await change({ ...ctx, orgId }, (tx) => pause(tx, userId));
+  await eachContained(ctx, absent, (own, { userId }) => change(own, (tx) => pause(tx, userId)));
 }

@@ -1,13 +1,14 @@
-import { isOpenTo } from '@hereabouts/domain/bookingRules';
+import { isOpenTo, justTaken } from '@hereabouts/domain/bookingRules';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { addDays, instantAt } from '@hereabouts/domain/time';
 import { and, eq, notInArray } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
-import { occupiedDesks } from '../../db/schema/deskReports.js';
 import { floors, spaces } from '../../db/schema/workplace.js';
+import { listOccupied } from '../bookings/occupied.js';
 import { placeBooking } from '../bookings/place.js';
 import { change } from '../change.js';
+import { contained } from '../contained.js';
 import { lockSpaces } from '../locks.js';
 import { holdsSpaceInRange, spaceFields } from '../spaces.js';
 import { bestSuggestion } from '../spaceSearch.js';
@@ -26,10 +27,9 @@ const holdsAtSite = (db, fields) =>
 
 const selectDesks = prepared('pool_desks', (db) =>
   db
-    .select({ ...spaceFields, occupiedUntil: occupiedDesks.until })
+    .select(spaceFields)
     .from(spaces)
     .innerJoin(floors, eq(floors.id, spaces.floorId))
-    .leftJoin(occupiedDesks, eq(occupiedDesks.spaceId, spaces.id))
     .where(
       and(
         eq(spaces.orgId, given('orgId')),
@@ -52,18 +52,18 @@ const commonTo = (ranges) => ({
 });
 
 // Every desk is looked at for every person, which is much faster on small objects of one shape.
-const poolDesk = ({ id, siteId, floorId, zone, features, assignedUserId, occupiedUntil }) => ({
+const poolDesk = ({ id, siteId, floorId, zone, features, assignedUserId }) => ({
   id,
   siteId,
   floorId,
   zone,
   features,
   assignedUserId,
-  // A desk at which someone is reported to sit is no use to anyone else.
-  holds: occupiedUntil ? [{ from: 0, to: +occupiedUntil }] : [],
+  holds: [],
 });
 
-async function readDesks({ db, orgId }, site, date, ranges) {
+async function readDesks(ctx, site, date, ranges) {
+  const { db, orgId } = ctx;
   const hopeless = ranges ? commonTo(ranges) : { startAt: null, endAt: null };
   const rows = await selectDesks(db, { orgId, siteId: site.id, ...hopeless });
   if (rows.length === 0) return [];
@@ -76,6 +76,9 @@ async function readDesks({ db, orgId }, site, date, ranges) {
   for (const { spaceId, startAt, endAt } of holds) {
     desks.get(spaceId)?.holds.push({ from: +startAt, to: +endAt });
   }
+  for (const { id, until } of await listOccupied(ctx, ctx.clock.now())) {
+    desks.get(id)?.holds.push({ from: 0, to: +until });
+  }
   return [...desks.values()];
 }
 
@@ -87,6 +90,18 @@ export function createDeskPool(site, date, ranges) {
   let desks;
 
   const all = async (ctx) => (desks ??= await readDesks(ctx, site, date, ranges));
+
+  async function tryTurn(ctx, work) {
+    for (let lost = 0; ; lost += 1) {
+      try {
+        return await change(ctx, work);
+      } catch (error) {
+        if (!(error instanceof Refusal) || error.status >= 500) throw error;
+        if (!isLostRace(error) || lost === RACES_TO_LOSE) return { refusal: error };
+        desks = undefined;
+      }
+    }
+  }
 
   return {
     hasAnyFor: async (ctx, userId) => (await all(ctx)).some((desk) => isOpenTo(desk, userId)),
@@ -113,21 +128,14 @@ export function createDeskPool(site, date, ranges) {
     async book(tx, person, desk, range, options) {
       const request = { ownerId: person.id, spaceId: desk.id, source: 'suggested', ...range };
       const booking = await placeBooking({ ...tx, quiet: true }, request, options);
+      // Asked last, so that a report which has only just freed this desk is seen.
+      const occupied = await listOccupied(tx, booking.startAt);
+      if (occupied.some(({ id }) => id === desk.id)) throw justTaken();
       tx.afterCommit(() => desk.holds.push({ from: +booking.startAt, to: +booking.endAt }));
       return booking;
     },
 
     /** One person's turn, as a change of its own. A rule that refuses it only passes them over. */
-    async takeTurn(ctx, work) {
-      for (let lost = 0; ; lost += 1) {
-        try {
-          return await change(ctx, work);
-        } catch (error) {
-          if (!(error instanceof Refusal) || error.status >= 500) throw error;
-          if (!isLostRace(error) || lost === RACES_TO_LOSE) return { refusal: error };
-          desks = undefined;
-        }
-      }
-    },
+    takeTurn: (ctx, work) => contained(ctx, () => tryTurn(ctx, work)),
   };
 }

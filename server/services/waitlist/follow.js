@@ -33,8 +33,12 @@ export async function followPlacedDesk(tx, desk, previous) {
   if (entry && overlaps(entry, desk)) await updateEntry(tx, entry, { state: 'served' });
 }
 
-export async function followEndedDesk(tx, { ownerId, date }) {
-  tx.runSoon(SERVE_WAITLIST);
-  if (tx.caller?.id === ownerId) await declineDay(tx, ownerId, date);
-  else if (tx.caller) await revisitUsualWeeks(tx, ownerId);
+export async function followEndedDesks(tx, desks) {
+  if (desks.length > 0) tx.runSoon(SERVE_WAITLIST);
+  const othersIds = [];
+  for (const { ownerId, date } of desks) {
+    if (tx.caller?.id === ownerId) await declineDay(tx, ownerId, date);
+    else if (tx.caller) othersIds.push(ownerId);
+  }
+  if (othersIds.length > 0) await revisitUsualWeeks(tx, othersIds);
 }

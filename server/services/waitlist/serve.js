@@ -8,6 +8,7 @@ import { organisations } from '../../db/schema/organisations.js';
 import { dayPlans, takesDaysOff, timeOff } from '../../db/schema/schedule.js';
 import { isWaiting, waitlist } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
+import { eachContained } from '../contained.js';
 import { readPlan } from '../dayPlans/read.js';
 import { placesLeftAt, setDayPlan } from '../dayPlans/set.js';
 import { lockPeople } from '../locks.js';
@@ -142,5 +143,5 @@ export async function serveWaitlist(deps) {
     .innerJoin(organisations, eq(organisations.id, waitlist.orgId))
     .where(and(isWaiting(), organisations.subscriptionActive))
     .orderBy(waitlist.date);
-  for (const line of lines) await serveLine({ ...deps, orgId: line.orgId }, line);
+  await eachContained(deps, lines, serveLine);
 }

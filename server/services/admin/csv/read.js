@@ -17,9 +17,16 @@ const WORKBOOKS = ['504b0304', 'd0cf11e0'];
 const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
 
+// Detection takes a third of a second for each megabyte, and learns nothing from plain ASCII.
+function sampleOf(bytes) {
+  const telling = bytes.findIndex((byte) => byte > 127);
+  return bytes.subarray(telling - (telling % SAMPLE_SIZE), telling + SAMPLE_SIZE);
+}
+
 // A short list of names is too little to tell Windows-1252 from other 8-bit code pages.
-const isSupported = ({ name }) => /^(UTF-.+|windows-1252|ISO-8859-1|ASCII)$/.test(name);
-const decode = (bytes) => iconv.decode(bytes, chardet.analyse(bytes).find(isSupported).name);
+const isUnicode = ({ name }) => name.startsWith('UTF');
+const decode = (bytes) =>
+  iconv.decode(bytes, chardet.analyse(sampleOf(bytes)).find(isUnicode)?.name ?? 'windows-1252');
 
 /**
  * The header is the first row that names every required column. It also settles the separator,

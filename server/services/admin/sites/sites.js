@@ -9,6 +9,7 @@ import { dayPlans } from '../../../db/schema/schedule.js';
 import { bookingPolicies, floors, sites, spaces } from '../../../db/schema/workplace.js';
 import { describeSites, findSite, listSites } from '../../sites.js';
 import { removeFloors, spaceIdsOn } from './floors.js';
+import { shortenGrace } from './grace.js';
 import { layoutChange, requireFreeName } from './layoutChange.js';
 import { vacate } from './vacate.js';
 
@@ -85,6 +86,9 @@ export const editSite = (ctx, id, { policy, cancelBookings, ...fields }) =>
     const { name, timezone } = { ...site, ...fields };
     if (name !== site.name) requireFreeName({ id, name }, await listSites(tx), 'site');
     if (timezone !== site.timezone) await leaveTimezone(tx, site, timezone, cancelBookings);
+    if (policy?.checkInGraceMin < before.checkInGraceMin) {
+      await shortenGrace(tx, site, policy.checkInGraceMin, cancelBookings);
+    }
 
     await tx.db
       .update(sites)

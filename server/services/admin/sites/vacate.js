@@ -1,23 +1,26 @@
-import { isBlock } from '@hereabouts/domain/bookingRules';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { counted, listed, shortDate } from '@hereabouts/domain/wording';
 import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings.js';
 import { dayPlans } from '../../../db/schema/schedule.js';
-import { endBooking } from '../../bookings/end.js';
+import { endBookings } from '../../bookings/end.js';
 import { isActiveAt, presentBooking, selectBookings } from '../../bookings/read.js';
 import { setDayPlan } from '../../dayPlans/set.js';
 import { lockPeople, lockSite, lockSpaces } from '../../locks.js';
 
 const MAX_LISTED_BOOKINGS = 50;
 
-async function findLosses({ db, orgId, now }, { bookingsWhere, isLost = () => true, plansWhere }) {
+export async function listActive({ db, orgId, now }, condition) {
   const held = await selectBookings(db)
-    .where(and(eq(bookings.orgId, orgId), isActiveAt(now), bookingsWhere))
+    .where(and(eq(bookings.orgId, orgId), isActiveAt(now), condition))
     .orderBy(bookings.startAt, bookings.id);
-  const lost = held.map(presentBooking).filter(isLost);
+  return held.map(presentBooking);
+}
+
+async function findLosses(tx, { bookingsWhere, isLost = () => true, plansWhere }) {
+  const lost = (await listActive(tx, bookingsWhere)).filter(isLost);
   const plans = plansWhere
-    ? await db.select().from(dayPlans).where(plansWhere).orderBy(dayPlans.date)
+    ? await tx.db.select().from(dayPlans).where(plansWhere).orderBy(dayPlans.date)
     : [];
   const ownerIds = [...lost.map(({ ownerId }) => ownerId), ...plans.map(({ userId }) => userId)];
   return { lost, plans, ownerIds: [...new Set(ownerIds)] };
@@ -77,9 +80,6 @@ export async function vacate(
   requireAgreement(certain, cancelBookings);
   await lockPeople(tx, certain.ownerIds);
 
-  const blocksFirst = certain.lost.toSorted(
-    (one, other) => isBlock(other.space) - isBlock(one.space),
-  );
-  for (const booking of blocksFirst) await endBooking(tx, booking, { reason });
+  await endBookings(tx, certain.lost, { reason });
   await makeRemote(tx, certain.plans, reason);
 }
