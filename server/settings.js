@@ -28,6 +28,7 @@ const environment = z.object({
   // Identity providers that may be on a private network, or use plain HTTP.
   SSO_PRIVATE_HOSTS: listOf(z.hostname('must be host names, separated by commas').toLowerCase()),
   TRUSTED_PROXIES: whole(0, 0, 10),
+  PROCESSES: whole(1, 1, 64),
   DATABASE_POOL_SIZE: whole(10, 2, 500),
   // Ten calls each for 2,000 people behind one office router.
   SIGN_IN_CALLS_PER_HOUR: whole(20_000, 1, 1e7),
@@ -47,6 +48,7 @@ export function readSettings(variables) {
   return {
     databaseUrl: data.DATABASE_URL,
     databasePoolSize: data.DATABASE_POOL_SIZE,
+    processes: data.PROCESSES,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     secret: data.SECRET,
