@@ -14,13 +14,13 @@ export const instant = z.iso
   .refine(inThisCentury, OUT_OF_RANGE)
   .transform((value) => new Date(value));
 
-// PostgreSQL cannot store a NUL character.
+// PostgreSQL cannot store a NUL character, or half of a surrogate pair.
 export const text = (max) =>
   z
     .string('Enter some text.')
     .trim()
     .max(max, `Use ${max} characters or fewer.`)
-    .refine((value) => !value.includes('\0'), "This holds a character that can't be stored.");
+    .refine((value) => !/[\0\p{Cs}]/u.test(value), "This holds a character that can't be stored.");
 
 export const name = text(100)
   .min(1, 'Enter a name.')

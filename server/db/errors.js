@@ -10,6 +10,9 @@ export const databaseUnavailable = () =>
 
 export const isDeadlock = (error) => ['40P01', '40001'].includes(error.cause?.code);
 
+// A lost or refused connection, a lack of resources, a shutdown, or a standby during a failover.
+const PASSING_TROUBLE = /^(08|25006|25P03|28|3D|40|53|55|57|58)/;
+
 /** The refusal that a failed query stands for, or nothing when the fault is ours. */
 export function refusalForQuery(error) {
   if (!(error instanceof DrizzleQueryError)) return null;
@@ -27,7 +30,7 @@ export function refusalForQuery(error) {
       fields: {},
     });
   }
-  return /^(08|40|53|57)/.test(code) ? databaseUnavailable() : null;
+  return PASSING_TROUBLE.test(code) ? databaseUnavailable() : null;
 }
 
 /** Drizzle's message, and PostgreSQL's detail, hold the query's values: neither may be logged. */

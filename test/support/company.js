@@ -68,6 +68,30 @@ function describeCompany({ organisation, site, policy, crowd = 0, withBlock }) {
   };
 }
 
+/** What a person can do at one server. `via(other)` is the same person at another. */
+function actionsAt({ url, clock }, company, token) {
+  const client = clientFor(url, token);
+  return {
+    ...client,
+    via: (other) => actionsAt({ url: other.url, clock }, company, token),
+    book: (space, range, fields) =>
+      client.post('/bookings', { spaceId: space.id, ...range, ...fields }),
+    plan: (date, status, fields) =>
+      client.put('/day-plans', {
+        date,
+        status,
+        siteId: company.london.id,
+        start: '09:00',
+        end: '17:00',
+        updatedAt: clock.now(),
+        ...fields,
+      }),
+    planOn: async (date) =>
+      (await client.get('/day-plans', { from: date, to: date })).body.items[0],
+    stateOf: async (booking) => (await client.get(`/bookings/${booking.id}`)).body.state,
+  };
+}
+
 /**
  * Loads a fresh company on a domain of its own, so that tests can share a server. `adjust` may
  * change its rows first. Each person comes back signed in, with the client's methods.
@@ -77,24 +101,18 @@ export async function createCompany(server, { adjust, ...options } = {}) {
   adjust?.(company);
   await loadOrganisation(server.deps.db, company);
   for (const person of company.users) {
-    const client = clientFor(server.url, await issueToken(server.deps, person.id));
-    Object.assign(person, client, {
-      book: (space, range, fields) =>
-        client.post('/bookings', { spaceId: space.id, ...range, ...fields }),
-      plan: (date, status, fields) =>
-        client.put('/day-plans', {
-          date,
-          status,
-          siteId: company.london.id,
-          start: '09:00',
-          end: '17:00',
-          updatedAt: server.clock.now(),
-          ...fields,
-        }),
-      planOn: async (date) =>
-        (await client.get('/day-plans', { from: date, to: date })).body.items[0],
-      stateOf: async (booking) => (await client.get(`/bookings/${booking.id}`)).body.state,
-    });
+    Object.assign(person, actionsAt(server, company, await issueToken(server.deps, person.id)));
   }
   return company;
+}
+
+/** For `adjust`: makes Cleo a lead, and the London desks two `blocks` of three. */
+export function twoBlocks(company) {
+  company.cleo.role = 'lead';
+  company.blocks = ['North', 'Quiet'].map((zone) => {
+    const block = row({ name: `${zone} Bench`, type: 'team_block', floorId: company.floor.id });
+    for (const desk of company.desks) if (desk.zone === zone) desk.blockId = block.id;
+    return block;
+  });
+  company.spaces.push(...company.blocks);
 }
