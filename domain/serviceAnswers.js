@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { date, text } from './schemas/common.js';
-import { dotted, fullDate } from './wording.js';
+import { MAX_FIELDS, questionKey } from './schemas/services.js';
+import { capitalise, dotted, fullDate } from './wording.js';
 
 // A keypad may offer a comma for the decimal point, but "1,000" could mean either, so it is refused.
 const TYPED_NUMBER = /^\s*(\d*\.?\d+|\d*,(?!\d{3}\s*$)\d+)\s*$/;
@@ -51,6 +52,21 @@ export const answersTo = (fields) =>
     Object.fromEntries(fields.map((field) => [field.key, answerTo(field)])),
     'This form has changed. Check your answers and send it again.',
   );
+
+const TYPE_OF_ANSWER = { number: 'number', boolean: 'yes_no' };
+
+/** A service's own questions. One that has none takes whatever plain answers it is sent. */
+export function questionsFor({ fields }, payload) {
+  if (fields.length > 0) return fields;
+  return Object.keys(payload)
+    .slice(0, MAX_FIELDS)
+    .filter((key) => questionKey.safeParse(key).success)
+    .map((key) => ({
+      key,
+      label: capitalise(key),
+      type: TYPE_OF_ANSWER[typeof payload[key]] ?? 'long_text',
+    }));
+}
 
 const WORDING = { date: fullDate, yes_no: (yes) => (yes ? 'Yes' : 'No') };
 

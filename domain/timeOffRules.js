@@ -93,5 +93,5 @@ export const touchedByHalfDay = (bookings, halfDay, now) =>
 /** What to say when days that were given back could not return to their site. */
 export const nowRemoteNote = ({ nowRemote = [] }) =>
   nowRemote.length > 0
-    ? `The site has filled up, so you're remote on ${listed(nowRemote.map(shortDate))}.`
+    ? `The site has filled up or closed, so you're remote on ${listed(nowRemote.map(shortDate))}.`
     : null;

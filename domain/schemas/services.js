@@ -21,11 +21,13 @@ const options = z
   .refine((all) => all.length <= MAX_OPTIONS, `Give ${MAX_OPTIONS} options or fewer.`)
   .refine(allDiffer, 'Give each option once.');
 
+// It names the answer in a plain object, so it may not be a name that every object has.
+export const questionKey = z
+  .string()
+  .refine((key) => /^[a-z]\w{0,39}$/i.test(key) && !(key in {}), 'That key cannot be used.');
+
 const question = z.object({
-  // It names the answer in a plain object, so it may not be a name that every object has.
-  key: z
-    .string()
-    .refine((key) => /^[a-z]\w{0,39}$/i.test(key) && !(key in {}), 'That key cannot be used.'),
+  key: questionKey,
   label: text(100).min(1, 'Enter the question.'),
   required: z.boolean().default(false),
 });

@@ -2,6 +2,7 @@ import { Refusal } from '@hereabouts/domain/refusal';
 import { eq } from 'drizzle-orm';
 import { preferences, users } from '../db/schema/people.js';
 import { change } from './change.js';
+import { lapseGeofenceArrivals } from './entry/arrivals.js';
 import { lockPeople } from './locks.js';
 import { describeSites, findSite } from './sites.js';
 
@@ -38,6 +39,7 @@ export function editPreference(ctx, fields) {
       throw new Refusal('empty_range', 'The end must be after the start.');
     }
     if (fields.defaultSiteId) await findSite(tx, fields.defaultSiteId);
+    if (fields.autoCheckIn === false) await lapseGeofenceArrivals(tx, person.id);
     await tx.db
       .insert(preferences)
       .values(next)

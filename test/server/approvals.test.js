@@ -68,7 +68,7 @@ test('a rejection gives the days back, and says which have lost their place', as
   assert.equal((await ok(ana.get('/time-off'))).items[0].rejectionReason, 'Launch week');
   assert.equal(
     (await noticesTo(ana))[0].body,
-    "14 – 15 January. By Lena Fischer. The site has filled up, so you're remote on Fri 15 Jan.",
+    "14 – 15 January. By Lena Fischer. The site has filled up or closed, so you're remote on Fri 15 Jan.",
   );
   await refused(act(lead, 'approve', request), 422, 'wrong_state');
 });

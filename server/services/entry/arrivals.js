@@ -1,11 +1,11 @@
 import { EARLY_CHECK_IN_MIN, phaseOf } from '@hereabouts/domain/bookingStates';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { MINUTE, addDays, dateIn, instantAt, shift } from '@hereabouts/domain/time';
-import { and, eq, gt, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, ne, not, or, sql } from 'drizzle-orm';
 import { isAnyOf, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { arrivals } from '../../db/schema/entry.js';
-import { preferences } from '../../db/schema/people.js';
+import { preferences, users } from '../../db/schema/people.js';
 import { bookingPolicies, spaces } from '../../db/schema/workplace.js';
 import { checkInAll } from '../bookings/checkIn.js';
 import { presentBooking, selectBookings } from '../bookings/read.js';
@@ -16,6 +16,7 @@ import { findSite } from '../sites.js';
 const BATCH = 500;
 
 const isWaiting = sql`${bookings.state} = 'booked'`;
+const isOpenAt = (now) => and(gt(arrivals.lapsesAt, now), isNull(arrivals.leftAt));
 const startPlus = (minutes) => sql`${bookings.startAt} + make_interval(mins => ${minutes})`;
 
 // The first moment at which the person was there with check-in open. Judging by that moment, and
@@ -32,6 +33,7 @@ const listDue = (db, now, whose) =>
   db
     .selectDistinctOn([bookings.id], {
       id: bookings.id,
+      ownerId: bookings.ownerId,
       // To a booking, being let in by reception is the same as passing the gate.
       method: sql`replace(${arrivals.method}::text, 'reception', 'gate')`,
       at: sql`${dueAt}`.mapWith(arrivals.arrivedAt),
@@ -65,6 +67,16 @@ const lockWaiting = prepared('lock_waiting_bookings', (db) =>
     .for('no key update', { of: bookings }),
 );
 
+// Across organisations, which `lockPeople` is not.
+const lockOwners = prepared('lock_arrived_people', (db) =>
+  db
+    .select({ id: users.id })
+    .from(users)
+    .where(isAnyOf(users.id, 'ids'))
+    .orderBy(users.id)
+    .for('no key update'),
+);
+
 async function checkInDue(tx, due) {
   if (due.length === 0) return;
   const byId = new Map(due.map((entry) => [entry.id, entry]));
@@ -84,8 +96,8 @@ export async function recordArrival(tx, person, site, method) {
     .values({ userId: person.id, siteId: site.id, date, method, arrivedAt: tx.now, lapsesAt })
     .onConflictDoUpdate({
       target: [arrivals.date, arrivals.siteId, arrivals.userId, arrivals.method],
-      set: { arrivedAt: tx.now, leftAt: null },
-      setWhere: sql`${arrivals.leftAt} is not null`,
+      set: { arrivedAt: tx.now, leftAt: null, lapsesAt },
+      setWhere: not(isOpenAt(tx.now)),
     });
   const due = await listDue(tx.db, tx.now, eq(bookings.ownerId, person.id));
   // Nobody pressed "Check in", so the person is told and no one is named for it.
@@ -96,7 +108,11 @@ export async function recordArrival(tx, person, site, method) {
 export async function checkInEarlyArrivals(deps) {
   const due = await listDue(deps.db, deps.clock.now());
   for (let from = 0; from < due.length; from += BATCH) {
-    await change(deps, (tx) => checkInDue(tx, due.slice(from, from + BATCH)));
+    const batch = due.slice(from, from + BATCH);
+    await change(deps, async (tx) => {
+      await lockOwners(tx.db, { ids: batch.map(({ ownerId }) => ownerId) });
+      await checkInDue(tx, batch);
+    });
   }
 }
 
@@ -119,10 +135,16 @@ const recordLeaving = (tx, person, site, method) =>
         eq(arrivals.userId, person.id),
         eq(arrivals.siteId, site.id),
         eq(arrivals.method, method),
-        gt(arrivals.lapsesAt, tx.now),
-        isNull(arrivals.leftAt),
+        isOpenAt(tx.now),
       ),
     );
+
+/** With auto check-in off the phone will not report leaving, so its arrivals stop counting. */
+export const lapseGeofenceArrivals = ({ db, now }, userId) =>
+  db
+    .update(arrivals)
+    .set({ lapsesAt: now })
+    .where(and(eq(arrivals.userId, userId), eq(arrivals.method, 'geofence'), isOpenAt(now)));
 
 export const enterGeofence = crossGeofence(recordArrival);
 export const leaveGeofence = crossGeofence(recordLeaving);

@@ -1,7 +1,7 @@
 import { Refusal } from '@hereabouts/domain/refusal';
 import { PASS_LIFE_MS } from '@hereabouts/domain/schemas/entry';
 import { DAY, dateIn, shift } from '@hereabouts/domain/time';
-import { dotted } from '@hereabouts/domain/wording';
+import { dotted, weekdayName } from '@hereabouts/domain/wording';
 import { lt } from 'drizzle-orm';
 import { entryPasses } from '../../db/schema/entry.js';
 import { change } from '../change.js';
@@ -25,15 +25,24 @@ const turnAway = (reason) => ({ admitted: false, reason, message: REASONS[reason
 
 export async function issuePass(ctx) {
   const { sites, plans } = await readComingDays(ctx);
-  const [{ status, siteId, date }] = plans;
-  if (status !== 'office') {
+  const [{ siteId, date }] = plans;
+  const site = sites.find(({ id }) => id === siteId);
+  if (!site) {
     throw new Refusal('no_office_plan', 'You get a pass on days when you work in the office.');
   }
-  const site = sites.find(({ id }) => id === siteId);
   if (site.entryMode === 'none') {
     throw new Refusal('no_pass_needed', `${site.name} doesn't use entry passes.`);
   }
-  const expiresAt = shift(ctx.clock.now(), PASS_LIFE_MS);
+  const now = ctx.clock.now();
+  // The gate goes by the site's own date, so it would turn this pass away.
+  const dateThere = dateIn(now, site.timezone);
+  if (dateThere !== date) {
+    throw new Refusal(
+      'no_office_plan',
+      `It's ${weekdayName(dateThere)} at ${site.name}, and your pass is for ${weekdayName(date)}.`,
+    );
+  }
+  const expiresAt = shift(now, PASS_LIFE_MS);
   const token = writePass(ctx, { userId: ctx.caller.id, siteId, expiresAt });
   return { token, expiresAt, siteId, date };
 }
