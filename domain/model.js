@@ -27,6 +27,9 @@ export const REQUEST_STATES = ['open', 'done', 'cancelled'];
 /** The states in which a booking holds its space. */
 export const HOLDING_STATES = ['booked', 'checked_in'];
 
+/** The most that a site's `maxHours` can be. */
+export const LONGEST_BOOKING_HOURS = 24;
+
 export const DEFAULT_POLICY = {
   maxDaysAhead: 14,
   maxHours: 12,

@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from './moment.js';
 
 // A date is "2027-01-13" and a time of day "09:00". Both stay strings, which sort correctly
 // and cannot shift with the zone of the machine that reads them.

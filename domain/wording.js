@@ -1,4 +1,4 @@
-import moment from 'moment-timezone';
+import moment from './moment.js';
 import { addDays, dateIn, timeIn } from './time.js';
 
 const dateAs = (pattern) => (date) => moment.utc(date).format(pattern);

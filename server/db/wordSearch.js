@@ -1,4 +1,9 @@
 import { and, sql } from 'drizzle-orm';
+import { users } from './schema/people.js';
+
+/** Text without its case and accents. People's names are stored that way too. */
+export const folded = (column) =>
+  column === users.name ? users.searchName : sql`searchable(${column})`;
 
 // Escaped after folding, since folding turns a full-width ％ into a plain one.
 const patternFor = (word) =>
@@ -9,5 +14,5 @@ export const holdsWords = (column, search) =>
   and(
     ...search
       .split(/\s+/)
-      .map((word) => sql`searchable(${column}) like (${patternFor(word)}) escape '!'`),
+      .map((word) => sql`${folded(column)} like (${patternFor(word)}) escape '!'`),
   );

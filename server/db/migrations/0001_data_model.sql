@@ -47,6 +47,7 @@ CREATE TABLE "bookings" (
 	"request_hash" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "bookings_range" CHECK ("bookings"."start_at" < "bookings"."end_at"),
+	CONSTRAINT "bookings_length" CHECK ("bookings"."end_at" - "bookings"."start_at" <= interval '24 hours'),
 	CONSTRAINT "bookings_check_in" CHECK ("bookings"."state" <> 'checked_in' or "bookings"."checked_in_at" is not null)
 );
 --> statement-breakpoint
@@ -141,7 +142,8 @@ CREATE TABLE "organisations" (
 	"code_channel" "code_channel" DEFAULT 'mail' NOT NULL,
 	"time_off_needs_approval" boolean DEFAULT true NOT NULL,
 	"history_days" integer,
-	"checklist_hidden" boolean DEFAULT false NOT NULL
+	"checklist_hidden" boolean DEFAULT false NOT NULL,
+	"layout_version" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (
@@ -175,6 +177,7 @@ CREATE TABLE "users" (
 	"org_id" uuid NOT NULL,
 	"auth_id" text,
 	"name" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (searchable(name)) STORED,
 	"needs_name" boolean DEFAULT false NOT NULL,
 	"email" text NOT NULL,
 	"phone" text,
@@ -466,9 +469,9 @@ CREATE INDEX "activity_log_actor" ON "activity_log" USING btree ("actor_id");-->
 CREATE INDEX "activity_log_person" ON "activity_log" USING btree ("person_id");--> statement-breakpoint
 CREATE INDEX "bookings_owner" ON "bookings" USING btree ("owner_id","date");--> statement-breakpoint
 CREATE INDEX "bookings_held_by_owner" ON "bookings" USING btree ("owner_id","end_at") WHERE "bookings"."state" in ('booked', 'checked_in');--> statement-breakpoint
-CREATE INDEX "bookings_held_at_site" ON "bookings" USING btree ("site_id","end_at") WHERE "bookings"."state" in ('booked', 'checked_in');--> statement-breakpoint
+CREATE INDEX "bookings_held_at_site" ON "bookings" USING btree ("site_id","end_at","start_at","space_id") WHERE "bookings"."state" in ('booked', 'checked_in');--> statement-breakpoint
 CREATE INDEX "bookings_site_date" ON "bookings" USING btree ("site_id","date");--> statement-breakpoint
-CREATE INDEX "bookings_space" ON "bookings" USING btree ("space_id");--> statement-breakpoint
+CREATE INDEX "bookings_space" ON "bookings" USING btree ("space_id","end_at");--> statement-breakpoint
 CREATE INDEX "bookings_attendees" ON "bookings" USING gin ("attendee_ids") WITH (fastupdate=false) WHERE "bookings"."attendee_ids" <> '{}';--> statement-breakpoint
 CREATE INDEX "bookings_block" ON "bookings" USING btree ("block_booking_id") WHERE "bookings"."block_booking_id" is not null;--> statement-breakpoint
 CREATE INDEX "arrivals_person" ON "arrivals" USING btree ("user_id","lapses_at");--> statement-breakpoint
@@ -487,8 +490,8 @@ CREATE INDEX "teams_organisation" ON "teams" USING btree ("org_id");--> statemen
 CREATE INDEX "teams_lead" ON "teams" USING btree ("lead_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("org_id","email");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_auth_id" ON "users" USING btree ("org_id","auth_id");--> statement-breakpoint
-CREATE INDEX "users_name" ON "users" USING btree ("org_id",searchable("name"),"id");--> statement-breakpoint
-CREATE INDEX "users_name_search" ON "users" USING gin (searchable("name") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_name" ON "users" USING btree ("org_id","search_name","id");--> statement-breakpoint
+CREATE INDEX "users_name_search" ON "users" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_admins" ON "users" USING btree ("org_id") WHERE "users"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint

@@ -1,4 +1,9 @@
-import { BOOKING_SOURCES, BOOKING_STATES, CHECK_IN_METHODS } from '@hereabouts/domain/model';
+import {
+  BOOKING_SOURCES,
+  BOOKING_STATES,
+  CHECK_IN_METHODS,
+  LONGEST_BOOKING_HOURS,
+} from '@hereabouts/domain/model';
 import { sql } from 'drizzle-orm';
 import { check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, mayPointTo, primaryId } from '../columns.js';
@@ -13,6 +18,12 @@ export const checkInMethod = pgEnum('check_in_method', CHECK_IN_METHODS);
 
 // Spelled out, not passed as parameters, so that prepared queries can use the partial indexes.
 export const holdsSpace = (table = bookings) => sql`${table.state} in ('booked', 'checked_in')`;
+
+export const longestBooking = sql.raw(`interval '${LONGEST_BOOKING_HOURS} hours'`);
+
+/** The person owns the booking or attends it. */
+export const hasOnIt = (userId) =>
+  sql`(${bookings.ownerId} = ${userId} or (${bookings.attendeeIds} <> '{}' and ${bookings.attendeeIds} @> array[${userId}::uuid]))`;
 
 // Drizzle cannot declare the exclusion constraint: see the no_overlap migration.
 export const bookings = pgTable(
@@ -45,9 +56,11 @@ export const bookings = pgTable(
   (table) => [
     index('bookings_owner').on(table.ownerId, table.date),
     index('bookings_held_by_owner').on(table.ownerId, table.endAt).where(holdsSpace(table)),
-    index('bookings_held_at_site').on(table.siteId, table.endAt).where(holdsSpace(table)),
+    index('bookings_held_at_site')
+      .on(table.siteId, table.endAt, table.startAt, table.spaceId)
+      .where(holdsSpace(table)),
     index('bookings_site_date').on(table.siteId, table.date),
-    index('bookings_space').on(table.spaceId),
+    index('bookings_space').on(table.spaceId, table.endAt),
     index('bookings_attendees')
       .using('gin', table.attendeeIds)
       .with({ fastupdate: false })
@@ -57,6 +70,7 @@ export const bookings = pgTable(
       .where(sql`${table.blockBookingId} is not null`),
     // An empty range would slip past the exclusion constraint.
     check('bookings_range', sql`${table.startAt} < ${table.endAt}`),
+    check('bookings_length', sql`${table.endAt} - ${table.startAt} <= ${longestBooking}`),
     check(
       'bookings_check_in',
       sql`${table.state} <> 'checked_in' or ${table.checkedInAt} is not null`,

@@ -1,5 +1,5 @@
 import { CODE_CHANNELS } from '@hereabouts/domain/schemas/organisation';
-import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { primaryId, textList } from '../columns.js';
 
 export const codeChannel = pgEnum('code_channel', CODE_CHANNELS);
@@ -18,6 +18,8 @@ export const organisations = pgTable(
     // Empty keeps history for ever.
     historyDays: integer(),
     checklistHidden: boolean().notNull().default(false),
+    // New whenever its sites, floors or spaces change: see services/layout.js.
+    layoutVersion: uuid().notNull().defaultRandom(),
   },
   (table) => [index('organisations_domains').using('gin', table.emailDomains)],
 );

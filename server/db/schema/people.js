@@ -24,6 +24,7 @@ export const users = pgTable(
     // The issuer and subject from single sign-on.
     authId: text(),
     name: text().notNull(),
+    searchName: text().generatedAlwaysAs(sql`searchable(name)`),
     needsName: boolean().notNull().default(false),
     email: text().notNull(),
     phone: text(),
@@ -35,8 +36,8 @@ export const users = pgTable(
   (table) => [
     uniqueIndex('users_email').on(table.orgId, table.email),
     uniqueIndex('users_auth_id').on(table.orgId, table.authId),
-    index('users_name').on(table.orgId, sql`searchable(${table.name})`, table.id),
-    index('users_name_search').using('gin', sql`searchable(${table.name}) gin_trgm_ops`),
+    index('users_name').on(table.orgId, table.searchName, table.id),
+    index('users_name_search').using('gin', table.searchName.op('gin_trgm_ops')),
     index('users_admins')
       .on(table.orgId)
       .where(sql`${table.role} = 'admin'`),
