@@ -9,8 +9,14 @@ export const date = z.iso.date('Enter a real date.').refine(inThisCentury, OUT_O
 
 export const timeOfDay = z.iso.time({ precision: -1, error: 'Enter a time such as 09:00.' });
 
-export const instant = z.iso
-  .datetime({ offset: true, error: 'Enter a date and time with an offset.' })
+const BAD_INSTANT = 'Enter a date and time with an offset.';
+export const instant = z
+  .string(BAD_INSTANT)
+  // ISO 8601 also allows a time without seconds, and an offset without its colon.
+  .overwrite((value) =>
+    value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+  )
+  .check(z.iso.datetime({ offset: true, error: BAD_INSTANT }))
   .refine(inThisCentury, OUT_OF_RANGE)
   .transform((value) => new Date(value));
 

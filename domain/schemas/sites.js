@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ENTRY_MODES } from '../model.js';
+import { ENTRY_MODES, LONGEST_BOOKING_HOURS } from '../model.js';
 import { isTimezone } from '../time.js';
 import { byId, date, id, name, text } from './common.js';
 import { decimalOrBlank, wholeNumber } from './numbers.js';
@@ -13,7 +13,7 @@ export const timezone = text(64).refine(isTimezone, 'Choose a time zone, such as
 
 const policy = z.object({
   maxDaysAhead: wholeNumber(0, 365),
-  maxHours: wholeNumber(1, 24),
+  maxHours: wholeNumber(1, LONGEST_BOOKING_HOURS),
   checkInGraceMin: wholeNumber(5, 720),
   maxActiveBookingsPerUser: wholeNumber(1, 500),
 });

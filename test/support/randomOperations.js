@@ -1,5 +1,6 @@
 import { MINUTE, addDays, dateIn, shift } from '@hereabouts/domain/time';
 import fc from 'fast-check';
+import { recurringJobs } from '../../server/jobs/index.js';
 import { during } from './dates.js';
 import { askOff } from './timeOff.js';
 import { officeOn } from './usualWeek.js';
@@ -146,6 +147,10 @@ export const moment = fc.record({
   draws: fc.array(draw, { minLength: 1, maxLength: 4 }),
 });
 
+async function runJobs({ deps }) {
+  for (const job of recurringJobs) await job.run(deps);
+}
+
 /** Gives `{ name, reply }` for each of the moment's operations. */
 export async function live(server, company, { minutes, withJobs, draws }) {
   server.clock.stopAt(shift(server.clock.now(), minutes * MINUTE));
@@ -153,6 +158,6 @@ export async function live(server, company, { minutes, withJobs, draws }) {
     const person = oneOf(company.users, drawn.who);
     return { name, reply: await OPERATIONS[name]({ ...drawn, server, company, person }) };
   }
-  const [, ...results] = await Promise.all([withJobs && server.runJobs(), ...draws.map(act)]);
+  const [, ...results] = await Promise.all([withJobs && runJobs(server), ...draws.map(act)]);
   return results;
 }

@@ -1,13 +1,24 @@
+import { Refusal } from '@hereabouts/domain/refusal';
 import { instant } from '@hereabouts/domain/schemas/common';
 import * as z from 'zod';
 import { recurringJobs } from '../../../server/jobs/index.js';
+import { MAIL_JOB } from '../../../server/services/notices/mail.js';
+import { companyDescription } from '../companyDescription.js';
 import { loadOrganisation } from '../loadOrganisation.js';
+
+const NULL_OR_FAILED_CHECK = ['23502', '23514'];
+
+function refuseBadRow(error) {
+  if (!NULL_OR_FAILED_CHECK.includes(error.cause?.code)) throw error;
+  const { table, message } = error.cause;
+  throw new Refusal('invalid', message, { status: 400, fields: { [table]: message } });
+}
 
 export default [
   {
     route: 'POST /dev/organisations',
-    body: z.looseObject({ organisation: z.looseObject({}) }),
-    handle: ({ db }, { body }) => loadOrganisation(db, body),
+    body: companyDescription,
+    handle: ({ db }, { body }) => loadOrganisation(db, body).catch(refuseBadRow),
   },
   {
     route: 'GET /dev/mail',
@@ -28,6 +39,8 @@ export default [
     route: 'POST /dev/jobs',
     async handle(deps) {
       for (const job of recurringJobs) await job.run(deps);
+      // The later jobs store notices too, and the caller may look for their mail at once.
+      await deps.promptJobs.runSoon(MAIL_JOB);
       return { ran: recurringJobs.map(({ name }) => name) };
     },
   },
