@@ -1,7 +1,7 @@
 import { lastBookableDate } from './bookingRules.js';
 import { closureOn } from './closures.js';
 import { likelySite } from './planRules.js';
-import { dateIn, timeIn, weekdayOf } from './time.js';
+import { addDays, dateIn, timeIn, weekdayOf } from './time.js';
 
 /** How much of the booking limit a usual week leaves for what the person books by hand. */
 export const SPARE_BOOKINGS = 2;
@@ -30,13 +30,20 @@ export function isOutOfStep(week, plan) {
   return !usual || !samePlace(usual, plan) || !sameHours(usual, plan);
 }
 
-/** A site with its clock and booking window read once, since thousands of days are held to them. */
-export const withWindow = (site, now) => ({
-  ...site,
-  today: dateIn(now, site.timezone),
-  time: timeIn(now, site.timezone),
-  lastDate: lastBookableDate(site, now),
-});
+/**
+ * A site with its clock and booking window read once, since thousands of days are held to them.
+ * With `deskDays`, desks further ahead than that are left for later.
+ */
+export function withWindow(site, now, deskDays = site.policy.maxDaysAhead) {
+  const today = dateIn(now, site.timezone);
+  return {
+    ...site,
+    today,
+    time: timeIn(now, site.timezone),
+    lastDate: lastBookableDate(site, now),
+    lastDeskDate: addDays(today, deskDays),
+  };
+}
 
 const isInWindow = (site, date, { end }) =>
   date <= site.lastDate && (date > site.today || (date === site.today && end > site.time));
@@ -56,7 +63,7 @@ export function needOn(week, date, sites) {
   if (closureOn(site, date) || declined?.wholeDay || (plan && !samePlace(plan, usual))) return null;
 
   const deskless = week.autoBook && !declined && !wait?.wantsDesk && !week.deskDates.includes(date);
-  const hasRoom = week.commitments < deskAllowance(site);
+  const hasRoom = week.commitments < deskAllowance(site) && date <= site.lastDeskDate;
   const need = { plan: !plan && !wait, desk: deskless && hasRoom, later: deskless && !hasRoom };
   return need.plan || deskless ? { usual, site, ...need } : null;
 }

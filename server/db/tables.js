@@ -1,13 +1,13 @@
 import { count, or, sql } from 'drizzle-orm';
 import { queryPage } from './paging.js';
-import { holdsWords } from './wordSearch.js';
+import { folded, holdsWords } from './wordSearch.js';
 
 /** One of the columns holds every word of `q`. With no `q`, every row matches. */
 export const matching = (q, ...columns) =>
   q ? or(...columns.map((column) => holdsWords(column, q))) : undefined;
 
 /** For sorting names without regard to case or accents. */
-export const alphabetical = (column) => sql`searchable(${column})`;
+export const alphabetical = folded;
 
 /**
  * One page of a console table, with the `total` of all pages. `sorts` gives the columns behind

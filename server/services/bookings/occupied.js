@@ -1,4 +1,5 @@
 // Desks at which someone was found sitting. Nothing that picks a desk for a person may pick one.
+import { DAY } from '@hereabouts/domain/time';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { occupiedDesks } from '../../db/schema/deskReports.js';
@@ -21,5 +22,9 @@ const selectReports = prepared('occupied_desks', (db) =>
     .where(and(eq(spaces.orgId, given('orgId')), gt(occupiedDesks.until, given('from')))),
 );
 
+// A report lasts to the end of a booking that is due, and no booking is longer than a day.
+const LONGEST_REPORT = 2 * DAY;
+
 /** The desks that still count as occupied at `from`, each as `{ id, until }`. */
-export const listOccupied = ({ db, orgId }, from) => selectReports(db, { orgId, from });
+export const listOccupied = async ({ db, orgId, clock }, from) =>
+  from - clock.now() > LONGEST_REPORT ? [] : selectReports(db, { orgId, from });

@@ -45,26 +45,38 @@ function isNamedBy({ db, orgId }, q) {
   );
 }
 
+const idsOf = (rows) => rows.map(({ id }) => id);
+
 /** Anyone's bookings, each with its `owner`. */
 export async function findBookings({ db, orgId, clock }, { q, show, date, siteId, ...view }) {
-  const matches = selectBookings(db)
-    .innerJoin(users, eq(users.id, bookings.ownerId))
+  const chosen = await db
+    .select({ id: sites.id })
+    .from(sites)
+    .where(and(eq(sites.orgId, orgId), siteId && eq(sites.id, siteId)));
+  // Only ids are sorted and counted. PostgreSQL skips a left join that nothing uses.
+  const matches = db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .leftJoin(users, eq(users.id, bookings.ownerId))
+    .leftJoin(spaces, eq(spaces.id, bookings.spaceId))
     .where(
       and(
-        eq(sites.orgId, orgId),
+        inArray(bookings.siteId, idsOf(chosen)),
         SHOWN[show](clock.now(), date),
-        siteId && eq(sites.id, siteId),
         q ? isNamedBy({ db, orgId }, q) : undefined,
       ),
     );
   const page = await tablePage(db, matches, SORTS, view);
-  const ownerIds = page.items.map(({ ownerId }) => ownerId);
+  const ids = idsOf(page.items);
+  const rows = await selectBookings(db).where(inArray(bookings.id, ids));
+  rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+  const ownerIds = rows.map(({ ownerId }) => ownerId);
   const owners = await db.select(colleagueFields).from(users).where(inArray(users.id, ownerIds));
   const withOwner = (row) => ({
     ...presentBooking(row),
     owner: owners.find(({ id }) => id === row.ownerId),
   });
-  return { ...page, items: page.items.map(withOwner) };
+  return { ...page, items: rows.map(withOwner) };
 }
 
 const ACTIONS = {

@@ -2,8 +2,8 @@ import { isBlock } from '@hereabouts/domain/bookingRules';
 import { overRefusal } from '@hereabouts/domain/bookingStates';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabouts/domain/rescues';
-import { bookingLine } from '@hereabouts/domain/wording';
 import { change } from '../change.js';
+import { dropAttendee } from './attendance.js';
 import { searchAround } from './freeSpaces.js';
 import { listOccupied, reportOccupied } from './occupied.js';
 import { placeBooking } from './place.js';
@@ -60,13 +60,6 @@ export const declineBooking = (ctx, id) =>
     if (!booking.attendeeIds.includes(caller.id)) {
       throw new Refusal('not_attendee', "You aren't an attendee of this booking.");
     }
-    tx.notify(booking.ownerId, {
-      kind: 'booking.edited',
-      title: `${caller.name} can't make it`,
-      body: `${bookingLine(booking)}.`,
-      link: `/bookings/${id}`,
-    });
-    await edit({ ...tx, quiet: true }, booking, {
-      attendeeIds: booking.attendeeIds.filter((other) => other !== caller.id),
-    });
+    enforce(overRefusal(booking, tx.now));
+    await dropAttendee(tx, booking, caller);
   });

@@ -1,6 +1,6 @@
 // No approver is stored. Each is worked out when asked for, so a pending request follows a change
 // of team, lead or role by itself.
-import { and, eq, ne, notExists, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { teams, users } from '../../db/schema/people.js';
 
@@ -43,9 +43,12 @@ export const answersToNobody = (db) =>
 /** For a query over users: those for whom the caller approves. */
 export function answersToCaller({ db, caller }) {
   const standIn = caller.role === 'admin' ? caller.id : null;
+  const led = db.select({ id: teams.id }).from(teams).where(eq(teams.leadId, caller.id));
   return and(
     users.active,
     ne(users.id, caller.id),
+    // The last line implies this one, which spares a lead from reading the whole company's requests.
+    standIn ? undefined : inArray(users.teamId, led),
     eq(sql`coalesce(${leadId(db)}, ${standIn})`, caller.id),
   );
 }

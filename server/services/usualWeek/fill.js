@@ -12,7 +12,7 @@ import { setDayPlan } from '../dayPlans/set.js';
 import { lockPeople } from '../locks.js';
 import { listSites } from '../sites.js';
 import { createDeskPool } from '../waitlist/deskPool.js';
-import { enterLine } from '../waitlist/entries.js';
+import { enterLine, noteNotWaiting } from '../waitlist/entries.js';
 import { serveWaitlist } from '../waitlist/serve.js';
 import { asUsualWeek } from './marks.js';
 import { readProgress, readProgressOn, widestWindow } from './read.js';
@@ -30,6 +30,7 @@ async function fillDay(tx, userId, date, { sites, site, pool, owed }) {
   const week = await readProgressOn(tx, userId, date);
   const need = week && needOn(week, date, sites);
   if (need?.site !== site) return {};
+  if (week.waits.length === 0) noteNotWaiting(tx, userId, date);
   const plan = await readPlan(tx, person, date);
   const day = plan.confirmed ? plan : { ...plan, ...need.usual };
   const fillPlan = () => setDayPlan(tx, person, plan, { ...need.usual, origin: 'job' });
@@ -70,10 +71,10 @@ async function shareOutDay(ctx, needs, date, site, sites) {
 }
 
 /** Fills the booking window for some people of one organisation, nearest days first. */
-export async function fillWindow(context, userIds) {
+export async function fillWindow(context, userIds, { deskDays } = {}) {
   const ctx = asUsualWeek(context);
   const now = ctx.clock.now();
-  const sites = (await listSites(ctx)).map((site) => withWindow(site, now));
+  const sites = (await listSites(ctx)).map((site) => withWindow(site, now, deskDays));
   const window = widestWindow(sites, now);
   let weeks = await readProgress(ctx, userIds, window);
 

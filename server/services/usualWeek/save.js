@@ -1,13 +1,29 @@
 import { personTopic } from '@hereabouts/domain/liveTopics';
 import { notFound } from '@hereabouts/domain/refusal';
+import { DAY, shift } from '@hereabouts/domain/time';
 import { counted } from '@hereabouts/domain/wording';
-import { and, eq } from 'drizzle-orm';
+import { and, count, eq, gt, sql } from 'drizzle-orm';
 import { isWaiting, usualWeeks, waitlist } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
 import { lockPeople } from '../locks.js';
 import { listSites } from '../sites.js';
 import { fillWindow } from './fill.js';
 import { withdrawOutdatedDays } from './withdraw.js';
+
+const CROWD = { people: 50, share: 0.1, deskDays: 3 };
+
+/**
+ * When a crowd sets up usual weeks on one day, the first would take every desk of the whole window.
+ * So each takes only the next few days' desks, and the rest are shared out in turn at midnight.
+ */
+async function deskDaysNow({ db, orgId, clock }) {
+  const isNew = gt(usualWeeks.savedAt, shift(clock.now(), -DAY));
+  const [{ all, lately }] = await db
+    .select({ all: count(), lately: sql`count(*) filter (where ${isNew})`.mapWith(Number) })
+    .from(usualWeeks)
+    .where(eq(usualWeeks.orgId, orgId));
+  return lately > Math.max(CROWD.people, all * CROWD.share) ? CROWD.deskDays : undefined;
+}
 
 /** Stores the caller's usual week, which also ends a pause, and fills their days at once. */
 export async function saveUsualWeek(ctx, { autoBook, days: given }) {
@@ -35,7 +51,7 @@ export async function saveUsualWeek(ctx, { autoBook, days: given }) {
     });
     tx.stale(personTopic(person.id));
   });
-  await fillWindow(ctx, [ctx.caller.id]);
+  await fillWindow(ctx, [ctx.caller.id], { deskDays: await deskDaysNow(ctx) });
   return week;
 }
 

@@ -68,15 +68,16 @@ async function readDesks(ctx, site, date, ranges) {
   const rows = await selectDesks(db, { orgId, siteId: site.id, ...hopeless });
   if (rows.length === 0) return [];
   const desks = new Map(rows.map((row) => [row.id, poolDesk(row)]));
+  const startAt = instantAt(date, '00:00', site.timezone);
   const holds = await selectHolds(db, {
     siteId: site.id,
-    startAt: instantAt(date, '00:00', site.timezone),
+    startAt,
     endAt: instantAt(addDays(date, ranges ? 2 : 1), '00:00', site.timezone),
   });
   for (const { spaceId, startAt, endAt } of holds) {
     desks.get(spaceId)?.holds.push({ from: +startAt, to: +endAt });
   }
-  for (const { id, until } of await listOccupied(ctx, ctx.clock.now())) {
+  for (const { id, until } of await listOccupied(ctx, startAt)) {
     desks.get(id)?.holds.push({ from: 0, to: +until });
   }
   return [...desks.values()];

@@ -1,7 +1,7 @@
 import { personTopic } from '@hereabouts/domain/liveTopics';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { given, prepared } from '../../db/prepared.js';
+import { given, givenFields, prepared } from '../../db/prepared.js';
 import { isWaiting, waitlist } from '../../db/schema/usualWeek.js';
 
 export const SERVE_WAITLIST = 'serve-waitlist';
@@ -15,21 +15,40 @@ const selectEntry = prepared('waiting_on_day', (db) =>
     ),
 );
 
+// Few people wait, and one booking asks more than once, so a change remembers each "no".
+const notWaiting = new WeakMap();
+const notWaitingIn = ({ locked }) =>
+  notWaiting.get(locked) ?? notWaiting.set(locked, new Set()).get(locked);
+
+/** For a change that has learnt this from another query, with the person locked. */
+export const noteNotWaiting = (tx, userId, date) => notWaitingIn(tx).add(userId + date);
+
 /** A person waits in one line a day at most. Their lock guards their entries. */
-export const findEntry = async ({ db }, userId, date) =>
-  (await selectEntry(db, { userId, date }))[0];
+export async function findEntry(tx, userId, date) {
+  if (notWaitingIn(tx).has(userId + date)) return undefined;
+  const [entry] = await selectEntry(tx.db, { userId, date });
+  if (!entry) noteNotWaiting(tx, userId, date);
+  return entry;
+}
 
 export async function updateEntry(tx, entry, fields) {
   await tx.db.update(waitlist).set(fields).where(eq(waitlist.id, entry.id));
   tx.stale(personTopic(entry.userId));
 }
 
+const WANTED = ['siteId', 'date', 'startAt', 'endAt', 'wantsPlace', 'wantsDesk'];
+
+const insertEntry = prepared('enter_line', (db) =>
+  db.insert(waitlist).values(givenFields('orgId', 'userId', 'origin', ...WANTED)),
+);
+
 /** Puts a locked person at the back of a line. If they are in it already, they keep their turn. */
 export async function enterLine(tx, fields) {
   const earlier = await findEntry(tx, fields.userId, fields.date);
   if (earlier?.siteId === fields.siteId) return updateEntry(tx, earlier, fields);
   if (earlier) await updateEntry(tx, earlier, { state: 'left' });
-  await tx.db.insert(waitlist).values({ orgId: tx.orgId, ...fields });
+  await insertEntry(tx.db, { orgId: tx.orgId, ...fields });
+  notWaitingIn(tx).delete(fields.userId + fields.date);
   tx.stale(personTopic(fields.userId));
 }
 

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Refusal, notFound } from '@hereabouts/domain/refusal';
-import { answersOf, answersTo } from '@hereabouts/domain/serviceAnswers';
+import { answersOf, answersTo, questionsFor } from '@hereabouts/domain/serviceAnswers';
 import { HOUR, shift } from '@hereabouts/domain/time';
 import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
 import * as z from 'zod';
@@ -63,9 +63,10 @@ async function requireCalmPace(tx) {
 export async function createRequest(ctx, { id, serviceId, payload: sent }) {
   const request = await change(ctx, async (tx) => {
     const [person] = await lockPeople(tx, [ctx.caller.id]);
-    const { kind, fields } = await findService(tx, serviceId);
-    if (kind === 'link')
+    const service = await findService(tx, serviceId);
+    if (service.kind === 'link')
       throw new Refusal('not_a_form', "This service opens a link, and doesn't take requests.");
+    const fields = questionsFor(service, sent);
     const { payload } = checkInput(z.object({ payload: answersTo(fields) }), { payload: sent });
 
     const earlier = id && (await lockRequest(tx, id, isOwn(tx)));

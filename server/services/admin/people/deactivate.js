@@ -7,10 +7,12 @@ import { users } from '../../../db/schema/people.js';
 import { dayPlans, timeOff } from '../../../db/schema/schedule.js';
 import { signInTokens } from '../../../db/schema/signIn.js';
 import { spaces } from '../../../db/schema/workplace.js';
-import { endBooking, requireConsent } from '../../bookings/end.js';
+import { stopAttending } from '../../bookings/attendance.js';
+import { endBookings, requireConsent } from '../../bookings/end.js';
 import { listHeldBy } from '../../bookings/read.js';
 import { readPlan } from '../../dayPlans/read.js';
 import { setDayPlan } from '../../dayPlans/set.js';
+import { markLayoutChanged } from '../../layout.js';
 import { lockPeople } from '../../locks.js';
 import { listSites } from '../../sites.js';
 import { answersToCaller } from '../../timeOff/approvers.js';
@@ -70,11 +72,13 @@ export const deactivatePerson = (ctx, id, { cancelBookings }) =>
 
     const held = await listHeldBy(tx, id);
     requireConsent(held, cancelBookings);
-    for (const booking of held) await endBooking(tx, booking);
-    await tx.db
+    await endBookings(tx, held);
+    await stopAttending(tx, person);
+    const { rowCount: freedDesks } = await tx.db
       .update(spaces)
       .set({ assignedUserId: null })
       .where(and(eq(spaces.orgId, tx.orgId), eq(spaces.assignedUserId, id)));
+    if (freedDesks > 0) await markLayoutChanged(tx);
     await freeOfficeDays(tx, person);
     for (const table of [signInTokens, deviceTokens, calendarFeeds])
       await tx.db.delete(table).where(eq(table.userId, id));

@@ -13,7 +13,10 @@ import { rosterChange } from './roster.js';
 const CREDENTIAL = /hash|token|secret/i;
 // A note, wherever it is kept, and these are not for admins. Leave that was approved with no
 // decider is sick leave, so those fields would give the type away.
-const PRIVATE = { time_off: ['type', 'state', 'decidedById', 'rejectionReason'] };
+const PRIVATE = {
+  time_off: ['type', 'state', 'decidedById', 'rejectionReason'],
+  notices: ['kind', 'title', 'body', 'link'],
+};
 const WITHHELD = '(private)';
 
 const mapFields = (record, convert) =>

@@ -2,6 +2,7 @@ import { LAYOUT_TOPIC } from '@hereabouts/domain/liveTopics';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { sql } from 'drizzle-orm';
 import { change } from '../../change.js';
+import { markLayoutChanged } from '../../layout.js';
 import { revisitUsualWeeks } from '../../usualWeek/marks.js';
 import { SERVE_WAITLIST } from '../../waitlist/entries.js';
 
@@ -21,6 +22,7 @@ export const layoutChange = (ctx, work, { minor } = {}) =>
       tx.runSoon(SERVE_WAITLIST);
       tx.stale(LAYOUT_TOPIC);
     }
+    await markLayoutChanged(tx);
     return result;
   });
 
