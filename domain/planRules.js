@@ -7,6 +7,9 @@ export const siteFull = () => new Refusal('site_full', 'Site full', { status: 40
 
 export const dayOff = (date) => new Refusal('day_off', `You have time off on ${longDate(date)}.`);
 
+export const leaverRefusal = ({ active, name }) =>
+  active ? null : new Refusal('deactivated', `${name} is no longer active.`);
+
 export const unplannedDay = (date, preference) => ({
   date,
   status: 'remote',

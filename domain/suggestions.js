@@ -1,4 +1,5 @@
 import { lastBookableDate } from './bookingRules.js';
+import { closureOn } from './closures.js';
 import { hoursAreOver, hoursToBook } from './planRules.js';
 import { HOUR, MINUTE, dateIn, instantAt, isWeekend, shift, timeIn } from './time.js';
 import { featureLabel, firstName } from './wording.js';
@@ -90,6 +91,7 @@ export function dayNeedingDesk(days, bookings, now) {
   const open = days.filter(
     ({ plan, site }) =>
       !bookings.some(({ date, space }) => date === plan.date && space.type === 'desk') &&
+      !closureOn(site, plan.date) &&
       !hoursAreOver(plan, site.timezone, now) &&
       plan.date <= lastBookableDate(site, now),
   );

@@ -12,6 +12,10 @@ export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: 8000,
+    // A connection that dies in silence must keep neither its place in the pool nor its locks.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    idle_in_transaction_session_timeout: 60_000,
     // Compiling the larger queries takes longer than running them.
     options: '-c jit=off',
   });

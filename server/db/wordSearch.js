@@ -1,9 +1,14 @@
 import { and, sql } from 'drizzle-orm';
+import { activityLog } from './schema/activity.js';
 import { users } from './schema/people.js';
 
-/** Text without its case and accents. People's names are stored that way too. */
-export const folded = (column) =>
-  column === users.name ? users.searchName : sql`searchable(${column})`;
+const STORED_FOLDED = new Map([
+  [users.name, users.searchName],
+  [activityLog.summary, activityLog.searchableSummary],
+]);
+
+/** Text without its case and accents. */
+export const folded = (column) => STORED_FOLDED.get(column) ?? sql`searchable(${column})`;
 
 // Escaped after folding, since folding turns a full-width ％ into a plain one.
 const patternFor = (word) =>

@@ -34,9 +34,8 @@ async function contextFor(deps, access, bearer) {
 
 function bodyReader({ upload }) {
   const limit = upload ?? JSON_LIMIT;
-  const read = promisify(
-    upload ? express.raw({ limit, type: () => true }) : express.json({ limit }),
-  );
+  // Whatever type the header claims, or a body sent without one would be ignored in silence.
+  const read = promisify(express[upload ? 'raw' : 'json']({ limit, type: () => true }));
   return (request, response) =>
     read(request, response).catch(({ status }) => {
       throw status === 413

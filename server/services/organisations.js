@@ -5,6 +5,7 @@ import { users } from '../db/schema/people.js';
 import { signOnSettings } from '../db/schema/signIn.js';
 import { domainProblem, isActiveAdmin } from './admin/people/roster.js';
 import { change } from './change.js';
+import { markRosterChanged } from './people/cards.js';
 
 const isAtOneOf = (domains) => inArray(sql`split_part(${users.email}, '@', 2)`, domains);
 
@@ -32,6 +33,7 @@ async function putAdmin({ db }, organisation, { email, name }) {
       set: { role: 'admin', active: true },
     })
     .returning();
+  await markRosterChanged({ db, orgId: organisation.id });
   return admin;
 }
 

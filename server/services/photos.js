@@ -6,6 +6,7 @@ import { presentUser } from './account.js';
 import { change } from './change.js';
 import { fitImage } from './images.js';
 import { lockPeople } from './locks.js';
+import { markRosterChanged } from './people/cards.js';
 
 const PHOTO_SIZE = { width: 256, height: 256, fit: 'cover' };
 
@@ -19,6 +20,7 @@ const replacePhoto = (ctx, bytes) =>
       : [];
     const avatarUrl = photo ? `/photos/${photo.id}` : null;
     await tx.db.update(users).set({ avatarUrl }).where(eq(users.id, person.id));
+    await markRosterChanged(tx);
     return presentUser({ ...person, avatarUrl });
   });
 

@@ -25,6 +25,7 @@ CREATE TABLE "activity_log" (
 	"person_id" uuid,
 	"target_id" uuid,
 	"summary" text NOT NULL,
+	"searchable_summary" text GENERATED ALWAYS AS (searchable(summary)) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -143,7 +144,8 @@ CREATE TABLE "organisations" (
 	"time_off_needs_approval" boolean DEFAULT true NOT NULL,
 	"history_days" integer,
 	"checklist_hidden" boolean DEFAULT false NOT NULL,
-	"layout_version" uuid DEFAULT gen_random_uuid() NOT NULL
+	"layout_version" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"roster_version" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (
@@ -492,11 +494,12 @@ CREATE UNIQUE INDEX "users_email" ON "users" USING btree ("org_id","email");--> 
 CREATE UNIQUE INDEX "users_auth_id" ON "users" USING btree ("org_id","auth_id");--> statement-breakpoint
 CREATE INDEX "users_name" ON "users" USING btree ("org_id","search_name","id");--> statement-breakpoint
 CREATE INDEX "users_name_search" ON "users" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_email_search" ON "users" USING gin (searchable("email") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_admins" ON "users" USING btree ("org_id") WHERE "users"."role" = 'admin';--> statement-breakpoint
 CREATE INDEX "users_team" ON "users" USING btree ("team_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "photos_user" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "day_plans_one_a_day" ON "day_plans" USING btree ("user_id","date");--> statement-breakpoint
-CREATE INDEX "day_plans_occupancy" ON "day_plans" USING btree ("site_id","date","user_id");--> statement-breakpoint
+CREATE INDEX "day_plans_occupancy" ON "day_plans" USING btree ("site_id","date");--> statement-breakpoint
 CREATE INDEX "time_off_user" ON "time_off" USING btree ("user_id","start_date");--> statement-breakpoint
 CREATE INDEX "time_off_by_state" ON "time_off" USING btree ("org_id","state");--> statement-breakpoint
 CREATE INDEX "time_off_decider" ON "time_off" USING btree ("decided_by_id");--> statement-breakpoint
@@ -507,6 +510,7 @@ CREATE INDEX "service_requests_queue" ON "service_requests" USING btree ("org_id
 CREATE INDEX "service_requests_mail" ON "service_requests" USING btree ("mail_due_at") WHERE "service_requests"."mail_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "services_organisation" ON "services" USING btree ("org_id");--> statement-breakpoint
 CREATE INDEX "sign_in_tokens_user" ON "sign_in_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "usual_weeks_saved" ON "usual_weeks" USING btree ("org_id","saved_at");--> statement-breakpoint
 CREATE INDEX "usual_weeks_due" ON "usual_weeks" USING btree ("due_at") WHERE not "usual_weeks"."paused";--> statement-breakpoint
 CREATE UNIQUE INDEX "waitlist_one_a_day" ON "waitlist" USING btree ("user_id","date") WHERE "waitlist"."state" = 'waiting';--> statement-breakpoint
 CREATE INDEX "waitlist_line" ON "waitlist" USING btree ("site_id","date","turn") WHERE "waitlist"."state" = 'waiting';--> statement-breakpoint

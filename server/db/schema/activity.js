@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, mayPointTo } from '../columns.js';
 import { organisations } from './organisations.js';
@@ -18,6 +19,7 @@ export const activityLog = pgTable(
     targetId: uuid(),
     // Every admin reads this, and it outlives an erased person: no names, notes or leave types.
     summary: text().notNull(),
+    searchableSummary: text().generatedAlwaysAs(sql`searchable(summary)`),
     createdAt: instant().notNull(),
   },
   (table) => [

@@ -18,8 +18,9 @@ export const organisations = pgTable(
     // Empty keeps history for ever.
     historyDays: integer(),
     checklistHidden: boolean().notNull().default(false),
-    // New whenever its sites, floors or spaces change: see services/layout.js.
+    // See services/remembered.js.
     layoutVersion: uuid().notNull().defaultRandom(),
+    rosterVersion: uuid().notNull().defaultRandom(),
   },
   (table) => [index('organisations_domains').using('gin', table.emailDomains)],
 );

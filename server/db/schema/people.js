@@ -38,6 +38,7 @@ export const users = pgTable(
     uniqueIndex('users_auth_id').on(table.orgId, table.authId),
     index('users_name').on(table.orgId, table.searchName, table.id),
     index('users_name_search').using('gin', table.searchName.op('gin_trgm_ops')),
+    index('users_email_search').using('gin', sql`searchable(${table.email}) gin_trgm_ops`),
     index('users_admins')
       .on(table.orgId)
       .where(sql`${table.role} = 'admin'`),

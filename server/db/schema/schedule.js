@@ -47,7 +47,7 @@ export const dayPlans = pgTable(
   },
   (table) => [
     uniqueIndex('day_plans_one_a_day').on(table.userId, table.date),
-    index('day_plans_occupancy').on(table.siteId, table.date, table.userId),
+    index('day_plans_occupancy').on(table.siteId, table.date),
     check('day_plans_hours', sql`${table.start} < ${table.end}`),
     check('day_plans_site', sql`(${table.status} = 'office') = (${table.siteId} is not null)`),
   ],

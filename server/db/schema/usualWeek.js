@@ -32,6 +32,7 @@ export const usualWeeks = pgTable(
     dueAt: instant().notNull(),
   },
   (table) => [
+    index('usual_weeks_saved').on(table.orgId, table.savedAt),
     index('usual_weeks_due')
       .on(table.dueAt)
       .where(sql`not ${table.paused}`),

@@ -4,6 +4,7 @@ import {
   displacedBookings,
   isOnLeave,
   isOutdatedEdit,
+  leaverRefusal,
   siteFull,
   takesNewPlace,
 } from '@hereabouts/domain/planRules';
@@ -53,6 +54,7 @@ export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
 }
 
 async function takePlace(tx, person, { siteId, date }) {
+  enforce(leaverRefusal(person));
   const { capacity } = await lockSiteDay(tx, siteId, date);
   if ((await placesLeftAt(tx, { id: siteId, capacity }, date)) > 0) return;
   noteTurnedAway(tx, { userId: person.id, siteId, date });
