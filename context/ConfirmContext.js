@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, useContext, useRef, useState } from 'react';
 import { AppText } from '../component/common/AppText';
 import { Button } from '../component/common/Button';
 import { Dialog } from '../component/common/Dialog';
@@ -10,8 +10,15 @@ export const useConfirm = () => useContext(ConfirmContext);
 
 export function ConfirmProvider({ children }) {
   const [question, setQuestion] = useState(null);
+  const latest = useRef({ number: 0 });
   const confirm = useCallback(
-    (asked) => new Promise((resolve) => setQuestion({ ...asked, resolve })),
+    (asked) =>
+      new Promise((resolve) => {
+        // A question that another replaces counts as a "no", or its caller would wait for ever.
+        latest.current.resolve?.(false);
+        latest.current = { ...asked, resolve, number: latest.current.number + 1 };
+        setQuestion(latest.current);
+      }),
     [],
   );
 
@@ -24,7 +31,8 @@ export function ConfirmProvider({ children }) {
     <ConfirmContext value={confirm}>
       {children}
       {question && (
-        <Dialog title={question.title} onClose={() => answer(false)}>
+        // iOS tries only once to show a dialog, so each question gets a new one.
+        <Dialog key={question.number} title={question.title} onClose={() => answer(false)}>
           <AppText color="textSoft">{question.message}</AppText>
           {question.lines?.map((line) => (
             <AppText key={line} variant="label">

@@ -1,4 +1,5 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { notifyManager } from '@tanstack/react-query';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 
 const NONE = [];
 
@@ -14,5 +15,10 @@ export const usePlanQueue = () => useContext(PlanQueueContext);
 /** The day-plan edits that are waiting or were refused. */
 export function useQueuedEdits() {
   const { subscribe, entries } = usePlanQueue();
-  return useSyncExternalStore(subscribe, entries);
+  // Told together with the queries that an edit changes, so that the screens are drawn once.
+  const follow = useCallback(
+    (onChange) => subscribe(notifyManager.batchCalls(onChange)),
+    [subscribe],
+  );
+  return useSyncExternalStore(follow, entries);
 }

@@ -1,4 +1,5 @@
 import { createContext, useCallback, useContext, useEffect, useMemo, useState } from 'react';
+import { AppState } from 'react-native';
 import { setBearer, setServerAddress } from '../api/http';
 import { revokeToken } from '../api/signInApi';
 import { SIGN_IN_KEY, readSignIn } from '../services/storedSignIn';
@@ -46,6 +47,13 @@ export function SignInProvider({ apiUrl, children }) {
     setServerAddress(apiUrl);
     restore();
   }, [apiUrl, restore]);
+
+  // A geofence can start the app on a phone that has not been unlocked since it was switched on.
+  useEffect(() => {
+    if (state.status !== 'unreadable') return undefined;
+    const watch = AppState.addEventListener('change', restore);
+    return () => watch.remove();
+  }, [state.status, restore]);
 
   const value = useMemo(
     () => ({

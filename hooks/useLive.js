@@ -1,7 +1,12 @@
-import { LAYOUT_TOPIC, dayTopic, personTopic, spacesTopic } from '@hereabouts/domain/liveTopics';
+import {
+  LAYOUT_TOPIC,
+  dayTopic,
+  personTopic,
+  spreadRefetches,
+} from '@hereabouts/domain/liveTopics';
 import { useFocusEffect } from '@react-navigation/native';
 import { hashKey, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { onLive, openLiveSocket, watchTopics } from '../api/liveSocket';
 import { useSignIn } from '../context/SignInContext';
 
@@ -29,27 +34,13 @@ async function refresh(client, filters) {
   await refetch();
 }
 
-/**
- * Refreshes queries when one of `topics` goes stale: at a random moment within the spread that the
- * server gives, and once for all the events that come before that moment.
- */
+/** Refreshes queries when one of `topics` goes stale. */
 function follow(client, topics, filters) {
-  let timer;
-  let dueAt = Infinity;
-  function plan({ spreadMs }) {
-    if (dueAt <= Date.now() + spreadMs) return;
-    const wait = Math.random() * spreadMs;
-    dueAt = Date.now() + wait;
-    clearTimeout(timer);
-    timer = setTimeout(() => {
-      dueAt = Infinity;
-      refresh(client, filters);
-    }, wait);
-  }
+  const { plan, stop } = spreadRefetches(() => refresh(client, filters));
   const stopStale = onLive('stale', (event) => topics.includes(event.topic) && plan(event));
   const stopCatchUp = onLive('catchUp', plan);
   return () => {
-    clearTimeout(timer);
+    stop();
     stopStale();
     stopCatchUp();
   };
@@ -68,14 +59,21 @@ export function useLiveSocket() {
   useEffect(() => follow(client, [LAYOUT_TOPIC], under(LAYOUT_DATA)), [client]);
 }
 
-/** While its screen is focused, keeps the query at `queryKey` in step with `topics`. */
-export function useLive(queryKey, topics) {
+/**
+ * While its screen is focused, keeps the query at `queryKey` in step with `topics`. With
+ * `fetchedAtLaunch`, the first focus does not fetch it again.
+ */
+export function useLive(queryKey, topics, { fetchedAtLaunch = false } = {}) {
+  const isCurrent = useRef(fetchedAtLaunch);
   const client = useQueryClient();
   const [hash, names] = [hashKey(queryKey), topics.join()];
   const filters = useMemo(() => ({ predicate: ({ queryHash }) => queryHash === hash }), [hash]);
   // Whatever the cache holds, nobody was watching it until now.
   useFocusEffect(
-    useCallback(() => void client.invalidateQueries(filters, JOIN_FETCH), [client, filters]),
+    useCallback(() => {
+      if (!isCurrent.current) client.invalidateQueries(filters, JOIN_FETCH);
+      isCurrent.current = false;
+    }, [client, filters]),
   );
   useFocusEffect(
     useCallback(() => {
@@ -89,8 +87,6 @@ export function useLive(queryKey, topics) {
 
 /** Home shows who is in, and desks that someone else may take. */
 export function useLiveToday(today) {
-  const floors = today?.suggestions.map(({ floorId }) =>
-    spacesTopic(floorId, today.suggestedFor.date),
-  );
-  useLive(['today'], today ? [dayTopic(today.date), ...floors] : []);
+  const dates = new Set([today?.date, today?.suggestedFor?.date]);
+  useLive(['today'], [...dates].filter(Boolean).map(dayTopic), { fetchedAtLaunch: true });
 }

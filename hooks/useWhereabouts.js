@@ -20,12 +20,13 @@ export function useWhereabouts() {
     return current ? placeOn(current) : teamName;
   }
 
-  function spokenWeek(person) {
-    const planned = person.days
+  const spokenDays = (days) =>
+    days
       .filter(({ confirmed }) => confirmed)
-      .map((day) => `${weekdayName(day.date)}: ${placeOn(day)}`);
-    return `${nameOf(person)}. ${planned.join('. ') || 'No plans yet'}`;
-  }
+      .map((day) => `${weekdayName(day.date)}: ${placeOn(day)}`)
+      .join('. ') || 'No plans yet';
 
-  return { nameOf, placeOn, headline, spokenWeek };
+  const spokenWeek = (person) => `${nameOf(person)}. ${spokenDays(person.days)}`;
+
+  return { nameOf, placeOn, headline, spokenDays, spokenWeek };
 }

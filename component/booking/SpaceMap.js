@@ -1,5 +1,5 @@
 import { matchesSearch } from '@hereabouts/domain/bookingRules';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useFloorImage } from '../../hooks/useFloorImage';
@@ -9,21 +9,18 @@ import { Loaded } from '../common/Placeholder';
 import { FloorPlan } from '../map/FloorPlan';
 import { MapCaption, captionsFor } from './MapCaption';
 import { PickedSpace } from './PickedSpace';
-import { MarkerLegend, SpaceMarker } from './SpaceMarker';
+import { MarkerLegend, SpaceMarker, markerScale } from './SpaceMarker';
 
 function Floor({ floor, spaces, search, suggestions, toolbar, onPick }) {
   const { target } = useUnistyles().theme;
   const [selectedId, setSelectedId] = useState();
-  const markers = useMemo(
-    () =>
-      spaces
-        .filter((space) => matchesSearch(space, search))
-        .map((space) => ({
-          ...space,
-          reasons: suggestions.find(({ id }) => id === space.id)?.reasons,
-        })),
-    [spaces, search, suggestions],
-  );
+  // A space that stays the same object is not drawn again.
+  const markers = spaces
+    .filter((space) => matchesSearch(space, search))
+    .map((space) => {
+      const reasons = suggestions.find(({ id }) => id === space.id)?.reasons;
+      return reasons ? { ...space, reasons } : space;
+    });
   const selected = [
     selectedId,
     markers.find(({ ownBookingId }) => ownBookingId)?.id,
@@ -48,14 +45,10 @@ function Floor({ floor, spaces, search, suggestions, toolbar, onPick }) {
           label={`Plan of ${floor.name}`}
           toolbar={toolbar}
           markers={markers}
-          renderMarker={(space, { spacing }) => (
-            <SpaceMarker
-              space={space}
-              spacing={spacing}
-              selected={space === selected}
-              onSelect={setSelectedId}
-            />
+          renderMarker={(space) => (
+            <SpaceMarker space={space} selected={space === selected} onSelect={setSelectedId} />
           )}
+          scaleMarker={(space, { spacing }) => markerScale(spacing, space === selected)}
           captions={floor.mapImageUrl ? [] : captionsFor(spaces, markers)}
           renderCaption={(caption, measures) => <MapCaption caption={caption} {...measures} />}
           onPressPoint={selectNearest}

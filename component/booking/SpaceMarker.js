@@ -16,6 +16,7 @@ const KINDS = {
 };
 
 const LARGEST_DOT = 26;
+const LEAST_SELECTED_SCALE = 0.6;
 
 function kindOf(space) {
   if (space.ownBookingId) return 'mine';
@@ -32,19 +33,21 @@ function Dot({ kind, size }) {
   );
 }
 
-/** `spacing` is the distance to the next marker, which this one must not cover. */
-export const SpaceMarker = memo(function SpaceMarker({ space, spacing, selected, onSelect }) {
+/** `spacing` is the distance to the next marker, which only the selected one may cover. */
+export const markerScale = (spacing, selected) =>
+  Math.max(markerSize(spacing, LARGEST_DOT) / LARGEST_DOT, selected ? LEAST_SELECTED_SCALE : 0);
+
+export const SpaceMarker = memo(function SpaceMarker({ space, selected, onSelect }) {
   const kind = kindOf(space);
-  const size = markerSize(spacing, LARGEST_DOT);
   return (
     <Touchable
       role="radio"
       label={`${spaceTitle(space)}, ${KINDS[kind].label}`}
       aria-checked={selected}
       onPress={() => onSelect(space.id)}
-      style={styles.ring(selected, size)}
+      style={styles.ring(selected)}
     >
-      <Dot kind={kind} size={size} />
+      <Dot kind={kind} size={LARGEST_DOT} />
     </Touchable>
   );
 });
@@ -73,9 +76,9 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: size / 2,
     backgroundColor: theme.colors[fill],
   }),
-  ring: (selected, size) => ({
-    padding: size / 8,
-    borderRadius: size,
+  ring: (selected) => ({
+    padding: 3,
+    borderRadius: LARGEST_DOT,
     borderWidth: selected ? 3 : 0,
     borderColor: theme.colors.action,
     backgroundColor: selected ? theme.colors.surface : 'transparent',

@@ -1,8 +1,15 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 /** `variant` and `color` are names from the theme. */
-export function AppText({ variant = 'body', color = 'text', centred, style, ...rest }) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  color = 'text',
+  centred,
+  style,
+  ...rest
+}) {
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -10,7 +17,7 @@ export function AppText({ variant = 'body', color = 'text', centred, style, ...r
       {...rest}
     />
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   text: (variant, color, centred) => ({

@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServerImage } from '../../hooks/useServerImage';
@@ -19,7 +20,7 @@ function initialsOf(name) {
 }
 
 /** The initials show until the photo, if there is one, has loaded over them. */
-export function Avatar({ person, size = 44 }) {
+export const Avatar = memo(function Avatar({ person, size = 44 }) {
   const tone = toneOf(person.name);
   const photo = useServerImage(person.avatarUrl);
   return (
@@ -37,7 +38,7 @@ export function Avatar({ person, size = 44 }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   circle: (tone, size) => ({

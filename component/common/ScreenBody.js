@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
@@ -11,6 +11,9 @@ import { Stack } from './Layout';
 import { Loaded } from './Placeholder';
 
 const ROW_GAP = { paddingBottom: 10 };
+
+// A screen's title shows at once, and its body follows without holding up touches.
+const useFrameIsDrawn = () => useDeferredValue(true, false);
 
 function usePadding() {
   const { gutter } = useUnistyles().theme;
@@ -32,13 +35,14 @@ function usePullToRefresh() {
   return { refreshing, onRefresh };
 }
 
-export function ScrollBody({ children }) {
+export function ScrollBody({ children, ...rest }) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={<RefreshControl {...usePullToRefresh()} />}
+      {...rest}
     >
-      <Stack style={usePadding()}>{children}</Stack>
+      <Stack style={usePadding()}>{useFrameIsDrawn() && children}</Stack>
     </ScrollView>
   );
 }
@@ -52,6 +56,9 @@ export function ListBody({
   renderItem,
   ...rest
 }) {
+  const padding = usePadding();
+  const pullToRefresh = usePullToRefresh();
+  if (!useFrameIsDrawn()) return null;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
   const footer = query.isFetchNextPageError ? (
     <Button label="Try loading more" kind="soft" onPress={query.fetchNextPage} />
@@ -73,10 +80,11 @@ export function ListBody({
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.hasNextPage ? footer : null}
       onEndReached={() => canLoadMore && query.fetchNextPage()}
+      onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={usePadding()}
-      {...usePullToRefresh()}
+      contentContainerStyle={padding}
+      {...pullToRefresh}
       {...rest}
     />
   );

@@ -7,7 +7,7 @@ import {
   typicalSpacing,
 } from '@hereabouts/domain/floorMap';
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -28,7 +28,8 @@ const FROM_CORNER = { ...IN_CORNER, transformOrigin: 'left top' };
  * Each of `markers` and `captions` is `{ id, x, y }` in fractions, and is drawn centred there, at a
  * size that ignores the zoom, by `renderMarker` or `renderCaption`. `renderLayer` covers the whole
  * image, under the markers. All three get `{ drawn, scale, spacing }`: the size of the image as
- * zoomed, the zoom, and the usual distance between markers.
+ * zoomed, the zoom, and the usual distance between markers. So does `scaleMarker`, which gives a
+ * factor: scaling hundreds of markers at each zoom is far cheaper than drawing them again.
  * `onPressPoint(spot, { marker, spacing, zoomThere })` gets fractions, and any marker within reach.
  */
 export function FloorPlan({
@@ -36,6 +37,7 @@ export function FloorPlan({
   label,
   markers,
   renderMarker,
+  scaleMarker,
   captions = [],
   renderCaption,
   renderLayer,
@@ -47,7 +49,7 @@ export function FloorPlan({
   const [imageSize, setImageSize] = useState(UNMEASURED);
   const [failed, setFailed] = useState(false);
   const fitted = fitInside(imageSize, frame);
-  const ready = frame !== UNMEASURED && imageSize !== UNMEASURED;
+  const ready = useDeferredValue(frame !== UNMEASURED && imageSize !== UNMEASURED);
 
   const { gesture, style, scale, zoomBy } = usePanZoom(fitted, frame, (spot, drawn, zoomThere) => {
     const { marker, distance } = nearestTo(spot, markers, drawn);
@@ -59,9 +61,9 @@ export function FloorPlan({
   });
   const drawn = enlarged(fitted, scale);
   const measures = { drawn, scale, spacing: typicalSpacing(markers, drawn) };
-  const place = (items, render) =>
+  const place = (items, render, scaleOf) =>
     items.map((item) => (
-      <CentredOn key={item.id} point={pointOn(item, drawn)}>
+      <CentredOn key={item.id} point={pointOn(item, drawn)} scale={scaleOf?.(item, measures)}>
         {render(item, measures)}
       </CentredOn>
     ));
@@ -111,7 +113,7 @@ export function FloorPlan({
                 <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
                   {place(captions, renderCaption)}
                   {renderLayer?.(measures)}
-                  {place(markers, renderMarker)}
+                  {place(markers, renderMarker, scaleMarker)}
                 </View>
               )}
             </Animated.View>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useWhereabouts } from '../../hooks/useWhereabouts';
@@ -8,13 +9,12 @@ import { InfoRow } from '../common/InfoRow';
 import { FavouriteStar } from './FavouriteStar';
 import { WeekStrip } from './WeekStrip';
 
-export function ColleagueCard({ person, today }) {
+export const ColleagueCard = memo(function ColleagueCard({ person, today }) {
   const navigation = useNavigation();
-  const { nameOf, headline, spokenWeek } = useWhereabouts();
+  const { nameOf, headline } = useWhereabouts();
   return (
     <View>
       <Card
-        label={spokenWeek(person)}
         onPress={() =>
           navigation.navigate('Colleague', { id: person.id, date: person.days[0].date })
         }
@@ -33,7 +33,7 @@ export function ColleagueCard({ person, today }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   roomForStar: { width: 20 },

@@ -1,32 +1,35 @@
 import { shortWeekday } from '@hereabouts/domain/wording';
+import { memo } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
+import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 
+// A list reuses its rows, and most cells are the same for the next person.
+const DayCell = memo(function DayCell({ date, icon, tone, isToday, lettered }) {
+  return (
+    <View style={styles.cell(tone, isToday)}>
+      {lettered && (
+        <AppText variant="tag" color={tone} maxFontSizeMultiplier={1.2}>
+          {shortWeekday(date)[0]}
+        </AppText>
+      )}
+      <Icon name={icon} size={lettered ? 13 : 15} color={tone} />
+    </View>
+  );
+});
+
 /** A cell for each day's status. With `lettered`, each names its weekday. */
 export function WeekStrip({ days, today, lettered }) {
   return (
-    <Row gap={3} aria-hidden>
+    <Row gap={3} role="img" aria-label={useWhereabouts().spokenDays(days)}>
       {days.map((day) => {
         const { icon, tone } = lookOfPlan(day);
-        return (
-          <Row
-            key={day.date}
-            fill
-            gap={2}
-            justify="center"
-            style={styles.cell(tone, day.date === today)}
-          >
-            {lettered && (
-              <AppText variant="tag" color={tone} maxFontSizeMultiplier={1.2}>
-                {shortWeekday(day.date)[0]}
-              </AppText>
-            )}
-            <Icon name={icon} size={lettered ? 13 : 15} color={tone} />
-          </Row>
-        );
+        const { date } = day;
+        return <DayCell key={date} isToday={date === today} {...{ date, icon, tone, lettered }} />;
       })}
     </Row>
   );
@@ -34,6 +37,11 @@ export function WeekStrip({ days, today, lettered }) {
 
 const styles = StyleSheet.create((theme) => ({
   cell: (tone, isToday) => ({
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
     minHeight: 30,
     borderWidth: 1.5,
     borderColor: theme.colors[isToday ? tone : `${tone}Soft`],

@@ -26,7 +26,8 @@ async function stop() {
 /** Call this at module scope: an event that finds its task undefined unregisters the task. */
 export function defineGeofences(onCrossing) {
   TaskManager.defineTask(TASK, async ({ data, error }) => {
-    if (error) return;
+    // iOS reports a lost position as an exit, which would take back an early arrival.
+    if (error || data.region.state === Location.GeofencingRegionState.Unknown) return;
     const entered = data.eventType === Location.GeofencingEventType.Enter;
     const stillWanted = await onCrossing({ siteId: data.region.identifier, entered });
     if (!stillWanted) await stop();

@@ -37,7 +37,10 @@ const contentOf = ({ id, title, body, link, bookingId, lateFrom }) => ({
   title,
   body,
   sound: true,
-  data: { id, link, bookingId, lateFrom },
+  // iOS archives this as a property list, which has no null.
+  data: Object.fromEntries(
+    Object.entries({ id, link, bookingId, lateFrom }).filter(([, value]) => value),
+  ),
   ...(lateFrom && { categoryIdentifier: LATE_CATEGORY }),
 });
 

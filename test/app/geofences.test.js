@@ -96,3 +96,9 @@ test.each([
   expect(calls()).toHaveLength(1);
   expect(locator.regions).toBeNull();
 });
+
+test('a phone that loses its position indoors has not left', async () => {
+  await cross('Enter', 'hq');
+  await cross('Exit', 'hq', 'Unknown');
+  expect(calls()).toEqual(['put /arrivals/hq', 'get /today']);
+});

@@ -59,3 +59,11 @@ test('the tap that starts the app counts once, however it arrives', () => {
   stop();
   expect(handler.mock.calls).toEqual([[{ notice: { link: '/bookings' }, late: false }]]);
 });
+
+test("a notification's data holds nothing that a property list cannot", async () => {
+  await notifier.keepScheduled([reminder('desk', 10, { link: '/bookings', lateFrom: null })]);
+  expect(phone.scheduled.get('desk').content.data).toStrictEqual({
+    link: '/bookings',
+    bookingId: 'booking desk',
+  });
+});

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
+import { AppState } from 'react-native';
 import { DeviceContext } from '../../context/DeviceContext';
 import { SignInProvider, useSignIn } from '../../context/SignInContext';
 import { secureStore } from '../../services/device/secureStore';
@@ -43,13 +44,13 @@ test('a sign-in that outlived a reinstall is not used', async () => {
   expect((await startAs('signedOut')).current.token).toBeUndefined();
 });
 
-test('a failed read of the secure store is not a sign-out', async () => {
+test('a failed read of the secure store is not a sign-out, and is tried again on coming to the front', async () => {
   await secureStore.write('hereabouts.signIn', 'an earlier sign-in');
   SecureStore.getItemAsync
     .mockRejectedValueOnce(new Error('User interaction is not allowed'))
     .mockResolvedValueOnce(JSON.stringify({ token: 'secret', userId: 'ana' }));
   const signIn = await startAs('unreadable');
-  await act(() => signIn.current.restore());
+  await act(() => AppState.addEventListener.mock.lastCall[1]('active'));
   expect(signIn.current).toMatchObject({ status: 'signedIn', userId: 'ana' });
   expect(SecureStore.deleteItemAsync).not.toHaveBeenCalled();
 });

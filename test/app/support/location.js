@@ -11,10 +11,16 @@ export const resetLocator = () =>
 resetLocator();
 
 export const GeofencingEventType = { Enter: 1, Exit: 2 };
+export const GeofencingRegionState = { Unknown: 0, Inside: 1, Outside: 2 };
 
 /** Wakes the task as the phone would. `way` is "Enter" or "Exit". */
-export const cross = (way, identifier) =>
-  locator.task({ data: { eventType: GeofencingEventType[way], region: { identifier } } });
+export const cross = (way, identifier, state = way === 'Enter' ? 'Inside' : 'Outside') =>
+  locator.task({
+    data: {
+      eventType: GeofencingEventType[way],
+      region: { identifier, state: GeofencingRegionState[state] },
+    },
+  });
 
 const ask = (kind) => async () => {
   locator.asked.push(kind);
