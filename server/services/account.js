@@ -4,6 +4,7 @@ import { preferences, users } from '../db/schema/people.js';
 import { change } from './change.js';
 import { lapseGeofenceArrivals } from './entry/arrivals.js';
 import { lockPeople } from './locks.js';
+import { markRosterChanged } from './people/cards.js';
 import { describeSites, findSite } from './sites.js';
 
 /** A person as they see themselves. */
@@ -22,13 +23,16 @@ export async function getAccount(ctx) {
   };
 }
 
-export async function editProfile({ db, caller }, { name }) {
-  const [user] = await db
-    .update(users)
-    .set({ name, needsName: false })
-    .where(eq(users.id, caller.id))
-    .returning();
-  return presentUser(user);
+export function editProfile(ctx, { name }) {
+  return change(ctx, async (tx) => {
+    const [user] = await tx.db
+      .update(users)
+      .set({ name, needsName: false })
+      .where(eq(users.id, ctx.caller.id))
+      .returning();
+    await markRosterChanged(tx);
+    return presentUser(user);
+  });
 }
 
 export function editPreference(ctx, fields) {

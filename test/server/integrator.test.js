@@ -38,8 +38,14 @@ test('a company with a bad row is refused, and the refusal says where', async ()
   }
 });
 
-test('a service that is loaded with plain fields takes requests', async () => {
-  const shapes = [[{ name: 'details', type: 'textarea' }], ['details'], { details: 'text' }];
+test('a service that is loaded with plain fields, or none, takes requests', async () => {
+  const shapes = [
+    [{ name: 'details', type: 'textarea' }],
+    ['details'],
+    { details: 'text' },
+    [],
+    null,
+  ];
   const ana = await personAt({ services: shapes.map((fields) => ({ fields })) });
   const { items } = await ok(ana.get('/services'));
   assert.equal(items.length, shapes.length);
@@ -66,4 +72,14 @@ test('once the jobs have answered, the mail about what they did has been sent', 
   await server.runJobs();
   const { items } = await ok(server.stranger.get('/dev/mail', { to: ana.email }));
   assert.equal(items[0].subject, 'Your desk was released');
+});
+
+test('a JSON body is read whatever its header says', async () => {
+  const { ana } = await server.company();
+  await fetch(`${server.url}/preferences`, {
+    method: 'PUT',
+    headers: { Authorization: `Bearer ${ana.token}` },
+    body: JSON.stringify({ defaultStart: '08:00' }),
+  });
+  assert.equal((await ok(ana.get('/preferences'))).defaultStart, '08:00');
 });

@@ -60,6 +60,10 @@ const listDue = (db, now, whose) =>
     )
     .orderBy(bookings.id, arrivals.arrivedAt);
 
+/** A person's bookings that a standing arrival will check in, if they open by `until`. */
+export const listVouchedFor = (db, userId, until) =>
+  listDue(db, until, eq(bookings.ownerId, userId));
+
 const lockWaiting = prepared('lock_waiting_bookings', (db) =>
   selectBookings(db)
     .where(and(isAnyOf(bookings.id, 'ids'), isWaiting))
@@ -99,7 +103,7 @@ export async function recordArrival(tx, person, site, method) {
       set: { arrivedAt: tx.now, leftAt: null, lapsesAt },
       setWhere: not(isOpenAt(tx.now)),
     });
-  const due = await listDue(tx.db, tx.now, eq(bookings.ownerId, person.id));
+  const due = await listVouchedFor(tx.db, person.id, tx.now);
   // Nobody pressed "Check in", so the person is told and no one is named for it.
   await checkInDue({ ...tx, caller: undefined }, due);
 }
