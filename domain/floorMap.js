@@ -54,7 +54,10 @@ export function zoomAbout(view, factor, focus) {
 export function nearestTo(spot, markers, { width, height }) {
   let nearest = { marker: undefined, distance: Infinity };
   for (const marker of markers) {
-    const distance = Math.hypot((marker.x - spot.x) * width, (marker.y - spot.y) * height);
+    const across = (marker.x - spot.x) * width;
+    const down = (marker.y - spot.y) * height;
+    // Math.hypot is many times slower, and this runs for thousands of pairs at each tap.
+    const distance = Math.sqrt(across * across + down * down);
     if (marker !== spot && distance < nearest.distance) nearest = { marker, distance };
   }
   return nearest;

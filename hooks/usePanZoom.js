@@ -5,7 +5,7 @@ import {
   keepInFrame,
   zoomAbout,
 } from '@hereabouts/domain/floorMap';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -21,6 +21,13 @@ const TAP_SLACK = 8;
 export function usePanZoom(fitted, frame, onTap) {
   const view = useSharedValue(WHOLE_FLOOR);
   const [scale, setScale] = useState(1);
+  const aim = useSharedValue(1);
+
+  // Placing the markers for a new scale must not hold up the glide or the next touch.
+  function settleAt(next) {
+    aim.set(next);
+    startTransition(() => setScale(next));
+  }
 
   const shown = () => {
     'worklet';
@@ -30,9 +37,13 @@ export function usePanZoom(fitted, frame, onTap) {
   function zoomBy(factor, focus = { x: frame.width / 2, y: frame.height / 2 }) {
     // Counted from where the last zoom will end, so that quick presses add up.
     const from = shown();
-    const next = keepInFrame(zoomAbout(from, (scale * factor) / from.scale, focus), fitted, frame);
+    const next = keepInFrame(
+      zoomAbout(from, (aim.get() * factor) / from.scale, focus),
+      fitted,
+      frame,
+    );
     view.set(withTiming(next, GLIDE));
-    setScale(next.scale);
+    settleAt(next.scale);
   }
 
   const pan = Gesture.Pan()
@@ -48,7 +59,7 @@ export function usePanZoom(fitted, frame, onTap) {
       view.set(zoomAbout(shown(), scaleChange, { x: focalX, y: focalY }));
     })
     .onEnd(() => {
-      scheduleOnRN(setScale, view.get().scale);
+      scheduleOnRN(settleAt, view.get().scale);
     });
 
   const tap = Gesture.Tap()

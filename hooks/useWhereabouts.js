@@ -1,6 +1,11 @@
-import { dotted, shortWeekday, weekdayName } from '@hereabouts/domain/wording';
+import { weekdayOf } from '@hereabouts/domain/time';
+import { dotted } from '@hereabouts/domain/wording';
 import { lookOfPlan } from '../constants/planStatus';
+import { WEEKDAYS } from '../constants/weekdays';
 import { useAccount } from './useAccount';
+
+// Formatting a date is too slow for every day of every row in a scrolling list.
+export const weekdayOn = (date) => WEEKDAYS[weekdayOf(date) - 1];
 
 /** Words for colleagues and where they are. */
 export function useWhereabouts() {
@@ -16,14 +21,14 @@ export function useWhereabouts() {
     const current = days.find(({ date }) => date === today);
     const next = days.find(({ date, status }) => date >= today && status === 'office');
     if (next && next !== current)
-      return dotted(`In on ${shortWeekday(next.date)}`, next.zone ?? placeOn(next));
+      return dotted(`In on ${weekdayOn(next.date).short}`, next.zone ?? placeOn(next));
     return current ? placeOn(current) : teamName;
   }
 
   const spokenDays = (days) =>
     days
       .filter(({ confirmed }) => confirmed)
-      .map((day) => `${weekdayName(day.date)}: ${placeOn(day)}`)
+      .map((day) => `${weekdayOn(day.date).name}: ${placeOn(day)}`)
       .join('. ') || 'No plans yet';
 
   const spokenWeek = (person) => `${nameOf(person)}. ${spokenDays(person.days)}`;

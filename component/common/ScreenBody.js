@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
-import { useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnistyles } from 'react-native-unistyles';
@@ -56,6 +56,11 @@ export function ListBody({
   renderItem,
   ...rest
 }) {
+  // With a steady `renderItem`, a new page leaves the rows on screen alone.
+  const renderRow = useCallback(
+    ({ item }) => <View style={ROW_GAP}>{renderItem(item)}</View>,
+    [renderItem],
+  );
   const padding = usePadding();
   const pullToRefresh = usePullToRefresh();
   if (!useFrameIsDrawn()) return null;
@@ -69,7 +74,7 @@ export function ListBody({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View style={ROW_GAP}>{renderItem(item)}</View>}
+      renderItem={renderRow}
       ListHeaderComponent={
         header ? (
           <Stack gap={10} style={ROW_GAP}>

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { usePeopleSearch } from '../../hooks/usePeople';
 import { Placeholder } from '../common/Placeholder';
 import { ListBody } from '../common/ScreenBody';
@@ -6,6 +7,10 @@ import { ColleagueCard } from './ColleagueCard';
 /** `empty` holds the placeholder's props for when there is nobody, and no search to blame. */
 export function ColleagueList({ filter, today, exceptId, empty }) {
   const query = usePeopleSearch(filter);
+  const renderCard = useCallback(
+    (person) => <ColleagueCard person={person} today={today} />,
+    [today],
+  );
   const noMatch = {
     icon: 'search',
     title: `Nobody here matches “${filter.q}”`,
@@ -18,7 +23,7 @@ export function ColleagueList({ filter, today, exceptId, empty }) {
       query={query}
       items={query.data?.items.filter(({ id }) => id !== exceptId)}
       empty={!query.isPlaceholderData && <Placeholder {...(filter.q ? noMatch : empty)} />}
-      renderItem={(person) => <ColleagueCard person={person} today={today} />}
+      renderItem={renderCard}
     />
   );
 }

@@ -1,9 +1,8 @@
-import { shortWeekday } from '@hereabouts/domain/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
+import { useWhereabouts, weekdayOn } from '../../hooks/useWhereabouts';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -14,7 +13,7 @@ const DayCell = memo(function DayCell({ date, icon, tone, isToday, lettered }) {
     <View style={styles.cell(tone, isToday)}>
       {lettered && (
         <AppText variant="tag" color={tone} maxFontSizeMultiplier={1.2}>
-          {shortWeekday(date)[0]}
+          {weekdayOn(date).name[0]}
         </AppText>
       )}
       <Icon name={icon} size={lettered ? 13 : 15} color={tone} />
