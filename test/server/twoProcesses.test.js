@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { addDays, datesBetween } from '@hereabouts/domain/time';
-import { ok } from '../support/client.js';
+import { ok, refused } from '../support/client.js';
 import { twoBlocks } from '../support/company.js';
 import { START, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { eventually } from '../support/eventually.js';
@@ -197,6 +197,57 @@ test('time off that races a booking for the same day always leaves the day free'
     assert.match(outcomes.join(), /^(won|day_off),won,(won|day_off)$/);
   }
   assert.deepEqual(await bookingsOf(ana), []);
+  await assertInvariants(cluster, company);
+});
+
+test('what one process changes, the other shows in its very next answer', async () => {
+  const { ana, ben, admin, london, floor, desks } = await newCompany({ adjust: onlyDesks(2) });
+  const { get } = ben.via(servers[1]);
+  async function seenElsewhere() {
+    const siteId = london.id;
+    const spaces = await ok(get('/spaces', { siteId, type: 'desk', ...during(WEDNESDAY) }));
+    const people = await ok(get('/people', { siteId, date: WEDNESDAY }));
+    return [
+      ...spaces.items.filter(({ available }) => available).map(({ name }) => name),
+      ...people.items.map(({ name, days }) => `${name}, ${days[0].zone}`),
+    ];
+  }
+  const editDesk = (desk, changes) =>
+    admin.patch(`/admin/floors/${floor.id}/spaces`, { ids: [desk.id], changes });
+
+  assert.deepEqual(await seenElsewhere(), ['N-01', 'N-02']);
+  for (const [act, seen] of [
+    [() => ana.book(desks[0], during(WEDNESDAY)), ['N-02', 'Ana Silva, North']],
+    [() => ana.patch('/me', { name: 'Ana Costa' }), ['N-02', 'Ana Costa, North']],
+    [() => editDesk(desks[0], { zone: 'East' }), ['N-02', 'Ana Costa, East']],
+    [() => editDesk(desks[1], { active: false }), ['Ana Costa, East']],
+    [() => admin.patch(`/admin/people/${ana.id}`, { name: 'Ana Reis' }), ['Ana Reis, East']],
+    [() => admin.post(`/admin/people/${ana.id}/deactivate`, { cancelBookings: true }), ['N-01']],
+  ]) {
+    await ok(act());
+    assert.deepEqual(await seenElsewhere(), seen);
+  }
+  await ok(ben.post('/auth/sign-out'));
+  await refused(get('/today'), 401, 'signed_out');
+});
+
+test('a site that is closed while people book it and edit themselves ends up empty', async () => {
+  const company = await newCompany({ adjust: twoBlocks });
+  const { ana, ben, lead, admin, london, blocks, desks } = company;
+  for (const date of DATES) {
+    await ok(ana.plan(date, 'office'));
+    const closure = { startDate: date, endDate: date, reason: 'Repairs', cancelBookings: true };
+    const acts = [
+      ({ post }) => post(`/admin/sites/${london.id}/closures`, closure),
+      ({ patch }) => patch(`/admin/people/${ana.id}`, { name: `Ana ${date}` }),
+      ({ patch }) => patch('/me', { name: 'Ana Costa' }),
+      ({ book }) => book(desks[5], during(date)),
+      ({ book }) => book(blocks[0], during(date), { attendeeIds: [ana.id] }),
+    ];
+    const outcomes = await race([admin, admin, ana, ben, lead], (who, index) => acts[index](who));
+    assert.match(outcomes.join(), /^won,won,won(,won|,site_closed){2}$/);
+    await assertInOffice(company, date, []);
+  }
   await assertInvariants(cluster, company);
 });
 

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { sites } from '../../server/db/schema/workplace.js';
+import { markLayoutChanged } from '../../server/services/layout.js';
 import { ok } from './client.js';
 
 const daysOf = (weekdays, fields) =>
@@ -20,11 +21,14 @@ export const waitsOf = async (person) => (await ok(person.get('/waitlist'))).ite
 export const noticesOf = async (person, kind) =>
   (await ok(person.get('/notices'))).items.filter((notice) => !kind || notice.kind === kind);
 
-export const closeSite = ({ db }, site, startDate, endDate = startDate) =>
-  db
+export async function closeSite({ db }, site, startDate, endDate = startDate) {
+  const [{ orgId }] = await db
     .update(sites)
     .set({ closures: [{ startDate, endDate, reason: 'Repairs' }] })
-    .where(eq(sites.id, site.id));
+    .where(eq(sites.id, site.id))
+    .returning();
+  await markLayoutChanged({ db, orgId });
+}
 
 /** For `server.company({ adjust })`: leaves the London site with only its first few desks. */
 export const onlyDesks = (count) => (company) => {
