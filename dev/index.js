@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import '../styles/theme';
+import './standIns/sockets';
 import { registerRootComponent } from 'expo';
 import { http } from '../api/http';
 import App from '../App';

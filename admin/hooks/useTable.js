@@ -41,7 +41,7 @@ export function useTable(key, fetchPage, defaults = {}) {
   // The search box holds its own text, and starts afresh when this count changes.
   const [resets, setResets] = useState(0);
   function reset() {
-    filter(Object.fromEntries(['q', ...names].map((name) => [name, undefined])));
+    filter(Object.fromEntries(['q', 'sort', 'order', ...names].map((name) => [name, undefined])));
     setResets(resets + 1);
   }
 

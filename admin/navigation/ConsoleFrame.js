@@ -11,36 +11,38 @@ import { useAccount } from '../../hooks/useAccount';
 import { PageLink } from '../component/common/PageLink';
 import { PAGES } from './pages';
 
-const SIDEBAR_FROM = 860;
+const RAIL_FROM = 600;
+const SIDEBAR_FROM = 1180;
 const MENU = PAGES.filter((page) => page.icon);
 
-function MenuItem({ page: { name, title, icon }, selected }) {
+function MenuItem({ page: { name, title, icon }, selected, wide }) {
   const color = selected ? 'onHero' : 'onHeroSoft';
   return (
     <PageLink
       to={name}
       label={title}
       aria-current={selected ? 'page' : undefined}
-      style={styles.item(selected)}
+      style={styles.item(selected, wide)}
     >
       <Icon name={selected ? icon : `${icon}-outline`} color={color} />
-      <AppText variant="control" color={color}>
+      <AppText variant={wide ? 'control' : 'tag'} color={color} centred={!wide}>
         {title}
       </AppText>
     </PageLink>
   );
 }
 
-/** The menu beside a page, or above it in a narrow window. */
+/** The menu beside a page. It slims to a rail so that tables fit, and then moves above the page. */
 export function ConsoleFrame({ current, children }) {
-  const wide = useWindowDimensions().width >= SIDEBAR_FROM;
+  const { width } = useWindowDimensions();
+  const [beside, wide] = [width >= RAIL_FROM, width >= SIDEBAR_FROM];
   const { user, organisation } = useAccount();
   const { signOut } = useSignIn();
   return (
-    <View style={styles.frame(wide)}>
-      <View role="navigation" aria-label="Console" style={styles.bar(wide)}>
+    <View style={styles.frame(beside)}>
+      <View role="navigation" aria-label="Console" style={styles.bar(beside, wide)}>
         <HeroBackdrop />
-        <Row gap={10} style={wide && styles.brand}>
+        <Row gap={10} justify={wide ? 'flex-start' : 'center'} style={beside && styles.brand}>
           <Logo size={36} />
           {wide && (
             <AppText variant="subtitle" color="onHero">
@@ -48,14 +50,14 @@ export function ConsoleFrame({ current, children }) {
             </AppText>
           )}
         </Row>
-        <ScrollView horizontal={!wide}>
-          <View style={styles.menu(wide)}>
+        <ScrollView horizontal={!beside}>
+          <View style={styles.menu(beside)}>
             {MENU.map((page) => (
-              <MenuItem key={page.name} page={page} selected={page.name === current} />
+              <MenuItem key={page.name} page={page} selected={page.name === current} wide={wide} />
             ))}
           </View>
         </ScrollView>
-        <Row gap={8}>
+        <Row gap={8} justify="center">
           {wide && (
             <Stack fill gap={0} style={styles.account}>
               <AppText variant="label" color="onHero" numberOfLines={1}>
@@ -75,22 +77,23 @@ export function ConsoleFrame({ current, children }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  frame: (wide) => ({ flex: 1, flexDirection: wide ? 'row' : 'column' }),
-  bar: (wide) => ({
-    flexDirection: wide ? 'column' : 'row',
-    width: wide ? 240 : '100%',
-    gap: 14,
-    padding: wide ? 14 : 8,
+  frame: (beside) => ({ flex: 1, flexDirection: beside ? 'row' : 'column' }),
+  bar: (beside, wide) => ({
+    flexDirection: beside ? 'column' : 'row',
+    width: wide ? 240 : 'auto',
+    gap: wide ? 14 : 6,
+    padding: wide ? 14 : 6,
     backgroundColor: theme.colors.heroTo,
   }),
   brand: { padding: 8, paddingTop: 10 },
-  menu: (wide) => ({ flexDirection: wide ? 'column' : 'row', padding: 1 }),
-  item: (selected) => ({
-    flexDirection: 'row',
+  menu: (beside) => ({ flexDirection: beside ? 'column' : 'row', padding: 1 }),
+  item: (selected, wide) => ({
+    flexDirection: wide ? 'row' : 'column',
     alignItems: 'center',
-    gap: 10,
+    gap: wide ? 10 : 2,
     minHeight: theme.target,
-    paddingHorizontal: 12,
+    paddingVertical: 7,
+    paddingHorizontal: wide ? 12 : 6,
     borderRadius: theme.radius.control,
     backgroundColor: selected ? theme.colors.heroGlass : 'transparent',
   }),

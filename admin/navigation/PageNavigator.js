@@ -5,21 +5,23 @@ import {
 } from '@react-navigation/native';
 import { Fragment, useMemo } from 'react';
 import { ThemedNavigation } from '../../navigation/ThemedNavigation';
+import { useShownRoute } from '../hooks/useShownRoute';
 import { ConsoleFrame } from './ConsoleFrame';
 import { linkingFor } from './pages';
 
-// The stack mirrors the browser's history, and as in a browser only its top page is mounted.
+function ShownPage({ menu, state, descriptors, navigation }) {
+  const { key, name } = useShownRoute(state, navigation.goBack);
+  const { options, render } = descriptors[key];
+  const page = <Fragment key={key}>{render()}</Fragment>;
+  return menu ? <ConsoleFrame current={options.under ?? name}>{page}</ConsoleFrame> : page;
+}
+
+// The stack mirrors the browser's history, and as in a browser only one page is mounted.
 function TopPage({ menu, ...options }) {
-  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, options);
-  const { key, name } = state.routes[state.index];
-  const page = <Fragment key={key}>{descriptors[key].render()}</Fragment>;
+  const { NavigationContent, ...stack } = useNavigationBuilder(StackRouter, options);
   return (
     <NavigationContent>
-      {menu ? (
-        <ConsoleFrame current={descriptors[key].options.under ?? name}>{page}</ConsoleFrame>
-      ) : (
-        page
-      )}
+      <ShownPage menu={menu} {...stack} />
     </NavigationContent>
   );
 }

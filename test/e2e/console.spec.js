@@ -53,7 +53,7 @@ test('sign-in leads to the page asked for, and a table survives back and reload'
   await page.goBack();
   await expect(search).toHaveValue('SILVA ana');
   await search.fill('nobody');
-  await button(page, 'Show everything').click();
+  await button(page, 'Clear filters').click();
   await expect(text(page, '1 – 25 of 45')).toBeVisible();
   await expect(search).toHaveValue('');
 
@@ -79,7 +79,7 @@ test('an admin adds a person and a team, then sees a leaver out', async ({
   await button(page, 'Keep editing').click();
   await field(page, 'Work e-mail').fill(`nia@${domain}`);
   await button(page, 'Team: No team').click();
-  await button(page, 'Product').click();
+  await button(page, /^Product /).click();
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Nia Okafor')).toContainText('Product');
 
@@ -88,7 +88,7 @@ test('an admin adds a person and a team, then sees a leaver out', async ({
   await field(page, 'Name').fill('Sales');
   await button(page, 'Lead: Nobody').click();
   await field(page, 'Search').fill('cleo');
-  await button(page, 'Cleo Park').click();
+  await button(page, /^Cleo Park /).click();
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Sales')).toContainText('Cleo Park');
 

@@ -37,7 +37,7 @@ test('the overview says its charts in words and tables, and time off is decided 
   await link(page, 'Time off').click();
   await button(page, /^Approve Lena Fischer/).click();
   await button(page, /^Reject Cleo Park/).click();
-  await field(page, 'Reason · optional').fill('Stocktake');
+  await field(page, 'Reason').fill('Stocktake');
   await button(page, 'Reject request').click();
   await expect(text(page, 'Nothing is waiting')).toBeVisible();
   expect((await ok(cleo.get('/time-off'))).items[0].rejectionReason).toBe('Stocktake');

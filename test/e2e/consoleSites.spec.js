@@ -137,7 +137,7 @@ test('spaces are edited many at once, placed, imported and taken out of use', as
   await expect(tableRow(page, 'N-01')).toContainText('Standing, Two screens, Lamp');
   await button(page, 'Edit Desk Q-02').click();
   await button(page, 'Assigned to: Nobody').click();
-  await button(page, 'Ben Carter').click();
+  await button(page, /^Ben Carter /).click();
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Q-02')).toContainText('Ben Carter');
   await expect(button(page, 'Save')).toBeEnabled();

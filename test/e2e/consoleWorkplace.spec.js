@@ -13,7 +13,7 @@ test('an admin builds a form, answers a request to it, and adds a resource', asy
   const page = await openConsole(admin, { path: '/services' });
   const question = (number) => page.getByRole('group', { name: `Question ${number}` });
 
-  await button(page, 'Add a service').click();
+  await button(page, 'Add service').click();
   await field(page, 'Name').fill('Lockers');
   await field(page, 'Mail each request to').fill(`desk@${domain}`);
   await field(question(1), 'Question').fill('Which floor?');
@@ -50,7 +50,7 @@ test('an admin builds a form, answers a request to it, and adds a resource', asy
   await button(page, 'Close').click();
 
   await link(page, 'Resources').click();
-  await button(page, 'Add a resource').click();
+  await button(page, 'Add resource').click();
   await field(page, 'Title').fill('Handbook');
   await field(page, 'Category').fill('Policies');
   await field(page, 'Link').fill('ftp://acme.example/handbook');

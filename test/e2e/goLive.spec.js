@@ -70,12 +70,12 @@ test("a company goes from an empty database to a colleague's admission at recept
   await addFloor(admin, 'Ground floor');
   await uploadPlan(admin);
   await link(admin, 'Overview').click();
-  await link(admin, 'Place desks: to do').click();
+  await link(admin, /^Place desks /).click();
   await addDeskGrid(admin, { prefix: 'D-', rows: 5, columns: 8 });
   const label = await readPrintedLabel(admin, 'Desk D-20');
   await link(admin, 'Overview').click();
   await expect(text(admin, 'Get set up · 4 of 6 done')).toBeVisible();
-  await link(admin, 'Bring in your people: to do').click();
+  await link(admin, /^Bring in your people /).click();
   await button(admin, 'Import people').click();
   await chooseFile(
     admin,

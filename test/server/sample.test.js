@@ -20,6 +20,9 @@ test('the sample company is alive on a Sunday evening, and again a month later',
     const desk = today.bookings.find(({ space }) => space.type === 'desk');
     await ok(maya.post(`/bookings/${desk.id}/check-in`));
   }
+  const amara = await signInByMail(server, 'amara@larkspur.example');
+  const { days } = await ok(amara.get('/admin/overview', { from: '2027-02-11', to: '2027-02-17' }));
+  assert.ok(days.filter(({ turnedAway }) => turnedAway > 0).length >= 2);
   const chloe = await signInByMail(server, 'chloe@larkspur.example');
   const { items } = await ok(chloe.get('/bookings'));
   assert.ok(items.some(({ space }) => space.type === 'team_block'));

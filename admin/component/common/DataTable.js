@@ -6,6 +6,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { SearchBox } from '../../../component/common/SearchBox';
 import { PAGE_SIZE } from '../../hooks/useTable';
+import { isMissing } from './Missing';
 import { Table } from './Table';
 
 const figure = (number) => number.toLocaleString('en-GB');
@@ -46,8 +47,8 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
   const noMatch = {
     icon: 'search-outline',
     title: 'Nothing matches',
-    message: 'Check the spelling, or look more widely.',
-    action: { label: 'Show everything', onPress: table.reset },
+    message: table.q ? 'Check the spelling, or look more widely.' : 'This list is empty just now.',
+    action: { label: 'Clear filters', onPress: table.reset },
   };
   return (
     <Stack>
@@ -75,22 +76,26 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
         sorting={table}
         busy={query.isFetching}
       >
-        <Loaded query={query}>
-          {({ total }) =>
-            total > 0 ? (
-              <Pager table={table} total={total} />
-            ) : (
-              <Placeholder {...(table.narrowed ? noMatch : empty)} />
-            )
-          }
-        </Loaded>
+        {isMissing(query) ? (
+          <Placeholder {...noMatch} message="The link may be out of date." />
+        ) : (
+          <Loaded query={query}>
+            {({ total }) =>
+              total > 0 ? (
+                <Pager table={table} total={total} />
+              ) : (
+                <Placeholder {...(table.narrowed ? noMatch : empty)} />
+              )
+            }
+          </Loaded>
+        )}
       </Table>
     </Stack>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 240, maxWidth: 400 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 400 },
   // The padding leaves room for a focus ring inside the part that scrolls.
   filters: { flexShrink: 1, padding: 2, _web: { overflowX: 'auto' } },
   pager: {

@@ -8,6 +8,7 @@ import { DISCARD_QUESTION } from '../../../component/common/Sheet';
 import { TextBox } from '../../../component/common/TextBox';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSavingForm } from '../../hooks/useSavingForm';
+import { LeaveGuard } from './LeaveGuard';
 
 export const FormScope = createContext(null);
 
@@ -63,6 +64,8 @@ export function FormDialog({
       <FormScope value={form}>
         {typeof children === 'function' ? children(form) : children}
       </FormScope>
+      {/* A save may itself lead to another page. */}
+      <LeaveGuard unsaved={isDirty && !save.isPending} />
     </Dialog>
   );
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
 import { Dialog } from '../../../component/common/Dialog';
 import { InfoRow } from '../../../component/common/InfoRow';
@@ -9,6 +8,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { SearchBox } from '../../../component/common/SearchBox';
 import { Touchable } from '../../../component/common/Touchable';
+import { Hint } from './Hint';
 
 function Matches({ useMatches, describe, onChoose }) {
   const [q, setQ] = useState('');
@@ -21,20 +21,15 @@ function Matches({ useMatches, describe, onChoose }) {
           {({ items, total }) => (
             <>
               {items.map((item) => (
-                <Touchable
-                  key={item.id}
-                  label={item.name}
-                  onPress={() => onChoose(item)}
-                  style={styles.match}
-                >
+                <Touchable key={item.id} onPress={() => onChoose(item)} style={styles.match}>
                   <InfoRow title={item.name} {...describe(item)} />
                 </Touchable>
               ))}
-              <AppText variant="caption" color="textMuted" centred aria-live="polite">
+              <Hint centred aria-live="polite">
                 {total === 0 && 'Nothing found.'}
                 {total > items.length &&
                   `Type to search ${(total - items.length).toLocaleString('en-GB')} more.`}
-              </AppText>
+              </Hint>
             </>
           )}
         </Loaded>

@@ -1,4 +1,5 @@
 import { StackActions, useLinkProps, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../../../component/common/Button';
@@ -39,10 +40,16 @@ function UpButton({ to, params, label }) {
  */
 export function Page({ eyebrow, title, parent, actions, tabs, children }) {
   const narrow = useWindowDimensions().width < NARROW;
+  const content = useRef(null);
+  // The keyboard follows a link to its page, unless a field there has taken it already.
+  useEffect(() => {
+    if (!content.current.contains(document.activeElement))
+      content.current.focus({ preventScroll: true });
+  }, []);
   return (
     <View role="main" style={styles.page}>
       <ScrollView>
-        <Stack gap={14} style={styles.content(narrow)}>
+        <Stack ref={content} tabIndex={-1} gap={14} style={styles.content(narrow)}>
           <Row wrap>
             {parent && <UpButton {...parent} />}
             <View style={styles.heading}>
@@ -73,6 +80,7 @@ const styles = StyleSheet.create((theme) => ({
     maxWidth: 1440,
     alignSelf: 'center',
     padding: narrow ? 12 : 28,
+    _web: { outline: 'none' },
   }),
   heading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
   actions: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { AppText } from '../../../component/common/AppText';
 import { Icon } from '../../../component/common/Icon';
 import { Touchable } from '../../../component/common/Touchable';
 
-const SHARE_MIN_WIDTH = 96;
+const SHARE_MIN_WIDTH = 76;
 const ORDERS = {
   asc: { spoken: 'ascending', icon: 'arrow-up' },
   desc: { spoken: 'descending', icon: 'arrow-down' },

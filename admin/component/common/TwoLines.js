@@ -7,7 +7,7 @@ export function TwoLines({ leading, title, caption }) {
     <Row fill gap={10}>
       {leading}
       <Stack fill gap={0}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant={leading ? 'control' : 'label'} numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(caption) && (

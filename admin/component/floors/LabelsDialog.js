@@ -1,13 +1,13 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { counted, dotted, spaceTitle } from '@hereabouts/domain/wording';
 import { memo, useState } from 'react';
-import QRCode from 'react-native-qrcode-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Dialog } from '../../../component/common/Dialog';
 import { Row, Stack } from '../../../component/common/Layout';
+import { QrCode } from '../../../component/common/QrCode';
 import { PrintSheet } from '../common/PrintSheet';
 
 // The common A4 sheet of 21 address labels.
@@ -36,7 +36,7 @@ const Label = memo(function Label({ floor, space }) {
       aria-label={`Label for ${spaceTitle(space)}`}
       style={{ ...LABEL, background: paper, border: `1px dashed ${ink}33` }}
     >
-      <QRCode value={space.qrCode} size={92} color={ink} backgroundColor={paper} />
+      <QrCode value={space.qrCode} size={92} />
       <Stack fill gap={4}>
         <AppText variant="strong" color="ink" numberOfLines={2}>
           {spaceTitle(space)}

@@ -3,7 +3,7 @@ import { Row } from '../../../component/common/Layout';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useRemovePlan, useUploadPlan } from '../../hooks/useFloors';
 import { Hint } from '../common/Hint';
-import { deleteQuestion } from '../workplace/EditOrDelete';
+import { deleteQuestion } from '../common/EditOrDelete';
 
 const QUESTION = deleteQuestion('this plan', 'The spaces keep their places, on the built-in plan.');
 

@@ -4,7 +4,7 @@ import { Row } from '../../../component/common/Layout';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { idsOf, useDeleteSpaces, useEditSpaces } from '../../hooks/useFloors';
 import { Hint } from '../common/Hint';
-import { deleteQuestion } from '../workplace/EditOrDelete';
+import { deleteQuestion } from '../common/EditOrDelete';
 
 const WARNING = 'Printed labels stop working, and this cannot be undone. Past bookings are kept.';
 

@@ -1,8 +1,8 @@
 import { dotted, featureLabel, spaceTitle } from '@hereabouts/domain/wording';
-import { useUnistyles } from 'react-native-unistyles';
-import { Button } from '../../../component/common/Button';
-import { Stack } from '../../../component/common/Layout';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { AppText } from '../../../component/common/AppText';
 import { Tag } from '../../../component/common/Tag';
+import { Touchable } from '../../../component/common/Touchable';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { useTable } from '../../hooks/useTable';
 import { DataTable } from '../common/DataTable';
@@ -33,15 +33,15 @@ export const nameColumn = (selection) => ({
   title: 'Name',
   flex: 1.2,
   cell: (space) => (
-    <Stack fill align="flex-start">
-      <Button
-        label={space.name}
-        spoken={`Edit ${spaceTitle(space)}`}
-        kind="link"
-        compact
-        onPress={() => selection.open(space)}
-      />
-    </Stack>
+    <Touchable
+      label={`Edit ${spaceTitle(space)}`}
+      onPress={() => selection.open(space)}
+      style={styles.name}
+    >
+      <AppText variant="label" color="action">
+        {space.name}
+      </AppText>
+    </Touchable>
   ),
 });
 
@@ -129,3 +129,7 @@ export function SpaceList({ floor, readAt, selection }) {
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  name: { flex: 1, justifyContent: 'center', minHeight: theme.target },
+}));

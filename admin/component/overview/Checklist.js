@@ -72,7 +72,7 @@ export function Checklist() {
     >
       <MenuCard>
         {steps.map(({ key, icon, title, caption, link, optional }) => (
-          <PageLink key={key} label={`${title}: ${done[key] ? 'done' : 'to do'}`} {...link}>
+          <PageLink key={key} {...link}>
             <InfoRow
               icon={done[key] ? 'checkmark' : icon}
               tone={done[key] ? 'success' : 'action'}

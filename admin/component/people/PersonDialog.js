@@ -1,9 +1,9 @@
 import { personFields } from '@hereabouts/domain/schemas/roster';
-import { AppText } from '../../../component/common/AppText';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Field } from '../../../component/common/Field';
 import { useSavePerson } from '../../hooks/useRoster';
 import { FormDialog, TextField } from '../common/FormDialog';
+import { Hint } from '../common/Hint';
 import { ROLE_LOOKS } from './roles';
 import { TeamLookup } from './RosterLookups';
 
@@ -14,9 +14,7 @@ function RoleChoice({ label, value, onChange }) {
   return (
     <>
       <ChipGroup label={label} options={ROLE_OPTIONS} value={value} onChange={onChange} />
-      <AppText variant="caption" color="textMuted">
-        {ROLE_LOOKS[value].about}
-      </AppText>
+      <Hint>{ROLE_LOOKS[value].about}</Hint>
     </>
   );
 }
@@ -37,10 +35,10 @@ export function PersonDialog({ person = NEWCOMER, onClose }) {
           <TextField name="email" label="Work e-mail" inputMode="email" autoComplete="off" />
           <TextField
             name="phone"
-            label="Phone (optional)"
+            label="Phone"
             inputMode="tel"
             autoComplete="off"
-            placeholder="For sign-in codes, with its country code"
+            placeholder="Optional, with its country code"
           />
           <Field control={control} name="teamId" as={TeamLookup} label="Team" firstName={team} />
           <Field titled control={control} name="role" as={RoleChoice} label="Role" />

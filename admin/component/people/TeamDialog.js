@@ -1,8 +1,8 @@
 import { teamFields } from '@hereabouts/domain/schemas/roster';
-import { AppText } from '../../../component/common/AppText';
 import { Field } from '../../../component/common/Field';
 import { useSaveTeam } from '../../hooks/useRoster';
 import { FormDialog, TextField } from '../common/FormDialog';
+import { Hint } from '../common/Hint';
 import { PersonLookup } from './RosterLookups';
 
 export function TeamDialog({ team, onClose }) {
@@ -19,10 +19,10 @@ export function TeamDialog({ team, onClose }) {
         <>
           <TextField name="name" label="Name" autoComplete="off" autoFocus />
           <Field control={control} name="leadId" as={PersonLookup} label="Lead" firstName={lead} />
-          <AppText variant="caption" color="textMuted">
+          <Hint>
             The lead approves time off for the team. Without one, the admins do. An employee chosen
             here becomes a team lead.
-          </AppText>
+          </Hint>
         </>
       )}
     </FormDialog>

@@ -7,7 +7,7 @@ import { Section } from '../../../component/common/Section';
 import { useDeleteFloor, useSaveFloor } from '../../hooks/useFloors';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { PageLink } from '../common/PageLink';
-import { EditOrDelete } from '../workplace/EditOrDelete';
+import { EditOrDelete } from '../common/EditOrDelete';
 import { bookableOn } from './spaceCounts';
 
 function FloorDialog({ floor, onClose }) {
@@ -55,7 +55,7 @@ export function SiteFloors({ site }) {
             />
           }
         >
-          <PageLink to="Floor" params={{ id: floor.id }} label={floor.name}>
+          <PageLink to="Floor" params={{ id: floor.id }}>
             <InfoRow icon="map-outline" title={floor.name} caption={bookableOn([floor])} />
           </PageLink>
         </Card>

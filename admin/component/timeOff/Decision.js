@@ -44,8 +44,8 @@ export function RejectionDialog({ request, onClose }) {
       <AppText color="textSoft">{dotted(person.name, timeOffDates(request))}</AppText>
       <TextField
         name="reason"
-        label="Reason · optional"
-        placeholder={`Tell ${firstName(person.name)} why`}
+        label="Reason"
+        placeholder={`Optional. Tell ${firstName(person.name)} why`}
         maxLength={MAX_REASON}
         multiline
         autoFocus

@@ -28,9 +28,14 @@ export function ResourceDialog({
     >
       {({ control }) => (
         <>
-          <TextField name="title" label="Title" placeholder="Hybrid working policy" autoFocus />
+          <TextField
+            name="title"
+            label="Title"
+            placeholder="Such as Hybrid working policy"
+            autoFocus
+          />
           <LinkField />
-          <TextField name="category" label="Category" placeholder="Policies" />
+          <TextField name="category" label="Category" placeholder="Such as Policies" />
           {categories.length > 0 && <KnownCategories control={control} categories={categories} />}
         </>
       )}

@@ -68,7 +68,7 @@ export function ServiceDialog({ service, onClose }) {
       {({ control }) => (
         <Row wrap gap={24} align="flex-start">
           <Stack style={styles.editor}>
-            <TextField name="name" label="Name" placeholder="Catering" autoFocus />
+            <TextField name="name" label="Name" placeholder="Such as Catering" autoFocus />
             <TextField name="description" label="Description" placeholder="Optional" />
             <Field
               titled

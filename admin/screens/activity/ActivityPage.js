@@ -1,5 +1,6 @@
 import { dateIn, timeIn } from '@hereabouts/domain/time';
 import { capitalise, fullDate } from '@hereabouts/domain/wording';
+import { AppText } from '../../../component/common/AppText';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Tag } from '../../../component/common/Tag';
 import { useAccount } from '../../../hooks/useAccount';
@@ -34,12 +35,16 @@ export default function ActivityPage() {
     },
     {
       title: 'What',
-      flex: 1.8,
+      flex: 2,
       cell: ({ action }) => (
         <Tag label={actionLabel(action)} tone={ENDINGS.test(action) ? 'warning' : 'action'} />
       ),
     },
-    { title: 'Details', flex: 3, cell: ({ summary }) => summary },
+    {
+      title: 'Details',
+      flex: 3,
+      cell: ({ summary }) => <AppText color="textSoft">{summary}</AppText>,
+    },
     { title: 'About', flex: 1.4, cell: ({ personName }) => personName },
     { title: 'By', flex: 1.4, cell: ({ actorName }) => actorName ?? 'Hereabouts' },
   ];

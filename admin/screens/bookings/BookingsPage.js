@@ -22,7 +22,7 @@ const COLUMNS = [
   {
     title: 'Person',
     sort: 'person',
-    flex: 1.7,
+    flex: 1.9,
     cell: ({ owner }) => (
       <TwoLines leading={<Avatar person={owner} size={36} />} title={owner.name} />
     ),

@@ -7,6 +7,7 @@ import { InfoRow } from '../../../component/common/InfoRow';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { Tag } from '../../../component/common/Tag';
+import { Missing, isMissing } from '../../component/common/Missing';
 import { Page } from '../../component/common/Page';
 import { PersonAccess } from '../../component/people/PersonAccess';
 import { PersonalData } from '../../component/people/PersonalData';
@@ -14,12 +15,20 @@ import { PersonDialog } from '../../component/people/PersonDialog';
 import { standingOf } from '../../component/people/roles';
 import { usePerson } from '../../hooks/useRoster';
 
+const FRAME = { eyebrow: 'People and teams', parent: { to: 'People', label: 'people' } };
+
 export default function PersonPage({ route }) {
   const query = usePerson(route.params.id);
   const [editing, setEditing] = useState(false);
+  if (isMissing(query))
+    return (
+      <Page {...FRAME} title="Person">
+        <Missing thing="person" />
+      </Page>
+    );
   return (
     <Page
-      eyebrow="People and teams"
+      {...FRAME}
       title={query.data?.name ?? 'Person'}
       actions={
         query.data && (

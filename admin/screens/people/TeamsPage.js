@@ -1,10 +1,10 @@
 import { counted } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { AppText } from '../../../component/common/AppText';
-import { Button, IconButton } from '../../../component/common/Button';
-import { useConfirm } from '../../../context/ConfirmContext';
+import { Button } from '../../../component/common/Button';
 import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
+import { EditOrDelete } from '../../component/common/EditOrDelete';
 import { Page } from '../../component/common/Page';
 import { PageLink } from '../../component/common/PageLink';
 import { ROSTER_TABS } from '../../component/people/tabs';
@@ -35,45 +35,28 @@ const COLUMNS = [
   },
 ];
 
+const deletionWarning = ({ size }) =>
+  size > 0
+    ? `${counted(size, 'person', 'people')} will have no team, and the admins will approve their time off.`
+    : 'Nobody is in this team.';
+
 export default function TeamsPage() {
   const { organisation } = useAccount();
-  const confirm = useConfirm();
   const table = useTeamsTable();
   const remove = useDeleteTeam();
   const [editing, setEditing] = useState(null);
 
-  async function askToDelete({ id, name, size }) {
-    const agreed = await confirm({
-      title: `Delete ${name}?`,
-      message:
-        size > 0
-          ? `${counted(size, 'person', 'people')} will have no team, and the admins will approve their time off.`
-          : 'Nobody is in this team.',
-      confirmLabel: 'Delete team',
-      danger: true,
-    });
-    if (agreed) remove.mutate(id);
-  }
-
   const actions = {
     title: 'Actions',
     untitled: true,
-    width: 112,
+    width: 104,
     cell: (team) => (
-      <>
-        <IconButton
-          label={`Edit ${team.name}`}
-          icon="create-outline"
-          kind="link"
-          onPress={() => setEditing(team)}
-        />
-        <IconButton
-          label={`Delete ${team.name}`}
-          icon="trash-outline"
-          kind="link"
-          onPress={() => askToDelete(team)}
-        />
-      </>
+      <EditOrDelete
+        name={team.name}
+        warning={deletionWarning(team)}
+        onEdit={() => setEditing(team)}
+        onDelete={() => remove.mutate(team.id)}
+      />
     ),
   };
 

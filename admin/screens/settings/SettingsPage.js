@@ -9,7 +9,7 @@ import { ActionCard } from '../../component/common/ActionCard';
 import { FormDialog, TextField } from '../../component/common/FormDialog';
 import { Hint } from '../../component/common/Hint';
 import { Page } from '../../component/common/Page';
-import { TimezoneLookup } from '../../component/common/TimezoneLookup';
+import { TimezoneLookup, zoneName } from '../../component/common/TimezoneLookup';
 import { OrganisationSettings } from '../../component/settings/OrganisationSettings';
 import { SignOnSection } from '../../component/settings/SignOnSection';
 import { useEditSettings, useSettings } from '../../hooks/useOrganisation';
@@ -49,7 +49,7 @@ export default function SettingsPage() {
             <ActionCard
               icon="business-outline"
               title={settings.name}
-              caption={`Time zone: ${settings.timezone}`}
+              caption={`Time zone: ${zoneName(settings.timezone)}`}
               action={{
                 label: 'Edit',
                 spoken: 'Edit name and time zone',

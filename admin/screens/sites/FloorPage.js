@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ChipGroup } from '../../../component/common/Chip';
 import { Row } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
-import { UnsavedGuard } from '../../../component/common/UnsavedGuard';
+import { LeaveGuard } from '../../component/common/LeaveGuard';
+import { Missing, isMissing } from '../../component/common/Missing';
 import { Page } from '../../component/common/Page';
 import { BlockList } from '../../component/floors/BlockList';
 import { FloorActions } from '../../component/floors/FloorActions';
@@ -40,7 +41,7 @@ function Floor({ floor, readAt, view, onView }) {
           <SpacePanel floor={floor} selection={selection} />
         </View>
       </Row>
-      <UnsavedGuard unsaved={selection.unsaved} />
+      <LeaveGuard unsaved={selection.unsaved} />
     </Page>
   );
 }
@@ -48,7 +49,7 @@ function Floor({ floor, readAt, view, onView }) {
 export default function FloorPage({ navigation, route: { params } }) {
   const query = useFloor(params.id);
   const view = Object.hasOwn(VIEWS, params.view) ? params.view : 'map';
-  if (query.data)
+  if (query.data && !isMissing(query))
     return (
       <Floor
         floor={query.data}
@@ -59,12 +60,12 @@ export default function FloorPage({ navigation, route: { params } }) {
     );
   return (
     <Page eyebrow="Sites and floors" title="Floor" parent={{ to: 'Sites', label: 'sites' }}>
-      <Loaded query={query} />
+      {isMissing(query) ? <Missing thing="floor" /> : <Loaded query={query} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   view: { flexGrow: 1000, flexShrink: 1, flexBasis: 420 },
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 340, _web: { position: 'sticky', top: 14 } },
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 320, _web: { position: 'sticky', top: 14 } },
 });

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { Button } from '../../../component/common/Button';
 import { Stack } from '../../../component/common/Layout';
-import { Loaded, Placeholder } from '../../../component/common/Placeholder';
+import { Loaded } from '../../../component/common/Placeholder';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { Columns } from '../../component/common/Columns';
+import { Missing } from '../../component/common/Missing';
 import { Page } from '../../component/common/Page';
 import { ClosedDays } from '../../component/sites/ClosedDays';
 import { GateKeys } from '../../component/sites/GateKeys';
 import { SiteDialog } from '../../component/sites/SiteDialog';
 import { SiteFacts } from '../../component/sites/SiteFacts';
 import { SiteFloors } from '../../component/sites/SiteFloors';
-import { deleteQuestion } from '../../component/workplace/EditOrDelete';
+import { deleteQuestion } from '../../component/common/EditOrDelete';
 import { useDeleteSite, useSites } from '../../hooks/useSites';
 
 const WARNING = 'Its floors, spaces and gate keys go with it. Past plans and bookings are kept.';
@@ -61,15 +62,7 @@ export default function SitePage({ navigation, route }) {
           </Stack>
         </Columns>
       ) : (
-        <Loaded query={query.isFetching ? {} : query}>
-          {() => (
-            <Placeholder
-              icon="business-outline"
-              title="We couldn't find that site"
-              message="It may have been deleted."
-            />
-          )}
-        </Loaded>
+        <Loaded query={query.isFetching ? {} : query}>{() => <Missing thing="site" />}</Loaded>
       )}
       {editing && site && <SiteDialog site={site} onClose={() => setEditing(false)} />}
     </Page>

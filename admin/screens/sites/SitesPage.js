@@ -23,7 +23,7 @@ function OpenToday({ site }) {
 const COLUMNS = [
   {
     title: 'Site',
-    flex: 2.2,
+    flex: 2.5,
     cell: ({ id, name }) => (
       <>
         <IconTile name="business-outline" size={38} />
@@ -34,7 +34,7 @@ const COLUMNS = [
   { title: 'Time zone', flex: 1.5, cell: ({ timezone }) => zoneName(timezone) },
   { title: 'Capacity', width: 100, cell: ({ capacity }) => capacity },
   { title: 'Floors', width: 84, cell: ({ floors }) => floors.length },
-  { title: 'Bookable', flex: 3.2, cell: ({ floors }) => bookableOn(floors) },
+  { title: 'Bookable', flex: 2.5, cell: ({ floors }) => bookableOn(floors) },
   { title: 'Today', width: 90, cell: (site) => <OpenToday site={site} /> },
 ];
 

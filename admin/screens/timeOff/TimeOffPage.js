@@ -29,7 +29,7 @@ const columnsFor = (onReject) => [
   {
     title: 'Dates',
     sort: 'when',
-    flex: 2.4,
+    flex: 1.7,
     cell: (request) => <TwoLines title={timeOffDates(request)} caption={timeOffLength(request)} />,
   },
   { title: 'Type', width: 120, cell: ({ type }) => <Tag {...TIME_OFF_TYPE[type]} /> },

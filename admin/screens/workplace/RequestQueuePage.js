@@ -42,13 +42,13 @@ export default function RequestQueuePage() {
     {
       title: 'From',
       sort: 'person',
-      flex: 1.8,
+      flex: 2.1,
       cell: ({ person }) => (
         <TwoLines leading={<Avatar person={person} size={36} />} title={person.name} />
       ),
     },
     { title: 'Service', sort: 'service', flex: 1.4, cell: serviceCell },
-    { title: 'Request', flex: 3.5, cell: gistOf },
+    { title: 'Request', flex: 3.2, cell: gistOf },
     {
       title: 'Actions',
       untitled: true,

@@ -5,7 +5,7 @@ import { Tag } from '../../../component/common/Tag';
 import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
 import { Page } from '../../component/common/Page';
-import { EditOrDelete } from '../../component/workplace/EditOrDelete';
+import { EditOrDelete } from '../../component/common/EditOrDelete';
 import { ResourceDialog } from '../../component/workplace/ResourceDialog';
 import { useDeleteResource, useResourceTable } from '../../hooks/useWorkplace';
 
@@ -18,7 +18,7 @@ export default function ResourcesPage() {
       title: 'Title',
       sort: 'title',
       flex: 2,
-      cell: ({ title }) => <AppText variant="label">{title}</AppText>,
+      cell: ({ title }) => <AppText variant="control">{title}</AppText>,
     },
     {
       title: 'Category',
@@ -46,7 +46,7 @@ export default function ResourcesPage() {
     <Page
       eyebrow={useAccount().organisation.name}
       title="Resources"
-      actions={<Button compact label="Add a resource" icon="add" onPress={() => setEditing({})} />}
+      actions={<Button compact label="Add resource" icon="add" onPress={() => setEditing({})} />}
     >
       <DataTable
         table={table}

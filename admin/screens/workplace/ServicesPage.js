@@ -9,7 +9,7 @@ import { DataTable } from '../../component/common/DataTable';
 import { Page } from '../../component/common/Page';
 import { PageLink } from '../../component/common/PageLink';
 import { TwoLines } from '../../component/common/TwoLines';
-import { EditOrDelete } from '../../component/workplace/EditOrDelete';
+import { EditOrDelete } from '../../component/common/EditOrDelete';
 import { ServiceDialog } from '../../component/workplace/ServiceDialog';
 import { SERVICE_TABS } from '../../component/workplace/serviceTabs';
 import { useDeleteService, useServiceTable } from '../../hooks/useWorkplace';
@@ -52,7 +52,6 @@ const COLUMNS = [
 export default function ServicesPage() {
   const [editing, setEditing] = useState(null);
   const remove = useDeleteService();
-  const add = { label: 'Add a service', icon: 'add', onPress: () => setEditing({}) };
   const actions = (service) => (
     <EditOrDelete
       name={service.name}
@@ -67,7 +66,7 @@ export default function ServicesPage() {
       eyebrow={useAccount().organisation.name}
       title="Services"
       tabs={SERVICE_TABS}
-      actions={<Button compact {...add} />}
+      actions={<Button label="Add service" icon="add" compact onPress={() => setEditing({})} />}
     >
       <DataTable
         table={useServiceTable()}
