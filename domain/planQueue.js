@@ -8,6 +8,15 @@ const isRefusal = ({ status, code }) =>
 
 export const isWaiting = (entry) => !entry.refusal;
 
+const SUPERSEDED = { code: 'superseded', message: 'A newer change to this day was kept.' };
+
+// The server answers an outdated edit with the newer plan. If that says the same, nothing was lost.
+function lostTo(plan, edit) {
+  const gist = ({ status, siteId, start, end, note }) =>
+    [status, status === 'office' && siteId, start, end, note].join();
+  return new Date(plan.updatedAt) > new Date(edit.updatedAt) && gist(plan) !== gist(edit);
+}
+
 function parse(stored) {
   try {
     const { format, entries } = JSON.parse(stored);
@@ -62,7 +71,7 @@ export function createPlanQueue({ storage, userId, send }) {
 
   async function deliver({ id, edit }) {
     const outcome = await send(edit).then(
-      (plan) => ({ plan }),
+      (plan) => (lostTo(plan, edit) ? { error: SUPERSEDED } : { plan }),
       (error) => (isRefusal(error) ? { error } : Promise.reject(error)),
     );
     if (!isOpen) return;

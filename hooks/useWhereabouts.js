@@ -31,7 +31,5 @@ export function useWhereabouts() {
       .map((day) => `${weekdayOn(day.date).name}: ${placeOn(day)}`)
       .join('. ') || 'No plans yet';
 
-  const spokenWeek = (person) => `${nameOf(person)}. ${spokenDays(person.days)}`;
-
-  return { nameOf, placeOn, headline, spokenDays, spokenWeek };
+  return { nameOf, placeOn, headline, spokenDays };
 }

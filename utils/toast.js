@@ -1,7 +1,11 @@
 import Toast from 'react-native-toast-message';
+import { announce } from './announce';
 
-export const showDone = (message) =>
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 });
+function show(type, message, visibilityTime) {
+  Toast.show({ type, text1: message, visibilityTime });
+  announce(message);
+}
 
-export const showFailure = (error) =>
-  Toast.show({ type: 'error', text1: error.message, visibilityTime: 5000 });
+export const showDone = (message) => show('success', message, 2500);
+
+export const showFailure = (error) => show('error', error.message, 5000);

@@ -23,7 +23,7 @@ export function WelcomeFrame({ title, message, children }) {
             >
               Hereabouts
             </AppText>
-            <AppText variant="lead" color="onHeroSoft">
+            <AppText variant="lead" color="onHeroSoft" maxFontSizeMultiplier={1.2}>
               Plan your week, find your people and get a desk near them.
             </AppText>
           </Stack>

@@ -15,6 +15,7 @@ import { Row } from '../common/Layout';
 import { Loaded } from '../common/Placeholder';
 import { SearchBox } from '../common/SearchBox';
 import { Sheet } from '../common/Sheet';
+import { Shorthand } from '../common/Shorthand';
 import { Touchable } from '../common/Touchable';
 
 const OFFERED = 5;
@@ -24,12 +25,16 @@ function Candidate({ person, date, disabled, onPress }) {
   const day = person.days.find((other) => other.date === date);
   const where = sites.find(({ id }) => id === day.siteId)?.name ?? PLAN_STATUS[day.status].label;
   return (
-    <Touchable label={`Add ${person.name}`} disabled={disabled} onPress={onPress}>
+    <Touchable disabled={disabled} onPress={onPress}>
       <InfoRow
         leading={<Avatar person={person} />}
         title={person.name}
         caption={dotted(person.teamName, day.confirmed !== false && where)}
-        trailing={<Icon name="add-circle-outline" size={24} color="action" />}
+        trailing={
+          <Shorthand spoken="Add">
+            <Icon name="add-circle-outline" size={24} color="action" />
+          </Shorthand>
+        }
       />
     </Touchable>
   );

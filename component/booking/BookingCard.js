@@ -29,6 +29,7 @@ export function BookingCard({ booking }) {
   const now = useNow();
   const phase = phaseOf(booking, now);
   const mayBeLate = useAccount().user.id === booking.ownerId && offersRunningLate(booking, now);
+  const hasActions = phase === 'due' || mayBeLate;
   const state = BOOKING_STATE[booking.state];
   const when = dotted(
     capitalise(relativeDate(booking.date, useTodayDate())),
@@ -40,10 +41,10 @@ export function BookingCard({ booking }) {
   return (
     <Card
       edge={state.tone}
-      label={`${spaceTitle(space)}, ${when}, ${state.label}`}
+      stacks
       onPress={() => navigation.navigate('Booking', { id: booking.id })}
       action={
-        (phase === 'due' || mayBeLate) && (
+        hasActions && (
           <Stack gap={2}>
             {phase === 'due' && <CheckInButton booking={booking} compact />}
             {mayBeLate && <RunningLateLink booking={booking} />}
@@ -52,9 +53,9 @@ export function BookingCard({ booking }) {
       }
     >
       <Stack gap={3}>
-        <Row wrap gap={6} justify="space-between">
+        <Row wrap gap={6} justify={hasActions ? 'flex-start' : 'space-between'}>
           <AppText variant="strong">{spaceTitle(space)}</AppText>
-          {phase !== 'due' && <Tag {...state} />}
+          <Tag {...state} />
         </Row>
         <AppText variant="caption" color="textSoft">
           {when}

@@ -13,12 +13,11 @@ import { AttendeeSheet } from './AttendeeSheet';
 
 function BlockLink({ booking: { block, blockBookingId } }) {
   const navigation = useNavigation();
-  const title = `Part of ${block.name}`;
   return (
-    <Card label={title} onPress={() => navigation.navigate('Booking', { id: blockBookingId })}>
+    <Card onPress={() => navigation.navigate('Booking', { id: blockBookingId })}>
       <InfoRow
         icon={SPACE_TYPE.team_block.icon}
-        title={title}
+        title={`Part of ${block.name}`}
         caption={`Booked for the team by ${block.leadName}`}
         chevron
       />

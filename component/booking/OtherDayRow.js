@@ -1,4 +1,4 @@
-import { dotted, featureLabel, listed, longDate, spaceTitle } from '@hereabouts/domain/wording';
+import { dotted, featureLabel, listed, spaceTitle } from '@hereabouts/domain/wording';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -22,7 +22,7 @@ export function OtherDayRow({ day, booking, chosen, disabled, onToggle }) {
   const { date, space, lacks, obstacle } = day;
   if (obstacle) {
     return (
-      <Row accessible aria-label={`${longDate(date)}, ${obstacle.message}`} style={styles.row}>
+      <Row style={styles.row}>
         <DateBadge date={date} />
         <Stack fill>
           <AppText color="textMuted">{obstacle.message}</AppText>
@@ -44,7 +44,7 @@ export function OtherDayRow({ day, booking, chosen, disabled, onToggle }) {
     <Touchable
       role="checkbox"
       aria-checked={chosen}
-      label={[longDate(date), spaceTitle(space), tag.label, caption].filter(Boolean).join(', ')}
+
       disabled={disabled}
       onPress={onToggle}
     >

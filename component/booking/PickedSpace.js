@@ -1,11 +1,11 @@
 import { dotted, spaceTitle } from '@hereabouts/domain/wording';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Stack } from '../common/Layout';
 import { UnavailableTag, sizeOf, tagsOf } from './SpaceCard';
+import { ViewBookingButton } from './ViewBookingButton';
 
 const HINT = { title: 'Pick a space', caption: 'Tap a marker to see it and book it.' };
 const NONE_FREE = {
@@ -23,26 +23,15 @@ const describe = (space) => ({
 });
 
 function Action({ space, onPick }) {
-  const navigation = useNavigation();
-  const title = spaceTitle(space);
-  if (space.ownBookingId) {
-    return (
-      <Button
-        compact
-        kind="soft"
-        label="View"
-        spoken={`View your booking of ${title}`}
-        onPress={() => navigation.navigate('Booking', { id: space.ownBookingId })}
-      />
-    );
-  }
+  if (space.ownBookingId)
+    return <ViewBookingButton id={space.ownBookingId} space={space} kind="soft" />;
   if (!space.available) return <UnavailableTag space={space} />;
   return (
     <Button
       compact
       label="Book"
       needsConnection
-      spoken={`Book ${title}`}
+      spoken={`Book ${spaceTitle(space)}`}
       onPress={() => onPick(space)}
     />
   );

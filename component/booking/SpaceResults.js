@@ -30,7 +30,12 @@ export function SpaceResults({ search, wanted, header, empty, onPick }) {
     <ListBody
       query={search}
       items={rows}
-      header={allTaken ? <AllTaken results={data} wanted={wanted} /> : header}
+      header={
+        <>
+          {header}
+          {allTaken && <AllTaken results={data} wanted={wanted} />}
+        </>
+      }
       empty={empty}
       getItemType={(row) => (row.heading ? 'heading' : 'space')}
       renderItem={(row) =>

@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { isLargeText } from '../../styles/largeText';
+import { announce } from '../../utils/announce';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row, Stack } from './Layout';
@@ -12,6 +15,9 @@ export function Callout({
   icon = ICONS[tone] ?? 'information-circle',
   action,
 }) {
+  useEffect(() => {
+    if (message && tone === 'danger') announce(message);
+  }, [message, tone]);
   if (!message) return null;
   return (
     <Row
@@ -26,13 +32,15 @@ export function Callout({
           {message}
         </AppText>
       </Stack>
-      {action}
+      {action && <Stack style={styles.action}>{action}</Stack>}
     </Row>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
+  action: { width: isLargeText(runtime) ? '100%' : 'auto', marginVertical: -6 },
   callout: (tone) => ({
+    flexWrap: isLargeText(runtime) ? 'wrap' : 'nowrap',
     padding: 12,
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors[`${tone}Soft`],

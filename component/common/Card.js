@@ -1,11 +1,15 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { isLargeText } from '../../styles/largeText';
 import { Touchable } from './Touchable';
 
 const EDGE_COLORS = { neutral: 'borderStrong', warning: 'gold' };
 
-/** `edge` is a tone. `action`, a button, sits beside the part that `onPress` makes tappable. */
-export function Card({ edge, label, onPress, action, gap = 10, children }) {
+/**
+ * `edge` is a tone. `action`, a button, sits beside the part that `onPress` makes tappable, or with
+ * `stacks` below it when the text is large.
+ */
+export function Card({ edge, label, onPress, action, stacks, gap = 10, children }) {
   return (
     <View style={[styles.card, edge && styles.edge(EDGE_COLORS[edge] ?? edge)]}>
       {onPress ? (
@@ -15,14 +19,15 @@ export function Card({ edge, label, onPress, action, gap = 10, children }) {
       ) : (
         <View style={styles.body(gap)}>{children}</View>
       )}
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={styles.action(stacks)}>{action}</View>}
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: isLargeText(runtime) ? 'wrap' : 'nowrap',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: theme.colors.border,
@@ -32,5 +37,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   edge: (color) => ({ borderLeftWidth: 3, borderLeftColor: theme.colors[color] }),
   body: (gap) => ({ flex: 1, gap, paddingVertical: 13, paddingHorizontal: 15 }),
-  action: { paddingRight: 13 },
+  action: (stacks) => ({
+    paddingRight: 13,
+    ...(stacks && isLargeText(runtime) && { width: '100%', paddingLeft: 13, paddingBottom: 13 }),
+  }),
 }));

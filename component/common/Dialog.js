@@ -1,8 +1,25 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Modal, Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Scrim } from './Scrim';
+
+const openDialogs = [];
+
+/** Whether another dialog has opened over this one. */
+function useCovered() {
+  const [covered, setCovered] = useState(false);
+  useEffect(() => {
+    openDialogs.at(-1)?.(true);
+    openDialogs.push(setCovered);
+    return () => {
+      openDialogs.splice(openDialogs.indexOf(setCovered), 1);
+      openDialogs.at(-1)?.(false);
+    };
+  }, []);
+  return covered;
+}
 
 /** `footer` stays in view while the rest scrolls. */
 export function Dialog({ title, width = 380, footer, onClose, children }) {
@@ -10,13 +27,15 @@ export function Dialog({ title, width = 380, footer, onClose, children }) {
     <Modal
       transparent
       statusBarTranslucent
-      animationType="fade"
+      // iOS drops a dialog that opens while the last one is still fading out.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
+      aria-hidden={useCovered()}
       onRequestClose={onClose}
     >
       <View style={styles.centre}>
         <Scrim onPress={onClose} />
-        <View style={styles.dialog(width)}>
+        <View tabIndex={-1} style={styles.dialog(width)}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <Stack style={styles.content}>
               <AppText variant="subtitle" role="heading">
@@ -40,6 +59,7 @@ const styles = StyleSheet.create((theme) => ({
     maxHeight: '88%',
     borderRadius: theme.radius.hero,
     backgroundColor: theme.colors.surface,
+    _web: { outline: 'none' },
   }),
   content: { padding: 20 },
   footer: {

@@ -9,7 +9,7 @@ export function HeroHeading({ eyebrow, title, caption, icon }) {
         <AppText variant="eyebrow" color="onHeroSoft">
           {eyebrow}
         </AppText>
-        <AppText variant="headline" color="onHero">
+        <AppText variant="headline" color="onHero" maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
         <AppText color="onHeroSoft">{caption}</AppText>

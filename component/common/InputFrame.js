@@ -16,13 +16,15 @@ export function InputFrame({ focused, invalid, children }) {
 export function PickedValue({ label, text, trailing, icon, invalid }) {
   return (
     <InputFrame invalid={invalid}>
-      <Stack fill gap={1} style={styles.lines}>
-        <AppText variant="eyebrow" color="textMuted">
-          {label}
-        </AppText>
-        <AppText variant="control">{text}</AppText>
-      </Stack>
-      {trailing}
+      <Row fill wrap gap={6} justify="space-between" style={styles.lines}>
+        <Stack gap={1} style={styles.words}>
+          <AppText variant="eyebrow" color="textMuted">
+            {label}
+          </AppText>
+          <AppText variant="control">{text}</AppText>
+        </Stack>
+        {trailing}
+      </Row>
       <Icon name={icon} size={18} color="textMuted" />
     </InputFrame>
   );
@@ -37,4 +39,5 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.background,
   }),
   lines: { paddingVertical: 9 },
+  words: { maxWidth: '100%' },
 }));

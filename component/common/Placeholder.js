@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles';
+import { useOffline } from '../../hooks/useOffline';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile, Spinner } from './Icon';
@@ -22,20 +23,23 @@ export function Placeholder({ icon, tone, title, message, action }) {
   );
 }
 
+function NotLoaded({ query }) {
+  const offline = useOffline();
+  return (
+    <Placeholder
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={offline ? 'neutral' : 'danger'}
+      title={offline ? 'This needs a connection' : "That didn't load"}
+      message={query.error.message}
+      action={{ label: 'Try again', icon: 'refresh', onPress: query.refetch }}
+    />
+  );
+}
+
 /** Calls `children` with a query's data, and until there is any shows a spinner or the error. */
 export function Loaded({ query, children }) {
   if (query.data !== undefined) return children(query.data);
-  if (query.error && !query.isFetching) {
-    return (
-      <Placeholder
-        icon="cloud-offline-outline"
-        tone="danger"
-        title="That didn't load"
-        message={query.error.message}
-        action={{ label: 'Try again', icon: 'refresh', onPress: query.refetch }}
-      />
-    );
-  }
+  if (query.error && !query.isFetching) return <NotLoaded query={query} />;
   return (
     <Stack style={styles.placeholder}>
       <Spinner size="large" />

@@ -6,7 +6,7 @@ import { Row, Stack } from './Layout';
 /** `link` holds the props of a small button beside the title. */
 export function SectionTitle({ title, link }) {
   return (
-    <Row justify="space-between" style={styles.title}>
+    <Row wrap gap={0} justify="space-between" style={styles.title}>
       <AppText variant="section" role="heading" aria-level={2} style={styles.words}>
         {title}
       </AppText>
@@ -26,5 +26,5 @@ export function Section({ children, ...title }) {
 
 const styles = StyleSheet.create((theme) => ({
   title: { minHeight: theme.target, marginTop: -4, marginBottom: -10, paddingHorizontal: 4 },
-  words: { paddingVertical: 10 },
+  words: { paddingVertical: 10, paddingRight: 12 },
 }));

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
 import { PickedValue } from './InputFrame';
-import { Stack } from './Layout';
+import { Row, Stack } from './Layout';
 import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
@@ -49,10 +49,10 @@ export function Select({ label, options, value, onChange, invalid }) {
                   name={option === current ? 'radio-button-on' : 'radio-button-off'}
                   color="action"
                 />
-                <Stack fill>
+                <Row fill wrap gap={6} justify="space-between">
                   <AppText variant="control">{option.label}</AppText>
-                </Stack>
-                {option.tag && <Tag {...option.tag} />}
+                  {option.tag && <Tag {...option.tag} />}
+                </Row>
               </Touchable>
             ))}
           </Stack>
@@ -63,5 +63,11 @@ export function Select({ label, options, value, onChange, invalid }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 50 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 50,
+    paddingVertical: 8,
+  },
 });

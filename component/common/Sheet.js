@@ -1,12 +1,13 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { useConfirm } from '../../context/ConfirmContext';
+import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
 import { IconButton } from './Button';
-import { Heading } from './Screen';
+import { CoverContext, Heading } from './Screen';
 import { Scrim } from './Scrim';
 
 export const InSheetContext = createContext(false);
@@ -28,6 +29,7 @@ export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
   const sheet = useRef(null);
   const mounted = useRef(false);
   const confirm = useConfirm();
+  const cover = useContext(CoverContext);
 
   const requestClose = useCallback(async () => {
     if (!unsaved || (await confirm(DISCARD_QUESTION))) sheet.current?.dismiss();
@@ -36,18 +38,16 @@ export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
   useEffect(() => {
     const opened = sheet.current;
     mounted.current = true;
+    cover(true);
     opened.present();
     return () => {
       mounted.current = false;
+      cover(false);
       opened.dismiss();
     };
-  }, []);
+  }, [cover]);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => Boolean(requestClose()));
-    return () => back.remove();
-  }, [requestClose]);
+  const panel = useModalKeys(requestClose);
 
   const Backdrop = useCallback(() => <Scrim onPress={requestClose} />, [requestClose]);
 
@@ -70,7 +70,14 @@ export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <InSheetContext value={true}>
-          <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+          <View
+            ref={panel}
+            tabIndex={-1}
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={styles.content}
+          >
             <Heading
               eyebrow={eyebrow}
               title={title}
@@ -105,5 +112,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
     gap: 12,
     paddingHorizontal: theme.gutter + 4,
     paddingBottom: runtime.insets.bottom + 20,
+    // It takes the focus only to be announced.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

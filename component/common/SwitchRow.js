@@ -18,7 +18,7 @@ export function SwitchRow({ label, caption, icon, tone, value, disabled, onChang
         <InfoRow icon={icon} tone={tone} title={label} caption={caption} />
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={Boolean(value)}
         disabled={disabled}
         onValueChange={onChange}

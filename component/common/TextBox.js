@@ -18,6 +18,7 @@ export function TextBox({ label, icon, value, onChange, invalid, trailing, focus
       <Input
         ref={focusTarget}
         aria-label={label}
+        maxFontSizeMultiplier={2}
         value={value ?? ''}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

@@ -1,7 +1,6 @@
 import { PASS_LIFE_MS, PASS_RENEWAL_MS } from '@hereabouts/domain/schemas/entry';
 import { View, useWindowDimensions } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { useBrightScreen } from '../../hooks/useBrightScreen';
 import { useNow } from '../../hooks/useNow';
 import { useOffline } from '../../hooks/useOffline';
@@ -10,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon, Spinner } from '../common/Icon';
 import { Stack } from '../common/Layout';
+import { QrCode } from '../common/QrCode';
 
 const MAX_SIDE = 318;
 // The screen's gutters and the hero's padding.
@@ -73,7 +73,6 @@ function NoCode({ query, side }) {
 
 /** The live code for an office plan. An expired one is never drawn. */
 export function PassCode({ plan }) {
-  const { colors } = useUnistyles().theme;
   const side = Math.min(useWindowDimensions().width - SURROUND, MAX_SIDE);
   const query = usePass(plan);
   const lifeLeft = new Date(query.data?.expiresAt ?? 0) - useNow(500);
@@ -84,12 +83,7 @@ export function PassCode({ plan }) {
   return (
     <>
       <View accessible role="img" aria-label="Entry pass code" style={styles.paper(side)}>
-        <QRCode
-          value={query.data.token}
-          size={side * 0.82}
-          color={colors.ink}
-          backgroundColor={colors.paper}
-        />
+        <QrCode value={query.data.token} size={side * 0.82} />
       </View>
       <Countdown lifeLeft={lifeLeft} renewalFailed={query.isError} />
     </>

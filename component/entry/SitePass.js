@@ -26,7 +26,7 @@ export function SitePass({ plan }) {
         <Row gap={10}>
           <Avatar person={user} size={48} />
           <Stack fill gap={1}>
-            <AppText variant="section" color="onHero">
+            <AppText variant="section" color="onHero" numberOfLines={2}>
               {user.name}
             </AppText>
             <AppText color="onHeroSoft">{dotted(name, shortDate(plan.date))}</AppText>

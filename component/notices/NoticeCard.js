@@ -1,5 +1,5 @@
 import { HOUR, MINUTE, addDays, dateIn, timeIn } from '@hereabouts/domain/time';
-import { dateAndTime, dotted } from '@hereabouts/domain/wording';
+import { dateAndTime } from '@hereabouts/domain/wording';
 import { noticeLook } from '../../constants/notices';
 import { useRunningLate } from '../../hooks/useBookings';
 import { AppText } from '../common/AppText';
@@ -41,7 +41,7 @@ export function NoticeCard({ notice, now, timezone, onPress }) {
     <Stack gap={6}>
       <Card
         edge={readAt ? 'border' : 'action'}
-        label={dotted(!readAt && 'New', title, body, age)}
+
         onPress={onPress}
       >
         <Row align="flex-start">

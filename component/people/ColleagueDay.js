@@ -18,6 +18,7 @@ export function ColleagueDay({ day, ownPlan, today, onJoin }) {
   const together = canMeet && ownPlan.siteId === day.siteId;
   return (
     <Card
+      stacks
       edge={look.tone}
       action={
         canMeet &&

@@ -27,14 +27,13 @@ function reasonsFor({ inOffice, leadIsIn, off, away, desksShort, obstacle }) {
 export function TeamDayCard({ day, isFirst, onPress }) {
   const { block, obstacle } = day;
   const isBest = isFirst && !obstacle;
-  const title = longDate(day.date);
   const caption =
     obstacle?.message ?? dotted(block.name, `${counted(block.capacity, 'desk')} free`);
   const reasons = reasonsFor(day);
   return (
     <Card
       edge={isBest ? 'action' : undefined}
-      label={[title, caption, ...reasons.map(({ label }) => label)].join(', ')}
+
       onPress={!obstacle && onPress}
     >
       {isBest && (
@@ -42,7 +41,7 @@ export function TeamDayCard({ day, isFirst, onPress }) {
           Best day
         </AppText>
       )}
-      <InfoRow title={title} caption={caption} chevron={!obstacle} />
+      <InfoRow title={longDate(day.date)} caption={caption} chevron={!obstacle} />
       <Row wrap gap={6}>
         <FacePile people={day.inOffice} most={3} size={28} />
         {reasons.map((reason) => (

@@ -7,7 +7,7 @@ export function TeamDayLink() {
   const navigation = useNavigation();
   if (useTeamDaySites().length === 0) return null;
   return (
-    <Card label="Plan a team day" onPress={() => navigation.navigate('TeamDay')}>
+    <Card onPress={() => navigation.navigate('TeamDay')}>
       <InfoRow
         icon="sparkles"
         tone="accent"

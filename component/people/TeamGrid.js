@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native-unistyles';
 import { PLAN_STATUS } from '../../constants/planStatus';
 import { useHeadCounts } from '../../hooks/usePeople';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
@@ -12,6 +11,7 @@ import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { Loaded } from '../common/Placeholder';
 import { ScrollBody } from '../common/ScreenBody';
+import { Shorthand } from '../common/Shorthand';
 import { Touchable } from '../common/Touchable';
 import { WaitingApprovals } from '../timeOff/WaitingApprovals';
 import { TeamDayLink } from './TeamDayLink';
@@ -98,7 +98,6 @@ function Member({ person, week }) {
   const zone = person.days.find(({ date }) => date === week.today)?.zone;
   return (
     <Touchable
-      label={useWhereabouts().spokenWeek(person)}
       onPress={() => navigation.navigate('Colleague', { id: person.id, date: week.from })}
       style={styles.member}
     >
@@ -107,7 +106,9 @@ function Member({ person, week }) {
           <>
             <Avatar person={person} size={30} />
             <Stack fill gap={0}>
-              <GridText>{firstName(person.name)}</GridText>
+              <Shorthand spoken={person.name}>
+                <GridText>{firstName(person.name)}</GridText>
+              </Shorthand>
               {Boolean(zone) && (
                 <GridText variant="caption" color="textMuted">
                   {zone}

@@ -1,19 +1,19 @@
-import { dayOfMonth, shortWeekday } from '@hereabouts/domain/wording';
+import { dayOfMonth, longDate, shortWeekday } from '@hereabouts/domain/wording';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
-import { Stack } from '../common/Layout';
+import { Shorthand } from '../common/Shorthand';
 
 export function DateBadge({ date, isToday }) {
   return (
-    <Stack gap={1} align="center" style={styles.badge}>
+    <Shorthand spoken={`${longDate(date)}:`} style={styles.badge}>
       <AppText variant="eyebrow" color={isToday ? 'action' : 'textMuted'}>
         {shortWeekday(date)}
       </AppText>
       <AppText variant="subtitle" color={isToday ? 'action' : 'text'}>
         {dayOfMonth(date)}
       </AppText>
-    </Stack>
+    </Shorthand>
   );
 }
 
-const styles = StyleSheet.create({ badge: { minWidth: 36 } });
+const styles = StyleSheet.create({ badge: { minWidth: 36, gap: 1, alignItems: 'center' } });

@@ -1,7 +1,7 @@
 import { closedLine } from '@hereabouts/domain/closures';
 import { likelySite } from '@hereabouts/domain/planRules';
 import { workingHours } from '@hereabouts/domain/timeOffRules';
-import { counted, dotted, hoursSpan, longDate, weekdayName } from '@hereabouts/domain/wording';
+import { counted, dotted, hoursSpan, weekdayName } from '@hereabouts/domain/wording';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { timeOffLine } from '../../constants/timeOff';
@@ -11,6 +11,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
+import { Shorthand } from '../common/Shorthand';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { FacePile } from '../people/FacePile';
@@ -49,18 +50,12 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
   if (closed) lines.push(closed);
   if (lines.length === 0) lines.push('Not working');
   const delivery = deliveryOf(plan);
-  const spoken = [
-    status,
-    ...lines,
-    delivery?.label,
-    faces.length > 0 && `${counted(faces.length, 'favourite')} in`,
-  ];
   const weekday = weekdayName(plan.date);
 
   return (
     <Card
       edge={look.tone}
-      label={`${longDate(plan.date)}: ${spoken.filter(Boolean).join(', ')}`}
+
       onPress={onPress}
       action={
         <Stack gap={0} style={styles.links}>
@@ -88,7 +83,11 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
         <Stack fill gap={4}>
           <Row wrap gap={4} justify="space-between">
             <Tag {...look} label={status} />
-            <FacePile people={faces} most={2} size={26} />
+            {faces.length > 0 && (
+              <Shorthand spoken={`${counted(faces.length, 'favourite')} in`}>
+                <FacePile people={faces} most={2} size={26} />
+              </Shorthand>
+            )}
           </Row>
           {lines.map((line) => (
             <AppText key={line} variant="caption" color="textSoft">

@@ -15,7 +15,7 @@ export function SettingSheet({ title, schema, values, change, onClose, children 
     <Sheet eyebrow="Settings" title={title} unsaved={formState.isDirty} onClose={onClose}>
       {children(control)}
       <Callout message={change.error?.message} />
-      <Button label="Save" busy={change.isPending} onPress={save} />
+      <Button label="Save" needsConnection busy={change.isPending} onPress={save} />
     </Sheet>
   );
 }

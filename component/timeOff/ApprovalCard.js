@@ -33,6 +33,7 @@ export function ApprovalCard({ request, today, onReject }) {
         <Row gap={8}>
           <Button
             label="Reject"
+            needsConnection
             spoken={`Reject ${person.name}, ${dates}`}
             kind="quiet"
             compact
@@ -42,6 +43,7 @@ export function ApprovalCard({ request, today, onReject }) {
           />
           <Button
             label="Approve"
+            needsConnection
             spoken={`Approve ${person.name}, ${dates}`}
             compact
             fill

@@ -36,6 +36,7 @@ export function RejectionSheet({ request, onClose }) {
       <Callout message={reject.error?.message} />
       <Button
         label="Reject request"
+        needsConnection
         kind="danger"
         busy={reject.isPending}
         onPress={handleSubmit(({ reason }) =>

@@ -45,6 +45,7 @@ export function TimeOffCard({ request, leadName, today }) {
           isStanding(request) && (
             <Button
               label="Cancel"
+              needsConnection
               spoken={`Cancel ${dates}`}
               kind="link"
               compact

@@ -91,6 +91,7 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
       <Callout message={send.error?.message} />
       <Button
         label="Save time off"
+        needsConnection
         busy={send.isPending}
         onPress={handleSubmit((fields) =>
           send.mutate(fields, { onSuccess: (saved) => saved && onSaved(saved) }),

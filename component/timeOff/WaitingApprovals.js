@@ -11,7 +11,7 @@ export function WaitingApprovals() {
   if (waiting === 0) return null;
   const title = `${counted(waiting, 'request')} for time off`;
   return (
-    <Card edge="warning" label={title} onPress={() => navigation.navigate('Approvals')}>
+    <Card edge="warning" onPress={() => navigation.navigate('Approvals')}>
       <InfoRow
         icon="hourglass-outline"
         tone="warning"

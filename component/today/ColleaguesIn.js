@@ -1,24 +1,27 @@
-import { dotted, firstName } from '@hereabouts/domain/wording';
+import { likelySite } from '@hereabouts/domain/planRules';
+import { firstName } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { useSite } from '../../hooks/useAccount';
+import { useAccount, useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Section } from '../common/Section';
+import { Shorthand } from '../common/Shorthand';
+import { SideScroll } from '../common/SideScroll';
 import { Touchable } from '../common/Touchable';
 
 function Face({ colleague, ownSiteId, onPress }) {
   const site = useSite(colleague.siteId);
-  const elsewhere = ownSiteId && ownSiteId !== colleague.siteId;
-  const where = (!elsewhere && colleague.zone) || site?.name;
+  const where = colleague.siteId === ownSiteId ? colleague.zone || 'On site' : site?.name;
   return (
-    <Touchable onPress={onPress} label={dotted(colleague.name, where)} style={styles.face}>
+    <Touchable onPress={onPress} style={styles.face}>
       <Avatar person={colleague} size={54} />
-      <AppText variant="label" numberOfLines={1}>
-        {firstName(colleague.name)}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      <Shorthand spoken={colleague.name} style={styles.name}>
+        <AppText variant="label" numberOfLines={1}>
+          {firstName(colleague.name)}
+        </AppText>
+      </Shorthand>
+      <AppText variant="caption" color="textMuted" centred numberOfLines={2}>
         {where}
       </AppText>
     </Touchable>
@@ -27,6 +30,8 @@ function Face({ colleague, ownSiteId, onPress }) {
 
 export function ColleaguesIn({ today }) {
   const navigation = useNavigation();
+  const account = useAccount();
+  const ownSite = likelySite(account.sites, { ...account, plan: today.plan });
   if (today.colleagueCount === 0) return null;
   return (
     <Section
@@ -37,20 +42,26 @@ export function ColleaguesIn({ today }) {
         onPress: () => navigation.navigate('InToday'),
       }}
     >
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <SideScroll>
         {today.colleagues.map((colleague) => (
           <Face
             key={colleague.id}
             colleague={colleague}
-            ownSiteId={today.plan.siteId}
+            ownSiteId={ownSite.id}
             onPress={() => navigation.navigate('Colleague', { id: colleague.id })}
           />
         ))}
-      </ScrollView>
+      </SideScroll>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  face: { width: 72, gap: 1, alignItems: 'center', paddingHorizontal: 2 },
-});
+const styles = StyleSheet.create((_theme, runtime) => ({
+  face: {
+    width: 68 * Math.min(Math.max(runtime.fontScale, 1), 2),
+    gap: 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
+  },
+  name: { maxWidth: '100%' },
+}));

@@ -44,7 +44,10 @@ function PlanHero({ plan, onEdit }) {
   if (plan.status === 'office') {
     return (
       <Hero>
-        <Touchable label={`Change today: ${words.title}, ${words.caption}`} onPress={onEdit}>
+        <Touchable
+          label={`Change today: ${words.eyebrow}, ${words.title}, ${words.caption}`}
+          onPress={onEdit}
+        >
           <HeroHeading {...words} icon="create-outline" />
         </Touchable>
         <Row wrap gap={10}>
@@ -72,8 +75,10 @@ function PlanHero({ plan, onEdit }) {
           fill
           onPress={onEdit}
         />
-        <QuietLink label="Entry pass" onPress={openPass} />
-        {!plan.confirmed && <QuietLink label="Scan desk" onPress={openScan} />}
+        <Row wrap gap={0} justify="space-evenly" style={!plan.confirmed && styles.ownLine}>
+          <QuietLink label="Entry pass" onPress={openPass} />
+          {!plan.confirmed && <QuietLink label="Scan desk" onPress={openScan} />}
+        </Row>
       </Row>
     </Hero>
   );
@@ -87,6 +92,7 @@ export const StatusHero = (props) => (
 );
 
 const styles = StyleSheet.create((theme) => ({
+  ownLine: { width: '100%', marginTop: -4, marginBottom: -12 },
   quietLink: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import { dotted, hoursSpan } from '@hereabouts/domain/wording';
+import { hoursSpan } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { PLAN_STATUS } from '../../constants/planStatus';
@@ -10,6 +10,7 @@ import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { MenuCard } from '../common/MenuCard';
 import { Section } from '../common/Section';
+import { Shorthand } from '../common/Shorthand';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { UsualDaySheet } from './UsualDaySheet';
@@ -21,19 +22,23 @@ function DayRow({ name, short, day, onPress }) {
   const look = day ? PLAN_STATUS[day.status] : UNPLANNED;
   const details = day && day.status !== 'off' ? [site?.name, hoursSpan(day)].filter(Boolean) : [];
   return (
-    <Touchable label={`${name}s: ${dotted(look.label, ...details)}`} onPress={onPress}>
+    <Touchable onPress={onPress}>
       <Row gap={8} style={styles.row}>
-        <AppText variant="eyebrow" color="textMuted" style={styles.weekday}>
-          {short}
-        </AppText>
-        <Tag {...look} />
-        <Stack fill gap={0} align="flex-end">
-          {details.map((line) => (
-            <AppText key={line} variant="caption" color="textSoft" numberOfLines={1}>
-              {line}
-            </AppText>
-          ))}
-        </Stack>
+        <Shorthand spoken={`${name}s:`} style={styles.weekday}>
+          <AppText variant="eyebrow" color="textMuted">
+            {short}
+          </AppText>
+        </Shorthand>
+        <Row fill wrap gap={4} justify="space-between">
+          <Tag {...look} />
+          <Stack gap={0} style={styles.details}>
+            {details.map((line) => (
+              <AppText key={line} variant="caption" color="textSoft" numberOfLines={1}>
+                {line}
+              </AppText>
+            ))}
+          </Stack>
+        </Row>
         <Icon name="chevron-forward" size={18} />
       </Row>
     </Touchable>
@@ -94,6 +99,7 @@ export function UsualDays({ value: days, defaults, onChange }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  row: { minHeight: theme.target, marginVertical: -7 },
-  weekday: { minWidth: 36, flexShrink: 0 },
+  row: { minHeight: theme.target, marginVertical: -7, paddingVertical: 4 },
+  weekday: { minWidth: 36 },
+  details: { maxWidth: '100%' },
 }));

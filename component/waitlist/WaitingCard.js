@@ -26,6 +26,7 @@ export function WaitingCard({ entry }) {
 
   return (
     <Card
+      stacks
       edge="warning"
       gap={2}
       action={

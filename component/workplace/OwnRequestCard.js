@@ -14,7 +14,7 @@ export function OwnRequestCard({ request, onPress }) {
   return (
     <Card
       edge={state.tone}
-      label={`${request.service.name}, ${state.label}. ${sent}`}
+
       onPress={onPress}
     >
       <Stack gap={3}>

@@ -30,6 +30,7 @@ export function OwnRequestSheet({ request, onClose }) {
       {request.state === 'open' && (
         <Button
           label="Cancel request"
+          needsConnection
           kind="danger"
           busy={cancel.isPending}
           onPress={askToCancel}

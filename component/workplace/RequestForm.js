@@ -44,6 +44,7 @@ export function RequestForm({ service }) {
           />
           <Button
             label="Send request"
+            needsConnection
             busy={send.isPending}
             onPress={handleSubmit((payload) => send.mutate({ id, serviceId: service.id, payload }))}
           />

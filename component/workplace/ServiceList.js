@@ -17,7 +17,7 @@ export function OfferCard({ service }) {
   const row = { icon, tone, title: service.name, caption: service.description };
   if (service.kind === 'link') return <LinkCard url={service.url} {...row} />;
   return (
-    <Card label={service.name} onPress={() => navigate('NewRequest', { id: service.id })}>
+    <Card onPress={() => navigate('NewRequest', { id: service.id })}>
       <InfoRow chevron {...row} />
     </Card>
   );
@@ -27,7 +27,7 @@ function OpenRequests({ requests }) {
   const { navigate } = useNavigation();
   const title = counted(requests.length, 'open request');
   return (
-    <Touchable label={title} onPress={() => navigate('OwnRequests')}>
+    <Touchable onPress={() => navigate('OwnRequests')}>
       <Hero>
         <HeroHeading
           eyebrow="In progress"

@@ -17,20 +17,23 @@ const factsOf = ({ capacity, requiresBooking, entryMode, policy }) => ({
 
 export function SitePolicyCard({ site }) {
   return (
-    <MenuCard>
-      <InfoRow
-        icon="business-outline"
-        title={site.name}
-        caption={site.timezone.replaceAll('_', ' ')}
-      />
-      {Object.entries(factsOf(site)).map(([name, value]) => (
-        <Row key={name} accessible>
-          <Stack fill>
-            <AppText color="textSoft">{name}</AppText>
-          </Stack>
-          <AppText variant="control">{value}</AppText>
-        </Row>
-      ))}
-    </MenuCard>
+    // With nothing to press, a keyboard could not otherwise scroll from one site to the next.
+    <Stack role="group" aria-label={site.name} tabIndex={0}>
+      <MenuCard>
+        <InfoRow
+          icon="business-outline"
+          title={site.name}
+          caption={site.timezone.replaceAll('_', ' ')}
+        />
+        {Object.entries(factsOf(site)).map(([name, value]) => (
+          <Row key={name} accessible>
+            <Stack fill>
+              <AppText color="textSoft">{name}</AppText>
+            </Stack>
+            <AppText variant="control">{value}</AppText>
+          </Row>
+        ))}
+      </MenuCard>
+    </Stack>
   );
 }

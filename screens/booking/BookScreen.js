@@ -1,6 +1,7 @@
 import { dotted, shortDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { AlreadyOnDay } from '../../component/booking/AlreadyOnDay';
 import { DateStrip } from '../../component/booking/DateStrip';
 import { FilterSheet } from '../../component/booking/FilterSheet';
 import { FilterSummary } from '../../component/booking/FilterSummary';
@@ -82,7 +83,13 @@ export default function BookScreen({ navigation, route }) {
     >
       {refusal && <ScrollBody>{nothing}</ScrollBody>}
       {!refusal && !onMap && (
-        <SpaceResults search={query} wanted={search} onPick={pick} empty={nothing} />
+        <SpaceResults
+          search={query}
+          wanted={search}
+          header={<AlreadyOnDay date={filter.date} type={filter.type} />}
+          onPick={pick}
+          empty={nothing}
+        />
       )}
       {onMap && (
         <SpaceMap

@@ -20,6 +20,7 @@ import { useNow } from '../../hooks/useNow';
 import { useSpace } from '../../hooks/useSpaces';
 
 const TITLE = 'New booking';
+const ABOUT_OWN_BOOKINGS = ['second_desk', 'booking_limit'];
 
 function Draft({ draft, space, site }) {
   const navigation = useNavigation();
@@ -41,8 +42,18 @@ function Draft({ draft, space, site }) {
     );
   }
 
+  // The draft stays underneath, to be confirmed once what stood in its way is gone.
+  function leaveToMend(screen, params) {
+    create.reset();
+    navigation.push(screen, params);
+  }
+
   function nextStep({ code, attendeeIds }) {
     if (code === 'just_taken') return { label: "See what's free", onPress: navigation.goBack };
+    if (code === 'day_off' && !attendeeIds)
+      return { label: 'See your time off', onPress: () => leaveToMend('TimeOff', { date }) };
+    if (ABOUT_OWN_BOOKINGS.includes(code) && !attendeeIds)
+      return { label: 'See your bookings', onPress: () => leaveToMend('Bookings') };
     const able = attendees.filter((person) => !attendeeIds?.includes(person.id));
     return {
       label: attendeeIds ? 'Book without them' : 'Confirm booking',

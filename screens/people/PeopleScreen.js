@@ -1,9 +1,9 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { ChipGroup } from '../../component/common/Chip';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
+import { SideScroll } from '../../component/common/SideScroll';
 import { ColleagueList } from '../../component/people/ColleagueList';
 import { TeamGrid } from '../../component/people/TeamGrid';
 import { WeekPager } from '../../component/schedule/WeekPager';
@@ -52,13 +52,9 @@ export default function PeopleScreen() {
         <>
           <SearchBox ref={searchBox} label="Search colleagues" onSearch={setQ} />
           {!q && (
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              keyboardShouldPersistTaps="handled"
-            >
+            <SideScroll>
               <ChipGroup label="Whom to show" options={tabs} value={tab} onChange={setTab} />
-            </ScrollView>
+            </SideScroll>
           )}
         </>
       }

@@ -1,10 +1,11 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { Fragment, useState } from 'react';
 import { Chip } from '../../component/common/Chip';
-import { Row, Stack } from '../../component/common/Layout';
+import { Stack } from '../../component/common/Layout';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
+import { SideScroll } from '../../component/common/SideScroll';
 import { DayCard } from '../../component/schedule/DayCard';
 import { DayEditor } from '../../component/schedule/DayEditor';
 import { WeekPager } from '../../component/schedule/WeekPager';
@@ -35,7 +36,8 @@ function Week({ navigation, firstShown }) {
       actions={<WeekPager week={week} />}
     >
       <ScrollBody>
-        <Row wrap gap={8}>
+        <SideScroll gap={8}>
+          {!week.isCurrent && <Chip label="This week" icon="today-outline" onPress={week.reset} />}
           <Chip
             label="Time off"
             icon="sunny-outline"
@@ -49,8 +51,7 @@ function Week({ navigation, firstShown }) {
               onPress={() => navigation.navigate('Approvals')}
             />
           )}
-          {!week.isCurrent && <Chip label="This week" icon="today-outline" onPress={week.reset} />}
-        </Row>
+        </SideScroll>
         <PausedNote />
         <Loaded query={plans}>
           {({ items }) => (

@@ -6,6 +6,7 @@ import { Avatar } from '../../component/common/Avatar';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
+import { Shorthand } from '../../component/common/Shorthand';
 import { Touchable } from '../../component/common/Touchable';
 import { Bell } from '../../component/notices/Bell';
 import { DayEditor } from '../../component/schedule/DayEditor';
@@ -39,8 +40,10 @@ export default function TodayScreen({ navigation }) {
       actions={
         <>
           <Bell unread={query.data?.unreadNotices} />
-          <Touchable label="Settings" onPress={() => navigation.navigate('Settings')}>
-            <Avatar person={account.user} />
+          <Touchable onPress={() => navigation.navigate('Settings')}>
+            <Shorthand spoken="Settings">
+              <Avatar person={account.user} />
+            </Shorthand>
           </Touchable>
         </>
       }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createPlanQueue, isWaiting } from '@hereabouts/domain/planQueue';
-import { FRIDAY, THURSDAY, WEDNESDAY } from '../support/dates.js';
+import { FRIDAY, THURSDAY, WEDNESDAY, at } from '../support/dates.js';
 import { memoryStorage } from '../support/memoryStorage.js';
 
 const unreachable = () => Promise.reject({ code: 'unreachable' });
@@ -61,6 +61,22 @@ test('only a refusal of the edit itself stops it waiting', async () => {
     assert.equal(await queue.submit({ date: FRIDAY }), null);
     assert.deepEqual(queue.entries().map(isWaiting), [true], failure.code);
   }
+});
+
+test('an edit that loses to a newer, different plan says so', async () => {
+  const edit = {
+    status: 'remote',
+    siteId: 'riverside',
+    note: '',
+    updatedAt: at(WEDNESDAY, '08:00'),
+  };
+  const newer = { status: 'remote', siteId: null, note: null, updatedAt: at(WEDNESDAY, '09:00') };
+  const standing = { [THURSDAY]: newer, [FRIDAY]: { ...newer, status: 'off' } };
+  const queue = await opened({ send: async ({ date }) => standing[date] });
+  for (const date of [THURSDAY, FRIDAY]) await queue.add({ ...edit, date });
+  await queue.flush();
+  assert.deepEqual(dates(queue), [FRIDAY]);
+  assert.equal(queue.entries()[0].refusal.code, 'superseded');
 });
 
 test("a queue is one person's, in one format, and a closed one sends nothing", async (t) => {

@@ -23,14 +23,14 @@ test('the main job: sign in, plan a day, book the suggested desk and check in', 
   await expect(text(page, 'Check-in opens at 08:15 on Wednesday 13 January.')).toBeVisible();
   await button(page, 'Back').click();
   await expect(
-    button(page, /^Wednesday 13 January: Office · [NQ]-0\d, Riverside House · 08:30 – 17:00/),
+    button(page, /^Wednesday 13 January: Office · [NQ]-0\d Riverside House · 08:30.*17:00/),
   ).toBeVisible();
 
   await openTab(page, 'Today');
   server.clock.moveTo(at(WEDNESDAY, '08:20'));
   await page.reload();
   await button(page, /^Check in to Desk/).click();
-  await expect(button(page, /Today · 08:30 – 17:00, Checked in/)).toBeVisible();
+  await expect(button(page, /Checked in Today · 08:30 – 17:00/)).toBeVisible();
   const { items } = await ok(ana.get('/bookings'));
   expect(items).toMatchObject([
     { state: 'checked_in', source: 'suggested', startAt: at(WEDNESDAY, '08:30') },
@@ -166,7 +166,7 @@ test('a screen that fails to load says so, and loads on another try', async ({
   openApp,
 }) => {
   const { ana } = await server.company();
-  server.faults.set({ path: '/today', reply: 500, times: 100 });
+  server.faults.set({ path: '/launch', reply: 500, times: 100 });
   const page = await openApp(ana);
   await expect(text(page, 'Something went wrong on our side. Try again.')).toBeVisible();
   server.faults.clear();

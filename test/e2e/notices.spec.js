@@ -9,7 +9,9 @@ test("Home, Book, the map and People follow other people's changes", async ({
   server,
   openApp,
 }) => {
-  const { ana, ben, admin, desks } = await server.company();
+  const { ana, ben, admin, desks } = await server.company({
+    adjust: (company) => (company.ana.preference = { deskFeatures: ['Two screens'] }),
+  });
   await ok(ana.plan(TUESDAY, 'office'));
   const page = await openApp(ana);
   await button(page, /^Desk N-01/).waitFor();
@@ -50,7 +52,7 @@ test('the bell counts notices, a tap opens one, and a reminder offers "Running l
   server.clock.moveTo(at(TUESDAY, '08:50'));
   await server.runJobs();
   await button(page, 'Inbox, 2 unread').click();
-  await button(page, /^New · A booking was made for you/).click();
+  await button(page, /^A booking was made for you.*New$/).click();
   await expect(text(page, 'Harbour')).toBeVisible();
   await button(page, 'Back').click();
   await expect(heading(page, '1 unread')).toBeVisible();

@@ -25,10 +25,10 @@ test("an office Wednesday shows on Home that day, and in a colleague's People", 
 
   const bens = await openApp(ben, { path: '/people' });
   await radio(bens, 'Team 3').click();
-  await expect(button(bens, 'Ana Silva. Wednesday: Riverside House')).toBeVisible();
+  await expect(button(bens, /^Ana Silva.* Wednesday: Riverside House$/)).toBeVisible();
   await openTab(bens, 'Today');
   await button(bens, 'All 1 in today').click();
-  await button(bens, /^Ana Silva\./).click();
+  await button(bens, /^Ana Silva/).click();
   await expect(button(bens, 'Join on Wednesday')).toBeVisible();
 });
 
@@ -78,7 +78,7 @@ test("on a Sunday a lead sees that week's head counts, and can page through ever
   await radio(page, 'Team 3').click();
   await expect(field(page, 'Office on Tuesday: 2')).toBeVisible();
   await expect(field(page, 'Off on Thursday: 1')).toBeVisible();
-  await expect(button(page, 'Ben Carter. Tuesday: Riverside House. Thursday: Off')).toBeVisible();
+  await expect(button(page, 'Ben Carter Tuesday: Riverside House. Thursday: Off')).toBeVisible();
 
   await radio(page, 'Everyone').click();
   await button(page, /^Ana Silva/).hover();

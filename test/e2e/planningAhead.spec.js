@@ -23,12 +23,12 @@ test('several days are booked at once, with the nearest desk where the same one 
   await button(page, 'Waitlist for Sunday 17 January').click();
   await expect(button(page, 'Join the waitlist')).toBeVisible();
   await button(page, 'Close').click();
-  await checkbox(page, 'Wednesday 13 January, Desk N-01, Free').click();
+  await checkbox(page, 'Wednesday 13 January: Desk N-01 Free').click();
   await checkbox(
     page,
-    /^Thursday 14 January, Desk N-02, Nearest like it.*Lacks Two screens/,
+    /^Thursday 14 January: Desk N-02, Nearest like it.*Lacks Two screens/,
   ).click();
-  await checkbox(page, 'Friday 15 January, Desk N-01, Free').click();
+  await checkbox(page, 'Friday 15 January: Desk N-01 Free').click();
   await expect(checkbox(page, /^Monday 18 January/)).toBeDisabled();
 
   // Ben takes Friday's desk while Ana's request is on its way.
@@ -36,7 +36,7 @@ test('several days are booked at once, with the nearest desk where the same one 
   await page.route('**/bookings/batch', loseFriday, { times: 1 });
   await button(page, 'Book 3 days').click();
   await expect(page.getByRole('alert')).toContainText('Fri 15 Jan: Just taken — pick another');
-  await checkbox(page, /^Friday 15 January, Desk N-02/).click();
+  await checkbox(page, /^Friday 15 January: Desk N-02/).click();
   await button(page, 'Book 1 day').click();
   await expect(heading(page, 'My bookings')).toBeVisible();
   expect(await holdings(ana)).toEqual([
@@ -57,15 +57,17 @@ test('a lead sees the days ranked with reasons, and books the best in two taps',
   await ok(lead.book(desks[5], during(THURSDAY)));
   const page = await openApp(lead, { path: '/people' });
   await radio(page, /^Team/).click();
-  await button(page, 'Plan a team day').click();
-  const days = button(page, /January, North Bench/);
-  await expect(days.first()).toHaveAccessibleName(/^Thursday 14.*2 already in, Nobody off$/);
+  await button(page, /^Plan a team day/).click();
+  const days = button(page, /January North Bench/);
+  await expect(days.first()).toHaveAccessibleName(
+    /^Best day Thursday 14.*2 already in Nobody off$/,
+  );
   await expect(days.last()).toHaveAccessibleName(/^Wednesday 13.*Ben off$/);
 
   await days.first().click();
   await expect(text(page, 'This cancels your booking of Desk Q-03.')).toBeVisible();
   await button(page, 'Book for the team').click();
-  await expect(button(page, /^North Bench, Thu 14 Jan/)).toBeVisible();
+  await expect(button(page, /^North Bench Booked Thu 14 Jan/)).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   expect([await holdings(ana), await holdings(ben)]).toEqual([
     [`${THURSDAY} N-02`],

@@ -13,7 +13,7 @@ test('a new person sees seven remote, unconfirmed days with the default hours', 
   await field(page, 'Full name').fill('Zoë Lang');
   await button(page, 'Get started').click();
   await openTab(page, 'Schedule');
-  await expect(button(page, /January: Remote, unconfirmed, 09:00 – 17:00/)).toHaveCount(7);
+  await expect(button(page, /January: Remote, unconfirmed 09:00.*17:00/)).toHaveCount(7);
 });
 
 test('on a Sunday the week is still Monday to Sunday, and pages both ways', async ({
@@ -62,7 +62,7 @@ test('going remote names the desk that it cancels, and waits for a yes', async (
 
   await button(page, 'Save').click();
   await button(page, 'Cancel booking and continue').click();
-  await expect(button(page, /^Wednesday 13 January: Remote, 09:00/)).toBeVisible();
+  await expect(button(page, /^Wednesday 13 January: Remote 09:00/)).toBeVisible();
   await expect(dialog(page, 'Wednesday')).toBeHidden();
   expect(await ana.stateOf(booking)).toBe('cancelled');
 });

@@ -52,7 +52,7 @@ test('a slow list shows a spinner and then a retry, and an edit outlasts a serve
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
   await page.clock.fastForward(15_000);
-  await expect(button(page, 'Thursday 14 January: Off, Not working')).toBeVisible();
+  await expect(button(page, 'Thursday 14 January: Off Not working')).toBeVisible();
   expect((await ana.planOn(THURSDAY)).status).toBe('off');
 
   await answerNext(page, 'GET /services', 'Timeout');

@@ -22,7 +22,7 @@ test('Team block is locked for an employee, and a lead books one for their team'
   await expect(text(leads, 'Off that day: Ben.')).toBeVisible();
   await button(leads, 'Edit attendees').click();
   await field(leads, 'Search colleagues').fill('cleo');
-  await button(leads, 'Add Cleo Park').click();
+  await button(leads, /^Cleo Park.*Add$/).click();
   await button(leads, 'Done').click();
   await button(leads, 'Confirm booking').click();
   await expect(text(leads, 'Cleo Park already has a desk at that time.')).toBeVisible();
@@ -53,17 +53,17 @@ test('a room is found by size, booked for an hour, and its attendees are changed
   await button(page, /^Harbour.*3 seats/).click();
 
   await button(page, 'Add people').click();
-  await button(page, 'Add Ben Carter').click();
-  await button(page, 'Add Lena Fischer').click();
+  await button(page, /^Ben Carter.*Add$/).click();
+  await button(page, /^Lena Fischer.*Add$/).click();
   await button(page, 'Done').click();
   await button(page, 'Confirm booking').click();
   await button(page, 'Cancel booking').waitFor();
 
   await button(page, 'Edit attendees').click();
   await field(page, 'Search colleagues').fill('park');
-  await expect(button(page, 'Add Cleo Park')).toBeDisabled();
+  await expect(button(page, /^Cleo Park.*Add$/)).toBeDisabled();
   await button(page, 'Remove Ben Carter').click();
-  await button(page, 'Add Cleo Park').click();
+  await button(page, /^Cleo Park.*Add$/).click();
   await button(page, 'Done').click();
   await expect(text(page, 'Cleo Park')).toBeVisible();
   expect((await ok(cleo.get('/bookings'))).items).toMatchObject([

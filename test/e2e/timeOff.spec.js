@@ -24,13 +24,13 @@ test('vacation from a phone in New York takes only Friday off, and cancels its b
   await expect(button(page, /January: Off/)).toHaveCount(1);
   expect(await ana.stateOf(booking)).toBe('cancelled');
 
-  await button(page, 'Friday 15 January: Off, Vacation · pending').click();
+  await button(page, 'Friday 15 January: Off Vacation · pending').click();
   await button(page, 'See your time off').click();
   await button(page, 'Cancel Fri 15 Jan').click();
   await button(page, 'Cancel time off').click();
   await expect(text(page, 'No time off planned')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(button(page, /^Friday 15 January: Office, Riverside House/)).toBeVisible();
+  await expect(button(page, /^Friday 15 January: Office Riverside House/)).toBeVisible();
 });
 
 test("a half day from a day's card survives a refusal, and shortens the desk", async ({

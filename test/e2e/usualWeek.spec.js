@@ -24,7 +24,7 @@ test('a usual week is set once, fills the schedule with desks, and can be stoppe
 
   await expect(button(page, /^Wednesday 13 January: Office · [NQ]-0\d.*09:00/)).toBeVisible();
   await expect(button(page, /^Thursday 14 January: Office · [NQ]-0\d.*10:00/)).toBeVisible();
-  await expect(button(page, /^Friday 15 January: Remote, 09:00/)).toBeVisible();
+  await expect(button(page, /^Friday 15 January: Remote 09:00/)).toBeVisible();
 
   await button(page, 'Usual week').click();
   await button(page, 'Stop usual week').click();

@@ -44,12 +44,12 @@ test('a request is checked, survives a failure and a changed form, and is cancel
   await expect(field(page, 'Notes')).toHaveCount(0);
   await button(page, 'Send request').click();
 
-  await button(page, /^Catering, Open/).click();
+  await button(page, /^Catering Open/).click();
   await expect(dialog(page, 'Catering')).toContainText('Thu 14 Jan 2027');
   expect(server.mailCatcher.mailTo(mailTo)[0].text).toContain('Room\nHarbour');
   await button(page, 'Cancel request').click();
   await button(dialog(page, 'Cancel this request?'), 'Cancel request').click();
-  await expect(button(page, /^Catering, Cancelled/)).toBeVisible();
+  await expect(button(page, /^Catering Cancelled/)).toBeVisible();
 });
 
 test('a resource is found and opens outside the app', async ({ server, openApp }) => {

@@ -23,6 +23,8 @@ async function graveViolations() {
  */
 export async function expectAccessible(page, name) {
   if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  // A dialog gets its role only once it has faded in.
+  await expect(page.locator('[aria-modal]:not([role], [aria-hidden=true])')).toHaveCount(0);
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     expect.soft(await page.evaluate(graveViolations), `${name}, ${colorScheme}`).toEqual([]);
