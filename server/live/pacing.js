@@ -1,7 +1,9 @@
-const REST_MS = 600;
+const REST_MS = 400;
 const BUSY_FOR_MS = 10_000;
 // A process invites 100 refetches a second, or twice that while changes keep coming.
 export const MS_PER_REFETCH = 10;
+// A crowd would keep that up all through a rush, and slow the bookings. It gets a third of it.
+const CROWD = { watchers: 50, msPerRefetch: 3 * MS_PER_REFETCH };
 
 /**
  * Keeps a rush of changes from becoming a rush of refetches. A room is told at once, and then at
@@ -16,7 +18,7 @@ export function paceRooms({ watchersOf, tell }) {
   function spreadFor(watchers) {
     let refetches = 0;
     for (const room of busy.keys()) refetches += Math.min(watchersOf(room), watchers);
-    return refetches * MS_PER_REFETCH;
+    return refetches * (watchers > CROWD.watchers ? CROWD.msPerRefetch : MS_PER_REFETCH);
   }
 
   return function wentStale(room) {

@@ -41,6 +41,15 @@ test('a phone is given a reminder before the start and a warning before release'
   );
 });
 
+test('a phone is given no reminder while its owner is on site, and gets them back on leaving', async () => {
+  const { ana, london } = await withDeskAtNine();
+  await ok(ana.put('/preferences', { autoCheckIn: true }));
+  await ok(ana.put(`/arrivals/${london.id}`));
+  assert.deepEqual(await remindersOf(ana), []);
+  await ok(ana.delete(`/arrivals/${london.id}`));
+  assert.equal((await remindersOf(ana)).length, 2);
+});
+
 test('with no phone to show them, each is mailed once, on time', async () => {
   const { ana } = await withDeskAtNine();
   await remindAt('08:49');

@@ -5,7 +5,7 @@ import {
   currentReminder,
   remindersFor,
 } from '@hereabouts/domain/reminders';
-import { MINUTE, shift } from '@hereabouts/domain/time';
+import { DAY, MINUTE, shift } from '@hereabouts/domain/time';
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { notices, phoneReminders } from '../../db/schema/notices.js';
@@ -13,6 +13,7 @@ import { organisations } from '../../db/schema/organisations.js';
 import { preferences } from '../../db/schema/people.js';
 import { isActiveAt, listHeldBy, presentBooking, selectBookings } from '../bookings/read.js';
 import { change } from '../change.js';
+import { listVouchedFor } from '../entry/arrivals.js';
 
 const isAmong = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
@@ -20,7 +21,13 @@ const isAmong = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`
 export async function listReminders(ctx) {
   if (!ctx.caller.preference.notifyReminders) return { items: [] };
   const now = ctx.clock.now();
-  const items = (await listHeldBy(ctx, ctx.caller.id))
+  const [held, vouchedFor] = await Promise.all([
+    listHeldBy(ctx, ctx.caller.id),
+    listVouchedFor(ctx.db, ctx.caller.id, shift(now, DAY)),
+  ]);
+  // Someone who has already arrived will be checked in without doing anything.
+  const items = held
+    .filter(({ id }) => !vouchedFor.some((booking) => booking.id === id))
     .filter((booking) => now < booking.checkInClosesAt)
     .flatMap(remindersFor)
     .sort((one, other) => one.at - other.at);

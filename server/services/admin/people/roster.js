@@ -2,6 +2,7 @@ import { Refusal } from '@hereabouts/domain/refusal';
 import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
 import { teams, users } from '../../../db/schema/people.js';
 import { change } from '../../change.js';
+import { markRosterChanged } from '../../people/cards.js';
 
 export const isActiveAdmin = (orgId) =>
   and(eq(users.orgId, orgId), eq(users.role, 'admin'), users.active);
@@ -71,5 +72,6 @@ export const rosterChange = (ctx, work) =>
     const result = await work(tx);
     await dropUnfitLeads(tx);
     await requireAnAdmin(tx);
+    await markRosterChanged(tx);
     return result;
   });
