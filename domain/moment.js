@@ -1,7 +1,3 @@
-import moment from 'moment-timezone/moment-timezone.js';
-import { ZONE_RULES } from './zoneRules.js';
-
-// The package's own data runs from the 1800s to 2499, and would be a tenth of the phone's bundle.
-moment.tz.load(ZONE_RULES);
-
-export default moment;
+// Zone rules for five years either side of the package's release. All of them would be a tenth of
+// the phone's bundle, so only the server has those: see allZoneYears.js.
+export { default } from 'moment-timezone/builds/moment-timezone-with-data-10-year-range.js';

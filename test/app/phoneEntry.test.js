@@ -116,5 +116,5 @@ test('index.js reports an arrival with no screen, opens on Home, again on one re
   server.mockImplementation((config) => Promise.reject({ config }));
   render(<Root />);
   await screen.findByText('Offline');
-  expect(screen.getByText('Riverside House')).toBeOnTheScreen();
+  expect(await screen.findByText('Riverside House')).toBeOnTheScreen();
 });
