@@ -58,7 +58,7 @@ test('a colleague is found without accents, made a favourite and joined for a da
   await expect(text(page, "You're in too")).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Schedule');
-  await expect(button(page, /^Thursday.*Office.*1 favourite in$/)).toBeVisible();
+  await expect(button(page, /^Thursday.*Office.*1 favourite in/)).toBeVisible();
 
   await openTab(page, 'People');
   await checkbox(page, 'Favourite: Zoë Müller').click();

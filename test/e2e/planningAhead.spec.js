@@ -26,7 +26,7 @@ test('several days are booked at once, with the nearest desk where the same one 
   await checkbox(page, 'Wednesday 13 January: Desk N-01 Free').click();
   await checkbox(
     page,
-    /^Thursday 14 January: Desk N-02, Nearest like it.*Lacks Two screens/,
+    /^Thursday 14 January: Desk N-02 Nearest like it.*Lacks Two screens/,
   ).click();
   await checkbox(page, 'Friday 15 January: Desk N-01 Free').click();
   await expect(checkbox(page, /^Monday 18 January/)).toBeDisabled();

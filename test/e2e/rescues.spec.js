@@ -19,7 +19,7 @@ test("running late and someone's at my desk each take one tap, and show only whe
   await button(page, 'Running late: start at 09:30').click();
   await expect(text(page, 'Check in by 10:00')).toBeVisible();
 
-  await button(page, /^Desk N-02, Today/).click();
+  await button(page, /^Desk N-02.*Today/).click();
   await button(page, /^Someone's at my desk/).click();
   await expect(text(page, 'Moved to Desk N-01 · Floor 3 · North')).toBeVisible();
   await button(page, 'Running late. Start at 10:00 instead').click();

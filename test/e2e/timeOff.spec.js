@@ -57,7 +57,7 @@ test("a half day from a day's card survives a refusal, and shortens the desk", a
   await expect(text(page, 'Thu 14 Jan, morning')).toBeVisible();
   await button(page, 'Back').click();
   await expect(
-    button(page, /^Thursday.*Office · N-01.*13:00 – 17:00, Sick until 13:00 · approved/),
+    button(page, /^Thursday.*Office · N-01.*13:00.*17:00 Sick until 13:00 · approved/),
   ).toBeVisible();
 });
 

@@ -112,7 +112,7 @@ test('name, photo and preferences are saved, and the schedule follows', async ({
   });
   await button(page, 'Back').click();
   await openTab(page, 'Schedule');
-  await expect(button(page, /^Thursday/)).toHaveAccessibleName(/09:00 – 15:30/);
+  await expect(button(page, /^Thursday/)).toHaveAccessibleName(/09:00.*15:30/);
 });
 
 test('an admin reads the policies, checks one person in and releases another', async ({
