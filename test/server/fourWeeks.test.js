@@ -11,10 +11,9 @@ import { BROKEN_RULES } from '../support/brokenRules.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 import { closeSite, officeOn, setUsualWeek } from '../support/usualWeek.js';
 
-const SEED = process.env.SEED ?? 'spring';
+const SEED = process.env.SEED ?? 'autumn';
 // London's clocks go forward on 28 March.
 const DATES = datesBetween('2027-03-15', '2027-04-11');
-const POLICY = { maxDaysAhead: 7, maxActiveBookingsPerUser: 6 };
 const DESKS = 200;
 const PATTERNS = [
   { people: 150, weekdays: [1, 2, 3, 4, 5], start: '09:00', end: '17:00' },
@@ -36,7 +35,6 @@ async function loadCompany() {
   const patterns = PATTERNS.flatMap((pattern) => Array(pattern.people).fill(pattern));
   const { crowd, london, organisation } = await server.company({
     crowd: patterns.length,
-    policy: POLICY,
     site: { capacity: patterns.length },
     adjust(company) {
       company.crowd.forEach((person, index) => (person.id = idFor(SEED, 'person', index)));
