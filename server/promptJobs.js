@@ -27,14 +27,14 @@ export function createPromptJobs(deps, jobs) {
   }
 
   return {
-    /** Gives a promise, which never rejects, of the end of the job's runs. */
     runSoon(name) {
       const job = jobs.find((each) => each.name === name);
       if (!job) throw new Error(`There is no job named ${name}.`);
       wanted.add(job);
       if (!running.has(job) && !stopped) running.set(job, runWhileWanted(job));
-      return running.get(job);
     },
+    /** Waits for one job's runs, where `settled` waits for all. */
+    finished: (name) => running.get(jobs.find((each) => each.name === name)),
     settled,
     stop() {
       stopped = true;

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import '@hereabouts/domain/allZoneYears';
 import pino from 'pino';
 import { createApp } from './app.js';
 import { migrateDatabase, openDatabase } from './db/connection.js';

@@ -40,7 +40,8 @@ export default [
     async handle(deps) {
       for (const job of recurringJobs) await job.run(deps);
       // The later jobs store notices too, and the caller may look for their mail at once.
-      await deps.promptJobs.runSoon(MAIL_JOB);
+      deps.promptJobs.runSoon(MAIL_JOB);
+      await deps.promptJobs.finished(MAIL_JOB);
       return { ran: recurringJobs.map(({ name }) => name) };
     },
   },
