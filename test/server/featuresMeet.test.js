@@ -9,6 +9,7 @@ import { ok, refused } from '../support/client.js';
 import { TUESDAY, at, during } from '../support/dates.js';
 import { eventually } from '../support/eventually.js';
 import { serverPerFile } from '../support/serverPerFile.js';
+import { askOff } from '../support/timeOff.js';
 
 const server = await serverPerFile();
 
@@ -68,4 +69,14 @@ test('half of an emoji is refused, and a whole one is kept', async () => {
   const { fields } = await refused(ana.plan(TUESDAY, 'remote', { note: '\ud83c' }), 400, 'invalid');
   assert.deepEqual(Object.keys(fields), ['note']);
   assert.equal((await ok(ana.plan(TUESDAY, 'remote', { note: '🏠' }))).note, '🏠');
+});
+
+test("an admin's copy of a lead's data does not show which absence was sick leave", async () => {
+  const { ana, ben, lead, admin } = await server.company();
+  await ok(askOff(ana, TUESDAY, { type: 'sick' }));
+  await ok(askOff(ben, TUESDAY));
+  const { notices } = await ok(admin.get(`/admin/people/${lead.id}/data`));
+  const [one, other] = notices.map(({ kind, title, body, link }) => ({ kind, title, body, link }));
+  assert.equal(notices.length, 2);
+  assert.deepEqual(one, other);
 });
