@@ -7,19 +7,29 @@ import { featureLabel, firstName } from './wording.js';
 export const SUGGESTION_COUNT = 5;
 const POINTS = { site: 3, nearby: 2, feature: 1, used: 1 };
 
+const LABELS = {
+  nearby: (neighbour) => `Near ${firstName(neighbour.name)}`,
+  feature: featureLabel,
+  used: () => 'Used before',
+  site: () => 'Your site',
+};
+
+/** Thousands are scored for each few that are shown, so the wording comes later. */
 function reasonsFor(space, { siteId, features, neighbours, usedSpaceIds }) {
   const reasons = [];
   const neighbour = neighbours.find(
-    ({ floorId, zone }) => floorId === space.floorId && zone === space.zone,
+    ({ floorId, zone }) => zone === space.zone && floorId === space.floorId,
   );
-  if (neighbour) reasons.push({ kind: 'nearby', label: `Near ${firstName(neighbour.name)}` });
+  if (neighbour) reasons.push({ kind: 'nearby', about: neighbour });
   for (const feature of space.features) {
-    if (features.includes(feature)) reasons.push({ kind: 'feature', label: featureLabel(feature) });
+    if (features.includes(feature)) reasons.push({ kind: 'feature', about: feature });
   }
-  if (usedSpaceIds.has(space.id)) reasons.push({ kind: 'used', label: 'Used before' });
-  if (space.siteId === siteId) reasons.push({ kind: 'site', label: 'Your site' });
+  if (usedSpaceIds.has(space.id)) reasons.push({ kind: 'used' });
+  if (space.siteId === siteId) reasons.push({ kind: 'site' });
   return reasons;
 }
+
+const worded = ({ kind, about }) => ({ kind, label: LABELS[kind](about) });
 
 // Gives each person their own order among equals, so a whole company is not offered one desk.
 function scramble(text, seed = 0) {
@@ -45,24 +55,27 @@ function scorer(taste) {
 
 const bestFirst = (one, other) => other.score - one.score || one.tieBreak - other.tieBreak;
 
-/** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
-export const rankSpaces = (freeSpaces, taste, count = SUGGESTION_COUNT) =>
-  freeSpaces
-    .map(scorer(taste))
-    .sort(bestFirst)
-    .slice(0, count)
-    .map(({ space, score, reasons }) => ({ ...space, score, reasons }));
-
-/** The space that `rankSpaces` puts first, found without sorting. */
-export function bestSpace(freeSpaces, taste) {
+function bestFew(freeSpaces, taste, count) {
   const score = scorer(taste);
-  let best = score(freeSpaces[0]);
+  let best = [];
   for (const space of freeSpaces) {
     const next = score(space);
-    if (bestFirst(next, best) < 0) best = next;
+    if (best.length < count || bestFirst(next, best[count - 1]) < 0) {
+      best = [...best, next].sort(bestFirst).slice(0, count);
+    }
   }
-  return best.space;
+  return best;
 }
+
+/** `taste` is `{ userId, siteId, features, neighbours, usedSpaceIds }`. Best first. */
+export const rankSpaces = (freeSpaces, taste, count = SUGGESTION_COUNT) =>
+  bestFew(freeSpaces, taste, count).map(({ space, score, reasons }) => ({
+    ...space,
+    score,
+    reasons: reasons.map(worded),
+  }));
+
+export const bestSpace = (freeSpaces, taste) => bestFew(freeSpaces, taste, 1)[0].space;
 
 /** One hour from the start of the person's day, or from the next half hour once that has passed. */
 function nextSlot({ date, start }, { timezone }, now) {
@@ -88,15 +101,13 @@ export const hoursToOffer = (type, plan, site, now) =>
  * that is still unplanned. Each of `days` is `{ plan, site }`.
  */
 export function dayNeedingDesk(days, bookings, now) {
-  const open = days.filter(
-    ({ plan, site }) =>
-      !bookings.some(({ date, space }) => date === plan.date && space.type === 'desk') &&
-      !closureOn(site, plan.date) &&
-      !hoursAreOver(plan, site.timezone, now) &&
-      plan.date <= lastBookableDate(site, now),
-  );
+  const needsDesk = ({ plan, site }) =>
+    !bookings.some(({ date, space }) => date === plan.date && space.type === 'desk') &&
+    !closureOn(site, plan.date) &&
+    !hoursAreOver(plan, site.timezone, now) &&
+    plan.date <= lastBookableDate(site, now);
   return (
-    open.find(({ plan }) => plan.status === 'office') ??
-    open.find(({ plan }) => !plan.confirmed && !isWeekend(plan.date))
+    days.filter(({ plan }) => plan.status === 'office').find(needsDesk) ??
+    days.filter(({ plan }) => !plan.confirmed && !isWeekend(plan.date)).find(needsDesk)
   );
 }

@@ -1,6 +1,5 @@
 import cluster from 'node:cluster';
 import { once } from 'node:events';
-import pino from 'pino';
 import { StartError } from './settings.js';
 
 const REPLACE_AFTER_MS = 1000;
@@ -14,8 +13,7 @@ const startOne = () =>
   });
 
 /** Runs this entry in several processes that share its port, and replaces any that dies. */
-export async function startProcesses({ processes, logLevel }) {
-  const logger = pino({ level: logLevel });
+export async function startProcesses({ processes }, logger) {
   const replacements = new Set();
 
   function replace(worker, code, signal) {
@@ -35,6 +33,8 @@ export async function startProcesses({ processes, logLevel }) {
     return Promise.all(running.map((worker) => once(worker, 'exit')));
   }
 
+  // V8 collects garbage sooner when its heap has less room. A flag given to `node` overrides this.
+  cluster.setupPrimary({ execArgv: ['--max-old-space-size=1024', ...process.execArgv] });
   cluster.on('exit', replace);
   try {
     // The first goes alone, so that a wrong setting is reported once.

@@ -23,3 +23,9 @@ export const belongsTo = (column) => uuid().notNull().references(column, { onDel
 
 /** The row outlives what it points to. */
 export const mayPointTo = (column) => uuid().references(column, { onDelete: 'set null' });
+
+/** Random, so that no version comes round again after a restore from backup. */
+export const version = () =>
+  text()
+    .notNull()
+    .default(sql`gen_random_uuid()`);

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { PIPELINED, sharingConnections } from './pipelining.js';
 
 const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
 
@@ -9,6 +10,7 @@ export const drizzleOn = (client) => drizzle({ client, casing: 'snake_case' });
 
 export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
   const pool = new pg.Pool({
+    ...PIPELINED,
     connectionString: databaseUrl,
     max: databasePoolSize,
     connectionTimeoutMillis: 8000,
@@ -24,7 +26,7 @@ export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
   pool.on('error', report);
   pool.on('acquire', (client) => client.on('error', report));
   pool.on('release', (_error, client) => client.off('error', report));
-  return drizzleOn(pool);
+  return Object.assign(drizzleOn(pool), { forQuickQueries: drizzleOn(sharingConnections(pool)) });
 }
 
 /** Runs set-up work in one process at a time, however many start together. */

@@ -1,4 +1,6 @@
 import { personTopic } from '@hereabouts/domain/liveTopics';
+import { getTableColumns, sql } from 'drizzle-orm';
+import { given, prepared } from '../db/prepared.js';
 import { relay } from '../db/relay.js';
 import { activityLog } from '../db/schema/activity.js';
 import { notices } from '../db/schema/notices.js';
@@ -15,6 +17,23 @@ export async function insertAll(db, table, rows) {
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
     await db.insert(table).values(rows.slice(from, from + ROWS_PER_INSERT));
   }
+}
+
+const LOG_COLUMNS = Object.entries(getTableColumns(activityLog)).filter(
+  ([, column]) => !column.generated,
+);
+
+// With a list for each column, one prepared statement takes any number of entries.
+const insertLog = prepared('log_activity', (db) => {
+  const lists = LOG_COLUMNS.map(
+    ([key, column]) => sql`${given(key)}::${sql.raw(column.getSQLType())}[]`,
+  );
+  return db.insert(activityLog).select(sql`overriding user value select * from unnest${lists}`);
+});
+
+function storeLog(db, entries) {
+  const lists = LOG_COLUMNS.map(([key]) => [key, entries.map((entry) => entry[key])]);
+  return insertLog(db, Object.fromEntries(lists));
 }
 
 /**
@@ -57,7 +76,7 @@ export async function change(ctx, work) {
         }),
     });
     await insertAll(db, notices, told);
-    await insertAll(db, activityLog, logged);
+    if (logged.length > 0) await storeLog(db, logged);
     if (told.length > 0) {
       staleIn(
         ctx.orgId,

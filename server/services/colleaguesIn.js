@@ -1,29 +1,53 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { given, isAnyOf, prepared } from '../db/prepared.js';
+import { unionAll } from 'drizzle-orm/pg-core';
+import { given, isOneOfFew, prepared } from '../db/prepared.js';
 import { favourites, users } from '../db/schema/people.js';
 import { dayPlans } from '../db/schema/schedule.js';
 import { bookedZone, colleagueFields } from './people/visible.js';
 
-const FACES = 12;
+// Spelled out, since PostgreSQL plans afresh for each call when a limit is a parameter.
+const FACES = sql`12`;
 
+const onTheDay = eq(dayPlans.date, given('date'));
+const atSites = (name) => and(isOneOfFew(dayPlans.siteId, name), onTheDay);
+const planOfUser = and(eq(dayPlans.userId, users.id), onTheDay, sql`${dayPlans.status} = 'office'`);
+const isOwnFavourite = eq(favourites.userId, given('userId'));
+
+/** Thousands may be in, so only these are ranked: favourites, the team and enough of the rest. */
+function shortlist(db) {
+  const some = (where) =>
+    db
+      .select({ id: dayPlans.userId })
+      .from(dayPlans)
+      .where(and(where, ne(dayPlans.userId, given('userId'))))
+      .orderBy(dayPlans.siteId)
+      .limit(FACES);
+  return unionAll(
+    db.select({ id: favourites.colleagueId }).from(favourites).where(isOwnFavourite),
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.teamId, given('teamId'))),
+    some(atSites('ownSiteIds')),
+    some(atSites('siteIds')),
+  );
+}
+
+/** Deactivation frees a person's office days, so the plans can be counted without their people. */
 const selectClosest = prepared('colleagues_in', (db) =>
   db
     .select({
       ...colleagueFields,
       siteId: dayPlans.siteId,
       zone: bookedZone(db),
-      total: sql`count(*) over ()`.mapWith(Number),
+      heads: db.$count(dayPlans, atSites('siteIds')),
     })
-    .from(dayPlans)
-    .innerJoin(users, eq(users.id, dayPlans.userId))
-    .leftJoin(
-      favourites,
-      and(eq(favourites.userId, given('userId')), eq(favourites.colleagueId, users.id)),
-    )
+    .from(users)
+    .innerJoin(dayPlans, planOfUser)
+    .leftJoin(favourites, and(isOwnFavourite, eq(favourites.colleagueId, users.id)))
     .where(
       and(
-        isAnyOf(dayPlans.siteId, 'siteIds'),
-        eq(dayPlans.date, given('date')),
+        sql`${users.id} = any(array${shortlist(db)})`,
         ne(users.id, given('userId')),
         users.active,
       ),
@@ -31,7 +55,7 @@ const selectClosest = prepared('colleagues_in', (db) =>
     .orderBy(
       sql`${favourites.userId} is null`,
       sql`(${users.teamId} = ${given('teamId')}) is not true`,
-      sql`(${dayPlans.siteId} = ${given('siteId')}) is not true`,
+      sql`${atSites('ownSiteIds')} is not true`,
       users.name,
     )
     .limit(FACES),
@@ -42,12 +66,12 @@ export async function listColleaguesIn({ db, caller }, sites, plan) {
   const rows = await selectClosest(db, {
     userId: caller.id,
     teamId: caller.teamId,
-    siteId: plan.siteId ?? caller.preference.defaultSiteId,
+    ownSiteIds: [plan.siteId ?? caller.preference.defaultSiteId],
     siteIds: sites.map(({ id }) => id),
     date: plan.date,
   });
   return {
-    colleagues: rows.map(({ total: _, ...colleague }) => colleague),
-    colleagueCount: rows[0]?.total ?? 0,
+    colleagues: rows.map(({ heads: _, ...colleague }) => colleague),
+    colleagueCount: rows.length > 0 ? rows[0].heads - (plan.siteId ? 1 : 0) : 0,
   };
 }

@@ -4,45 +4,48 @@ import { closedRefusal } from '@hereabouts/domain/closures';
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { enforce, notFound } from '@hereabouts/domain/refusal';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { given, isAnyOf, prepared } from '../db/prepared.js';
+import { packed } from '../db/packed.js';
+import { given, isOneOfFew, prepared } from '../db/prepared.js';
 import { preferences, users } from '../db/schema/people.js';
 import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
-import { isSiteOf } from './sites.js';
+import { isSiteOf, siteFields } from './sites.js';
 import { spaceFields } from './spaces.js';
 
 const lockPersonRows = prepared('lock_people', (db) =>
   db
-    .select({ ...getTableColumns(users), preference: preferences })
+    .select({ row: packed({ ...getTableColumns(users), preference: preferences }) })
     .from(users)
     .leftJoin(preferences, eq(preferences.userId, users.id))
-    .where(and(isAnyOf(users.id, 'ids'), eq(users.orgId, given('orgId'))))
+    .where(and(isOneOfFew(users.id, 'ids'), eq(users.orgId, given('orgId'))))
     .orderBy(users.id)
     .for('no key update', { of: users }),
 );
 
 const lockSpaceRows = prepared('lock_spaces', (db) =>
   db
-    .select({ ...spaceFields, active: spaces.active, site: sites, policy: bookingPolicies })
+    .select({ row: packed({ ...spaceFields, active: spaces.active, site: siteFields }) })
     .from(spaces)
     .innerJoin(floors, eq(floors.id, spaces.floorId))
     .innerJoin(sites, eq(sites.id, floors.siteId))
     .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
-    .where(and(isAnyOf(spaces.id, 'ids'), eq(spaces.orgId, given('orgId'))))
+    .where(and(isOneOfFew(spaces.id, 'ids'), eq(spaces.orgId, given('orgId'))))
     .orderBy(spaces.id)
     .for('no key update', { of: spaces }),
 );
 
-const locker = (kind, noun, lockRows, shape) => async (tx, ids) => {
-  const held = tx.locked[kind];
-  const missing = ids.filter((id) => !held.has(id));
-  if (missing.length > 0) {
-    for (const row of await lockRows(tx.db, { ids: missing, orgId: tx.orgId })) {
-      held.set(row.id, shape(row));
+const locker =
+  (kind, noun, lockRows, shape = (row) => row) =>
+  async (tx, ids) => {
+    const held = tx.locked[kind];
+    const missing = ids.filter((id) => !held.has(id));
+    if (missing.length > 0) {
+      for (const { row } of await lockRows(tx.db, { ids: missing, orgId: tx.orgId })) {
+        held.set(row.id, shape(row));
+      }
     }
-  }
-  if (!ids.every((id) => held.has(id))) throw notFound(noun);
-  return ids.map((id) => held.get(id));
-};
+    if (!ids.every((id) => held.has(id))) throw notFound(noun);
+    return ids.map((id) => held.get(id));
+  };
 
 /** Guards each person's plans and bookings. Gives them back in the order asked for. */
 export const lockPeople = locker('people', 'person', lockPersonRows, (person) => ({
@@ -51,15 +54,7 @@ export const lockPeople = locker('people', 'person', lockPersonRows, (person) =>
 }));
 
 /** Plain inserts that race on an exclusion constraint can deadlock, so racers queue here. */
-export const lockSpaces = locker(
-  'spaces',
-  'space',
-  lockSpaceRows,
-  ({ site, policy, ...space }) => ({
-    ...space,
-    site: { ...site, policy },
-  }),
-);
+export const lockSpaces = locker('spaces', 'space', lockSpaceRows);
 
 const lockSiteDayRow = prepared('lock_site_day', (db) =>
   db

@@ -16,18 +16,18 @@ export const renewsVersion =
   };
 
 /**
- * Remembers the latest `limit` results of `read(ctx, id?)`, which calls then share. A change reads
+ * Remembers the latest `limit` results of `read(ctx, id, …)`, by `id`. A change reads
  * afresh, since it must see what stands under its locks, and so does a job, which has no version.
  */
 export function rememberUnder(field, limit, read) {
   const remembered = new Map();
-  return (ctx, id) => {
+  return (ctx, id, ...more) => {
     const version = !ctx.locked && ctx.caller?.organisation?.[field];
-    if (!version) return read(ctx, id);
+    if (!version) return read(ctx, id, ...more);
     const key = `${ctx.orgId} ${id}`;
     let entry = remembered.get(key);
     if (entry?.version !== version) {
-      entry = { version, result: read(ctx, id) };
+      entry = { version, result: read(ctx, id, ...more) };
       entry.result.catch(() => remembered.delete(key));
     }
     remembered.delete(key);

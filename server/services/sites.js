@@ -4,6 +4,7 @@ import { queryPage } from '../db/paging.js';
 import { given, prepared } from '../db/prepared.js';
 import { dayPlans } from '../db/schema/schedule.js';
 import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
+import { fromLayout } from './layout.js';
 
 /** Sorts "Floor 2" before "Floor 10". */
 export const naturally = new Intl.Collator('en', { numeric: true }).compare;
@@ -11,16 +12,18 @@ export const naturally = new Intl.Collator('en', { numeric: true }).compare;
 /** The sites that an organisation has now. */
 export const isSiteOf = (orgId) => and(eq(sites.orgId, orgId), isNull(sites.deletedAt));
 
+export const siteFields = { ...getTableColumns(sites), policy: bookingPolicies };
+
 const selectSites = prepared('sites_of_organisation', (db) =>
   db
-    .select({ ...getTableColumns(sites), policy: bookingPolicies })
+    .select(siteFields)
     .from(sites)
     .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
     .where(isSiteOf(given('orgId')))
     .orderBy(sites.name, sites.id),
 );
 
-export const listSites = ({ db, orgId }) => selectSites(db, { orgId });
+export const listSites = fromLayout(1000, ({ db, orgId }) => selectSites(db, { orgId }));
 
 export async function findSite(ctx, siteId) {
   const site = (await listSites(ctx)).find(({ id }) => id === siteId);
@@ -29,7 +32,7 @@ export async function findSite(ctx, siteId) {
 }
 
 /** Each site with its floors and, for each kind of space that it has, the features on offer. */
-export async function describeSites(ctx) {
+export const describeSites = fromLayout(1000, async (ctx) => {
   const [allSites, allFloors, offers] = await Promise.all([
     listSites(ctx),
     ctx.db
@@ -52,7 +55,7 @@ export async function describeSites(ctx) {
     }
     return { ...site, floors: allFloors.filter(here), featuresByType };
   });
-}
+});
 
 export const listPlacesLeft = ({ db, orgId }, { date, ...paging }) =>
   queryPage(

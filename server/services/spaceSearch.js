@@ -1,4 +1,5 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
+import { closureOn } from '@hereabouts/domain/closures';
 import { bestSpace, rankSpaces } from '@hereabouts/domain/suggestions';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
@@ -8,8 +9,8 @@ import { bookings } from '../db/schema/bookings.js';
 import { favourites, users } from '../db/schema/people.js';
 import { spaces } from '../db/schema/workplace.js';
 import { readPlans } from './dayPlans/read.js';
-import { listSites, naturally } from './sites.js';
-import { holdsSpaceInRange, listAvailability } from './spaces.js';
+import { listSites } from './sites.js';
+import { holdsSpaceInRange, readAvailability } from './spaces.js';
 
 const favouritesAtDesks = (db) =>
   db
@@ -47,12 +48,13 @@ async function readTaste({ db }, person, { startAt, endAt, plannedSiteId }) {
   };
 }
 
-/** The best of `candidates` for a person. `day` is a range, and their `plannedSiteId` if any. */
-export const suggestSpaces = async (ctx, person, candidates, day) =>
-  rankSpaces(
-    candidates.filter((space) => space.available),
-    await readTaste(ctx, person, day),
+/** The caller's best among the `free`. `day` is a range, and their `plannedSiteId` if any. */
+export async function suggestSpaces(ctx, { free, present }, day) {
+  const ranked = rankSpaces(free, await readTaste(ctx, ctx.caller, day));
+  return ranked.map(({ id, score, reasons }) =>
+    Object.assign(present(free.find((space) => space.id === id)), { score, reasons }),
   );
+}
 
 export const bestSuggestion = async (ctx, person, freeSpaces, day) =>
   bestSpace(freeSpaces, await readTaste(ctx, person, day));
@@ -70,41 +72,42 @@ async function roomyBlocks({ db, orgId, caller }, blocks) {
 /** For a search of one site's desks: whether none is free, on any floor and with any features. */
 async function isSoldOut(ctx, { type, siteId, startAt, endAt }) {
   if (type !== 'desk' || !siteId) return undefined;
-  const filter = { type, siteIds: [siteId], startAt, endAt };
-  const desks = await listAvailability(ctx, ctx.caller.id, filter);
-  return areAllTaken(desks);
+  return areAllTaken(await readAvailability(ctx, { type, siteId, startAt, endAt }));
 }
 
-export const areAllTaken = (found) => found.length > 0 && !found.some(({ available }) => available);
+export const areAllTaken = ({ free, taken }) => taken.length > 0 && free.length === 0;
+
+/** Leaves out what the caller could not book: a closed site's spaces, and blocks unless they lead. */
+async function worthSuggesting(ctx, sites, free, query) {
+  const closedIds = sites
+    .filter((site) => closureOn(site, dateIn(query.startAt, site.timezone)))
+    .map(({ id }) => id);
+  const leads = ctx.caller.role === 'lead';
+  const open = free.filter(
+    (space) => !closedIds.includes(space.siteId) && (leads || !isBlock(space)),
+  );
+  return isBlock(query) && !query.capacity ? roomyBlocks(ctx, open) : open;
+}
 
 export async function searchSpaces(ctx, query) {
   const { caller } = ctx;
   const roughDate = dateIn(query.startAt, 'UTC');
-  const [sites, plans] = await Promise.all([
+  const [sites, plans, found] = await Promise.all([
     listSites(ctx),
     readPlans(ctx, caller, addDays(roughDate, -1), addDays(roughDate, 1)),
+    readAvailability(ctx, query),
   ]);
   const plannedSite = sites.find(({ id, timezone }) =>
     plans.some((plan) => plan.siteId === id && plan.date === dateIn(query.startAt, timezone)),
   );
-  const siteIds = query.siteId ? [query.siteId] : sites.map(({ id }) => id);
-  const found = await listAvailability(ctx, caller.id, { ...query, siteIds });
-  found.sort(
-    (one, other) =>
-      other.available - one.available ||
-      naturally(one.floorName, other.floorName) ||
-      naturally(one.name, other.name) ||
-      naturally(one.id, other.id),
-  );
-  const free = found.filter((space) => space.available);
-  const candidates = isBlock(query) && !query.capacity ? await roomyBlocks(ctx, free) : free;
+  const { free, taken, present } = found;
+  const page = listPage([...free, ...taken], query);
+  const candidates = { free: await worthSuggesting(ctx, sites, free, query), present };
   return {
-    ...listPage(found, query),
+    ...page,
+    items: page.items.map(present),
     freeCount: free.length,
     soldOut: free.length === 0 ? await isSoldOut(ctx, query) : undefined,
-    suggestions: await suggestSpaces(ctx, caller, candidates, {
-      ...query,
-      plannedSiteId: plannedSite?.id,
-    }),
+    suggestions: await suggestSpaces(ctx, candidates, { ...query, plannedSiteId: plannedSite?.id }),
   };
 }

@@ -1,9 +1,14 @@
 import { isBlock, isOpenTo, matchesSearch } from '@hereabouts/domain/bookingRules';
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, eq, gt, lt, or, sql } from 'drizzle-orm';
-import { given, isAnyOf, prepared } from '../db/prepared.js';
-import { bookings, holdsSpace } from '../db/schema/bookings.js';
+import { capacityAmong } from '@hereabouts/domain/teamBlocks';
+import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { idText } from '../db/packed.js';
+import { given, isAnyOf, prepared, unseen } from '../db/prepared.js';
+import { bookings, hasOnIt, holdsSpace, longestBooking } from '../db/schema/bookings.js';
 import { floors, spaces } from '../db/schema/workplace.js';
+import { fromLayout } from './layout.js';
+import { listSites, naturally } from './sites.js';
 
 // Never qrCode: it proves presence, so only admins get it.
 export const spaceFields = {
@@ -23,9 +28,22 @@ export const spaceFields = {
 };
 
 /** Colleagues learn that a desk is assigned, not to whom. */
-const presentSpace = ({ assignedUserId, ...space }) => ({
-  ...space,
-  assigned: Boolean(assignedUserId),
+const presentSpace = (space, available, ownBookingId) => ({
+  id: space.id,
+  type: space.type,
+  name: space.name,
+  zone: space.zone,
+  capacity: space.capacity,
+  features: space.features,
+  x: space.x,
+  y: space.y,
+  blockId: space.blockId,
+  floorId: space.floorId,
+  floorName: space.floorName,
+  siteId: space.siteId,
+  assigned: Boolean(space.assignedUserId),
+  available,
+  ownBookingId,
 });
 
 const selectSpaces = (db, ...conditions) =>
@@ -37,16 +55,27 @@ const selectSpaces = (db, ...conditions) =>
 
 const selectOne = prepared('space', (db) => selectSpaces(db, eq(spaces.id, given('id'))));
 
-const selectAtSites = prepared('spaces_at_sites', (db) =>
-  selectSpaces(
-    db,
-    isAnyOf(floors.siteId, 'siteIds'),
-    sql`${floors.id} = coalesce(${given('floorId')}, ${floors.id})`,
-  ),
+const selectAtSite = prepared('spaces_at_site', (db) =>
+  selectSpaces(db, eq(floors.siteId, given('siteId'))),
+);
+
+const byFloorAndName = (one, other) =>
+  naturally(one.floorName, other.floorName) ||
+  naturally(one.name, other.name) ||
+  naturally(one.id, other.id);
+
+const listSpacesAt = fromLayout(100, async ({ db, orgId }, siteId) =>
+  (await selectAtSite(db, { orgId, siteId })).sort(byFloorAndName),
 );
 
 export const holdsSpaceInRange = () =>
-  and(holdsSpace(), lt(bookings.startAt, given('endAt')), gt(bookings.endAt, given('startAt')));
+  and(
+    holdsSpace(),
+    lt(bookings.startAt, given('endAt')),
+    gt(bookings.endAt, given('startAt')),
+    // Follows from the above, and stops an index scan short of all the later days.
+    lt(bookings.endAt, sql`${given('endAt')}::timestamptz + ${longestBooking}`),
+  );
 
 const selectHolds = prepared('space_holds', (db) =>
   db
@@ -69,66 +98,84 @@ const selectHolds = prepared('space_holds', (db) =>
 export const listHolds = ({ db, orgId }, userId, { siteIds, startAt, endAt }) =>
   selectHolds(db, { orgId, userId, siteIds, startAt, endAt });
 
-const selectWithDesks = prepared('space_with_desks', (db) =>
+const desks = alias(spaces, 'desks');
+
+const selectBlocks = prepared('team_blocks', (db) =>
   db
-    .select({ id: spaces.id, type: spaces.type })
+    .select({ id: spaces.id, deskIds: sql`array_remove(array_agg(${desks.id}), null)` })
     .from(spaces)
-    .where(
-      and(
-        eq(spaces.orgId, given('orgId')),
-        or(eq(spaces.id, given('id')), eq(spaces.blockId, given('id'))),
-      ),
-    ),
+    .leftJoin(desks, and(eq(desks.blockId, spaces.id), eq(desks.type, 'desk')))
+    .where(and(eq(spaces.orgId, given('orgId')), eq(spaces.type, 'team_block')))
+    .groupBy(spaces.id),
 );
 
-/** The ids of a team block's desks, or null for any other space. */
-export async function findBlockDeskIds({ db, orgId }, id) {
-  const rows = await selectWithDesks(db, { id, orgId });
-  return rows.some(isBlock)
-    ? rows.filter(({ type }) => type === 'desk').map((desk) => desk.id)
-    : null;
+const listBlocks = fromLayout(1000, async ({ db, orgId }) => {
+  const blocks = await selectBlocks(db, { orgId });
+  return new Map(blocks.map(({ id, deskIds }) => [id, deskIds]));
+});
+
+/** The ids of a team block's desks, or nothing for any other space. */
+export const findBlockDeskIds = async (ctx, id) => (await listBlocks(ctx)).get(id);
+
+const selectTaken = prepared('spaces_taken', (db) => {
+  const onFloor = db
+    .select({ id: spaces.id })
+    .from(spaces)
+    .where(eq(spaces.floorId, given('floorId')));
+  const own = db
+    .select({ bySpace: sql`json_object_agg(${bookings.spaceId}, ${bookings.id})` })
+    .from(bookings)
+    .where(and(hasOnIt(given('userId')), holdsSpaceInRange()));
+  return db
+    .select({ takenIds: idText(bookings.spaceId), ownBookingIds: sql`${own}` })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.siteId, given('siteId')),
+        holdsSpaceInRange(),
+        or(isNull(unseen('floorId', 'uuid')), inArray(bookings.spaceId, onFloor)),
+      ),
+    );
+});
+
+async function readSite(ctx, siteId, { floorId = null, startAt, endAt }) {
+  const all = await listSpacesAt(ctx, siteId);
+  const there = floorId ? all.filter((space) => space.floorId === floorId) : all;
+  if (there.length === 0) return { there };
+  const userId = ctx.caller.id;
+  const [held] = await selectTaken(ctx.db, { siteId, floorId, userId, startAt, endAt });
+  return { there, ...held };
+}
+
+/**
+ * The spaces that match, by site, floor and name: the `free` ones, which the caller could have for
+ * the whole range, and the `taken`. Pass each through `present` before it goes into a reply.
+ */
+export async function readAvailability(ctx, filter) {
+  const sites = (await listSites(ctx)).filter(({ id }) => id === (filter.siteId ?? id));
+  const bySite = await Promise.all(sites.map(({ id }) => readSite(ctx, id, filter)));
+  const found = { free: [], taken: [] };
+  for (const { there, takenIds } of bySite) {
+    const held = new Set(takenIds?.split(' '));
+    const isFree = (space) => !held.has(space.id) && isOpenTo(space, ctx.caller.id);
+    const capacityOf = capacityAmong(there.filter((space) => space.blockId && isFree(space)));
+    for (const stored of there) {
+      const space = isBlock(stored) ? { ...stored, capacity: capacityOf(stored) } : stored;
+      if (!matchesSearch(space, filter)) continue;
+      (isFree(space) && space.capacity > 0 ? found.free : found.taken).push(space);
+    }
+  }
+  const own = new Map(bySite.flatMap(({ ownBookingIds }) => Object.entries(ownBookingIds ?? {})));
+  const free = new Set(found.free);
+  const present = (space) => presentSpace(space, free.has(space), own.get(space.id));
+  return { ...found, present };
 }
 
 export async function getSpace(ctx, id, range = {}) {
   const [space] = await selectOne(ctx.db, { id, orgId: ctx.orgId });
   if (!space) throw notFound('space');
   if (!range.startAt) return presentSpace(space);
-  const { siteId, floorId, type } = space;
-  const alike = await listAvailability(ctx, ctx.caller.id, {
-    ...range,
-    siteIds: [siteId],
-    floorId,
-    type,
-  });
-  return alike.find((other) => other.id === id) ?? presentSpace(space);
-}
-
-/**
- * The spaces that match, each saying whether this person could have it for the whole range. The
- * capacity of a team block is the number of its desks that are free.
- */
-export async function listAvailability(ctx, userId, filter) {
-  const { siteIds, floorId = null } = filter;
-  const [candidates, holds] = await Promise.all([
-    selectAtSites(ctx.db, { orgId: ctx.orgId, siteIds, floorId }),
-    listHolds(ctx, userId, filter),
-  ]);
-  const takenIds = new Set(holds.map(({ spaceId }) => spaceId));
-  const ownHolds = holds.filter(({ ownBookingId }) => ownBookingId);
-  const isFree = (space) => !takenIds.has(space.id) && isOpenTo(space, userId);
-
-  const freeDesks = new Map();
-  for (const desk of candidates.filter((space) => space.blockId && isFree(space))) {
-    freeDesks.set(desk.blockId, (freeDesks.get(desk.blockId) ?? 0) + 1);
-  }
-  const capacityOf = (space) => (isBlock(space) ? (freeDesks.get(space.id) ?? 0) : space.capacity);
-
-  return candidates
-    .filter((space) => matchesSearch({ ...space, capacity: capacityOf(space) }, filter))
-    .map((space) => ({
-      ...presentSpace(space),
-      capacity: capacityOf(space),
-      available: isFree(space) && capacityOf(space) > 0,
-      ownBookingId: ownHolds.find(({ spaceId }) => spaceId === space.id)?.ownBookingId,
-    }));
+  const { siteId, floorId } = space;
+  const { free, taken, present } = await readAvailability(ctx, { ...range, siteId, floorId });
+  return present([...free, ...taken].find((other) => other.id === id) ?? space);
 }

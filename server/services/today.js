@@ -5,7 +5,7 @@ import { listUpcoming } from './bookings/read.js';
 import { listColleaguesIn } from './colleaguesIn.js';
 import { readComingDays } from './dayPlans/read.js';
 import { countUnread } from './notices/inbox.js';
-import { listAvailability } from './spaces.js';
+import { readAvailability } from './spaces.js';
 import { areAllTaken, suggestSpaces } from './spaceSearch.js';
 import { getUsualWeek } from './usualWeek/read.js';
 import { listWaiting } from './waitlist/entries.js';
@@ -19,23 +19,18 @@ const openDays = (caller, { plans, sites }, waiting) =>
     .map((plan) => ({ plan, site: likelySite(sites, { ...caller, plan }) }));
 
 async function suggestDesks(ctx, days, bookings, now) {
-  const { caller } = ctx;
   const day = dayNeedingDesk(days, bookings, now);
   if (!day) return { suggestions: [], suggestedFor: null };
 
   const { plan, site } = day;
   const range = rangeToBook(plan, site, now);
-  const desks = await listAvailability(ctx, caller.id, {
-    ...range,
-    siteIds: [site.id],
-    type: 'desk',
-  });
-  if (desks.length === 0) {
+  const desks = await readAvailability(ctx, { ...range, siteId: site.id, type: 'desk' });
+  if (desks.free.length + desks.taken.length === 0) {
     const elsewhere = days.filter((other) => other.site !== site);
     return suggestDesks(ctx, elsewhere, bookings, now);
   }
   return {
-    suggestions: await suggestSpaces(ctx, caller, desks, { ...range, plannedSiteId: plan.siteId }),
+    suggestions: await suggestSpaces(ctx, desks, { ...range, plannedSiteId: plan.siteId }),
     suggestedFor: { date: plan.date, ...range },
     // The site at which they plan to be, if every desk there is taken.
     soldOutSiteId: areAllTaken(desks) ? plan.siteId : null,

@@ -144,8 +144,8 @@ CREATE TABLE "organisations" (
 	"time_off_needs_approval" boolean DEFAULT true NOT NULL,
 	"history_days" integer,
 	"checklist_hidden" boolean DEFAULT false NOT NULL,
-	"layout_version" uuid DEFAULT gen_random_uuid() NOT NULL,
-	"roster_version" uuid DEFAULT gen_random_uuid() NOT NULL
+	"layout_version" text DEFAULT gen_random_uuid() NOT NULL,
+	"roster_version" text DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "favourites" (

@@ -1,6 +1,6 @@
 import { CODE_CHANNELS } from '@hereabouts/domain/schemas/organisation';
-import { boolean, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { primaryId, textList } from '../columns.js';
+import { boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { primaryId, textList, version } from '../columns.js';
 
 export const codeChannel = pgEnum('code_channel', CODE_CHANNELS);
 
@@ -19,8 +19,8 @@ export const organisations = pgTable(
     historyDays: integer(),
     checklistHidden: boolean().notNull().default(false),
     // See services/remembered.js.
-    layoutVersion: uuid().notNull().defaultRandom(),
-    rosterVersion: uuid().notNull().defaultRandom(),
+    layoutVersion: version(),
+    rosterVersion: version(),
   },
   (table) => [index('organisations_domains').using('gin', table.emailDomains)],
 );

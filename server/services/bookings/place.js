@@ -8,40 +8,47 @@ import {
   spaceRefusal,
 } from '@hereabouts/domain/bookingRules';
 import { editRefusal } from '@hereabouts/domain/bookingStates';
-import { Refusal, enforce, notFound } from '@hereabouts/domain/refusal';
+import { leaverRefusal } from '@hereabouts/domain/planRules';
+import { enforce, notFound } from '@hereabouts/domain/refusal';
 import { dateIn } from '@hereabouts/domain/time';
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { packed } from '../../db/packed.js';
 import { given, givenFields, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
+import { spaces } from '../../db/schema/workplace.js';
 import { planOfficeDay } from '../dayPlans/forBooking.js';
+import { readPlan } from '../dayPlans/read.js';
 import { lockPeople, lockSpaces } from '../locks.js';
 import { holdsSpaceInRange } from '../spaces.js';
+import { findEntry } from '../waitlist/entries.js';
 import { followPlacedDesk } from '../waitlist/follow.js';
 import { announce } from './announce.js';
-import { listHeldBy, presentBooking } from './read.js';
+import { isActiveAt, presentBooking } from './read.js';
 
 const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt', 'origin'];
 const IDENTITY = ['id', 'orgId', 'ownerId', 'source', 'blockBookingId', 'requestHash', 'createdAt'];
 
-const selectClash = prepared('booking_clash', (db) =>
-  db
-    .select({ id: bookings.id })
+const selectRivals = prepared('booking_rivals', (db) => {
+  const { ownerId, siteId, date, startAt, endAt, blockBookingId } = bookings;
+  const clashes = and(eq(bookings.spaceId, given('spaceId')), holdsSpaceInRange());
+  const isOwners = and(eq(ownerId, given('ownerId')), isActiveAt(given('now')));
+  return db
+    .select({ clashes, siteId, date, startAt, endAt, blockBookingId, space: { type: spaces.type } })
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.spaceId, given('spaceId')),
-        ne(bookings.id, given('id')),
-        holdsSpaceInRange(),
-      ),
-    ),
-);
+    .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
+    .where(and(ne(bookings.id, given('id')), or(clashes, isOwners)));
+});
+
+/** What could stand in a booking's way: whatever `clashes` with it, and all that its owner holds. */
+const listRivals = ({ db, now }, { id, ownerId, spaceId, startAt, endAt }) =>
+  selectRivals(db, { id, ownerId, spaceId, startAt, endAt, now });
 
 const insertBooking = prepared('insert_booking', (db) =>
   db
     .insert(bookings)
     .values(givenFields(...IDENTITY, ...PLACEMENT))
-    .returning(),
+    .returning({ row: packed(bookings) }),
 );
 
 const updateBooking = prepared('update_booking', (db) =>
@@ -49,7 +56,7 @@ const updateBooking = prepared('update_booking', (db) =>
     .update(bookings)
     .set(givenFields(...PLACEMENT))
     .where(eq(bookings.id, given('id')))
-    .returning(),
+    .returning({ row: packed(bookings) }),
 );
 
 async function requireColleagues({ db, orgId }, ids) {
@@ -70,8 +77,11 @@ async function requireColleagues({ db, orgId }, ids) {
  */
 export async function placeBooking(tx, request, options = {}) {
   const { previous } = options;
-  const [owner] = await lockPeople(tx, [request.ownerId]);
-  const [{ site, ...space }] = await lockSpaces(tx, [request.spaceId]);
+  const [[owner], [space]] = await Promise.all([
+    lockPeople(tx, [request.ownerId]),
+    lockSpaces(tx, [request.spaceId]),
+  ]);
+  const { site } = space;
   const startAt = effectiveStart(request.startAt, tx.now, previous);
   const booking = {
     id: request.id ?? randomUUID(),
@@ -92,7 +102,7 @@ export async function placeBooking(tx, request, options = {}) {
     site,
   };
 
-  if (!owner.active) throw new Refusal('deactivated', `${owner.name} is no longer active.`);
+  enforce(leaverRefusal(owner));
   if (previous) enforce(editRefusal(previous, booking, tx.now));
   enforce(rangeRefusal(request, site, tx.now, previous));
   enforce(spaceRefusal(space, booking));
@@ -100,19 +110,20 @@ export async function placeBooking(tx, request, options = {}) {
     tx,
     booking.attendeeIds.filter((id) => !previous?.attendeeIds.includes(id)),
   );
-  if ((await selectClash(tx.db, booking)).length > 0) throw justTaken();
+  const [rivals, plan] = await Promise.all([
+    listRivals(tx, booking),
+    options.plan?.date === booking.date ? options.plan : readPlan(tx, owner, booking.date),
+    // The change remembers this for later, when it would cost a round trip of its own.
+    findEntry(tx, owner.id, booking.date),
+  ]);
+  if (rivals.some(({ clashes }) => clashes)) throw justTaken();
   // A lead can hold a block for the team and stay away: it is their own desk that sets their plan.
-  if (!isBlock(space)) await planOfficeDay(tx, owner, booking, options);
-  // Read after the plan has moved, which may have cancelled a desk at another site.
-  const held = await listHeldBy(tx, owner.id);
-  enforce(
-    holdingsRefusal(
-      booking,
-      held.filter(({ id }) => id !== booking.id),
-    ),
-  );
+  if (!isBlock(space)) await planOfficeDay(tx, owner, plan, booking, options);
+  // Moving the plan here may have cancelled what they held that day at another site.
+  const moved = rivals.some(({ date, siteId }) => date === booking.date && siteId !== site.id);
+  enforce(holdingsRefusal(booking, moved ? await listRivals(tx, booking) : rivals));
 
-  const [row] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
+  const [{ row }] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
   const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
   announce(tx, previous ? 'edited' : 'created', placed, { previous });
   if (space.type === 'desk') await followPlacedDesk(tx, placed, previous);

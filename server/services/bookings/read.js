@@ -2,29 +2,32 @@ import { isBlock } from '@hereabouts/domain/bookingRules';
 import { checkInWindow } from '@hereabouts/domain/bookingStates';
 import { forbidden, notFound } from '@hereabouts/domain/refusal';
 import { and, desc, eq, getTableColumns, gt, not, or, sql } from 'drizzle-orm';
+import { packed } from '../../db/packed.js';
 import { listPage, queryPage } from '../../db/paging.js';
 import { given, prepared } from '../../db/prepared.js';
-import { bookings, holdsSpace } from '../../db/schema/bookings.js';
+import { bookings, hasOnIt, holdsSpace } from '../../db/schema/bookings.js';
 import { bookingPolicies, floors, sites, spaces } from '../../db/schema/workplace.js';
 import { lockPeople } from '../locks.js';
 
+const bookingFields = {
+  ...getTableColumns(bookings),
+  space: {
+    type: spaces.type,
+    name: spaces.name,
+    zone: spaces.zone,
+    capacity: spaces.capacity,
+    features: spaces.features,
+    floorId: spaces.floorId,
+    floorName: floors.name,
+  },
+  site: { name: sites.name, timezone: sites.timezone },
+  graceMin: bookingPolicies.checkInGraceMin,
+};
+
 /** Bookings with all that `presentBooking` needs. Add a `where` that names the organisation. */
-export const selectBookings = (db) =>
+export const selectBookings = (db, fields = bookingFields) =>
   db
-    .select({
-      ...getTableColumns(bookings),
-      space: {
-        type: spaces.type,
-        name: spaces.name,
-        zone: spaces.zone,
-        capacity: spaces.capacity,
-        features: spaces.features,
-        floorId: spaces.floorId,
-        floorName: floors.name,
-      },
-      site: { name: sites.name, timezone: sites.timezone },
-      graceMin: bookingPolicies.checkInGraceMin,
-    })
+    .select(fields)
     .from(bookings)
     .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
     .innerJoin(floors, eq(floors.id, spaces.floorId))
@@ -32,13 +35,30 @@ export const selectBookings = (db) =>
     .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, bookings.siteId));
 
 /** The one shape in which rules, replies and screens see a booking. */
-export function presentBooking({ space, site, graceMin, requestHash: _, ...booking }) {
-  const { type, name, zone, capacity, features, floorId, floorName } = space;
+export function presentBooking(row) {
+  const { type, name, zone, capacity, features, floorId, floorName } = row.space;
+  const { checkInOpensAt, checkInClosesAt } = checkInWindow(row, row.graceMin);
   return {
-    ...booking,
-    ...checkInWindow(booking, graceMin),
-    space: { id: booking.spaceId, type, name, zone, capacity, features, floorId, floorName },
-    site: { id: booking.siteId, name: site.name, timezone: site.timezone },
+    id: row.id,
+    orgId: row.orgId,
+    siteId: row.siteId,
+    spaceId: row.spaceId,
+    ownerId: row.ownerId,
+    attendeeIds: row.attendeeIds,
+    date: row.date,
+    startAt: row.startAt,
+    endAt: row.endAt,
+    state: row.state,
+    checkedInAt: row.checkedInAt,
+    checkInMethod: row.checkInMethod,
+    source: row.source,
+    origin: row.origin,
+    blockBookingId: row.blockBookingId,
+    createdAt: row.createdAt,
+    checkInOpensAt,
+    checkInClosesAt,
+    space: { id: row.spaceId, type, name, zone, capacity, features, floorId, floorName },
+    site: { id: row.siteId, name: row.site.name, timezone: row.site.timezone },
   };
 }
 
@@ -46,24 +66,21 @@ export const isActiveAt = (now) => and(holdsSpace(), gt(bookings.endAt, now));
 
 export const involves = (userId) =>
   and(
-    or(
-      eq(bookings.ownerId, userId),
-      sql`(${bookings.attendeeIds} <> '{}' and ${bookings.attendeeIds} @> array[${userId}::uuid])`,
-    ),
+    hasOnIt(userId),
     // The attendees of a team block have their own desks to show for it.
     or(eq(bookings.ownerId, userId), sql`${spaces.type} <> 'team_block'`),
   );
 
 const selectActive = (name, whose) =>
   prepared(name, (db) =>
-    selectBookings(db)
+    selectBookings(db, { row: packed(bookingFields) })
       .where(and(whose, eq(bookings.orgId, given('orgId')), isActiveAt(given('now'))))
       .orderBy(bookings.startAt, bookings.id),
   );
 
 const activeLister = (select) => async (ctx, userId) => {
   const values = { userId, orgId: ctx.orgId, now: ctx.now ?? ctx.clock.now() };
-  return (await select(ctx.db, values)).map(presentBooking);
+  return (await select(ctx.db, values)).map(({ row }) => presentBooking(row));
 };
 
 /** The active bookings that a person owns. */
@@ -122,7 +139,7 @@ export async function lockHeldDesks({ db, orgId }, blockBookingId) {
  */
 export async function lockBooking(tx, id, joiningIds = []) {
   const { ownerId, attendeeIds, space } = await getBooking(tx, id);
-  await lockPeople(tx, isBlock(space) ? [ownerId, ...attendeeIds, ...joiningIds] : [ownerId]);
+  await lockPeople(tx, [ownerId, ...(isBlock(space) ? attendeeIds : []), ...joiningIds]);
   if (isBlock(space)) await lockHeldDesks(tx, id);
   const [row] = await lockOne(tx.db, { id, orgId: tx.orgId });
   if (!row) throw notFound('booking');

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { eq } from 'drizzle-orm';
+import { refusalForQuery } from '../../db/errors.js';
 import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
@@ -27,22 +28,25 @@ const hashRequest = ({ ownerId, spaceId, startAt, endAt, attendeeIds = [] }) =>
     'base64url',
   );
 
-export function createBooking(ctx, { cancelBookings, ...fields }) {
-  const request = { ...fields, ownerId: ctx.caller.id };
-  const requestHash = hashRequest(request);
-  return change(ctx, async (tx) => {
-    const deskIds = await findBlockDeskIds(tx, request.spaceId);
-    const team = deskIds ? (request.attendeeIds ?? []) : [];
-    // The lock makes a retry wait for its first attempt, so it finds that booking.
-    await lockPeople(tx, [request.ownerId, ...team]);
-    const [earlier] = request.id ? await selectRequestHash(tx.db, request) : [];
-    if (earlier?.requestHash === requestHash) return getBooking(tx, request.id);
-    if (earlier)
-      throw new Refusal('id_in_use', 'That request was already used for another booking.');
+/** A retry waits on its owner's lock for its first attempt, and is then refused because of it. */
+async function answerRetry(ctx, request, error) {
+  const isRefused = (refusalForQuery(error) ?? error).status < 500;
+  const [earlier] = request.id && isRefused ? await selectRequestHash(ctx.db, request) : [];
+  if (!earlier) throw error;
+  if (earlier.requestHash === request.requestHash) return getBooking(ctx, request.id);
+  throw new Refusal('id_in_use', 'That request was already used for another booking.');
+}
 
+export async function createBooking(ctx, { cancelBookings, ...fields }) {
+  const request = { ...fields, ownerId: ctx.caller.id };
+  request.requestHash = hashRequest(request);
+  const deskIds = await findBlockDeskIds(ctx, request.spaceId);
+  return change(ctx, async (tx) => {
+    if (request.attendeeIds?.length)
+      await lockPeople(tx, [request.ownerId, ...request.attendeeIds]);
     const place = deskIds ? placeBlock : placeBooking;
-    return place(tx, { ...request, requestHash }, { deskIds, cancelBookings });
-  });
+    return place(tx, request, { deskIds, cancelBookings });
+  }).catch((error) => answerRetry(ctx, request, error));
 }
 
 export function editBooking(ctx, id, { cancelBookings, ...fields }) {

@@ -1,17 +1,16 @@
 import { dayOff, takesNewPlace } from '@hereabouts/domain/planRules';
 import { enforce } from '@hereabouts/domain/refusal';
 import { halfDayRefusal } from '@hereabouts/domain/timeOffRules';
-import { readPlan } from './read.js';
 import { setDayPlan } from './set.js';
 
 /** Makes the day of a booking an office day at its site, or refuses the booking. */
 export async function planOfficeDay(
   tx,
   owner,
+  plan,
   booking,
-  { previous, cancelBookings, origin = 'person', plan: known },
+  { previous, cancelBookings, origin = 'person' },
 ) {
-  const plan = known?.date === booking.date ? known : await readPlan(tx, owner, booking.date);
   // People may book over a day that they marked off by hand. Nobody else may do it for them.
   if (plan.status === 'off' && owner.id !== tx.caller?.id) throw dayOff(plan.date);
   enforce(halfDayRefusal(booking, plan, tx.now));

@@ -2,7 +2,8 @@ import { personalToday, unplannedDay } from '@hereabouts/domain/planRules';
 import { addDays, dateIn, datesBetween } from '@hereabouts/domain/time';
 import { and, between, eq, sql } from 'drizzle-orm';
 import { listPage } from '../../db/paging.js';
-import { given, prepared } from '../../db/prepared.js';
+import { packed } from '../../db/packed.js';
+import { given, prepared, unseen } from '../../db/prepared.js';
 import { dayPlans, takesDaysOff, timeOff } from '../../db/schema/schedule.js';
 import { listSites } from '../sites.js';
 
@@ -27,8 +28,8 @@ const timeOffOnDay = (db) =>
 
 const selectDays = prepared('days_of_person', (db) =>
   db
-    .select({ stored: dayPlans, requests: sql`${timeOffOnDay(db)}` })
-    .from(sql`unnest(${given('dates')}::date[]) as days(day)`)
+    .select({ stored: packed(dayPlans), requests: sql`${timeOffOnDay(db)}` })
+    .from(sql`unnest(${unseen('dates', 'date[]')}) as days(day)`)
     .leftJoin(dayPlans, and(eq(dayPlans.userId, given('userId')), eq(dayPlans.date, day)))
     .orderBy(day),
 );

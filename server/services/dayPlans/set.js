@@ -12,6 +12,7 @@ import { enforce } from '@hereabouts/domain/refusal';
 import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { capitalise, shortDate } from '@hereabouts/domain/wording';
 import { and, count, eq, isNull } from 'drizzle-orm';
+import { packed } from '../../db/packed.js';
 import { given, givenFields, prepared } from '../../db/prepared.js';
 import { dayPlans } from '../../db/schema/schedule.js';
 import { endBooking, requireConsent } from '../bookings/end.js';
@@ -45,7 +46,7 @@ const storePlan = prepared('store_plan', (db) => {
     .insert(dayPlans)
     .values({ ...givenFields('userId', 'date'), ...set })
     .onConflictDoUpdate({ target: [dayPlans.userId, dayPlans.date], set })
-    .returning();
+    .returning({ stored: packed(dayPlans) });
 });
 
 export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
@@ -55,8 +56,12 @@ export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
 
 async function takePlace(tx, person, { siteId, date }) {
   enforce(leaverRefusal(person));
-  const { capacity } = await lockSiteDay(tx, siteId, date);
-  if ((await placesLeftAt(tx, { id: siteId, capacity }, date)) > 0) return;
+  // Sent together, but the count starts only once the lock is held.
+  const [{ capacity }, [{ occupants }]] = await Promise.all([
+    lockSiteDay(tx, siteId, date),
+    countOccupants(tx.db, { siteId, date }),
+  ]);
+  if (occupants < capacity) return;
   noteTurnedAway(tx, { userId: person.id, siteId, date });
   throw siteFull();
 }
@@ -87,7 +92,7 @@ export async function setDayPlan(
     for (const booking of displaced) await endBooking(tx, booking);
   }
 
-  const [stored] = await storePlan(tx.db, { ...next, userId: person.id });
+  const [{ stored }] = await storePlan(tx.db, { ...next, userId: person.id });
   tx.log('plan.set', {
     personId: person.id,
     targetId: stored.id,

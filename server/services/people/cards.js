@@ -13,9 +13,7 @@ const knownCards = rememberUnder('rosterVersion', 50, async () => new Map());
 /** Who these people are. Only those whom this process has not met are read. */
 export async function readCards(ctx, ids) {
   const known = await knownCards(ctx);
-  const cards = ids.map((id) => known.get(id));
-  const missing = ids.filter((_, index) => !cards[index]);
-  if (missing.length === 0) return cards;
+  const missing = ids.filter((id) => !known.has(id));
   const found = await ctx.db
     .select({ ...cardFields, searchName: users.searchName, active: users.active })
     .from(users)

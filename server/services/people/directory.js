@@ -1,14 +1,14 @@
 import { notFound } from '@hereabouts/domain/refusal';
 import { addDays, datesBetween, weekOf } from '@hereabouts/domain/time';
-import { and, count, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { queryPage } from '../../db/paging.js';
 import { favourites, teams, users } from '../../db/schema/people.js';
 import { dayPlans } from '../../db/schema/schedule.js';
-import { alphabetical } from '../../db/tables.js';
 import { holdsWords } from '../../db/wordSearch.js';
 import { readComingDays } from '../dayPlans/read.js';
-import { findSite } from '../sites.js';
-import { colleagueFields, withDays } from './visible.js';
+import { cardFields } from './cards.js';
+import { withDays } from './visible.js';
+import { pageOfThoseIn } from './whoIsIn.js';
 
 export const isColleague = ({ orgId }) => and(eq(users.orgId, orgId), users.active);
 
@@ -26,23 +26,9 @@ async function isInTeam({ db, caller }) {
   );
 }
 
-const isInOffice = ({ db }, { date, siteId }) =>
-  exists(
-    db
-      .select({ userId: dayPlans.userId })
-      .from(dayPlans)
-      .where(
-        and(
-          eq(dayPlans.userId, users.id),
-          eq(dayPlans.date, date),
-          siteId ? eq(dayPlans.siteId, siteId) : isNotNull(dayPlans.siteId),
-        ),
-      ),
-  );
-
 const selectPeople = (ctx, ...conditions) =>
   ctx.db
-    .select({ ...colleagueFields, teamName: teams.name, favourite: isFavourite })
+    .select({ ...cardFields, favourite: isFavourite })
     .from(users)
     .leftJoin(teams, eq(teams.id, users.teamId))
     .leftJoin(
@@ -50,7 +36,7 @@ const selectPeople = (ctx, ...conditions) =>
       and(eq(favourites.userId, ctx.caller.id), eq(favourites.colleagueId, users.id)),
     )
     .where(and(isColleague(ctx), ...conditions.filter(Boolean)))
-    .orderBy(alphabetical(users.name), users.id);
+    .orderBy(users.searchName, users.id);
 
 export const listColleagues = (ctx, ids) => selectPeople(ctx, inArray(users.id, ids));
 
@@ -64,21 +50,22 @@ async function weekDates(ctx, from) {
   return datesBetween(first, addDays(first, 6));
 }
 
+async function pageOfPeople(ctx, condition, query) {
+  if (!query.date) return queryPage(selectPeople(ctx, condition), query);
+  const among = condition && new Set((await selectPeople(ctx, condition)).map(({ id }) => id));
+  return pageOfThoseIn(ctx, query, among);
+}
+
 /** With `date`, it lists who is in an office, and gives that day alone unless `from` asks for a week. */
-export async function searchPeople(ctx, { q, scope, from, siteId, date, ...paging }) {
-  if (siteId) await findSite(ctx, siteId);
-  const matches = selectPeople(
-    ctx,
-    q && holdsWords(users.name, q),
-    scope === 'favourites' && isFavourite,
-    scope === 'team' && (await isInTeam(ctx)),
-    date && isInOffice(ctx, { date, siteId }),
+export async function searchPeople(ctx, { q, scope, from, ...query }) {
+  const condition = and(
+    q ? holdsWords(users.name, q) : undefined,
+    scope === 'favourites' ? isFavourite : undefined,
+    scope === 'team' ? await isInTeam(ctx) : undefined,
   );
-  const [page, dates] = await Promise.all([
-    queryPage(matches, paging),
-    date && !from ? [date] : weekDates(ctx, from),
-  ]);
-  return { ...page, items: await withDays(ctx, page.items, dates) };
+  const page = await pageOfPeople(ctx, condition, query);
+  if (query.date && !from) return page;
+  return { ...page, items: await withDays(ctx, page.items, await weekDates(ctx, from)) };
 }
 
 export async function getColleague(ctx, id, { from }) {

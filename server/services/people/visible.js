@@ -8,23 +8,43 @@ import { spaces } from '../../db/schema/workplace.js';
 
 export const colleagueFields = { id: users.id, name: users.name, avatarUrl: users.avatarUrl };
 
-/** For a query over day plans: the zone of the desk that goes with each. */
-export const bookedZone = (db) =>
-  sql`${db
-    .select({ zone: spaces.zone })
+/** The desks that say where someone is. Of several on one day, the one that starts last counts. */
+export const usedDesks = (db) =>
+  db
+    .select({
+      ownerId: bookings.ownerId,
+      siteId: bookings.siteId,
+      date: bookings.date,
+      startAt: bookings.startAt,
+      zone: spaces.zone,
+    })
     .from(bookings)
     .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
     .where(
-      and(
-        eq(bookings.ownerId, dayPlans.userId),
-        eq(bookings.date, dayPlans.date),
-        // Not an equality, which could tempt the planner to read the site's whole day for each row.
-        sql`${bookings.siteId} is not distinct from ${dayPlans.siteId}`,
-        sql`${spaces.type} = 'desk' and ${bookings.state} in ('booked', 'checked_in', 'completed')`,
-      ),
+      sql`${spaces.type} = 'desk' and ${bookings.state} in ('booked', 'checked_in', 'completed')`,
     )
-    .orderBy(desc(bookings.startAt))
-    .limit(1)}`;
+    .as('used_desks');
+
+/** For a query over a few day plans: the zone of the desk that goes with each. */
+export function bookedZone(db) {
+  const desks = usedDesks(db);
+  // Not an equality, which could tempt the planner to read the site's whole day for each row.
+  const atItsSite = sql`${desks.siteId} is not distinct from ${dayPlans.siteId}`;
+  return sql`${db
+    .select({ zone: desks.zone })
+    .from(desks)
+    .where(and(eq(desks.ownerId, dayPlans.userId), eq(desks.date, dayPlans.date), atItsSite))
+    .orderBy(desc(desks.startAt))
+    .limit(sql`1`)}`;
+}
+
+export const plannedDay = ({ date, status, siteId, zone }) => ({
+  date,
+  status,
+  siteId,
+  zone,
+  confirmed: true,
+});
 
 const selectDays = prepared('days_of_colleagues', (db) =>
   db
@@ -48,8 +68,6 @@ export async function withDays({ db }, people, dates) {
   const unplanned = dates.map((date) => ({ date, ...UNPLANNED }));
   const days = new Map(people.map(({ id }) => [id, [...unplanned]]));
   const rows = await selectDays(db, { ids: [...days.keys()], from: dates[0], to: dates.at(-1) });
-  for (const { userId, ...day } of rows) {
-    days.get(userId)[dates.indexOf(day.date)] = { ...day, confirmed: true };
-  }
+  for (const row of rows) days.get(row.userId)[dates.indexOf(row.date)] = plannedDay(row);
   return people.map((person) => ({ ...person, days: days.get(person.id) }));
 }

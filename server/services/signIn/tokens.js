@@ -1,7 +1,8 @@
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { DAY, HOUR, shift } from '@hereabouts/domain/time';
-import { and, eq, lte, not, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, not, or } from 'drizzle-orm';
+import { packed } from '../../db/packed.js';
 import { given, isAnyOf, prepared } from '../../db/prepared.js';
 import { relay } from '../../db/relay.js';
 import { organisations } from '../../db/schema/organisations.js';
@@ -26,10 +27,13 @@ const isLive = and(
 const selectBearer = prepared('bearer', (db) =>
   db
     .select({
-      signIn: signInTokens,
-      user: users,
-      organisation: organisations,
-      preference: preferences,
+      caller: packed({
+        ...getTableColumns(users),
+        organisation: organisations,
+        preference: preferences,
+      }),
+      createdAt: signInTokens.createdAt,
+      lastUsedAt: signInTokens.lastUsedAt,
     })
     .from(signInTokens)
     .innerJoin(users, eq(users.id, signInTokens.userId))
@@ -53,22 +57,17 @@ export async function identify({ db, clock }, token = '') {
   const tokenHash = hashSecret(token);
   const [found] = await selectBearer(db, { tokenHash, ...cutoffs(now) });
   if (!found) throw new Refusal('signed_out', 'Please sign in again.', { status: 401 });
-  const { signIn, user, organisation, preference } = found;
-  if (!organisation.subscriptionActive) throw subscriptionInactive();
+  const { caller, createdAt, lastUsedAt } = found;
+  if (!caller.organisation.subscriptionActive) throw subscriptionInactive();
   // To the hour is close enough for 30 days, and spares a write on every call.
-  if (now - signIn.lastUsedAt > HOUR) {
+  if (now - lastUsedAt > HOUR) {
     await db
       .update(signInTokens)
       .set({ lastUsedAt: now })
       .where(eq(signInTokens.tokenHash, tokenHash));
   }
-  return {
-    ...user,
-    organisation,
-    preference: preference ?? { ...DEFAULT_PREFERENCE, userId: user.id },
-    tokenHash,
-    signedInUntil: shift(signIn.createdAt, TOTAL_LIFE),
-  };
+  caller.preference ??= { ...DEFAULT_PREFERENCE, userId: caller.id };
+  return Object.assign(caller, { tokenHash, signedInUntil: shift(createdAt, TOTAL_LIFE) });
 }
 
 const selectAdmitted = prepared('admitted', (db) =>
