@@ -94,7 +94,7 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
               {keepHoursWhole(line)}
             </AppText>
           ))}
-          {plan.note && (
+          {Boolean(plan.note) && (
             <AppText variant="caption" color="textMuted" numberOfLines={1}>
               {plan.note}
             </AppText>

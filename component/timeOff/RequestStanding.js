@@ -12,7 +12,9 @@ export function RequestStanding({ request, detail }) {
           {detail}
         </AppText>
       </Row>
-      {request.rejectionReason && <AppText color="textSoft">“{request.rejectionReason}”</AppText>}
+      {Boolean(request.rejectionReason) && (
+        <AppText color="textSoft">“{request.rejectionReason}”</AppText>
+      )}
     </>
   );
 }
