@@ -6,10 +6,11 @@ import { change } from '../../server/services/change.js';
 import { checkInEarlyArrivals } from '../../server/services/entry/arrivals.js';
 import { lockPeople } from '../../server/services/locks.js';
 import { ok, refused } from '../support/client.js';
-import { TUESDAY, at, during } from '../support/dates.js';
+import { TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { eventually } from '../support/eventually.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 import { askOff } from '../support/timeOff.js';
+import { closeSite } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
 
@@ -79,4 +80,19 @@ test("an admin's copy of a lead's data does not show which absence was sick leav
   const [one, other] = notices.map(({ kind, title, body, link }) => ({ kind, title, body, link }));
   assert.equal(notices.length, 2);
   assert.deepEqual(one, other);
+});
+
+test('no desk is suggested for a day on which its site is closed', async () => {
+  const { ana, london } = await server.company();
+  await closeSite(server, london, TUESDAY);
+  assert.equal((await ok(ana.get('/today'))).suggestedFor.date, WEDNESDAY);
+  const found = await ok(ana.get('/spaces', { ...during(TUESDAY), siteId: london.id }));
+  assert.deepEqual(found.suggestions, []);
+});
+
+test('a team block is suggested only to someone who may book it', async () => {
+  const { ana, lead } = await server.company({ withBlock: true });
+  const suggestedTo = async (person) =>
+    (await ok(person.get('/spaces', { ...during(TUESDAY), capacity: 4 }))).suggestions.length;
+  assert.deepEqual([await suggestedTo(ana), await suggestedTo(lead)], [0, 1]);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ok } from '../support/client.js';
-import { FRIDAY, WEDNESDAY, during } from '../support/dates.js';
+import { FRIDAY, THURSDAY, WEDNESDAY, during } from '../support/dates.js';
 import { assertInvariants } from '../support/invariants.js';
 import { titlesToldTo } from '../support/layout.js';
 import { serverPerFile } from '../support/serverPerFile.js';
@@ -19,6 +19,22 @@ test("a deactivated person is taken off colleagues' rooms, whose owners are told
   await deactivate(admin, ben);
   assert.deepEqual(await attendeesOf(ana, meeting), [cleo.id]);
   assert.deepEqual(await titlesToldTo(server, ana), ["Ben Carter can't make it"]);
+});
+
+test('someone who is invited just as they are deactivated does not stay on the room', async () => {
+  const company = await server.company({ crowd: 8 });
+  const { ana, admin, room, crowd } = company;
+  for (const [index, guest] of crowd.entries()) {
+    const hour = during(WEDNESDAY, `1${index}:00`, `1${index}:30`);
+    const { id } = await ok(ana.book(room, hour));
+    const invitation = { attendeeIds: [guest.id] };
+    await Promise.all([
+      deactivate(admin, guest),
+      ana.patch(`/bookings/${id}`, invitation),
+      admin.book(room, during(THURSDAY, `1${index}:00`, `1${index}:30`), invitation),
+    ]);
+  }
+  await assertInvariants(server, company);
 });
 
 test("rejecting a deactivated person's time off gives them no place at a site", async () => {
