@@ -96,3 +96,13 @@ test("a queue is one person's, in one format, and a closed one sends nothing", a
     assert.deepEqual(dates(await opened({ storage })), []);
   }
 });
+
+test('a refusal is not shown for a day that has been edited since', async () => {
+  const queue = await opened({
+    send: async (edit) =>
+      edit.status === 'office' ? Promise.reject({ code: 'site_full', status: 409 }) : edit,
+  });
+  for (const status of ['office', 'remote']) await queue.add({ date: FRIDAY, status });
+  await queue.flush();
+  assert.deepEqual(queue.entries(), []);
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { hoursToBook, personalToday } from '@hereabouts/domain/planRules';
+import { displacedBookings, hoursToBook, personalToday } from '@hereabouts/domain/planRules';
 import { MONDAY, TUESDAY, WEDNESDAY, at } from '../support/dates.js';
 
 const london = { id: 'london', timezone: 'Europe/London', policy: { maxHours: 12 } };
@@ -41,4 +41,16 @@ test("once today's hours are over, the evening is offered, up to midnight", () =
   const offered = (time) => hoursToBook(day(TUESDAY), london, new Date(at(TUESDAY, time)));
   assert.deepEqual(offered('18:20'), { start: '18:00', end: '21:00' });
   assert.deepEqual(offered('22:20'), { start: '22:00', end: '23:59' });
+});
+
+test('going remote gives up a room, unless others are coming to it', () => {
+  const room = (attendeeIds) => ({
+    ...day(MONDAY, 'london'),
+    space: { type: 'room' },
+    attendeeIds,
+  });
+  assert.deepEqual(
+    displacedBookings([room([]), room(['ben'])], { date: MONDAY, status: 'remote' }),
+    [room([])],
+  );
 });

@@ -136,3 +136,13 @@ test('a refused change stores no notice and no activity', async () => {
   assert.deepEqual(await noticesOf(ben), []);
   assert.equal(await server.db.$count(activityLog, eq(activityLog.orgId, organisation.id)), 0);
 });
+
+test('a checked-in booking can move to another desk, but not to another site', async () => {
+  const { act, ana, booking, desks, singaporeDesk } = await bookedForNine();
+  itIs('09:00');
+  await ok(act('check-in'));
+  const moveTo = ({ id }) =>
+    ana.patch(`/bookings/${booking.id}`, { spaceId: id, cancelBookings: true });
+  await refused(moveTo(singaporeDesk), 422, 'checked_in');
+  assert.equal((await ok(moveTo(desks[1]))).state, 'checked_in');
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ok } from '../support/client.js';
+import { ok, refused } from '../support/client.js';
 import { FRIDAY, THURSDAY, WEDNESDAY, during } from '../support/dates.js';
 import { assertInvariants } from '../support/invariants.js';
 import { titlesToldTo } from '../support/layout.js';
@@ -53,4 +53,10 @@ test("an attendee can decline although the site's policy has tightened since", a
   await ok(admin.patch(`/admin/sites/${london.id}`, { policy: { maxHours: 1 } }));
   await ok(ben.post(`/bookings/${meeting.id}/decline`));
   assert.deepEqual(await attendeesOf(ana, meeting), []);
+});
+
+test('a deactivated person cannot be invited to a room', async () => {
+  const { ana, ben, admin, room } = await server.company();
+  await deactivate(admin, ben);
+  await refused(ana.book(room, during(WEDNESDAY), { attendeeIds: [ben.id] }), 404, 'not_found');
 });

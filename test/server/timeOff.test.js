@@ -226,3 +226,14 @@ test('a half day keeps the entry pass, and a whole day takes it', async () => {
   await ok(askOff(ana, TUESDAY, { half: 'morning' }));
   assert.equal((await ana.get('/pass')).status, 422);
 });
+
+test('a morning off that is recorded in the afternoon leaves the desk in use alone', async () => {
+  const { ana, desks } = await server.company();
+  const range = during(TUESDAY, '12:30', '17:00');
+  const booking = await ok(ana.book(desks[0], range));
+  server.clock.stopAt(at(TUESDAY, '12:30'));
+  await ok(ana.post(`/bookings/${booking.id}/check-in`));
+  server.clock.stopAt(at(TUESDAY, '14:00'));
+  await ok(askOff(ana, TUESDAY, { type: 'sick', half: 'morning' }));
+  assert.deepEqual(await heldBy(ana), [range]);
+});
