@@ -1,3 +1,4 @@
+import { isBlock } from './bookingRules.js';
 import { Refusal } from './refusal.js';
 import { HOUR, dateIn, instantAt, rangeOn, shift, timeIn } from './time.js';
 import { workingHours } from './timeOffRules.js';
@@ -43,7 +44,7 @@ export function displacedBookings(bookings, next) {
       booking.date === next.date &&
       (next.status !== 'office' || booking.siteId !== next.siteId) &&
       // A lead who stays away gives up their own desk, not the team's block.
-      booking.space.type !== 'team_block' &&
+      !isBlock(booking.space) &&
       !goesOnWithoutOwner(booking),
   );
 }

@@ -13,6 +13,10 @@ export const notFound = (thing) =>
 
 export const forbidden = (message) => new Refusal('forbidden', message, { status: 403 });
 
+/** A form shows this one under the field that it names. */
+export const fieldRefusal = (code, field, message) =>
+  new Refusal(code, message, { fields: { [field]: message } });
+
 /** Rules return a refusal or nothing, so that a screen can show what the server would throw. */
 export function enforce(refusal) {
   if (refusal) throw refusal;

@@ -4,7 +4,7 @@ import { MINUTE, shift, timeIn } from './time.js';
 import { spaceTitle } from './wording.js';
 
 export const REMIND_BEFORE_START_MIN = 10;
-export const WARN_BEFORE_RELEASE_MIN = 5;
+const WARN_BEFORE_RELEASE_MIN = 5;
 
 // iOS keeps 64 pending notifications, and drops the rest silently.
 export const MAX_SCHEDULED = 60;

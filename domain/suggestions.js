@@ -4,7 +4,7 @@ import { hoursAreOver, hoursToBook } from './planRules.js';
 import { HOUR, MINUTE, dateIn, instantAt, isWeekend, shift, timeIn } from './time.js';
 import { featureLabel, firstName } from './wording.js';
 
-export const SUGGESTION_COUNT = 5;
+const SUGGESTION_COUNT = 5;
 const POINTS = { site: 3, nearby: 2, feature: 1, used: 1 };
 
 const LABELS = {

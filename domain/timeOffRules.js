@@ -1,3 +1,4 @@
+import { isBlock } from './bookingRules.js';
 import { phaseOf } from './bookingStates.js';
 import { Refusal } from './refusal.js';
 import { daysBetween, instantAt, rangeOn, timeIn } from './time.js';
@@ -62,7 +63,7 @@ const splitFor = (booking, { splitAt }) => instantAt(booking.date, splitAt, book
 
 // A team block goes on without its lead, and a morning that is over has nothing left to free.
 function reachesInto(halfDay, booking, now) {
-  if (booking.space.type === 'team_block') return false;
+  if (isBlock(booking.space)) return false;
   const split = splitFor(booking, halfDay);
   return halfDay.half === 'morning'
     ? booking.startAt < split && now < split

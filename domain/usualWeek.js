@@ -4,7 +4,7 @@ import { likelySite } from './planRules.js';
 import { addDays, dateIn, timeIn, weekdayOf } from './time.js';
 
 /** How much of the booking limit a usual week leaves for what the person books by hand. */
-export const SPARE_BOOKINGS = 2;
+const SPARE_BOOKINGS = 2;
 export const NO_SHOWS_TO_PAUSE = 3;
 
 export const PAUSED_BECAUSE = `You didn't check in to your last ${NO_SHOWS_TO_PAUSE} desks, so the days and desks ahead were given up.`;

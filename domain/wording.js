@@ -33,6 +33,8 @@ export const dateAndTime = (instant, timezone) =>
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
+export const figure = (number) => number.toLocaleString('en-GB');
+
 // Hermes has no Intl.PluralRules or Intl.ListFormat.
 export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 

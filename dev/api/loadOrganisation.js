@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { eq } from 'drizzle-orm';
 import { organisations } from '../../server/db/schema/organisations.js';
 import { favourites, preferences, teams, users } from '../../server/db/schema/people.js';
@@ -6,8 +7,6 @@ import { resources, services } from '../../server/db/schema/services.js';
 import { bookingPolicies, floors, sites, spaces } from '../../server/db/schema/workplace.js';
 import { inTransaction } from '../../server/db/transaction.js';
 import { insertAll } from '../../server/services/change.js';
-
-const isBlock = (space) => space.type === 'team_block';
 
 /** Loads a whole company. A user may also carry a `preference` and `favouriteIds`. */
 export function loadOrganisation(database, company) {

@@ -1,6 +1,8 @@
 import { Refusal } from '@hereabouts/domain/refusal';
 import { LARKSPUR } from './companies.js';
 
+export const personCalled = (name) => LARKSPUR.users.find((person) => person.name === name);
+
 /** A context in which a sample person does something themselves, at `when`. */
 export const actingAs = (deps, person, when = deps.clock.now()) => ({
   ...deps,

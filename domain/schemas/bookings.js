@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { BOOKING_SOURCES, SPACE_TYPES } from '../model.js';
 import {
+  consent,
   date,
   endAfterStart,
   features,
@@ -40,7 +41,7 @@ const placement = z.object({
   startAt: instant,
   endAt: instant,
   attendeeIds: setOf(id, 500).optional(),
-  cancelBookings: z.boolean().optional(),
+  ...consent.shape,
 });
 
 export const newBooking = placement.extend({

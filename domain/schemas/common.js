@@ -67,6 +67,9 @@ export const paging = (defaultLimit = 50) => ({
 
 export const byId = z.object({ id });
 
+/** Says that the caller has agreed to the cancellations that their request brings. */
+export const consent = z.object({ cancelBookings: z.boolean().optional() });
+
 export const endAfterStart = (start = 'start', end = 'end') =>
   z.refine((value) => value[start] < value[end], {
     path: [end],

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { PLAN_STATUSES } from '../model.js';
 import { daysBetween } from '../time.js';
-import { date, endAfterStart, id, instant, paging, text, timeOfDay } from './common.js';
+import { consent, date, endAfterStart, id, instant, paging, text, timeOfDay } from './common.js';
 
 const MAX_DAYS = 366;
 export const MAX_NOTE = 500;
@@ -25,7 +25,7 @@ export const dayPlanForm = workDay.safeExtend({ note: text(MAX_NOTE).nullish() }
 export const dayPlanEdit = dayPlanForm.safeExtend({
   date,
   updatedAt: instant,
-  cancelBookings: z.boolean().optional(),
+  ...consent.shape,
 });
 
 export const dayPlanRange = z

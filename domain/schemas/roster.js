@@ -37,8 +37,6 @@ export const personRow = z.object({
   phone: phone.optional(),
 });
 
-export const deactivation = z.object({ cancelBookings: z.boolean().optional() });
-
 export const peopleTableQuery = tableQuery(['name', 'email', 'team', 'role'], {
   show: z.enum(['active', 'admin', 'lead', 'deactivated']).default('active'),
   teamId: id.optional(),

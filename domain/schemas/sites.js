@@ -1,13 +1,11 @@
 import * as z from 'zod';
 import { ENTRY_MODES, LONGEST_BOOKING_HOURS } from '../model.js';
 import { isTimezone } from '../time.js';
-import { byId, date, id, name, text } from './common.js';
+import { byId, consent, date, id, name, text } from './common.js';
 import { decimalOrBlank, wholeNumber } from './numbers.js';
 
 export const MAX_PLAN_MB = 20;
 export const MAX_CLOSURES = 100;
-
-export const consent = z.object({ cancelBookings: z.boolean().optional() });
 
 export const timezone = text(64).refine(isTimezone, 'Choose a time zone, such as Europe/London.');
 

@@ -2,10 +2,9 @@ import * as z from 'zod';
 import { MAX_GRID_DESKS } from '../deskGrid.js';
 import { MAX_FEATURES } from '../layoutRules.js';
 import { SPACE_TYPES } from '../model.js';
-import { MAX_PAGE, email, id, name, setOf } from './common.js';
+import { MAX_PAGE, consent, email, id, name, setOf } from './common.js';
 import { importOptions } from './imports.js';
 import { decimal, wholeNumber } from './numbers.js';
-import { consent } from './sites.js';
 
 export const MAX_FLOOR_SPACES = MAX_PAGE;
 

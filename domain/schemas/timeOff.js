@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { DAY_HALVES, TIME_OFF_TYPES } from '../model.js';
 import { daysBetween } from '../time.js';
-import { date, paging, text } from './common.js';
+import { consent, date, paging, text } from './common.js';
 import { tableQuery } from './tables.js';
 
 const MAX_DAYS = 366;
@@ -34,7 +34,7 @@ export const timeOffForm = z
     error: 'Only a half day has a morning or an afternoon.',
   });
 
-export const newTimeOff = timeOffForm.safeExtend({ cancelBookings: z.boolean().optional() });
+export const newTimeOff = timeOffForm.safeExtend(consent.shape);
 
 export const timeOffList = z.object({ when: z.enum(['upcoming', 'past']).optional(), ...paging() });
 

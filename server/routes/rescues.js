@@ -1,6 +1,6 @@
 import { byId } from '@hereabouts/domain/schemas/common';
 import { deskClaim, deskTaken, runningLate } from '@hereabouts/domain/schemas/rescues';
-import { declineBooking, leaveTakenDesk, runLate } from '../services/bookings/rescues.js';
+import { declineAttendance, leaveTakenDesk, runLate } from '../services/bookings/rescues.js';
 import { claimDesk } from '../services/entry/deskClaim.js';
 
 export default [
@@ -22,7 +22,7 @@ export default [
     route: 'POST /bookings/:id/decline',
     summary: 'Take the caller off a room or an amenity that they attend',
     params: byId,
-    handle: (ctx, { params }) => declineBooking(ctx, params.id),
+    handle: (ctx, { params }) => declineAttendance(ctx, params.id),
   },
   {
     route: 'POST /desk-claims',

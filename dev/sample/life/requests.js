@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { serviceRequests } from '../../../server/db/schema/services.js';
 import { answerRequest } from '../../../server/services/workplace/queue.js';
 import { createRequest } from '../../../server/services/workplace/requests.js';
-import { actingAs, unlessRefused } from '../acting.js';
+import { actingAs, personCalled, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
 import { idFor } from '../stable.js';
 
@@ -45,12 +45,11 @@ const requestsAround = (today) => [
   },
 ];
 
-const named = (name) => LARKSPUR.users.find((person) => person.name === name);
-
 async function play(deps, { by, service, hoursAgo, payload, reply }) {
-  const asker = actingAs(deps, named(by), shift(deps.clock.now(), -hoursAgo * HOUR));
+  const asker = actingAs(deps, personCalled(by), shift(deps.clock.now(), -hoursAgo * HOUR));
   const { id } = await createRequest(asker, { serviceId: idFor('service', service), payload });
-  if (reply) await answerRequest(actingAs(deps, named('Amara Eze')), id, { state: 'done', reply });
+  if (reply)
+    await answerRequest(actingAs(deps, personCalled('Amara Eze')), id, { state: 'done', reply });
 }
 
 /** Starts the request queue off, once. */

@@ -2,7 +2,7 @@ import { addDays, dateIn, weekOf } from '@hereabouts/domain/time';
 import { and, eq } from 'drizzle-orm';
 import { timeOff } from '../../../server/db/schema/schedule.js';
 import { decideTimeOff, requestTimeOff } from '../../../server/services/timeOff/requests.js';
-import { actingAs, unlessRefused } from '../acting.js';
+import { actingAs, personCalled, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
 
 // `days` are the first and the last, counted from this week's Monday.
@@ -18,8 +18,6 @@ const REQUESTS = [
   { name: 'Ingrid Solberg', days: [21, 25] },
   { name: 'Mei Tan', days: [14, 16], approvedBy: 'Arjun Nair' },
 ];
-
-const personCalled = (name) => LARKSPUR.users.find((person) => person.name === name);
 
 async function askOnce(deps, monday, { name, days, type = 'vacation', half, approvedBy }) {
   const person = personCalled(name);

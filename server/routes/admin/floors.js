@@ -1,5 +1,5 @@
-import { byId } from '@hereabouts/domain/schemas/common';
-import { MAX_PLAN_MB, consent, floorFields, newFloor } from '@hereabouts/domain/schemas/sites';
+import { byId, consent } from '@hereabouts/domain/schemas/common';
+import { MAX_PLAN_MB, floorFields, newFloor } from '@hereabouts/domain/schemas/sites';
 import { chosenSpaces, newDeskGrid, newSpace, spacesEdit } from '@hereabouts/domain/schemas/spaces';
 import {
   addFloor,

@@ -1,10 +1,5 @@
-import { byId } from '@hereabouts/domain/schemas/common';
-import {
-  deactivation,
-  peopleTableQuery,
-  personEdit,
-  personFields,
-} from '@hereabouts/domain/schemas/roster';
+import { byId, consent } from '@hereabouts/domain/schemas/common';
+import { peopleTableQuery, personEdit, personFields } from '@hereabouts/domain/schemas/roster';
 import { FileReply } from '../../middleware/serveRoutes.js';
 import { deactivatePerson, reactivatePerson } from '../../services/admin/people/deactivate.js';
 import { addPerson, editPerson, unlinkSignOn } from '../../services/admin/people/edit.js';
@@ -45,7 +40,7 @@ export default [
     route: 'POST /admin/people/:id/deactivate',
     summary: 'Sign a person out for good, and cancel their bookings',
     params: byId,
-    body: deactivation,
+    body: consent,
     handle: (ctx, { params, body }) => deactivatePerson(ctx, params.id, body),
   },
   {

@@ -1,12 +1,6 @@
-import { MAX_PAGE, byId, paging } from '@hereabouts/domain/schemas/common';
+import { MAX_PAGE, byId, consent, paging } from '@hereabouts/domain/schemas/common';
 import { bySite, newGateKey } from '@hereabouts/domain/schemas/entry';
-import {
-  byClosure,
-  consent,
-  newClosure,
-  newSite,
-  siteEdit,
-} from '@hereabouts/domain/schemas/sites';
+import { byClosure, newClosure, newSite, siteEdit } from '@hereabouts/domain/schemas/sites';
 import * as z from 'zod';
 import { closeSite, reopenSite } from '../../services/admin/sites/closures.js';
 import {

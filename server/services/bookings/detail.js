@@ -3,11 +3,12 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
 import { spaces } from '../../db/schema/workplace.js';
+import { colleagueFields } from '../people/visible.js';
 import { listHeldBy } from './read.js';
 
 const listPeopleOn = ({ db, orgId }, { ownerId, attendeeIds }) =>
   db
-    .select({ id: users.id, name: users.name, avatarUrl: users.avatarUrl })
+    .select(colleagueFields)
     .from(users)
     .where(and(eq(users.orgId, orgId), inArray(users.id, [ownerId, ...attendeeIds])))
     .orderBy(users.name);

@@ -50,7 +50,7 @@ export async function leaveTakenDesk(ctx, id, request, racesLeft = RACES_TO_LOSE
 }
 
 /** Takes the caller off a room or an amenity that someone else booked. */
-export const declineBooking = (ctx, id) =>
+export const declineAttendance = (ctx, id) =>
   change(ctx, async (tx) => {
     const { caller } = tx;
     const booking = await lockBooking(tx, id);

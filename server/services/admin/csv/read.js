@@ -1,6 +1,6 @@
 import { Refusal } from '@hereabouts/domain/refusal';
 import { MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
-import { counted, listed } from '@hereabouts/domain/wording';
+import { counted, figure, listed } from '@hereabouts/domain/wording';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -103,7 +103,7 @@ export function readCsv(bytes, { maxRows = MAX_IMPORT_ROWS, ...format }) {
       const overlong = row > ROWS_IN_A_SPREADSHEET + 1;
       if (!overlong && (row <= index + 1 || !cells.some(Boolean))) return;
       if (overlong || rows.length + bad.length === maxRows) {
-        throw badFile(`A file can hold ${maxRows.toLocaleString('en')} rows. Split this one.`, row);
+        throw badFile(`A file can hold ${figure(maxRows)} rows. Split this one.`, row);
       }
       const { values, problem } =
         errors.length > 0

@@ -1,4 +1,4 @@
-import { Refusal } from '@hereabouts/domain/refusal';
+import { fieldRefusal } from '@hereabouts/domain/refusal';
 import { capitalise, listed } from '@hereabouts/domain/wording';
 import { and, eq, ne } from 'drizzle-orm';
 import { users } from '../../../db/schema/people.js';
@@ -16,7 +16,7 @@ async function requireUsableAddress({ db, orgId, caller }, email) {
   const problem = holder
     ? `${holder.name}${holder.active ? '' : ', who is deactivated,'} already has this address.`
     : domainProblem(caller.organisation, email);
-  if (problem) throw new Refusal('unusable_address', problem, { fields: { email: problem } });
+  if (problem) throw fieldRefusal('unusable_address', 'email', problem);
 }
 
 // An admin who does this to themselves keeps the sign-in that they are using.

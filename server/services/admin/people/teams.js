@@ -1,4 +1,5 @@
-import { Refusal, notFound } from '@hereabouts/domain/refusal';
+import { leaverRefusal } from '@hereabouts/domain/planRules';
+import { enforce, fieldRefusal, notFound } from '@hereabouts/domain/refusal';
 import { and, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { teams, users } from '../../../db/schema/people.js';
@@ -48,13 +49,12 @@ async function requireFreeName(tx, name, ownId) {
   const taken = (await listTeamNames(tx)).some(
     (team) => team.id !== ownId && teamKey(team.name) === teamKey(name),
   );
-  const message = 'There is already a team with this name.';
-  if (taken) throw new Refusal('duplicate', message, { fields: { name: message } });
+  if (taken) throw fieldRefusal('duplicate', 'name', 'There is already a team with this name.');
 }
 
 async function fitToLead(tx, id) {
   const [person] = await lockPeople(tx, [id]);
-  if (!person.active) throw new Refusal('deactivated', `${person.name} is no longer active.`);
+  enforce(leaverRefusal(person));
   if (person.role !== 'employee') return;
   await tx.db.update(users).set({ role: 'lead' }).where(eq(users.id, id));
   tx.log('person.edited', { personId: id, summary: 'Role changed from employee to lead' });

@@ -1,4 +1,4 @@
-import { notFound } from '@hereabouts/domain/refusal';
+import { fieldRefusal, notFound } from '@hereabouts/domain/refusal';
 import { MAX_CLOSURES } from '@hereabouts/domain/schemas/sites';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { dateSpan } from '@hereabouts/domain/wording';
@@ -7,7 +7,7 @@ import { bookings } from '../../../db/schema/bookings.js';
 import { dayPlans } from '../../../db/schema/schedule.js';
 import { sites } from '../../../db/schema/workplace.js';
 import { findSite } from '../../sites.js';
-import { fieldRefusal, layoutChange } from './layoutChange.js';
+import { layoutChange } from './layoutChange.js';
 import { vacate } from './vacate.js';
 
 // The list goes to every phone. Older closures live on in the activity log.

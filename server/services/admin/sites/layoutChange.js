@@ -1,5 +1,5 @@
 import { LAYOUT_TOPIC } from '@hereabouts/domain/liveTopics';
-import { Refusal } from '@hereabouts/domain/refusal';
+import { fieldRefusal } from '@hereabouts/domain/refusal';
 import { sql } from 'drizzle-orm';
 import { change } from '../../change.js';
 import { markLayoutChanged } from '../../layout.js';
@@ -27,9 +27,6 @@ export const layoutChange = (ctx, work, { minor } = {}) =>
   });
 
 export const nameKey = (name) => name.normalize().toLowerCase();
-
-export const fieldRefusal = (code, field, message) =>
-  new Refusal(code, message, { fields: { [field]: message } });
 
 export function requireFreeName({ id, name }, siblings, noun) {
   if (siblings.some((other) => other.id !== id && nameKey(other.name) === nameKey(name))) {

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { NEW_SPACE, endsBooking, spaceProblem } from '@hereabouts/domain/layoutRules';
-import { Refusal } from '@hereabouts/domain/refusal';
+import { leaverRefusal } from '@hereabouts/domain/planRules';
+import { Refusal, enforce, fieldRefusal } from '@hereabouts/domain/refusal';
 import { MAX_FLOOR_SPACES } from '@hereabouts/domain/schemas/spaces';
+import { figure } from '@hereabouts/domain/wording';
 import { and, eq, getTableColumns, inArray, isNull, sql } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings.js';
 import { users } from '../../../db/schema/people.js';
 import { spaces } from '../../../db/schema/workplace.js';
 import { lockPeople } from '../../locks.js';
 import { naturally } from '../../sites.js';
-import { fieldRefusal, nameKey } from './layoutChange.js';
+import { nameKey } from './layoutChange.js';
 import { vacate } from './vacate.js';
 
 const AS_GIVEN = {
@@ -44,7 +46,7 @@ export function checkSpaces(known, changed) {
   if (all.size > Math.max(known.size, MAX_FLOOR_SPACES)) {
     throw new Refusal(
       'floor_full',
-      `A floor can hold ${MAX_FLOOR_SPACES.toLocaleString('en')} spaces. Split it into wings.`,
+      `A floor can hold ${figure(MAX_FLOOR_SPACES)} spaces. Split it into wings.`,
     );
   }
   const uses = new Map();
@@ -77,8 +79,7 @@ export async function storeSpaces(tx, floor, known, changed, { cancelBookings } 
     reason: 'That space is no longer available. Please book another.',
     cancelBookings,
   });
-  const leaver = (await lockPeople(tx, personIds)).find(({ active }) => !active);
-  if (leaver) throw new Refusal('deactivated', `${leaver.name} is no longer active.`);
+  for (const person of await lockPeople(tx, personIds)) enforce(leaverRefusal(person));
 
   return tx.db
     .insert(spaces)
