@@ -17,7 +17,9 @@ const APP = [
 ];
 const PHONE_ONLY = [
   '@react-native-community/datetimepicker',
+  'expo-brightness',
   'expo-haptics',
+  'expo-keep-awake',
   'expo-location',
   'expo-notifications',
   'expo-secure-store',
@@ -27,6 +29,9 @@ const PHONE_ONLY = [
 ];
 
 const forbid = (target, from, message) => ({ target, from, message });
+
+// The console has the app's layers, in folders of the same names.
+const layers = (...names) => names.flatMap((name) => [name, `admin/${name}`]);
 
 const zones = [
   forbid(
@@ -38,18 +43,26 @@ const zones = [
   forbid([...APP, 'admin'], 'server', 'The app reaches the server over HTTP.'),
   forbid('server', [...APP, 'admin'], 'The server shares only domain/ with the app.'),
   forbid(APP, 'admin', 'The console builds on the app, not the other way round.'),
-  forbid('api', ['component', 'context', 'hooks', 'screens'], 'api/ holds thin calls only.'),
-  forbid('hooks', ['component', 'screens'], 'Hooks draw nothing.'),
-  forbid('component', 'screens', 'Screens compose components.'),
-  forbid(['component', 'screens'], 'api', 'Call the API through a hook.'),
   forbid(
-    ['admin/component', 'admin/screens'],
-    ['api', 'admin/api'],
-    'Call the API through a hook.',
+    layers('api', 'constants', 'styles', 'utils'),
+    layers('component', 'context', 'hooks', 'navigation', 'screens'),
+    'The lowest layers know nothing of those that use them.',
   ),
+  forbid(layers('hooks'), layers('component', 'navigation', 'screens'), 'Hooks draw nothing.'),
+  forbid(
+    layers('component', 'context', 'services'),
+    layers('navigation', 'screens'),
+    'Screens compose components.',
+  ),
+  forbid(layers('screens'), layers('navigation'), 'Navigators compose screens.'),
+  forbid(layers('component', 'screens'), layers('api'), 'Call the API through a hook.'),
   forbid('server/routes', 'server/db', 'Routes go through a service.'),
-  forbid('server/services', 'server/routes', 'Services know nothing of routes.'),
-  forbid('server/db', ['server/routes', 'server/services'], 'db/ is the lowest layer.'),
+  forbid(
+    ['server/db', 'server/services'],
+    ['server/cli', 'server/jobs', 'server/middleware', 'server/routes'],
+    'Services know nothing of what calls them.',
+  ),
+  forbid('server/db', 'server/services', 'db/ is the lowest layer.'),
 ];
 
 module.exports = defineConfig([

@@ -2,8 +2,8 @@ import { http } from './http';
 
 const one = (id) => `/bookings/${encodeURIComponent(id)}`;
 
-export const fetchBookings = (params) => http.get('/bookings', { params });
-export const fetchBooking = (id) => http.get(one(id));
+export const fetchOwnBookings = (params) => http.get('/bookings', { params });
+export const fetchOneBooking = (id) => http.get(one(id));
 export const postBooking = (request) => http.post('/bookings', request);
 export const patchBooking = ({ id, ...fields }) => http.patch(one(id), fields);
 export const postCheckIn = ({ id, qrCode }) => http.post(`${one(id)}/check-in`, { qrCode });

@@ -8,7 +8,7 @@ const NO_REPLY = {
 };
 
 /** Has the server's `code`, a `message` fit to show, and `status` if there was a reply. */
-export class ApiError extends Error {
+class ApiError extends Error {
   constructor({ message, ...rest }) {
     super(message);
     Object.assign(this, rest);

@@ -1,6 +1,6 @@
 import { http } from './http';
 
-export const fetchServices = (params) => http.get('/services', { params });
+export const fetchCatalogue = (params) => http.get('/services', { params });
 export const fetchService = (id) => http.get(`/services/${encodeURIComponent(id)}`);
 export const fetchOwnRequests = (params) => http.get('/service-requests', { params });
 export const postRequest = (request) => http.post('/service-requests', request);

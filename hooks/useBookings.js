@@ -2,8 +2,8 @@ import { timeIn } from '@hereabouts/domain/time';
 import { dotted, spaceTitle } from '@hereabouts/domain/wording';
 import { useQuery } from '@tanstack/react-query';
 import {
-  fetchBooking,
-  fetchBookings,
+  fetchOneBooking,
+  fetchOwnBookings,
   patchBooking,
   postBooking,
   postCancel,
@@ -22,11 +22,11 @@ import { usePagedQuery } from './usePagedQuery';
 const keyOf = (id) => ['bookings', 'one', id];
 
 export const useBookingList = (when) =>
-  usePagedQuery(['bookings', 'list'], fetchBookings, { when });
+  usePagedQuery(['bookings', 'list'], fetchOwnBookings, { when });
 
 /** Offline, a booking that was never opened still shows, from the list, without its people. */
 export function useBooking(id) {
-  const query = useQuery({ queryKey: keyOf(id), queryFn: () => fetchBooking(id) });
+  const query = useQuery({ queryKey: keyOf(id), queryFn: () => fetchOneBooking(id) });
   const listed = useBookingList('upcoming').data?.items.find((booking) => booking.id === id);
   return useOffline() && listed ? { ...query, data: { ...query.data, ...listed } } : query;
 }

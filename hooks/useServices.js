@@ -3,14 +3,14 @@ import {
   fetchOwnRequests,
   fetchResources,
   fetchService,
-  fetchServices,
+  fetchCatalogue,
   postRequest,
   postRequestCancel,
 } from '../api/servicesApi';
 import { useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
 
-export const useServiceList = () => usePagedQuery(['services', 'list'], fetchServices, {});
+export const useServiceList = () => usePagedQuery(['services', 'list'], fetchCatalogue, {});
 
 export const useService = (id) =>
   useQuery({ queryKey: ['services', 'one', id], queryFn: () => fetchService(id) });

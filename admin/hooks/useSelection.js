@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { DISCARD_QUESTION } from '../../component/common/Sheet';
+import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
 import { idsOf } from './useFloors';
 

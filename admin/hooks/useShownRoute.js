@@ -1,6 +1,6 @@
 import { usePreventRemoveContext } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { DISCARD_QUESTION } from '../../component/common/Sheet';
+import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
 
 /**

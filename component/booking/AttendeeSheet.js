@@ -5,13 +5,13 @@ import { PLAN_STATUS } from '../../constants/planStatus';
 import { useAccount } from '../../hooks/useAccount';
 import { usePeopleSearch } from '../../hooks/usePeople';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Chip } from '../common/Chip';
+import { Face } from '../common/Face';
 import { Icon } from '../common/Icon';
 import { InfoRow } from '../common/InfoRow';
 import { Row } from '../common/Layout';
+import { OptionChip } from '../common/OptionChip';
 import { Loaded } from '../common/Placeholder';
 import { SearchBox } from '../common/SearchBox';
 import { Sheet } from '../common/Sheet';
@@ -27,7 +27,7 @@ function Candidate({ person, date, disabled, onPress }) {
   return (
     <Touchable disabled={disabled} onPress={onPress}>
       <InfoRow
-        leading={<Avatar person={person} />}
+        leading={<Face person={person} />}
         title={person.name}
         caption={dotted(person.teamName, day.confirmed !== false && where)}
         trailing={
@@ -69,7 +69,7 @@ export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onC
       {chosen.length > 0 && (
         <Row wrap gap={6}>
           {chosen.map((person) => (
-            <Chip
+            <OptionChip
               key={person.id}
               selected
               icon="close"

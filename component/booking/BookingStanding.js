@@ -5,8 +5,8 @@ import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Row, Stack } from '../common/Layout';
-import { Section } from '../common/Section';
-import { BookingCard } from './BookingCard';
+import { TitledSection } from '../common/TitledSection';
+import { BookedSpaceCard } from './BookedSpaceCard';
 import { CheckInButton } from './CheckInButton';
 
 /** Says where a booking stands with check-in, and offers it while it is due. */
@@ -20,9 +20,9 @@ export function BookingStanding({ booking }) {
     return <Callout tone="neutral" message={overRefusal(booking, now).message} />;
   if (booking.ownDesk) {
     return (
-      <Section title="Your desk">
-        <BookingCard booking={booking.ownDesk} />
-      </Section>
+      <TitledSection title="Your desk">
+        <BookedSpaceCard booking={booking.ownDesk} />
+      </TitledSection>
     );
   }
   if (phase === 'running')

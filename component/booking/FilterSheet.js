@@ -3,10 +3,10 @@ import { featureLabel, longDate } from '@hereabouts/domain/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSite } from '../../hooks/useAccount';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
-import { ChipGroup } from '../common/Chip';
 import { HoursFields } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
+import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
 import { SiteChoice } from '../schedule/SiteChoice';
 import { HeadCount } from './HeadCount';
@@ -40,7 +40,7 @@ export function FilterSheet({ filter, onApply, onClose, children }) {
   return (
     <Sheet eyebrow={longDate(filter.date)} title="Filters" onClose={onClose}>
       {children}
-      <Field
+      <BoundField
         control={control}
         name="siteId"
         as={SiteChoice}
@@ -50,10 +50,10 @@ export function FilterSheet({ filter, onApply, onClose, children }) {
       />
       <HoursFields control={control} />
       {(filter.type === 'room' || filter.type === 'team_block') && (
-        <Field titled control={control} name="capacity" as={HeadCount} label="Capacity" />
+        <BoundField titled control={control} name="capacity" as={HeadCount} label="Capacity" />
       )}
       {site.floors.length > 1 && (
-        <Field
+        <BoundField
           titled
           control={control}
           name="floorId"
@@ -63,7 +63,7 @@ export function FilterSheet({ filter, onApply, onClose, children }) {
         />
       )}
       {features.length > 0 && (
-        <Field
+        <BoundField
           titled
           multiple
           control={control}

@@ -6,7 +6,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
-import { Section } from '../common/Section';
+import { TitledSection } from '../common/TitledSection';
 
 function sharingNote(space) {
   if (isBlock(space)) {
@@ -26,7 +26,7 @@ export function PolicyNotes({ siteId, space }) {
   const site = useSite(siteId);
   if (!site) return null;
   return (
-    <Section title="Good to know">
+    <TitledSection title="Good to know">
       <Card>
         {Object.entries(notesFor(site.policy, space)).map(([icon, note]) => (
           <Row key={icon} gap={10} align="flex-start">
@@ -35,6 +35,6 @@ export function PolicyNotes({ siteId, space }) {
           </Row>
         ))}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useFloorImage } from '../../hooks/useFloorImage';
 import { useFloorSpaces } from '../../hooks/useSpaces';
-import { ChipGroup } from '../common/Chip';
+import { ChipGroup } from '../common/OptionChip';
 import { Loaded } from '../common/Placeholder';
 import { FloorPlan } from '../map/FloorPlan';
 import { MapCaption, captionsFor } from './MapCaption';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { ListBody } from '../common/ScreenBody';
-import { SectionTitle } from '../common/Section';
+import { SectionTitle } from '../common/TitledSection';
 import { AllTaken } from '../waitlist/AllTaken';
 import { SpaceCard } from './SpaceCard';
 

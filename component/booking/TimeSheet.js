@@ -5,10 +5,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useEditBooking } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { DateInput, HoursFields, TimeInput } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 
 export function TimeSheet({ booking, onClose }) {
@@ -38,10 +38,16 @@ export function TimeSheet({ booking, onClose }) {
   return (
     <Sheet eyebrow={spaceTitle(booking.space)} title="Change time" onClose={onClose}>
       {booking.state === 'checked_in' ? (
-        <Field control={control} name="end" as={TimeInput} label="End" />
+        <BoundField control={control} name="end" as={TimeInput} label="End" />
       ) : (
         <>
-          <Field control={control} name="date" as={DateInput} label="Date" minimum={siteToday} />
+          <BoundField
+            control={control}
+            name="date"
+            as={DateInput}
+            label="Date"
+            minimum={siteToday}
+          />
           <HoursFields control={control} />
         </>
       )}

@@ -1,7 +1,7 @@
 import { blockRoleRefusal } from '@hereabouts/domain/teamBlocks';
 import { SPACE_TYPE } from '../../constants/booking';
 import { useAccount } from '../../hooks/useAccount';
-import { ChipGroup } from '../common/Chip';
+import { ChipGroup } from '../common/OptionChip';
 import { SideScroll } from '../common/SideScroll';
 
 export function TypeChoice({ value, onChange }) {

@@ -4,8 +4,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCalendarFeed } from '../../hooks/useCalendarFeed';
 import { MenuCard, MenuRow } from '../common/MenuCard';
 import { Loaded } from '../common/Placeholder';
-import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
+import { TitledSection } from '../common/TitledSection';
 import { FeedControls } from './FeedControls';
 
 function standingOf(feed, timezone) {
@@ -20,7 +20,7 @@ export function CalendarSection() {
   const query = useCalendarFeed();
   const [open, setOpen] = useState(false);
   return (
-    <Section title="Calendar">
+    <TitledSection title="Calendar">
       <MenuCard>
         <MenuRow
           icon="calendar-outline"
@@ -34,6 +34,6 @@ export function CalendarSection() {
           <Loaded query={query}>{(feed) => <FeedControls feed={feed} />}</Loaded>
         </Sheet>
       )}
-    </Section>
+    </TitledSection>
   );
 }

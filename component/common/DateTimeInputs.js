@@ -1,6 +1,6 @@
 import { longDate } from '@hereabouts/domain/wording';
 import { useDevice } from '../../context/DeviceContext';
-import { Field } from './Field';
+import { BoundField } from './BoundField';
 import { PickedValue } from './InputFrame';
 import { Row } from './Layout';
 
@@ -25,8 +25,8 @@ export const TimeInput = (props) => (
 export function HoursFields({ control, start = 'start', end = 'end' }) {
   return (
     <Row gap={10} align="flex-start">
-      <Field fill control={control} name={start} as={TimeInput} label="Start" />
-      <Field fill control={control} name={end} as={TimeInput} label="End" />
+      <BoundField fill control={control} name={start} as={TimeInput} label="Start" />
+      <BoundField fill control={control} name={end} as={TimeInput} label="End" />
     </Row>
   );
 }

@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { InfoRow } from './InfoRow';
 import { Touchable } from './Touchable';
 
-export const Divider = () => <View style={styles.divider} />;
+export const RowRule = () => <View style={styles.divider} />;
 
 /** One card of rows, with a line between them. */
 export function MenuCard({ children }) {
@@ -13,7 +13,7 @@ export function MenuCard({ children }) {
     <Card gap={12}>
       {Children.toArray(children).map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <RowRule />}
           {row}
         </Fragment>
       ))}

@@ -27,12 +27,12 @@ function usePadding() {
 function usePullToRefresh() {
   const client = useQueryClient();
   const [refreshing, setRefreshing] = useState(false);
-  async function onRefresh() {
+  async function pull() {
     setRefreshing(true);
     await client.refetchQueries({ type: 'active' }, { throwOnError: true }).catch(showFailure);
     setRefreshing(false);
   }
-  return { refreshing, onRefresh };
+  return { refreshing, onRefresh: pull };
 }
 
 export function ScrollBody({ children, ...rest }) {

@@ -3,6 +3,7 @@ import { createContext, useCallback, useContext, useEffect, useRef } from 'react
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
@@ -11,14 +12,6 @@ import { CoverContext, Heading } from './Screen';
 import { Scrim } from './Scrim';
 
 export const InSheetContext = createContext(false);
-
-export const DISCARD_QUESTION = {
-  title: 'Discard your changes?',
-  message: "What you've entered hasn't been saved.",
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 // The library's own background and handle announce themselves as sliders.
 const Background = () => <View style={styles.background} />;

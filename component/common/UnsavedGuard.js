@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
-import { DISCARD_QUESTION } from './Sheet';
 
 /** While `unsaved`, leaving the screen asks first. */
 export function UnsavedGuard({ unsaved }) {

@@ -1,8 +1,8 @@
 import { dotted, shortDate } from '@hereabouts/domain/wording';
 import { useAccount, useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { Face } from '../common/Face';
 import { Hero } from '../common/Hero';
 import { InfoRow } from '../common/InfoRow';
 import { Row, Stack } from '../common/Layout';
@@ -24,7 +24,7 @@ export function SitePass({ plan }) {
     <>
       <Hero>
         <Row gap={10}>
-          <Avatar person={user} size={48} />
+          <Face person={user} size={48} />
           <Stack fill gap={1}>
             <AppText variant="section" color="onHero" numberOfLines={2}>
               {user.name}

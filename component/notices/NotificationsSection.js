@@ -6,8 +6,8 @@ import { useNotificationPermission } from '../../hooks/useReminders';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { MenuCard } from '../common/MenuCard';
-import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import { TitledSection } from '../common/TitledSection';
 
 function PreferenceSwitch({ field, ...row }) {
   const { preference } = useAccount();
@@ -46,7 +46,7 @@ function MissingPermission() {
 export function NotificationsSection() {
   const { notifyReminders, notifyChanges } = useAccount().preference;
   return (
-    <Section title="Notifications">
+    <TitledSection title="Notifications">
       {(notifyReminders || notifyChanges) && <MissingPermission />}
       <MenuCard>
         <PreferenceSwitch
@@ -63,6 +63,6 @@ export function NotificationsSection() {
           caption="As alerts. Your inbox and mail always get them"
         />
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useWhereabouts } from '../../hooks/useWhereabouts';
-import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { Face } from '../common/Face';
 import { InfoRow } from '../common/InfoRow';
 import { FavouriteStar } from './FavouriteStar';
 import { WeekStrip } from './WeekStrip';
@@ -20,7 +20,7 @@ export const ColleagueCard = memo(function ColleagueCard({ person, today }) {
         }
       >
         <InfoRow
-          leading={<Avatar person={person} />}
+          leading={<Face person={person} />}
           title={nameOf(person)}
           caption={headline(person, today)}
           trailing={<View style={styles.roomForStar} />}

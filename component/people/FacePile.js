@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Avatar } from '../common/Avatar';
+import { Face } from '../common/Face';
 import { Row } from '../common/Layout';
 
 export function FacePile({ people, most, size }) {
@@ -9,7 +9,7 @@ export function FacePile({ people, most, size }) {
     <Row gap={0}>
       {people.slice(0, most).map((person, index) => (
         <View key={person.id} style={index > 0 && styles.overlapping}>
-          <Avatar person={person} size={size} />
+          <Face person={person} size={size} />
         </View>
       ))}
     </Row>

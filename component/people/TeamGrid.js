@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PLAN_STATUS } from '../../constants/planStatus';
 import { useHeadCounts } from '../../hooks/usePeople';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Face } from '../common/Face';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { Loaded } from '../common/Placeholder';
@@ -104,7 +104,7 @@ function Member({ person, week }) {
       <GridRow
         heading={
           <>
-            <Avatar person={person} size={30} />
+            <Face person={person} size={30} />
             <Stack fill gap={0}>
               <Shorthand spoken={person.name}>
                 <GridText>{firstName(person.name)}</GridText>

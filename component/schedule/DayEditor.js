@@ -13,10 +13,10 @@ import { useAccount, useSite } from '../../hooks/useAccount';
 import { useDeskNeed } from '../../hooks/useDeskNeed';
 import { useSaveDayPlan } from '../../hooks/useSaveDayPlan';
 import { AppText } from '../common/AppText';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { HoursFields } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
 import { PlaceOffer } from '../waitlist/WaitlistOffer';
@@ -96,7 +96,7 @@ export function DayEditor({ plan, proposal, onClose }) {
   return (
     <Sheet {...heading} unsaved={formState.dirtyFields.note} onClose={onClose}>
       {notes}
-      <Field
+      <BoundField
         control={control}
         name="status"
         as={TileChoice}
@@ -104,11 +104,11 @@ export function DayEditor({ plan, proposal, onClose }) {
         label="Where you work"
       />
       {status === 'office' && (
-        <Field control={control} name="siteId" as={SiteChoice} label="Site" date={plan.date} />
+        <BoundField control={control} name="siteId" as={SiteChoice} label="Site" date={plan.date} />
       )}
       <Callout tone="warning" message={closed?.message} />
       {(status !== 'off' || formState.errors.end) && <HoursFields control={control} />}
-      <Field
+      <BoundField
         titled
         control={control}
         name="note"

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '../../hooks/useAccount';
 import { MenuCard, MenuRow } from '../common/MenuCard';
-import { Section } from '../common/Section';
+import { TitledSection } from '../common/TitledSection';
 
 export function AdminSection() {
   const { navigate } = useNavigation();
   if (useAccount().user.role !== 'admin') return null;
   return (
-    <Section title="Workplace admin">
+    <TitledSection title="Workplace admin">
       <MenuCard>
         <MenuRow
           icon="alarm-outline"
@@ -23,6 +23,6 @@ export function AdminSection() {
           onPress={() => navigate('SitePolicies')}
         />
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,8 +4,8 @@ import { useOffline } from '../../hooks/useOffline';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
-import { Section } from '../common/Section';
 import { SwitchRow } from '../common/SwitchRow';
+import { TitledSection } from '../common/TitledSection';
 
 export function AutoCheckInSection() {
   const { geofences } = useDevice();
@@ -13,7 +13,7 @@ export function AutoCheckInSection() {
   const unavailable = useOffline() && !isOn;
   const denied = change.error?.code === 'permission_denied';
   return (
-    <Section title="Arriving">
+    <TitledSection title="Arriving">
       <Card gap={12}>
         <SwitchRow
           icon="navigate-outline"
@@ -37,6 +37,6 @@ export function AutoCheckInSection() {
           />
         )}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }

@@ -3,10 +3,10 @@ import { defaultHoursForm } from '@hereabouts/domain/schemas/preferences';
 import { featureLabel } from '@hereabouts/domain/wording';
 import { useAccount, useEditPreference } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
+import { BoundField } from '../common/BoundField';
 import { Callout } from '../common/Callout';
-import { ChipGroup } from '../common/Chip';
 import { HoursFields } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
+import { ChipGroup } from '../common/OptionChip';
 import { SettingSheet } from './SettingSheet';
 
 export const NO_FAVOURITE = 'No favourite';
@@ -42,7 +42,7 @@ export function FavouriteSiteSheet(sheet) {
       about="Offered first when you plan an office day or book a space."
     >
       {(control) => (
-        <Field
+        <BoundField
           control={control}
           name="defaultSiteId"
           as={ChipGroup}
@@ -69,7 +69,7 @@ export function DeskFeaturesSheet(sheet) {
     >
       {(control) =>
         options.length > 0 ? (
-          <Field
+          <BoundField
             multiple
             control={control}
             name="deskFeatures"

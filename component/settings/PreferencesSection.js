@@ -2,7 +2,7 @@ import { featureLabel, hoursSpan } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { useAccount, useSite } from '../../hooks/useAccount';
 import { MenuCard, MenuRow } from '../common/MenuCard';
-import { Section } from '../common/Section';
+import { TitledSection } from '../common/TitledSection';
 import {
   DefaultHoursSheet,
   DeskFeaturesSheet,
@@ -24,7 +24,7 @@ export function PreferencesSection() {
   const { defaultSiteId, deskFeatures, defaultStart, defaultEnd } = useAccount().preference;
   const site = useSite(defaultSiteId);
   return (
-    <Section title="How you work">
+    <TitledSection title="How you work">
       <MenuCard>
         <PreferenceRow
           icon="business-outline"
@@ -47,6 +47,6 @@ export function PreferencesSection() {
           sheet={DefaultHoursSheet}
         />
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useAccount, useEditProfile } from '../../hooks/useAccount';
 import { useChoosePhoto, useRemovePhoto } from '../../hooks/usePhoto';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
-import { Field } from '../common/Field';
+import { Face } from '../common/Face';
 import { Hero } from '../common/Hero';
 import { Row, Stack } from '../common/Layout';
 import { TextBox } from '../common/TextBox';
@@ -16,7 +16,7 @@ function PhotoChoice({ user }) {
   const remove = useRemovePhoto();
   return (
     <Row wrap>
-      <Avatar person={user} size={56} />
+      <Face person={user} size={56} />
       <Button
         compact
         label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
@@ -50,7 +50,7 @@ function ProfileSheet({ user, onClose }) {
       {(control) => (
         <>
           <PhotoChoice user={user} />
-          <Field
+          <BoundField
             titled
             control={control}
             name="name"
@@ -72,7 +72,7 @@ export function ProfileSection() {
     <>
       <Hero>
         <Row gap={14}>
-          <Avatar person={user} size={68} />
+          <Face person={user} size={68} />
           <Stack fill gap={2}>
             <AppText variant="eyebrow" color="onHeroSoft">
               {organisation.name}

@@ -2,9 +2,9 @@ import { timeOffDates, timeOffLength } from '@hereabouts/domain/timeOffRules';
 import { counted, dotted } from '@hereabouts/domain/wording';
 import { TIME_OFF_STATE, TIME_OFF_TYPE } from '../../constants/timeOff';
 import { useApprove } from '../../hooks/useTimeOff';
-import { Avatar } from '../common/Avatar';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
+import { Face } from '../common/Face';
 import { InfoRow } from '../common/InfoRow';
 import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
@@ -18,7 +18,7 @@ export function ApprovalCard({ request, today, onReject }) {
   const pending = state === 'pending';
   return (
     <Card edge={TIME_OFF_STATE[state].tone}>
-      <InfoRow leading={<Avatar person={person} />} title={person.name} caption={dates} />
+      <InfoRow leading={<Face person={person} />} title={person.name} caption={dates} />
       <Row wrap gap={6}>
         <Tag icon={icon} label={dotted(label, timeOffLength(request))} />
         {pending && teammatesOff > 0 && (

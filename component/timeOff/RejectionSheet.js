@@ -4,9 +4,9 @@ import { firstName } from '@hereabouts/domain/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useReject } from '../../hooks/useTimeOff';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Field } from '../common/Field';
 import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
 
@@ -23,7 +23,7 @@ export function RejectionSheet({ request, onClose }) {
       unsaved={formState.isDirty}
       onClose={onClose}
     >
-      <Field
+      <BoundField
         titled
         multiline
         control={control}

@@ -8,11 +8,11 @@ import { TIME_OFF_TYPE } from '../../constants/timeOff';
 import { usePlanOn } from '../../hooks/useDayPlans';
 import { useRequestTimeOff } from '../../hooks/useTimeOff';
 import { AppText } from '../common/AppText';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { ChipGroup } from '../common/Chip';
 import { DateInput } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
+import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
 import { TileChoice } from '../schedule/TileChoice';
 
@@ -57,8 +57,14 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
       unsaved={formState.isDirty}
       onClose={onClose}
     >
-      <Field control={control} name="type" as={TileChoice} label="Type" looks={TIME_OFF_TYPE} />
-      <Field
+      <BoundField
+        control={control}
+        name="type"
+        as={TileChoice}
+        label="Type"
+        looks={TIME_OFF_TYPE}
+      />
+      <BoundField
         control={control}
         name="halfDay"
         as={ChipGroup}
@@ -66,7 +72,7 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
         options={LENGTHS}
         onChanged={followLength}
       />
-      <Field
+      <BoundField
         control={control}
         name="startDate"
         as={DateInput}
@@ -74,10 +80,16 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
         onChanged={followStart}
       />
       {halfDay && (
-        <Field control={control} name="half" as={HalfChoice} label="Which half" date={startDate} />
+        <BoundField
+          control={control}
+          name="half"
+          as={HalfChoice}
+          label="Which half"
+          date={startDate}
+        />
       )}
       {!halfDay && (
-        <Field
+        <BoundField
           control={control}
           name="endDate"
           as={DateInput}

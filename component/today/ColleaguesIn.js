@@ -4,18 +4,18 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useAccount, useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import { Section } from '../common/Section';
+import { Face } from '../common/Face';
 import { Shorthand } from '../common/Shorthand';
 import { SideScroll } from '../common/SideScroll';
+import { TitledSection } from '../common/TitledSection';
 import { Touchable } from '../common/Touchable';
 
-function Face({ colleague, ownSiteId, onPress }) {
+function ColleagueIn({ colleague, ownSiteId, onPress }) {
   const site = useSite(colleague.siteId);
   const where = colleague.siteId === ownSiteId ? colleague.zone || 'On site' : site?.name;
   return (
     <Touchable onPress={onPress} style={styles.face}>
-      <Avatar person={colleague} size={54} />
+      <Face person={colleague} size={54} />
       <Shorthand spoken={colleague.name} style={styles.name}>
         <AppText variant="label" numberOfLines={1}>
           {firstName(colleague.name)}
@@ -34,7 +34,7 @@ export function ColleaguesIn({ today }) {
   const ownSite = likelySite(account.sites, { ...account, plan: today.plan });
   if (today.colleagueCount === 0) return null;
   return (
-    <Section
+    <TitledSection
       title="In today"
       link={{
         label: `All ${today.colleagueCount}`,
@@ -44,7 +44,7 @@ export function ColleaguesIn({ today }) {
     >
       <SideScroll>
         {today.colleagues.map((colleague) => (
-          <Face
+          <ColleagueIn
             key={colleague.id}
             colleague={colleague}
             ownSiteId={ownSite.id}
@@ -52,7 +52,7 @@ export function ColleaguesIn({ today }) {
           />
         ))}
       </SideScroll>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -2,7 +2,7 @@ import { relativeDate } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { bookingDraft } from '../../utils/bookingDraft';
 import { SpaceCard } from '../booking/SpaceCard';
-import { Section } from '../common/Section';
+import { TitledSection } from '../common/TitledSection';
 import { WaitlistOffer } from '../waitlist/WaitlistOffer';
 
 const SHOWN = 2;
@@ -11,14 +11,14 @@ export function SuggestedDesks({ today: { date, suggestions, suggestedFor, soldO
   const navigation = useNavigation();
   if (soldOutSiteId) {
     return (
-      <Section title={`No desk is free for ${relativeDate(suggestedFor.date, date)}`}>
+      <TitledSection title={`No desk is free for ${relativeDate(suggestedFor.date, date)}`}>
         <WaitlistOffer siteId={soldOutSiteId} range={suggestedFor} />
-      </Section>
+      </TitledSection>
     );
   }
   if (suggestions.length === 0) return null;
   return (
-    <Section
+    <TitledSection
       title={`Suggested for ${relativeDate(suggestedFor.date, date)}`}
       link={{
         label: 'More',
@@ -33,6 +33,6 @@ export function SuggestedDesks({ today: { date, suggestions, suggestedFor, soldO
           onPress={() => navigation.navigate('ConfirmBooking', bookingDraft(space, suggestedFor))}
         />
       ))}
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { BookingCard } from '../booking/BookingCard';
+import { BookedSpaceCard } from '../booking/BookedSpaceCard';
 import { Card } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';
-import { Section } from '../common/Section';
+import { TitledSection } from '../common/TitledSection';
 import { PausedNote } from '../usualWeek/PausedNote';
 import { WaitingCard } from '../waitlist/WaitingCard';
 import { NOTHING_BOOKED } from '../../constants/booking';
@@ -17,20 +17,20 @@ export function TodaysBookings({ today }) {
     onPress: () => navigation.navigate('Bookings'),
   };
   return (
-    <Section title="Your bookings" link={seeAll}>
+    <TitledSection title="Your bookings" link={seeAll}>
       {usualWeekPaused && <PausedNote />}
       {today.bookings.map((booking) => (
-        <BookingCard key={booking.id} booking={booking} />
+        <BookedSpaceCard key={booking.id} booking={booking} />
       ))}
       {waiting.map((entry) => (
         <WaitingCard key={entry.id} entry={entry} />
       ))}
-      {today.nextBooking && <BookingCard booking={today.nextBooking} />}
+      {today.nextBooking && <BookedSpaceCard booking={today.nextBooking} />}
       {isEmpty && (
         <Card label={NOTHING_BOOKED} onPress={() => navigation.navigate('Book')}>
           <InfoRow icon="bookmark-outline" title={NOTHING_BOOKED} chevron />
         </Card>
       )}
-    </Section>
+    </TitledSection>
   );
 }

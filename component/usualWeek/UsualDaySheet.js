@@ -3,9 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { PLAN_STATUS } from '../../constants/planStatus';
 import { useAccount } from '../../hooks/useAccount';
+import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { HoursFields } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
 import { Select } from '../common/Select';
 import { Sheet } from '../common/Sheet';
 import { TileChoice } from '../schedule/TileChoice';
@@ -20,7 +20,7 @@ export function UsualDaySheet({ name, day, onDone, onClose }) {
   const status = useWatch({ control, name: 'status' });
   return (
     <Sheet eyebrow="Usual week" title={`${name}s`} onClose={onClose}>
-      <Field
+      <BoundField
         control={control}
         name="status"
         as={TileChoice}
@@ -28,7 +28,7 @@ export function UsualDaySheet({ name, day, onDone, onClose }) {
         label="Where you work"
       />
       {status === 'office' && (
-        <Field control={control} name="siteId" as={Select} label="Site" options={sites} />
+        <BoundField control={control} name="siteId" as={Select} label="Site" options={sites} />
       )}
       {(status !== 'off' || formState.errors.end) && <HoursFields control={control} />}
       <Button label="Done" onPress={handleSubmit((fields) => onDone(fields))} />

@@ -5,13 +5,13 @@ import { PLAN_STATUS } from '../../constants/planStatus';
 import { WEEKDAYS, WORKING_WEEKDAYS } from '../../constants/weekdays';
 import { useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
-import { ChipGroup } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { MenuCard } from '../common/MenuCard';
-import { Section } from '../common/Section';
+import { ChipGroup } from '../common/OptionChip';
 import { Shorthand } from '../common/Shorthand';
 import { Tag } from '../common/Tag';
+import { TitledSection } from '../common/TitledSection';
 import { Touchable } from '../common/Touchable';
 import { UsualDaySheet } from './UsualDaySheet';
 
@@ -68,7 +68,7 @@ export function UsualDays({ value: days, defaults, onChange }) {
   }
 
   return (
-    <Section title="Which days are you in?">
+    <TitledSection title="Which days are you in?">
       <ChipGroup
         multiple
         label="Office days"
@@ -94,7 +94,7 @@ export function UsualDays({ value: days, defaults, onChange }) {
           onClose={() => setEditing(null)}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }
 

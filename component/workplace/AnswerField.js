@@ -1,11 +1,11 @@
 import { fullDate } from '@hereabouts/domain/wording';
 import { useTodayDate } from '../../hooks/useToday';
 import { AppText } from '../common/AppText';
+import { BoundField } from '../common/BoundField';
 import { IconButton } from '../common/Button';
-import { ChipGroup } from '../common/Chip';
 import { DateInput } from '../common/DateTimeInputs';
-import { Field } from '../common/Field';
 import { Row, Stack } from '../common/Layout';
+import { ChipGroup } from '../common/OptionChip';
 import { TextBox } from '../common/TextBox';
 
 const YES_OR_NO = [
@@ -75,7 +75,7 @@ export function AnswerField({ control, field }) {
           </Stack>
         )}
       </Row>
-      <Field
+      <BoundField
         control={control}
         name={field.key}
         defaultValue=""

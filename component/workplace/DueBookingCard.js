@@ -3,8 +3,8 @@ import { timeIn } from '@hereabouts/domain/time';
 import { dotted, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
 import { useNow } from '../../hooks/useNow';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Card } from '../common/Card';
+import { Face } from '../common/Face';
 import { InfoRow } from '../common/InfoRow';
 import { OversightActions } from './OversightActions';
 
@@ -15,7 +15,7 @@ export function DueBookingCard({ booking }) {
   return (
     <Card edge={tone}>
       <InfoRow
-        leading={<Avatar person={owner} />}
+        leading={<Face person={owner} />}
         title={owner.name}
         caption={`${dotted(spaceTitle(space), timeSpan(booking, site.timezone))}\n${dotted(site.name, space.floorName)}`}
       />

@@ -2,7 +2,7 @@ import { isDocumentLink, linkKind } from '@hereabouts/domain/links';
 import { useResourceList } from '../../hooks/useServices';
 import { Placeholder } from '../common/Placeholder';
 import { ListBody } from '../common/ScreenBody';
-import { SectionTitle } from '../common/Section';
+import { SectionTitle } from '../common/TitledSection';
 import { LinkCard } from './LinkCard';
 
 const withHeadings = (resources) =>

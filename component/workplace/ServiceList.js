@@ -11,7 +11,7 @@ import { ListBody } from '../common/ScreenBody';
 import { Touchable } from '../common/Touchable';
 import { LinkCard } from './LinkCard';
 
-export function OfferCard({ service }) {
+export function CatalogueCard({ service }) {
   const { navigate } = useNavigation();
   const { icon, tone } = SERVICE_TOPIC[service.topic];
   const row = { icon, tone, title: service.name, caption: service.description };
@@ -53,7 +53,7 @@ export function ServiceList() {
           message="Ask your workplace team to add things like catering, IT help and parking."
         />
       }
-      renderItem={(service) => <OfferCard service={service} />}
+      renderItem={(service) => <CatalogueCard service={service} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { AppText } from '../../component/common/AppText';
 import { Callout } from '../../component/common/Callout';
 import { Card } from '../../component/common/Card';
-import { Section } from '../../component/common/Section';
+import { TitledSection } from '../../component/common/TitledSection';
 import { TEST_LOGINS } from '../sample/logins';
 import { devApi } from './devApi';
 
@@ -36,7 +36,7 @@ const isOfInterest = ({ to, text }) =>
 export function CaughtMail() {
   const { data, isError } = useCaught('/mail', 300, (all) => all.filter(isOfInterest).slice(0, 2));
   return (
-    <Section title="Latest mail">
+    <TitledSection title="Latest mail">
       {isError && <Callout message="The dev server isn't answering." />}
       {data?.length === 0 && (
         <Card>
@@ -44,11 +44,15 @@ export function CaughtMail() {
         </Card>
       )}
       {data?.map(asCard)}
-    </Section>
+    </TitledSection>
   );
 }
 
 export function CaughtTexts() {
   const { data } = useCaught('/sms', 1);
-  return data?.length > 0 && <Section title="Latest text message">{data.map(asCard)}</Section>;
+  return (
+    data?.length > 0 && (
+      <TitledSection title="Latest text message">{data.map(asCard)}</TitledSection>
+    )
+  );
 }

@@ -1,14 +1,14 @@
 import { AppText } from '../../component/common/AppText';
 import { Button } from '../../component/common/Button';
 import { Card } from '../../component/common/Card';
-import { Section } from '../../component/common/Section';
 import { SwitchRow } from '../../component/common/SwitchRow';
+import { TitledSection } from '../../component/common/TitledSection';
 import { changePhone, usePhoneState } from '../standIns/phoneState';
 
 export function PhoneControls() {
   const { offline, locationDenied, atSiteId, watched } = usePhoneState();
   return (
-    <Section title="The phone">
+    <TitledSection title="The phone">
       <Card gap={6}>
         <SwitchRow
           label="Go offline"
@@ -35,6 +35,6 @@ export function PhoneControls() {
           />
         ))}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { AppText } from '../../component/common/AppText';
 import { Callout } from '../../component/common/Callout';
 import { Card } from '../../component/common/Card';
-import { Chip } from '../../component/common/Chip';
 import { Row } from '../../component/common/Layout';
-import { Section } from '../../component/common/Section';
+import { OptionChip } from '../../component/common/OptionChip';
 import { TextBox } from '../../component/common/TextBox';
+import { TitledSection } from '../../component/common/TitledSection';
 import { devApi } from './devApi';
 
 const REPLIES = [
@@ -25,12 +25,12 @@ export function ServerFaults() {
   const [call, setCall] = useState('POST /bookings');
   const { mutate, isSuccess, variables, error } = useMutation({ mutationFn: setFault });
   return (
-    <Section title="The server's next answer">
+    <TitledSection title="The server's next answer">
       <Card gap={10}>
         <TextBox label="Call" autoCapitalize="none" value={call} onChange={setCall} />
         <Row wrap gap={6}>
           {REPLIES.map((fault) => (
-            <Chip
+            <OptionChip
               key={fault.label}
               label={fault.label}
               onPress={() => mutate({ ...fault, call })}
@@ -44,6 +44,6 @@ export function ServerFaults() {
         )}
         <Callout message={error?.message} />
       </Card>
-    </Section>
+    </TitledSection>
   );
 }

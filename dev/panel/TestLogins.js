@@ -2,7 +2,7 @@ import { AppText } from '../../component/common/AppText';
 import { IconButton } from '../../component/common/Button';
 import { Card } from '../../component/common/Card';
 import { Row, Stack } from '../../component/common/Layout';
-import { Section } from '../../component/common/Section';
+import { TitledSection } from '../../component/common/TitledSection';
 import { showDone, showFailure } from '../../utils/toast';
 import { TEST_LOGINS } from '../sample/logins';
 
@@ -11,7 +11,7 @@ const copy = (email) =>
 
 export function TestLogins() {
   return (
-    <Section title="Test logins">
+    <TitledSection title="Test logins">
       <Card gap={2}>
         {TEST_LOGINS.map(({ email, about }) => (
           <Row key={email}>
@@ -30,6 +30,6 @@ export function TestLogins() {
           </Row>
         ))}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }

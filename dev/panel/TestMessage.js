@@ -1,5 +1,5 @@
 import { Button } from '../../component/common/Button';
-import { Section } from '../../component/common/Section';
+import { TitledSection } from '../../component/common/TitledSection';
 import { showFailure } from '../../utils/toast';
 import { emitTestMessage } from '../standIns/pushChannel';
 
@@ -9,7 +9,7 @@ function send() {
 
 export function TestMessage() {
   return (
-    <Section title="Push">
+    <TitledSection title="Push">
       <Button
         label="Send a test message"
         icon="notifications-outline"
@@ -17,6 +17,6 @@ export function TestMessage() {
         compact
         onPress={send}
       />
-    </Section>
+    </TitledSection>
   );
 }

@@ -2,9 +2,9 @@ import { profileEdit } from '@hereabouts/domain/schemas/account';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { WelcomeFrame } from '../../component/auth/WelcomeFrame';
+import { BoundField } from '../../component/common/BoundField';
 import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
-import { Field } from '../../component/common/Field';
 import { TextBox } from '../../component/common/TextBox';
 import { useAccount, useEditProfile } from '../../hooks/useAccount';
 
@@ -22,7 +22,7 @@ export default function NameScreen() {
       title="What's your name?"
       message={`This is how your colleagues at ${organisation.name} will find you.`}
     >
-      <Field
+      <BoundField
         titled
         control={control}
         name="name"

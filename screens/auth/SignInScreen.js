@@ -2,9 +2,9 @@ import { signInStart } from '@hereabouts/domain/schemas/account';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { WelcomeFrame } from '../../component/auth/WelcomeFrame';
+import { BoundField } from '../../component/common/BoundField';
 import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
-import { Field } from '../../component/common/Field';
 import { TextBox } from '../../component/common/TextBox';
 import { useDevice } from '../../context/DeviceContext';
 import { useSignIn } from '../../context/SignInContext';
@@ -43,7 +43,7 @@ export default function SignInScreen({ navigation, forConsole }) {
 
   return (
     <WelcomeFrame title={title} message={prompt?.message ?? message}>
-      <Field
+      <BoundField
         titled
         control={control}
         name="email"

@@ -5,7 +5,7 @@ import { AlreadyOnDay } from '../../component/booking/AlreadyOnDay';
 import { DateStrip } from '../../component/booking/DateStrip';
 import { FilterSheet } from '../../component/booking/FilterSheet';
 import { FilterSummary } from '../../component/booking/FilterSummary';
-import { NoResults } from '../../component/booking/NoResults';
+import { NoFreeSpaces } from '../../component/booking/NoFreeSpaces';
 import { SpaceMap } from '../../component/booking/SpaceMap';
 import { SpaceResults } from '../../component/booking/SpaceResults';
 import { TypeChoice } from '../../component/booking/TypeChoice';
@@ -41,7 +41,7 @@ export default function BookScreen({ navigation, route }) {
   );
   const types = <TypeChoice value={filter.type} onChange={setType} />;
   const nothing = (
-    <NoResults
+    <NoFreeSpaces
       refusal={refusal}
       site={site}
       type={filter.type}

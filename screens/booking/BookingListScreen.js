@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { BookingCard } from '../../component/booking/BookingCard';
+import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { IconButton } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/Chip';
+import { ChipGroup } from '../../component/common/OptionChip';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';
@@ -47,7 +47,7 @@ export default function BookingListScreen({ navigation }) {
       <ListBody
         query={useBookingList(when)}
         empty={empty}
-        renderItem={(booking) => <BookingCard booking={booking} />}
+        renderItem={(booking) => <BookedSpaceCard booking={booking} />}
       />
     </Screen>
   );

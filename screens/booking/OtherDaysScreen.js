@@ -9,7 +9,7 @@ import { MenuCard } from '../../component/common/MenuCard';
 import { Loaded, Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
-import { Section } from '../../component/common/Section';
+import { TitledSection } from '../../component/common/TitledSection';
 import { SPACE_TYPE } from '../../constants/booking';
 import { useBooking } from '../../hooks/useBookings';
 import { useDayChoice, useOtherDays } from '../../hooks/useOtherDays';
@@ -40,7 +40,7 @@ function Weeks({ booking, days, choice, atLimit }) {
         />
       </Hero>
       {[...new Set(days.map(mondayOf))].map((monday) => (
-        <Section key={monday} title={dateSpan(monday, weekOf(monday).to)}>
+        <TitledSection key={monday} title={dateSpan(monday, weekOf(monday).to)}>
           <MenuCard>
             {days
               .filter((day) => mondayOf(day) === monday)
@@ -55,7 +55,7 @@ function Weeks({ booking, days, choice, atLimit }) {
                 />
               ))}
           </MenuCard>
-        </Section>
+        </TitledSection>
       ))}
     </>
   );

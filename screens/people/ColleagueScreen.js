@@ -1,7 +1,7 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Avatar } from '../../component/common/Avatar';
 import { Card } from '../../component/common/Card';
+import { Face } from '../../component/common/Face';
 import { InfoRow } from '../../component/common/InfoRow';
 import { Stack } from '../../component/common/Layout';
 import { Loaded } from '../../component/common/Placeholder';
@@ -34,7 +34,7 @@ export default function ColleagueScreen({ route }) {
             <>
               <Card action={<FavouriteStar person={person} />}>
                 <InfoRow
-                  leading={<Avatar person={person} size={60} />}
+                  leading={<Face person={person} size={60} />}
                   title={person.name}
                   caption={person.teamName}
                 />

@@ -1,6 +1,6 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useRef, useState } from 'react';
-import { ChipGroup } from '../../component/common/Chip';
+import { ChipGroup } from '../../component/common/OptionChip';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
 import { SideScroll } from '../../component/common/SideScroll';

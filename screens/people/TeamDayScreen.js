@@ -1,11 +1,11 @@
 import { likelySite } from '@hereabouts/domain/planRules';
 import { useState } from 'react';
-import { BookingCard } from '../../component/booking/BookingCard';
+import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { Loaded, Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
-import { Section } from '../../component/common/Section';
 import { Select } from '../../component/common/Select';
+import { TitledSection } from '../../component/common/TitledSection';
 import { TeamDayCard } from '../../component/people/TeamDayCard';
 import { TeamDaySheet } from '../../component/people/TeamDaySheet';
 import { useAccount } from '../../hooks/useAccount';
@@ -18,13 +18,13 @@ function RankedDays({ site, items, booked }) {
   return (
     <>
       {booked.length > 0 && (
-        <Section title="Booked">
+        <TitledSection title="Booked">
           {booked.map((booking) => (
-            <BookingCard key={booking.id} booking={booking} />
+            <BookedSpaceCard key={booking.id} booking={booking} />
           ))}
-        </Section>
+        </TitledSection>
       )}
-      <Section title="Coming days, best first">
+      <TitledSection title="Coming days, best first">
         {items.map((day, index) => (
           <TeamDayCard
             key={day.date}
@@ -40,7 +40,7 @@ function RankedDays({ site, items, booked }) {
             message={`${site.name} can't be booked further ahead yet. Look again tomorrow.`}
           />
         )}
-      </Section>
+      </TitledSection>
       {offer && <TeamDaySheet day={offer} site={site} onClose={() => setPicked(null)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { Fragment, useState } from 'react';
-import { Chip } from '../../component/common/Chip';
 import { Stack } from '../../component/common/Layout';
+import { OptionChip } from '../../component/common/OptionChip';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
@@ -37,15 +37,21 @@ function Week({ navigation, firstShown }) {
     >
       <ScrollBody>
         <SideScroll gap={8}>
-          {!week.isCurrent && <Chip label="This week" icon="today-outline" onPress={week.reset} />}
-          <Chip
+          {!week.isCurrent && (
+            <OptionChip label="This week" icon="today-outline" onPress={week.reset} />
+          )}
+          <OptionChip
             label="Time off"
             icon="sunny-outline"
             onPress={() => navigation.navigate('TimeOff')}
           />
-          <Chip label="Usual week" icon="repeat" onPress={() => navigation.navigate('UsualWeek')} />
+          <OptionChip
+            label="Usual week"
+            icon="repeat"
+            onPress={() => navigation.navigate('UsualWeek')}
+          />
           {approves && (
-            <Chip
+            <OptionChip
               label={waiting ? `Approvals ${waiting}` : 'Approvals'}
               icon="checkmark-done"
               onPress={() => navigation.navigate('Approvals')}

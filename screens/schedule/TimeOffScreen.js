@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/Chip';
+import { ChipGroup } from '../../component/common/OptionChip';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';

@@ -7,10 +7,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppText } from '../../component/common/AppText';
+import { BoundField } from '../../component/common/BoundField';
 import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
 import { Card } from '../../component/common/Card';
-import { Field } from '../../component/common/Field';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
@@ -98,7 +98,7 @@ function WeekForm({ week }) {
           </AppText>
         )}
         <Card>
-          <Field
+          <BoundField
             control={control}
             name="autoBook"
             as={SwitchRow}
@@ -107,7 +107,7 @@ function WeekForm({ week }) {
             icon="desktop-outline"
           />
         </Card>
-        <Field control={control} name="days" as={UsualDays} defaults={defaults} />
+        <BoundField control={control} name="days" as={UsualDays} defaults={defaults} />
         {week.days.length > 0 && (
           <Button label="Stop usual week" kind="danger" needsConnection onPress={stop} />
         )}

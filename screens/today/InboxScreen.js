@@ -2,7 +2,7 @@ import { likelySite } from '@hereabouts/domain/planRules';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';
-import { SectionTitle } from '../../component/common/Section';
+import { SectionTitle } from '../../component/common/TitledSection';
 import { NoticeCard } from '../../component/notices/NoticeCard';
 import { useAccount } from '../../hooks/useAccount';
 import { useInbox, useMarkAllRead, useOpenNotice } from '../../hooks/useNotices';

@@ -1,7 +1,7 @@
 import { isOnLeave } from '@hereabouts/domain/planRules';
 import { PASS_RENEWAL_MS } from '@hereabouts/domain/schemas/entry';
 import { useState } from 'react';
-import { BookingCard } from '../../component/booking/BookingCard';
+import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { Loaded, Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
@@ -39,7 +39,7 @@ export default function PassScreen({ navigation }) {
               <>
                 <SitePass plan={plan} />
                 {bookings.map((booking) => (
-                  <BookingCard key={booking.id} booking={booking} />
+                  <BookedSpaceCard key={booking.id} booking={booking} />
                 ))}
               </>
             ) : (

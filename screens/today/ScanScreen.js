@@ -1,9 +1,10 @@
+import { isBlock } from '@hereabouts/domain/bookingRules';
 import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { timeIn } from '@hereabouts/domain/time';
 import { spaceTitle } from '@hereabouts/domain/wording';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native-unistyles';
-import { BookingCard } from '../../component/booking/BookingCard';
+import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { Button } from '../../component/common/Button';
 import { Stack } from '../../component/common/Layout';
 import { Placeholder } from '../../component/common/Placeholder';
@@ -21,8 +22,7 @@ const TITLE = 'Scan to check in';
 
 function useLikelyBooking(bookingId) {
   const now = useNow();
-  const bookings =
-    useToday().data?.bookings.filter(({ space }) => space.type !== 'team_block') ?? [];
+  const bookings = useToday().data?.bookings.filter(({ space }) => !isBlock(space)) ?? [];
   const firstThatIs = (phase) => bookings.find((booking) => phaseOf(booking, now) === phase);
   if (bookingId) return bookings.find(({ id }) => id === bookingId);
   return firstThatIs('due') ?? firstThatIs('upcoming');
@@ -38,7 +38,7 @@ function CheckedIn({ booking, onDone }) {
           title="You're checked in"
           message={`It's yours until ${timeIn(booking.endAt, booking.site.timezone)}.`}
         />
-        <BookingCard booking={booking} />
+        <BookedSpaceCard booking={booking} />
       </ScrollBody>
     </Screen>
   );

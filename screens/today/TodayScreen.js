@@ -2,7 +2,7 @@ import { likelySite } from '@hereabouts/domain/planRules';
 import { MINUTE, timeIn } from '@hereabouts/domain/time';
 import { firstName, longDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Avatar } from '../../component/common/Avatar';
+import { Face } from '../../component/common/Face';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
@@ -42,7 +42,7 @@ export default function TodayScreen({ navigation }) {
           <Bell unread={query.data?.unreadNotices} />
           <Touchable onPress={() => navigation.navigate('Settings')}>
             <Shorthand spoken="Settings">
-              <Avatar person={account.user} />
+              <Face person={account.user} />
             </Shorthand>
           </Touchable>
         </>

@@ -2,7 +2,7 @@ import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { RequestForm } from '../../component/workplace/RequestForm';
-import { OfferCard } from '../../component/workplace/ServiceList';
+import { CatalogueCard } from '../../component/workplace/ServiceList';
 import { useService } from '../../hooks/useServices';
 
 export default function NewRequestScreen({ route }) {
@@ -11,7 +11,7 @@ export default function NewRequestScreen({ route }) {
   return (
     <Screen back title="New request">
       <ScrollBody>
-        <Loaded query={query}>{(service) => <OfferCard service={service} />}</Loaded>
+        <Loaded query={query}>{(service) => <CatalogueCard service={service} />}</Loaded>
       </ScrollBody>
     </Screen>
   );

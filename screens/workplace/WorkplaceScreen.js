@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { IconButton } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/Chip';
+import { ChipGroup } from '../../component/common/OptionChip';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
 import { ResourceList } from '../../component/workplace/ResourceList';

@@ -1,3 +1,4 @@
+import { figure } from '@hereabouts/domain/wording';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
@@ -8,8 +9,6 @@ import { SearchBox } from '../../../component/common/SearchBox';
 import { PAGE_SIZE } from '../../hooks/useTable';
 import { isMissing } from './Missing';
 import { Table } from './Table';
-
-const figure = (number) => number.toLocaleString('en-GB');
 
 function Pager({ table: { page, lastPage, turnTo }, total }) {
   const first = (page - 1) * PAGE_SIZE + 1;

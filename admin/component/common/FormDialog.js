@@ -1,11 +1,11 @@
 import { createContext, useContext } from 'react';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Dialog } from '../../../component/common/Dialog';
-import { Field } from '../../../component/common/Field';
 import { Row } from '../../../component/common/Layout';
-import { DISCARD_QUESTION } from '../../../component/common/Sheet';
 import { TextBox } from '../../../component/common/TextBox';
+import { DISCARD_QUESTION } from '../../../constants/discardQuestion';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { LeaveGuard } from './LeaveGuard';
@@ -16,7 +16,7 @@ export const FormScope = createContext(null);
 export function TextField(props) {
   const { control, submit } = useContext(FormScope);
   return (
-    <Field
+    <BoundField
       titled
       control={control}
       as={TextBox}

@@ -1,3 +1,4 @@
+import { figure } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../component/common/Button';
@@ -27,8 +28,7 @@ function Matches({ useMatches, describe, onChoose }) {
               ))}
               <Hint centred aria-live="polite">
                 {total === 0 && 'Nothing found.'}
-                {total > items.length &&
-                  `Type to search ${(total - items.length).toLocaleString('en-GB')} more.`}
+                {total > items.length && `Type to search ${figure(total - items.length)} more.`}
               </Hint>
             </>
           )}

@@ -3,8 +3,8 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '../../../component/common/Button';
-import { Chip } from '../../../component/common/Chip';
 import { Row, Stack } from '../../../component/common/Layout';
+import { OptionChip } from '../../../component/common/OptionChip';
 import { Heading } from '../../../component/common/Screen';
 
 const NARROW = 600;
@@ -13,7 +13,7 @@ function Tab({ to, params, label }) {
   const selected = useRoute().name === to;
   const link = useLinkProps({ screen: to, params, action: StackActions.push(to, params) });
   return (
-    <Chip
+    <OptionChip
       label={label}
       selected={selected}
       aria-checked={undefined}

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
 import { FloorPlan } from '../../../component/map/FloorPlan';
 import { useFloorImage } from '../../../hooks/useFloorImage';
@@ -106,7 +106,7 @@ export function DeskGridDialog({ floor, onAdded, onClose }) {
               ))}
             </Columns>
             <TextField name="zone" label="Zone" placeholder="Optional, such as North" />
-            <Field
+            <BoundField
               titled
               control={form.control}
               name="features"

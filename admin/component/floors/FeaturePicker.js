@@ -2,8 +2,8 @@ import { feature } from '@hereabouts/domain/schemas/spaces';
 import { featureLabel } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { Callout } from '../../../component/common/Callout';
-import { Chip } from '../../../component/common/Chip';
 import { Row, Stack } from '../../../component/common/Layout';
+import { OptionChip } from '../../../component/common/OptionChip';
 import { TextBox } from '../../../component/common/TextBox';
 import { useAccount } from '../../../hooks/useAccount';
 
@@ -37,7 +37,7 @@ export function FeaturePicker({ label, types, value, onChange }) {
     <Stack gap={8}>
       <Row wrap gap={6} role="group" aria-label={label}>
         {offered.map((one) => (
-          <Chip
+          <OptionChip
             key={one}
             role="checkbox"
             label={featureLabel(one)}
@@ -49,7 +49,7 @@ export function FeaturePicker({ label, types, value, onChange }) {
             }
           />
         ))}
-        <Chip label="Other" icon="add" onPress={() => setTyped('')} />
+        <OptionChip label="Other" icon="add" onPress={() => setTyped('')} />
       </Row>
       {typed !== null && (
         <TextBox

@@ -4,9 +4,9 @@ import { memo, useState } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
-import { ChipGroup } from '../../../component/common/Chip';
 import { Dialog } from '../../../component/common/Dialog';
 import { Row, Stack } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { QrCode } from '../../../component/common/QrCode';
 import { PrintSheet } from '../common/PrintSheet';
 
@@ -28,7 +28,7 @@ const LABEL = {
 };
 const PREVIEWED = 6;
 
-const Label = memo(function Label({ floor, space }) {
+const QrLabel = memo(function QrLabel({ floor, space }) {
   const { ink, paper } = useUnistyles().theme.colors;
   return (
     <div
@@ -59,7 +59,9 @@ export function LabelsDialog({ floor, chosen, onClose }) {
   const groups = { all: withLabels(floor.spaces), chosen: withLabels(chosen) };
   const hasChoice = groups.chosen.length > 0 && groups.chosen.length < groups.all.length;
   const [group, setGroup] = useState(hasChoice ? 'chosen' : 'all');
-  const labels = groups[group].map((space) => <Label key={space.id} floor={floor} space={space} />);
+  const labels = groups[group].map((space) => (
+    <QrLabel key={space.id} floor={floor} space={space} />
+  ));
   const sheets = counted(Math.ceil(labels.length / LABELS_PER_SHEET), 'sheet');
   const options = [
     { value: 'chosen', label: `The ${groups.chosen.length} selected` },

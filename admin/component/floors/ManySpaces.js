@@ -1,8 +1,8 @@
 import { blockAround } from '@hereabouts/domain/layoutRules';
 import { spaceForm } from '@hereabouts/domain/schemas/spaces';
 import * as z from 'zod';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
-import { Field } from '../../../component/common/Field';
 import { useEditSpaces } from '../../hooks/useFloors';
 import { changedFields, useSavingForm } from '../../hooks/useSavingForm';
 import { TextField } from '../common/FormDialog';
@@ -50,7 +50,7 @@ export function ManySpaces({ floor, selection, spaces }) {
     >
       <Hint>What you change here changes for all of them. On the map they move together.</Hint>
       <TextField name="zone" label="Zone" placeholder={differ(spaces, 'zone') ? VARIOUS : 'None'} />
-      <Field
+      <BoundField
         titled
         control={form.control}
         name="features"

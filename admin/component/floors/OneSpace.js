@@ -1,7 +1,7 @@
 import { spaceForm } from '@hereabouts/domain/schemas/spaces';
 import { counted, spaceTitle } from '@hereabouts/domain/wording';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
-import { Field } from '../../../component/common/Field';
 import { Tag } from '../../../component/common/Tag';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { useAddSpace, useEditSpaces } from '../../hooks/useFloors';
@@ -44,7 +44,7 @@ function SpaceFields({ floor, space, control, autoFocus }) {
       {space.type === 'desk' && (
         <>
           <BlockField floor={floor} control={control} />
-          <Field
+          <BoundField
             control={control}
             name="assignedUserId"
             as={PersonLookup}
@@ -53,7 +53,7 @@ function SpaceFields({ floor, space, control, autoFocus }) {
           />
         </>
       )}
-      <Field
+      <BoundField
         titled
         control={control}
         name="features"

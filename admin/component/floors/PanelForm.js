@@ -1,9 +1,9 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { useEffect } from 'react';
 import { AppText } from '../../../component/common/AppText';
+import { BoundField } from '../../../component/common/BoundField';
 import { IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
-import { Field } from '../../../component/common/Field';
 import { Row, Stack } from '../../../component/common/Layout';
 import { Select } from '../../../component/common/Select';
 import { FormScope } from '../common/FormDialog';
@@ -46,6 +46,6 @@ export function BlockField({ floor, control, firstOptions = [] }) {
   if (blocks.length === 0) return null;
   const options = [...firstOptions, { value: null, label: 'None' }, ...blocks];
   return (
-    <Field control={control} name="blockId" as={Select} label="Team block" options={options} />
+    <BoundField control={control} name="blockId" as={Select} label="Team block" options={options} />
   );
 }

@@ -1,8 +1,8 @@
 import { NEW_SPACE } from '@hereabouts/domain/layoutRules';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
-import { Chip } from '../../../component/common/Chip';
 import { Row } from '../../../component/common/Layout';
+import { OptionChip } from '../../../component/common/OptionChip';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { Columns } from '../common/Columns';
 import { Hint } from '../common/Hint';
@@ -11,7 +11,7 @@ import { ManySpaces } from './ManySpaces';
 import { NewSpace, OneSpace } from './OneSpace';
 import { DOT_KINDS, SpaceDot } from './SpaceDot';
 
-const Label = (props) => <AppText variant="eyebrow" color="textMuted" {...props} />;
+const PanelHeading = (props) => <AppText variant="eyebrow" color="textMuted" {...props} />;
 
 function NothingChosen({ floor: { spaces }, selection }) {
   const zones = [...new Set(spaces.flatMap(({ zone }) => zone ?? []))].sort();
@@ -23,10 +23,10 @@ function NothingChosen({ floor: { spaces }, selection }) {
       <AppText color="textSoft">
         {tallyOf(spaces) || 'Nothing yet. Add a grid of desks, or import a list.'}
       </AppText>
-      <Label>Add one</Label>
+      <PanelHeading>Add one</PanelHeading>
       <Row wrap gap={6}>
         {Object.entries(SPACE_TYPE).map(([type, { label }]) => (
-          <Chip
+          <OptionChip
             key={type}
             label={label}
             aria-label={`New ${label.toLowerCase()}`}
@@ -37,10 +37,10 @@ function NothingChosen({ floor: { spaces }, selection }) {
       </Row>
       {zones.length > 0 && (
         <>
-          <Label>Select a zone</Label>
+          <PanelHeading>Select a zone</PanelHeading>
           <Row wrap gap={6}>
             {zones.map((zone) => (
-              <Chip
+              <OptionChip
                 key={zone}
                 label={zone}
                 onPress={() => selection.choose(spaces.filter((space) => space.zone === zone))}
@@ -49,7 +49,7 @@ function NothingChosen({ floor: { spaces }, selection }) {
           </Row>
         </>
       )}
-      <Label>On the map</Label>
+      <PanelHeading>On the map</PanelHeading>
       <Columns least={120} gap={8}>
         {Object.entries(DOT_KINDS).map(([kind, { label }]) => (
           <Row key={kind} gap={8}>

@@ -1,7 +1,7 @@
 import { InfoRow } from '../../../component/common/InfoRow';
 import { MenuCard } from '../../../component/common/MenuCard';
-import { Section } from '../../../component/common/Section';
 import { Tag } from '../../../component/common/Tag';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useAccount } from '../../../hooks/useAccount';
 import { useChecklist, useEditSettings } from '../../hooks/useOrganisation';
 import { PageLink } from '../common/PageLink';
@@ -66,7 +66,7 @@ export function Checklist() {
   const edit = useEditSettings({ done: 'Checklist hidden' });
   if (hidden || steps.every(({ key, optional }) => optional || done[key])) return null;
   return (
-    <Section
+    <TitledSection
       title={`Get set up · ${steps.filter(({ key }) => done[key]).length} of ${steps.length} done`}
       link={{ label: 'Hide checklist', onPress: () => edit.mutate({ checklistHidden: true }) }}
     >
@@ -90,6 +90,6 @@ export function Checklist() {
           </PageLink>
         ))}
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }

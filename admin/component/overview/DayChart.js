@@ -1,10 +1,10 @@
-import { shortDate } from '@hereabouts/domain/wording';
+import { figure, shortDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
 import { Bar } from './Bars';
-import { figure, sumOf } from './figures';
+import { sumOf } from './figures';
 
 const EDGE = { top: 20, bottom: 24, left: 46, right: 16 };
 const GRID_LINES = 4;

@@ -1,23 +1,23 @@
-import { shortDate } from '@hereabouts/domain/wording';
+import { figure, shortDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { Table } from '../common/Table';
 import { Legend } from './Bars';
 import { DayChart } from './DayChart';
-import { figure, sumOf } from './figures';
+import { sumOf } from './figures';
 
 /** A chart by day, which can be swapped for its figures. `empty` stands in when all are zero. */
 export function DaysCard({ title, days, series, height, empty }) {
   const [asTable, setAsTable] = useState(false);
   if (series.every(({ field }) => sumOf(days, field) === 0)) {
     return (
-      <Section title={title}>
+      <TitledSection title={title}>
         <Card>
           <AppText color="textSoft">{empty}</AppText>
         </Card>
-      </Section>
+      </TitledSection>
     );
   }
   const label = asTable ? 'Show chart' : 'Show table';
@@ -26,7 +26,7 @@ export function DaysCard({ title, days, series, height, empty }) {
     ...series.map((each) => ({ title: each.label, cell: (day) => figure(day[each.field]) })),
   ];
   return (
-    <Section
+    <TitledSection
       title={title}
       link={{ label, spoken: `${label}: ${title}`, onPress: () => setAsTable(!asTable) }}
     >
@@ -42,6 +42,6 @@ export function DaysCard({ title, days, series, height, empty }) {
           <DayChart days={days} series={series} height={height} />
         </Card>
       )}
-    </Section>
+    </TitledSection>
   );
 }

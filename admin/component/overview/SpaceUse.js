@@ -1,11 +1,11 @@
-import { capitalise, counted, dotted } from '@hereabouts/domain/wording';
+import { capitalise, counted, dotted, figure } from '@hereabouts/domain/wording';
 import { AppText } from '../../../component/common/AppText';
 import { Stack } from '../../../component/common/Layout';
 import { MenuCard } from '../../../component/common/MenuCard';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { Legend } from './Bars';
-import { figure, percent } from './figures';
+import { percent } from './figures';
 import { ShareRow } from './ShareRow';
 
 const USE = [{ label: 'Average weekday' }, { label: 'Busiest day', hollow: true }];
@@ -19,7 +19,7 @@ const shares = ({ desks, average, peak }) => ({
 export function DeskUse({ floors }) {
   const severalSites = new Set(floors.map(({ siteName }) => siteName)).size > 1;
   return (
-    <Section title="Desk use by floor and zone">
+    <TitledSection title="Desk use by floor and zone">
       <MenuCard>
         {floors.length > 0 ? (
           <Legend series={USE} />
@@ -40,13 +40,13 @@ export function DeskUse({ floors }) {
           </Stack>
         ))}
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }
 
 export function NoShows({ noShows }) {
   return (
-    <Section title="No-shows">
+    <TitledSection title="No-shows">
       <MenuCard>
         {noShows.length === 0 ? (
           <AppText color="textSoft">No booking came due on these days.</AppText>
@@ -64,6 +64,6 @@ export function NoShows({ noShows }) {
           </Stack>
         )}
       </MenuCard>
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,10 +1,11 @@
+import { figure } from '@hereabouts/domain/wording';
 import { View } from 'react-native';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
 import { IconTile } from '../../../component/common/Icon';
 import { Row, Stack } from '../../../component/common/Layout';
 import { Columns } from '../common/Columns';
-import { figure, percent, sumOf } from './figures';
+import { percent, sumOf } from './figures';
 
 function Total({ label, value, caption, icon, tone }) {
   return (

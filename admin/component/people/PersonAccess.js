@@ -1,4 +1,4 @@
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useDeactivate, useReactivate, useUnlinkSignOn } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
@@ -46,7 +46,7 @@ export function PersonAccess({ person: { id, name, active, signOnLinked } }) {
   }
 
   return (
-    <Section title="Access">
+    <TitledSection title="Access">
       {active ? (
         <ActionCard
           icon="lock-open-outline"
@@ -74,6 +74,6 @@ export function PersonAccess({ person: { id, name, active, signOnLinked } }) {
         />
       )}
       {signOnLinked && <SignOnLink id={id} name={name} />}
-    </Section>
+    </TitledSection>
   );
 }

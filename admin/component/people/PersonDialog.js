@@ -1,6 +1,6 @@
 import { personFields } from '@hereabouts/domain/schemas/roster';
-import { ChipGroup } from '../../../component/common/Chip';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSavePerson } from '../../hooks/useRoster';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
@@ -40,8 +40,14 @@ export function PersonDialog({ person = NEWCOMER, onClose }) {
             autoComplete="off"
             placeholder="Optional, with its country code"
           />
-          <Field control={control} name="teamId" as={TeamLookup} label="Team" firstName={team} />
-          <Field titled control={control} name="role" as={RoleChoice} label="Role" />
+          <BoundField
+            control={control}
+            name="teamId"
+            as={TeamLookup}
+            label="Team"
+            firstName={team}
+          />
+          <BoundField titled control={control} name="role" as={RoleChoice} label="Role" />
         </>
       )}
     </FormDialog>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useDownloadData, useErase, useMailData } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
@@ -18,7 +18,7 @@ export function PersonalData({ person }) {
     (await confirm(question)) && mutation.mutate(id);
 
   return (
-    <Section title="Personal data">
+    <TitledSection title="Personal data">
       <ActionCard
         icon="download-outline"
         title="Download their data"
@@ -57,6 +57,6 @@ export function PersonalData({ person }) {
           }),
         }}
       />
-    </Section>
+    </TitledSection>
   );
 }

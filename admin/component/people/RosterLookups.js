@@ -1,5 +1,5 @@
 import { counted, dotted } from '@hereabouts/domain/wording';
-import { Avatar } from '../../../component/common/Avatar';
+import { Face } from '../../../component/common/Face';
 import { useMatchingPeople, useMatchingTeams } from '../../hooks/useRoster';
 import { Lookup } from '../common/Lookup';
 
@@ -9,7 +9,7 @@ export function PersonLookup(props) {
       none="Nobody"
       useMatches={useMatchingPeople}
       describe={(person) => ({
-        leading: <Avatar person={person} />,
+        leading: <Face person={person} />,
         caption: dotted(person.email, person.team),
       })}
       {...props}

@@ -1,5 +1,5 @@
 import { teamFields } from '@hereabouts/domain/schemas/roster';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
 import { useSaveTeam } from '../../hooks/useRoster';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
@@ -18,7 +18,13 @@ export function TeamDialog({ team, onClose }) {
       {({ control }) => (
         <>
           <TextField name="name" label="Name" autoComplete="off" autoFocus />
-          <Field control={control} name="leadId" as={PersonLookup} label="Lead" firstName={lead} />
+          <BoundField
+            control={control}
+            name="leadId"
+            as={PersonLookup}
+            label="Lead"
+            firstName={lead}
+          />
           <Hint>
             The lead approves time off for the team. Without one, the admins do. An employee chosen
             here becomes a team lead.

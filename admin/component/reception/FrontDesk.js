@@ -2,7 +2,7 @@ import { dotted } from '@hereabouts/domain/wording';
 import { useRef } from 'react';
 import { Callout } from '../../../component/common/Callout';
 import { Row } from '../../../component/common/Layout';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useAdmission, useRollTable } from '../../hooks/useGate';
 import { Page } from '../common/Page';
 import { PassReader } from './PassReader';
@@ -42,9 +42,9 @@ export function FrontDesk({ site, keyName, actions, children }) {
         <Verdict admission={admission} />
         <PassReader onPass={(token) => ask({ token })} onStrayScan={table.reset} />
       </Row>
-      <Section title="Expected today">
+      <TitledSection title="Expected today">
         <RollTable site={site} table={table} onAdmit={(userId) => ask({ userId })} />
-      </Section>
+      </TitledSection>
     </Page>
   );
 }

@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Card } from '../../../component/common/Card';
-import { Field } from '../../../component/common/Field';
 import { Stack } from '../../../component/common/Layout';
 import { Logo } from '../../../component/common/Logo';
 import { TextBox } from '../../../component/common/TextBox';
@@ -31,7 +31,7 @@ export function GateKeyForm({ open }) {
               Paste the gate key for your site. A workplace admin makes one on the page of that
               site.
             </AppText>
-            <Field
+            <BoundField
               titled
               control={control}
               name="key"

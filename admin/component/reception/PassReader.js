@@ -6,7 +6,7 @@ import { Button } from '../../../component/common/Button';
 import { Card } from '../../../component/common/Card';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { Stack } from '../../../component/common/Layout';
-import { Divider } from '../../../component/common/MenuCard';
+import { RowRule } from '../../../component/common/MenuCard';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TextBox } from '../../../component/common/TextBox';
 import { useDevice } from '../../../context/DeviceContext';
@@ -62,7 +62,7 @@ export function PassReader({ onPass, onStrayScan }) {
           autoComplete="off"
           autoFocus
         />
-        <Divider />
+        <RowRule />
         <SwitchRow
           icon="videocam-outline"
           label="Webcam"

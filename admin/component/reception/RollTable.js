@@ -1,6 +1,6 @@
-import { Avatar } from '../../../component/common/Avatar';
 import { Button } from '../../../component/common/Button';
-import { ChipGroup } from '../../../component/common/Chip';
+import { Face } from '../../../component/common/Face';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { DataTable } from '../common/DataTable';
 import { TwoLines } from '../common/TwoLines';
@@ -14,7 +14,7 @@ const columnsFor = ({ timezone }, onAdmit) => [
     sort: 'name',
     flex: 1.8,
     cell: (entry) => (
-      <TwoLines leading={<Avatar person={entry} />} title={entry.name} caption={entry.team} />
+      <TwoLines leading={<Face person={entry} />} title={entry.name} caption={entry.team} />
     ),
   },
   { title: 'Expected', width: 130, cell: expectedHours },

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
-import { Avatar } from '../../../component/common/Avatar';
+import { Face } from '../../../component/common/Face';
 import { Icon } from '../../../component/common/Icon';
 import { Row, Stack } from '../../../component/common/Layout';
 
@@ -41,7 +41,7 @@ export function Verdict({ admission }) {
       </Row>
       {person && (
         <Row gap={16} style={styles.person}>
-          <Avatar person={person} size={84} />
+          <Face person={person} size={84} />
           <AppText variant="title" numberOfLines={2} style={styles.name}>
             {person.name}
           </AppText>

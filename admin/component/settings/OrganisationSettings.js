@@ -3,11 +3,11 @@ import { capitalise } from '@hereabouts/domain/wording';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { Callout } from '../../../component/common/Callout';
-import { ChipGroup } from '../../../component/common/Chip';
 import { MenuCard } from '../../../component/common/MenuCard';
-import { Section } from '../../../component/common/Section';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Select } from '../../../component/common/Select';
 import { SwitchRow } from '../../../component/common/SwitchRow';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useEditSettings } from '../../hooks/useOrganisation';
 import { SettingRow } from './SettingRow';
 
@@ -34,7 +34,7 @@ export function OrganisationSettings({ settings }) {
   }));
   return (
     <>
-      <Section title="Signing in">
+      <TitledSection title="Signing in">
         <MenuCard>
           <SettingRow
             icon="person-add-outline"
@@ -61,8 +61,8 @@ export function OrganisationSettings({ settings }) {
             />
           )}
         </MenuCard>
-      </Section>
-      <Section title="Time off and history">
+      </TitledSection>
+      <TitledSection title="Time off and history">
         <MenuCard>
           <SwitchRow
             icon="sunny-outline"
@@ -80,7 +80,7 @@ export function OrganisationSettings({ settings }) {
             </View>
           </SettingRow>
         </MenuCard>
-      </Section>
+      </TitledSection>
     </>
   );
 }

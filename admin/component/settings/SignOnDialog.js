@@ -1,7 +1,7 @@
 import { signOnForm, usualSignOnPlace } from '@hereabouts/domain/schemas/signOn';
+import { BoundField } from '../../../component/common/BoundField';
 import { Callout } from '../../../component/common/Callout';
-import { ChipGroup } from '../../../component/common/Chip';
-import { Field } from '../../../component/common/Field';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSaveSignOn } from '../../hooks/useSignOnSettings';
 import { CopyBox } from '../common/CopyBox';
 import { FormDialog, TextField } from '../common/FormDialog';
@@ -52,7 +52,7 @@ export function SignOnDialog({ signOn, onSaved, onClose }) {
             autoComplete="new-password"
             secureTextEntry
           />
-          <Field
+          <BoundField
             titled
             control={control}
             name="opensIn"

@@ -4,8 +4,8 @@ import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { MenuCard } from '../../../component/common/MenuCard';
 import { Loaded } from '../../../component/common/Placeholder';
-import { Section } from '../../../component/common/Section';
 import { SwitchRow } from '../../../component/common/SwitchRow';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useAccount } from '../../../hooks/useAccount';
 import {
@@ -82,7 +82,7 @@ export function SignOnSection() {
   const [editing, setEditing] = useState(false);
   const edit = () => setEditing(true);
   return (
-    <Section title="Single sign-on">
+    <TitledSection title="Single sign-on">
       <Loaded query={query}>
         {(signOn) => (
           <>
@@ -116,6 +116,6 @@ export function SignOnSection() {
           </>
         )}
       </Loaded>
-    </Section>
+    </TitledSection>
   );
 }

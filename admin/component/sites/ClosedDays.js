@@ -2,12 +2,12 @@ import { newClosure } from '@hereabouts/domain/schemas/sites';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { fullDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Card } from '../../../component/common/Card';
 import { DateInput } from '../../../component/common/DateTimeInputs';
-import { Field } from '../../../component/common/Field';
 import { InfoRow } from '../../../component/common/InfoRow';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useNow } from '../../../hooks/useNow';
 import { useCloseSite, useReopenSite } from '../../hooks/useSites';
 import { Columns } from '../common/Columns';
@@ -33,7 +33,7 @@ function ClosureDialog({ site, today, onClose }) {
         <>
           <TextField name="reason" label="Reason" placeholder="Such as Public holiday" autoFocus />
           <Columns least={180}>
-            <Field
+            <BoundField
               control={control}
               name="startDate"
               as={DayInput}
@@ -41,7 +41,7 @@ function ClosureDialog({ site, today, onClose }) {
               minimum={today}
               onChanged={(date) => date > getValues('endDate') && setValue('endDate', date)}
             />
-            <Field
+            <BoundField
               control={control}
               name="endDate"
               as={DayInput}
@@ -65,7 +65,7 @@ export function ClosedDays({ site }) {
   const [adding, setAdding] = useState(false);
   const coming = site.closures.filter(({ endDate }) => endDate >= today);
   return (
-    <Section
+    <TitledSection
       title="Closed days"
       link={{ label: 'Add closed days', icon: 'add', onPress: () => setAdding(true) }}
     >
@@ -102,6 +102,6 @@ export function ClosedDays({ site }) {
         </Card>
       )}
       {adding && <ClosureDialog site={site} today={today} onClose={() => setAdding(false)} />}
-    </Section>
+    </TitledSection>
   );
 }

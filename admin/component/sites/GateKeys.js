@@ -7,7 +7,7 @@ import { Card } from '../../../component/common/Card';
 import { Dialog } from '../../../component/common/Dialog';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { Loaded } from '../../../component/common/Placeholder';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useGateKeys, useMakeGateKey, useRevokeGateKey } from '../../hooks/useSites';
 import { CopyBox } from '../common/CopyBox';
@@ -67,7 +67,7 @@ export function GateKeys({ site }) {
   const [made, setMade] = useState(null);
   const make = useMakeGateKey(setMade);
   return (
-    <Section
+    <TitledSection
       title="Gate keys"
       link={{ label: 'Add gate key', icon: 'add', onPress: () => setAdding(true) }}
     >
@@ -105,6 +105,6 @@ export function GateKeys({ site }) {
         </FormDialog>
       )}
       {made && !adding && <NewKey made={made} onClose={() => setMade(null)} />}
-    </Section>
+    </TitledSection>
   );
 }

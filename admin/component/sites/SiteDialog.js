@@ -1,8 +1,8 @@
 import { DEFAULT_POLICY } from '@hereabouts/domain/model';
 import { newSite } from '@hereabouts/domain/schemas/sites';
-import { ChipGroup } from '../../../component/common/Chip';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSaveSite } from '../../hooks/useSites';
@@ -41,7 +41,7 @@ function Place({ control, setValue }) {
   return (
     <Stack>
       <TextField name="name" label="Name" autoComplete="off" autoFocus />
-      <Field control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
+      <BoundField control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
       <Columns>
         <Figure name="capacity" label="People a day" />
         <Figure name="geofenceRadiusM" label="Arrival radius (m)" />
@@ -53,7 +53,7 @@ function Place({ control, setValue }) {
       <Hint>
         Auto check-in needs the location. You can paste both numbers from a map into Latitude.
       </Hint>
-      <Field
+      <BoundField
         control={control}
         name="requiresBooking"
         as={SwitchRow}
@@ -79,7 +79,7 @@ function Rules({ control }) {
         Lower limits leave existing plans and bookings alone. A new grace period holds for all of
         them.
       </Hint>
-      <Field
+      <BoundField
         titled
         control={control}
         name="entryMode"

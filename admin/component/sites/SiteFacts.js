@@ -2,14 +2,14 @@ import { counted } from '@hereabouts/domain/wording';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
 import { Row } from '../../../component/common/Layout';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { Hint } from '../common/Hint';
 import { zoneName } from '../common/TimezoneLookup';
 import { ENTRY_WORDS } from './SiteDialog';
 
 function Facts({ title, facts, children }) {
   return (
-    <Section title={title}>
+    <TitledSection title={title}>
       <Card>
         {Object.entries(facts).map(([label, value]) => (
           <Row key={label} wrap gap={4} justify="space-between">
@@ -19,7 +19,7 @@ function Facts({ title, facts, children }) {
         ))}
         {children}
       </Card>
-    </Section>
+    </TitledSection>
   );
 }
 

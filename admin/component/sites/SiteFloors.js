@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Card } from '../../../component/common/Card';
 import { InfoRow } from '../../../component/common/InfoRow';
-import { Section } from '../../../component/common/Section';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { useDeleteFloor, useSaveFloor } from '../../hooks/useFloors';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { PageLink } from '../common/PageLink';
@@ -42,7 +42,7 @@ export function SiteFloors({ site }) {
     onPress: () => setEditing({ siteId: site.id, name: '' }),
   };
   return (
-    <Section title="Floors" link={add}>
+    <TitledSection title="Floors" link={add}>
       {site.floors.map((floor) => (
         <Card
           key={floor.id}
@@ -71,6 +71,6 @@ export function SiteFloors({ site }) {
         </Card>
       )}
       {editing && <FloorDialog floor={editing} onClose={() => setEditing(null)} />}
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,14 +1,14 @@
 import { MAX_FIELDS } from '@hereabouts/domain/schemas/services';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button, IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Card } from '../../../component/common/Card';
-import { Field } from '../../../component/common/Field';
 import { Row, Stack } from '../../../component/common/Layout';
-import { Section } from '../../../component/common/Section';
 import { Select } from '../../../component/common/Select';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TextBox } from '../../../component/common/TextBox';
+import { TitledSection } from '../../../component/common/TitledSection';
 import { TextField } from '../common/FormDialog';
 
 const ANSWER_KINDS = [
@@ -48,7 +48,7 @@ function Question({ control, index, questions }) {
       <Stack gap={10} role="group" aria-label={title}>
         <TextField name={`${path}.label`} label="Question" />
         <Row wrap>
-          <Field
+          <BoundField
             fill
             control={control}
             name={`${path}.type`}
@@ -56,7 +56,7 @@ function Question({ control, index, questions }) {
             label="Answer"
             options={ANSWER_KINDS}
           />
-          <Field control={control} name={`${path}.required`} as={SwitchRow} label="Required" />
+          <BoundField control={control} name={`${path}.required`} as={SwitchRow} label="Required" />
           <Row gap={4}>
             <IconButton
               label="Move up"
@@ -78,7 +78,7 @@ function Question({ control, index, questions }) {
           </Row>
         </Row>
         {type === 'choice' && (
-          <Field
+          <BoundField
             titled
             control={control}
             name={`${path}.options`}
@@ -95,7 +95,7 @@ export function QuestionList({ control }) {
   const questions = useFieldArray({ control, name: 'fields' });
   const fault = useFormState({ control }).errors.fields;
   return (
-    <Section title="Questions">
+    <TitledSection title="Questions">
       {questions.fields.map(({ id }, index) => (
         <Question key={id} control={control} index={index} questions={questions} />
       ))}
@@ -109,6 +109,6 @@ export function QuestionList({ control }) {
           onPress={() => questions.append(newQuestion())}
         />
       )}
-    </Section>
+    </TitledSection>
   );
 }

@@ -1,13 +1,13 @@
 import { requestClosing } from '@hereabouts/domain/schemas/services';
 import { firstName } from '@hereabouts/domain/wording';
-import { Avatar } from '../../../component/common/Avatar';
+import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
-import { ChipGroup } from '../../../component/common/Chip';
 import { Dialog } from '../../../component/common/Dialog';
-import { Field } from '../../../component/common/Field';
+import { Face } from '../../../component/common/Face';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { MenuCard } from '../../../component/common/MenuCard';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { Answers } from '../../../component/workplace/Answers';
 import { REQUEST_STATE } from '../../../constants/workplace';
@@ -29,7 +29,7 @@ export function RequestDialog({ request, onClose }) {
     <>
       <MenuCard>
         <InfoRow
-          leading={<Avatar person={person} />}
+          leading={<Face person={person} />}
           title={person.name}
           caption={person.email}
           trailing={<Tag {...REQUEST_STATE[state]} />}
@@ -60,7 +60,7 @@ export function RequestDialog({ request, onClose }) {
       {({ control }) => (
         <>
           {details}
-          <Field
+          <BoundField
             titled
             control={control}
             name="state"

@@ -1,6 +1,6 @@
 import { resourceForm } from '@hereabouts/domain/schemas/services';
 import { useController } from 'react-hook-form';
-import { ChipGroup } from '../../../component/common/Chip';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSaveResource } from '../../hooks/useWorkplace';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { LinkField } from './LinkField';

@@ -1,9 +1,9 @@
 import { serviceForm } from '@hereabouts/domain/schemas/services';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
-import { ChipGroup } from '../../../component/common/Chip';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
 import { Row, Stack } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { SERVICE_TOPIC } from '../../../constants/workplace';
 import { useSaveService } from '../../hooks/useWorkplace';
 import { FormDialog, TextField } from '../common/FormDialog';
@@ -70,7 +70,7 @@ export function ServiceDialog({ service, onClose }) {
           <Stack style={styles.editor}>
             <TextField name="name" label="Name" placeholder="Such as Catering" autoFocus />
             <TextField name="description" label="Description" placeholder="Optional" />
-            <Field
+            <BoundField
               titled
               control={control}
               name="topic"
@@ -78,7 +78,7 @@ export function ServiceDialog({ service, onClose }) {
               label="Icon"
               options={TOPICS}
             />
-            <Field
+            <BoundField
               titled
               control={control}
               name="kind"

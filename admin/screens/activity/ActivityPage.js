@@ -1,7 +1,7 @@
 import { dateIn, timeIn } from '@hereabouts/domain/time';
 import { capitalise, fullDate } from '@hereabouts/domain/wording';
 import { AppText } from '../../../component/common/AppText';
-import { ChipGroup } from '../../../component/common/Chip';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';

@@ -1,7 +1,7 @@
 import { dotted, shortDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
-import { Avatar } from '../../../component/common/Avatar';
-import { ChipGroup } from '../../../component/common/Chip';
 import { DateInput } from '../../../component/common/DateTimeInputs';
+import { Face } from '../../../component/common/Face';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { OversightActions } from '../../../component/workplace/OversightActions';
 import { BOOKING_STATE } from '../../../constants/booking';
@@ -24,7 +24,7 @@ const COLUMNS = [
     sort: 'person',
     flex: 1.9,
     cell: ({ owner }) => (
-      <TwoLines leading={<Avatar person={owner} size={36} />} title={owner.name} />
+      <TwoLines leading={<Face person={owner} size={36} />} title={owner.name} />
     ),
   },
   {

@@ -1,7 +1,7 @@
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { StyleSheet } from 'react-native-unistyles';
-import { ChipGroup } from '../../../component/common/Chip';
 import { Row, Stack } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { useAccount } from '../../../hooks/useAccount';
 import { useNow } from '../../../hooks/useNow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Avatar } from '../../../component/common/Avatar';
 import { Button, IconButton } from '../../../component/common/Button';
-import { Chip, ChipGroup } from '../../../component/common/Chip';
+import { Face } from '../../../component/common/Face';
+import { OptionChip, ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
@@ -31,7 +31,7 @@ const COLUMNS = [
     flex: 2.2,
     cell: (person) => (
       <>
-        <Avatar person={person} size={38} />
+        <Face person={person} size={38} />
         <PageLink to="Person" params={{ id: person.id }} label={person.name} />
       </>
     ),
@@ -43,7 +43,7 @@ const COLUMNS = [
 
 function TeamFilter({ id, onRemove }) {
   const name = useTeam(id).data?.name ?? 'one team';
-  return <Chip label={`Only ${name}`} icon="close" onPress={onRemove} />;
+  return <OptionChip label={`Only ${name}`} icon="close" onPress={onRemove} />;
 }
 
 export default function PeoplePage() {

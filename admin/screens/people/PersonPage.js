@@ -1,8 +1,8 @@
 import { dotted } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Avatar } from '../../../component/common/Avatar';
 import { Button } from '../../../component/common/Button';
 import { Card } from '../../../component/common/Card';
+import { Face } from '../../../component/common/Face';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
@@ -41,7 +41,7 @@ export default function PersonPage({ route }) {
           <Stack gap={18}>
             <Card>
               <InfoRow
-                leading={<Avatar person={person} size={64} />}
+                leading={<Face person={person} size={64} />}
                 title={person.email}
                 caption={dotted(person.team ?? 'No team', person.phone)}
                 trailing={<Tag {...standingOf(person)} />}

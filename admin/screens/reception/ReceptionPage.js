@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Button } from '../../../component/common/Button';
-import { ChipGroup } from '../../../component/common/Chip';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSignIn } from '../../../context/SignInContext';

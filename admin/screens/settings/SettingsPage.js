@@ -1,7 +1,7 @@
 import { organisationDetails } from '@hereabouts/domain/schemas/organisation';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { Field } from '../../../component/common/Field';
+import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { useAccount } from '../../../hooks/useAccount';
@@ -27,7 +27,7 @@ function DetailsDialog({ settings: { name, timezone }, onClose }) {
       {({ control }) => (
         <>
           <TextField name="name" label="Name" autoFocus />
-          <Field control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
+          <BoundField control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
           <Hint>
             New sites start in this zone. The sites that you have keep their own, so no booking
             moves.

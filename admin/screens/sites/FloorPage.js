@@ -1,8 +1,8 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { ChipGroup } from '../../../component/common/Chip';
 import { Row } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Loaded } from '../../../component/common/Placeholder';
 import { LeaveGuard } from '../../component/common/LeaveGuard';
 import { Missing, isMissing } from '../../component/common/Missing';

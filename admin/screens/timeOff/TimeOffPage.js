@@ -1,8 +1,8 @@
 import { timeOffDates, timeOffLength } from '@hereabouts/domain/timeOffRules';
 import { counted } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Avatar } from '../../../component/common/Avatar';
-import { ChipGroup } from '../../../component/common/Chip';
+import { Face } from '../../../component/common/Face';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { TIME_OFF_STATE, TIME_OFF_TYPE } from '../../../constants/timeOff';
 import { useAccount } from '../../../hooks/useAccount';
@@ -23,7 +23,7 @@ const columnsFor = (onReject) => [
     sort: 'person',
     flex: 2,
     cell: ({ person }) => (
-      <TwoLines leading={<Avatar person={person} size={36} />} title={person.name} />
+      <TwoLines leading={<Face person={person} size={36} />} title={person.name} />
     ),
   },
   {

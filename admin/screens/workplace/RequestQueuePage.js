@@ -2,10 +2,10 @@ import { gistOf } from '@hereabouts/domain/serviceAnswers';
 import { dateAndTime } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { AppText } from '../../../component/common/AppText';
-import { Avatar } from '../../../component/common/Avatar';
 import { Button } from '../../../component/common/Button';
-import { ChipGroup } from '../../../component/common/Chip';
+import { Face } from '../../../component/common/Face';
 import { Stack } from '../../../component/common/Layout';
+import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { REQUEST_STATE } from '../../../constants/workplace';
 import { useAccount } from '../../../hooks/useAccount';
@@ -44,7 +44,7 @@ export default function RequestQueuePage() {
       sort: 'person',
       flex: 2.1,
       cell: ({ person }) => (
-        <TwoLines leading={<Avatar person={person} size={36} />} title={person.name} />
+        <TwoLines leading={<Face person={person} size={36} />} title={person.name} />
       ),
     },
     { title: 'Service', sort: 'service', flex: 1.4, cell: serviceCell },

@@ -6,7 +6,7 @@ import { Stack } from './Layout';
  * Ties an input, which takes `label`, `value` and `onChange`, to a field of a form, and shows the
  * field's error under it. With `titled`, the label stands above the input.
  */
-export function Field({
+export function BoundField({
   control,
   name,
   defaultValue,

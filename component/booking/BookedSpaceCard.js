@@ -23,7 +23,7 @@ import { RunningLateLink } from './RunningLateLink';
 
 const DEADLINE = { due: 'Check in by', missed: 'Check-in closed at' };
 
-export function BookingCard({ booking }) {
+export function BookedSpaceCard({ booking }) {
   const navigation = useNavigation();
   const { space, site } = booking;
   const now = useNow();

@@ -2,7 +2,7 @@ import { SPACE_TYPE } from '../../constants/booking';
 import { Placeholder } from '../common/Placeholder';
 
 /** Why Book has nothing to show, and the way on. `refusal` is a rule that stopped the search. */
-export function NoResults({ refusal, site, type, onType, onFilters }) {
+export function NoFreeSpaces({ refusal, site, type, onType, onFilters }) {
   if (refusal?.code === 'forbidden') {
     return (
       <Placeholder

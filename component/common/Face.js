@@ -20,7 +20,7 @@ function initialsOf(name) {
 }
 
 /** The initials show until the photo, if there is one, has loaded over them. */
-export const Avatar = memo(function Avatar({ person, size = 44 }) {
+export const Face = memo(function Face({ person, size = 44 }) {
   const tone = toneOf(person.name);
   const photo = useServerImage(person.avatarUrl);
   return (

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, icon, selected, role = 'button', ...rest }) {
+export function OptionChip({ label, icon, selected, role = 'button', ...rest }) {
   const color = selected ? 'onFill' : 'textSoft';
   return (
     <Touchable
@@ -30,7 +30,7 @@ export function ChipGroup({ label, options, value, multiple, onChange }) {
   return (
     <Row wrap gap={8} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map(({ value: option, ...chip }) => (
-        <Chip
+        <OptionChip
           key={String(option)}
           role={multiple ? 'checkbox' : 'radio'}
           selected={isOn(option)}

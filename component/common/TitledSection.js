@@ -15,7 +15,7 @@ export function SectionTitle({ title, link }) {
   );
 }
 
-export function Section({ children, ...title }) {
+export function TitledSection({ children, ...title }) {
   return (
     <Stack gap={10}>
       <SectionTitle {...title} />
