@@ -88,6 +88,7 @@ module.exports = defineConfig([
         {
           patterns: [
             { group: [...PHONE_ONLY, '**/device/*'], message: 'Take it from useDevice().' },
+            { group: ['@hereabouts/server'], message: 'Import it by path, which the zones check.' },
           ],
         },
       ],
