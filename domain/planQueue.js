@@ -1,3 +1,5 @@
+import { oneAtATime } from './oneAtATime.js';
+
 const FORMAT = 1;
 
 // These say nothing about the edit itself, so it is sent again later.
@@ -44,15 +46,15 @@ export function createPlanQueue({ storage, userId, send }) {
   const key = `hereabouts.edits.${userId}`;
   const listeners = new Set();
   const outcomes = new Map();
+  const inTurn = oneAtATime();
   let entries = [];
   let lastId = 0;
   let isOpen = false;
-  let lastWrite = Promise.resolve();
   let sending = null;
 
   // Each change starts from what is stored, so a failed read can never overwrite waiting edits.
   function update(change) {
-    const write = lastWrite.then(async () => {
+    return inTurn(async () => {
       const stored = parse(await storage.getItem(key));
       const next = change(stored);
       if (next.length === 0) await storage.removeItem(key);
@@ -62,8 +64,6 @@ export function createPlanQueue({ storage, userId, send }) {
       entries = next;
       for (const listener of listeners) listener();
     });
-    lastWrite = write.catch(() => {});
-    return write;
   }
 
   const withoutRefusalOn = (date, all) =>

@@ -1,15 +1,16 @@
+import { oneAtATime } from '@hereabouts/domain/oneAtATime';
 import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
 const TAG = 'hereabouts.pass';
 
-let last = Promise.resolve();
+const takeTurn = oneAtATime();
 
 // In turn, or a quick return would take full brightness for the person's own setting.
 // The pass still works on a screen that refuses.
 function inTurn(step) {
-  last = last.then(step).catch(() => {});
+  takeTurn(step).catch(() => {});
 }
 
 export const display = {

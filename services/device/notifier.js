@@ -1,3 +1,4 @@
+import { oneAtATime } from '@hereabouts/domain/oneAtATime';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
@@ -57,12 +58,8 @@ async function withdraw(test) {
 }
 
 // One at a time, or an older list could finish after a newer one, or after a sign-out.
-let lastTurn = Promise.resolve();
-const inTurn = (work) => (value) => {
-  const turn = lastTurn.then(() => work(value));
-  lastTurn = turn.catch(() => {});
-  return turn;
-};
+const takeTurn = oneAtATime();
+const inTurn = (work) => (value) => takeTurn(() => work(value));
 
 export const notifier = {
   async permission() {

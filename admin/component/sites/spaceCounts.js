@@ -2,7 +2,7 @@ import { counted, dotted } from '@hereabouts/domain/wording';
 import { SPACE_TYPE } from '../../../constants/booking';
 
 /** Such as "40 desks · 2 rooms". `countOf(type)` gives each number. */
-export const spaceCounts = (countOf) =>
+const spaceCounts = (countOf) =>
   dotted(
     ...Object.entries(SPACE_TYPE).map(
       ([type, { label, plural }]) =>
