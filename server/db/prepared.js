@@ -6,6 +6,10 @@ export const given = (name) => sql`${sql.placeholder(name)}`;
 export const givenFields = (...names) =>
   Object.fromEntries(names.map((name) => [name, given(name)]));
 
+/** The row that these fields of `values` make, with null for what is left out. */
+export const pick = (values, names) =>
+  Object.fromEntries(names.map((name) => [name, values[name] ?? null]));
+
 export const isAnyOf = (column, name) => sql`${column} = any(${given(name)})`;
 
 /**

@@ -6,10 +6,40 @@ const ATTEMPTS = 3;
 // One Drizzle instance per connection, so that prepared queries outlive a transaction.
 const instances = new WeakMap();
 
-const lastWrites = new WeakMap();
+const transactions = new WeakMap();
 
 /** Runs `write(db)` once the transaction on `db` has ended, even if it was rolled back. */
-export const evenIfRolledBack = (db, write) => lastWrites.get(db).push(write);
+export const evenIfRolledBack = (db, write) => transactions.get(db).lastWrites.push(write);
+
+/**
+ * Lets a statement whose answer nobody needs travel with whatever follows it. It still runs in its
+ * turn, and if it fails, the transaction fails with its error.
+ */
+export function withoutWaiting(db, statement) {
+  transactions.get(db).failures.push(
+    statement.then(
+      () => null,
+      (error) => error,
+    ),
+  );
+}
+
+async function commitOrRollBack(db, work) {
+  const send = (command) => db.execute(command).execute();
+  const firstFailure = async () => (await Promise.all(transactions.get(db).failures)).find(Boolean);
+  try {
+    withoutWaiting(db, send('begin'));
+    const result = await work(db);
+    // After a failed statement, PostgreSQL takes a commit as a rollback.
+    withoutWaiting(db, send('commit'));
+    const failure = await firstFailure();
+    if (failure) throw failure;
+    return result;
+  } catch (error) {
+    withoutWaiting(db, send('rollback'));
+    throw (await firstFailure()) ?? error;
+  }
+}
 
 export async function inTransaction(db, work, attempt = 1) {
   const client = await db.$client.connect().catch(() => {
@@ -17,14 +47,15 @@ export async function inTransaction(db, work, attempt = 1) {
   });
   if (!instances.has(client)) instances.set(client, drizzleOn(client));
   const connection = instances.get(client);
-  lastWrites.set(connection, []);
+  const lastWrites = [];
+  transactions.set(connection, { failures: [], lastWrites });
   try {
-    return await connection.transaction(() => work(connection));
+    return await commitOrRollBack(connection, work);
   } catch (error) {
     if (!isDeadlock(error) || attempt === ATTEMPTS) throw error;
   } finally {
     // On this connection, since a rush of refusals may be holding all the others.
-    for (const write of lastWrites.get(connection)) await Promise.allSettled([write(connection)]);
+    for (const write of lastWrites) await Promise.allSettled([write(connection)]);
     client.release();
   }
   return inTransaction(db, work, attempt + 1);

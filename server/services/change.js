@@ -4,7 +4,7 @@ import { given, prepared } from '../db/prepared.js';
 import { relay } from '../db/relay.js';
 import { activityLog } from '../db/schema/activity.js';
 import { notices } from '../db/schema/notices.js';
-import { inTransaction } from '../db/transaction.js';
+import { inTransaction, withoutWaiting } from '../db/transaction.js';
 import { topicRoom } from '../live/rooms.js';
 
 // A statement takes at most 65,535 values.
@@ -76,7 +76,7 @@ export async function change(ctx, work) {
         }),
     });
     await insertAll(db, notices, told);
-    if (logged.length > 0) await storeLog(db, logged);
+    if (logged.length > 0) withoutWaiting(db, storeLog(db, logged));
     if (told.length > 0) {
       staleIn(
         ctx.orgId,

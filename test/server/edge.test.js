@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { sql } from 'drizzle-orm';
 import pino from 'pino';
 import { latestCode, ok, refused, signInByMail } from '../support/client.js';
-import { WEDNESDAY } from '../support/dates.js';
+import { WEDNESDAY, during } from '../support/dates.js';
 import { startTestServer } from '../support/server.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
@@ -74,4 +74,22 @@ test('the fault switch fails as many calls as it was told to', async () => {
   await refused(ana.get('/today'), 409, 'just_taken');
   await refused(ana.get('/today'), 409, 'just_taken');
   await ok(ana.get('/today'));
+});
+
+test('whichever write of a booking fails, the caller is told and none of it is stored', async () => {
+  const { ana, desks } = await server.company();
+  for (const table of ['day_plans', 'bookings', 'activity_log'].map(sql.identifier)) {
+    await server.db.execute(
+      sql`alter table ${table} add constraint broken check (false) not valid`,
+    );
+    const reply = await ana.book(desks[0], during(WEDNESDAY));
+    await server.db.execute(sql`alter table ${table} drop constraint broken`);
+    await refused(reply, 500, 'server_error');
+    assert.match(
+      logLines.findLast((line) => line.includes('request failed')),
+      /"23514"/,
+    );
+    assert.deepEqual((await ok(ana.get('/bookings'))).items, []);
+    assert.equal((await ana.planOn(WEDNESDAY)).confirmed, false);
+  }
 });

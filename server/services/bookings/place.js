@@ -12,11 +12,11 @@ import { leaverRefusal } from '@hereabouts/domain/planRules';
 import { enforce, notFound } from '@hereabouts/domain/refusal';
 import { dateIn } from '@hereabouts/domain/time';
 import { and, eq, inArray, ne, or } from 'drizzle-orm';
-import { packed } from '../../db/packed.js';
-import { given, givenFields, prepared } from '../../db/prepared.js';
+import { given, givenFields, pick, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
 import { spaces } from '../../db/schema/workplace.js';
+import { withoutWaiting } from '../../db/transaction.js';
 import { planOfficeDay } from '../dayPlans/forBooking.js';
 import { readPlan } from '../dayPlans/read.js';
 import { lockPeople, lockSpaces } from '../locks.js';
@@ -28,6 +28,7 @@ import { isActiveAt, presentBooking } from './read.js';
 
 const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt', 'origin'];
 const IDENTITY = ['id', 'orgId', 'ownerId', 'source', 'blockBookingId', 'requestHash', 'createdAt'];
+const UNUSED = { state: 'booked', checkedInAt: null, checkInMethod: null };
 
 const selectRivals = prepared('booking_rivals', (db) => {
   const { ownerId, siteId, date, startAt, endAt, blockBookingId } = bookings;
@@ -45,18 +46,14 @@ const listRivals = ({ db, now }, { id, ownerId, spaceId, startAt, endAt }) =>
   selectRivals(db, { id, ownerId, spaceId, startAt, endAt, now });
 
 const insertBooking = prepared('insert_booking', (db) =>
-  db
-    .insert(bookings)
-    .values(givenFields(...IDENTITY, ...PLACEMENT))
-    .returning({ row: packed(bookings) }),
+  db.insert(bookings).values(givenFields(...IDENTITY, ...PLACEMENT)),
 );
 
 const updateBooking = prepared('update_booking', (db) =>
   db
     .update(bookings)
     .set(givenFields(...PLACEMENT))
-    .where(eq(bookings.id, given('id')))
-    .returning({ row: packed(bookings) }),
+    .where(eq(bookings.id, given('id'))),
 );
 
 async function requireColleagues({ db, orgId }, ids) {
@@ -123,7 +120,8 @@ export async function placeBooking(tx, request, options = {}) {
   const moved = rivals.some(({ date, siteId }) => date === booking.date && siteId !== site.id);
   enforce(holdingsRefusal(booking, moved ? await listRivals(tx, booking) : rivals));
 
-  const [{ row }] = await (previous ? updateBooking : insertBooking)(tx.db, booking);
+  withoutWaiting(tx.db, (previous ? updateBooking : insertBooking)(tx.db, booking));
+  const row = previous ? { ...previous, ...pick(booking, PLACEMENT) } : { ...booking, ...UNUSED };
   const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
   announce(tx, previous ? 'edited' : 'created', placed, { previous });
   if (space.type === 'desk') await followPlacedDesk(tx, placed, previous);

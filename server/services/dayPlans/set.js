@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { planTopics } from '@hereabouts/domain/liveTopics';
 import {
   dayOff,
@@ -11,10 +12,10 @@ import {
 import { enforce } from '@hereabouts/domain/refusal';
 import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { capitalise, shortDate } from '@hereabouts/domain/wording';
-import { and, count, eq, isNull } from 'drizzle-orm';
-import { packed } from '../../db/packed.js';
-import { given, givenFields, prepared } from '../../db/prepared.js';
+import { and, count, eq, getTableColumns, isNull } from 'drizzle-orm';
+import { given, givenFields, pick, prepared } from '../../db/prepared.js';
 import { dayPlans } from '../../db/schema/schedule.js';
+import { withoutWaiting } from '../../db/transaction.js';
 import { endBooking, requireConsent } from '../bookings/end.js';
 import { listHeldBy } from '../bookings/read.js';
 import { change } from '../change.js';
@@ -31,22 +32,16 @@ const countOccupants = prepared('site_occupancy', (db) =>
     .where(and(eq(dayPlans.siteId, given('siteId')), eq(dayPlans.date, given('date')))),
 );
 
+const PLAN_FIELDS = Object.keys(getTableColumns(dayPlans));
+
 const storePlan = prepared('store_plan', (db) => {
   const set = givenFields(
-    'status',
-    'siteId',
-    'start',
-    'end',
-    'note',
-    'updatedAt',
-    'origin',
-    'beforeTimeOff',
+    ...PLAN_FIELDS.filter((field) => !['id', 'userId', 'date'].includes(field)),
   );
   return db
     .insert(dayPlans)
-    .values({ ...givenFields('userId', 'date'), ...set })
-    .onConflictDoUpdate({ target: [dayPlans.userId, dayPlans.date], set })
-    .returning({ stored: packed(dayPlans) });
+    .values(givenFields(...PLAN_FIELDS))
+    .onConflictDoUpdate({ target: [dayPlans.userId, dayPlans.date], set });
 });
 
 export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
@@ -92,7 +87,8 @@ export async function setDayPlan(
     for (const booking of displaced) await endBooking(tx, booking);
   }
 
-  const [{ stored }] = await storePlan(tx.db, { ...next, userId: person.id });
+  const stored = pick({ id: randomUUID(), ...next, userId: person.id }, PLAN_FIELDS);
+  withoutWaiting(tx.db, storePlan(tx.db, stored));
   tx.log('plan.set', {
     personId: person.id,
     targetId: stored.id,
