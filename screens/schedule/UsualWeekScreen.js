@@ -34,6 +34,11 @@ const STOP_QUESTION = {
   danger: true,
 };
 
+function savedMessage({ days, moreDesksAtMidnight }) {
+  if (days.length === 0) return 'Usual week stopped';
+  return moreDesksAtMidnight ? 'Saved. Desks for later days follow tonight' : 'Usual week saved';
+}
+
 const deskCaption = (allowance) =>
   allowance > 0
     ? `Your best match, up to ${counted(allowance, 'office day')} ahead`
@@ -62,7 +67,7 @@ function WeekForm({ week }) {
   });
   const save = useSaveUsualWeek({
     inline: true,
-    onDone: ({ days }) => showDone(days.length > 0 ? 'Usual week saved' : 'Usual week stopped'),
+    onDone: (saved) => showDone(savedMessage(saved)),
   });
 
   // An effect, so that the guard has let go by the time the screen leaves.

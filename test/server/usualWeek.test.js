@@ -288,3 +288,16 @@ test('a malformed week is refused, and the stored one stays', async () => {
   }
   assert.deepEqual(await ok(ana.get('/usual-week')), saved);
 });
+
+test('once a crowd has saved usual weeks in a day, later desks wait for midnight, and it says so', async () => {
+  const { ana, crowd, london } = await server.company({ crowd: 50, policy: { maxDaysAhead: 7 } });
+  await Promise.all(crowd.map((person) => setUsualWeek(person, [])));
+  const saved = await ok(
+    ana.put('/usual-week', { autoBook: true, days: officeOn(london, [1, 3]) }),
+  );
+  assert.equal(saved.moreDesksAtMidnight, true);
+  assert.equal((await bookingsOf(ana)).length, 1);
+  server.clock.stopAt(at(WEDNESDAY, '00:00'));
+  await server.runJobs();
+  assert.equal((await bookingsOf(ana)).length, 3);
+});

@@ -51,8 +51,9 @@ export async function saveUsualWeek(ctx, { autoBook, days: given }) {
     });
     tx.stale(personTopic(person.id));
   });
-  await fillWindow(ctx, [ctx.caller.id], { deskDays: await deskDaysNow(ctx) });
-  return week;
+  const deskDays = await deskDaysNow(ctx);
+  await fillWindow(ctx, [ctx.caller.id], { deskDays });
+  return deskDays && autoBook ? { ...week, moreDesksAtMidnight: true } : week;
 }
 
 /** For a locked person who is being deactivated: nothing more is booked or waited for. */
