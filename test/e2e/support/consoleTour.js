@@ -1,4 +1,4 @@
-import { button, checkbox, chooseFile, field, radio, text } from './steps.js';
+import { button, checkbox, chooseFile, escapeFrom, field, radio, text } from './steps.js';
 
 /** Opens a dialog by keyboard, looks at it and at whatever `inside` leads to, and escapes from it. */
 export const dialogsOn = (page, look) =>
@@ -9,8 +9,7 @@ export const dialogsOn = (page, look) =>
     await opened.and(page.getByRole('dialog')).waitFor();
     await look(`${opener} dialog`);
     await inside?.();
-    await page.keyboard.press('Escape');
-    await opened.waitFor({ state: 'detached' });
+    await escapeFrom(opened);
   };
 
 /**

@@ -53,3 +53,14 @@ export async function readQrCode(shown) {
     .toBuffer({ resolveWithObject: true });
   return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }
+
+/** A dialog hears Escape only from the frame after it has come to the top. */
+export async function escapeFrom(opened) {
+  const page = opened.page();
+  await opened.and(page.getByRole('dialog')).waitFor();
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+  await page.keyboard.press('Escape');
+  await opened.waitFor({ state: 'detached' });
+}
