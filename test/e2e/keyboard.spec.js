@@ -1,7 +1,7 @@
 import { latestCode, ok } from '../support/client.js';
 import { TUESDAY, at } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { button, dialog, field, heading, radio, text } from './support/steps.js';
+import { button, dialog, escapeFrom, field, heading, radio, text } from './support/steps.js';
 
 const MOST_STOPS = 60;
 
@@ -62,8 +62,7 @@ test('a sheet takes the focus and keeps it, and Escape closes one layer and give
 
   await use(radio(sheet, 'Office'));
   await use(button(sheet, /^Site/));
-  await expect(dialog(page, 'Site')).toBeVisible();
-  await page.keyboard.press('Escape');
+  await escapeFrom(dialog(page, 'Site'));
   await expect(button(sheet, /^Site/)).toBeFocused();
 
   await tabTo(field(sheet, /^Note/));
