@@ -31,7 +31,7 @@ const DAYS_AHEAD = 9;
 
 function statusOn(person, date) {
   const roll = chance(person.id, date);
-  if (isWeekend(date)) return roll < 0.2 ? 'office' : null;
+  if (isWeekend(date)) return roll < 0.2 && !isTestLogin(person) ? 'office' : null;
   const teamIsIn = person.habits.days.includes(weekdayOf(date));
   if (teamIsIn && isTestLogin(person)) return 'office';
   if (roll > 0.96) return 'off';
