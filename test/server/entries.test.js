@@ -5,7 +5,7 @@ import { dropDatabase, ensureDatabase } from '../../dev/database.js';
 import { recurringJobs } from '../../server/jobs/index.js';
 import { clientFor, ok, refused } from '../support/client.js';
 import { newDatabaseUrl } from '../support/database.js';
-import { productionSettings, runEntry } from '../support/entryProcess.js';
+import { productionSettings, runEntry, runScript } from '../support/entryProcess.js';
 import { startTestServer } from '../support/server.js';
 
 async function startTogether(t, path, settings) {
@@ -95,3 +95,19 @@ test('the scheduler catches up at start, and release is due every five minutes',
   const { rows } = await server.db.execute('select name, cron from pgboss.schedule');
   assert.deepEqual(rows, [{ name: 'settle-bookings', cron: '*/5 * * * *' }]);
 });
+
+test(
+  'a signal sent to npm reaches the server, which stops cleanly',
+  { timeout: 120_000 },
+  async (t) => {
+    const databaseUrl = newDatabaseUrl();
+    await ensureDatabase(databaseUrl);
+    t.after(() => dropDatabase(databaseUrl));
+    const settings = productionSettings(databaseUrl, `smtp://127.0.0.1:${await getPort()}`);
+    for (const name of ['start', 'dev:api']) {
+      const script = runScript(name, settings);
+      await script.address();
+      assert.equal((await script.stop()).code, 0);
+    }
+  },
+);

@@ -15,7 +15,19 @@ export const productionSettings = (databaseUrl, smtpUrl) => ({
 /** Runs an entry point as its own process, away from any .env, with only these settings. */
 export function runEntry(path, env, args = []) {
   const file = fileURLToPath(new URL(`../../${path}`, import.meta.url));
-  const child = spawn(process.execPath, [file, ...args], { env, cwd: tmpdir() });
+  return follow(spawn(process.execPath, [file, ...args], { env, cwd: tmpdir() }));
+}
+
+/** Runs one of package.json's scripts, as a supervisor would. */
+export const runScript = (name, settings) =>
+  follow(
+    spawn('npm', ['run', name], {
+      env: { ...process.env, ...settings },
+      cwd: new URL('../..', import.meta.url),
+    }),
+  );
+
+function follow(child) {
   let output = '';
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => (output += chunk));
