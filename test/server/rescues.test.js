@@ -71,17 +71,20 @@ test('a taken desk gives way to the nearest like it, once, and never to one know
 });
 
 test('people who are moved at once each get a desk, and with none left the booking stands', async () => {
-  const { ana, ben, cleo, desks } = await server.company();
-  const people = [ana, ben, cleo];
-  const held = await Promise.all(
-    people.map((person, index) => ok(person.book(desks[index], during(TUESDAY, '08:00')))),
-  );
-  const moved = await Promise.all(
-    people.map((person, index) => ok(reportTaken(person, held[index]))),
-  );
-  assert.deepEqual(moved.map(({ space }) => space.name).sort(), ['Q-01', 'Q-02', 'Q-03']);
-  await refused(reportTaken(ana, moved[0]), 422, 'no_free_desk');
-  assert.equal((await ok(ana.get(`/bookings/${held[0].id}`))).spaceId, moved[0].spaceId);
+  // One race usually passes.
+  for (let round = 0; round < 40; round += 1) {
+    const { ana, ben, cleo, desks } = await server.company();
+    const people = [ana, ben, cleo];
+    const held = await Promise.all(
+      people.map((person, index) => ok(person.book(desks[index], during(TUESDAY, '08:00')))),
+    );
+    const moved = await Promise.all(
+      people.map((person, index) => ok(reportTaken(person, held[index]))),
+    );
+    assert.deepEqual(moved.map(({ space }) => space.name).sort(), ['Q-01', 'Q-02', 'Q-03']);
+    await refused(reportTaken(ana, moved[0]), 422, 'no_free_desk');
+    assert.equal((await ok(ana.get(`/bookings/${held[0].id}`))).spaceId, moved[0].spaceId);
+  }
 });
 
 test("nobody is moved to a colleague's assigned desk, or one out of use", async () => {

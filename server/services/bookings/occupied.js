@@ -1,4 +1,5 @@
 // Desks at which someone was found sitting. Nothing that picks a desk for a person may pick one.
+import { justTaken } from '@hereabouts/domain/bookingRules';
 import { DAY } from '@hereabouts/domain/time';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
@@ -28,3 +29,9 @@ const LONGEST_REPORT = 2 * DAY;
 /** The desks that still count as occupied at `from`, each as `{ id, until }`. */
 export const listOccupied = async ({ db, orgId, clock }, from) =>
   from - clock.now() > LONGEST_REPORT ? [] : selectReports(db, { orgId, from });
+
+/** Ask once the desk is booked, so that a report which has only just freed it is seen. */
+export async function requireUnoccupied(tx, { spaceId, startAt }) {
+  const occupied = await listOccupied(tx, startAt > tx.now ? startAt : tx.now);
+  if (occupied.some(({ id }) => id === spaceId)) throw justTaken();
+}

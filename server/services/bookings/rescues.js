@@ -5,7 +5,7 @@ import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabo
 import { change } from '../change.js';
 import { dropAttendee } from './attendance.js';
 import { searchAround } from './freeSpaces.js';
-import { listOccupied, reportOccupied } from './occupied.js';
+import { listOccupied, reportOccupied, requireUnoccupied } from './occupied.js';
 import { placeBooking } from './place.js';
 import { lockBooking, lockOwnBooking } from './read.js';
 
@@ -33,7 +33,9 @@ async function moveToNearest(tx, id, { spaceId }) {
   const desk = await find(booking, { isUsable: (space) => !occupied.has(space.id) });
   // Not thrown, because the report must stand: at a full site, the waitlist gets this desk next.
   if (!desk) return { refusal: noOtherDesk(booking) };
-  return { booking: await edit(tx, booking, { spaceId: desk.id }) };
+  const moved = await edit(tx, booking, { spaceId: desk.id });
+  await requireUnoccupied(tx, moved);
+  return { booking: moved };
 }
 
 /** Moves a booking to the nearest free desk like it, unless it has already left `spaceId`. */

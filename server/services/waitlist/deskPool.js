@@ -1,6 +1,6 @@
-import { isOpenTo, justTaken } from '@hereabouts/domain/bookingRules';
+import { isOpenTo } from '@hereabouts/domain/bookingRules';
 import { Refusal } from '@hereabouts/domain/refusal';
-import { listOccupied } from '../bookings/occupied.js';
+import { requireUnoccupied } from '../bookings/occupied.js';
 import { placeBooking } from '../bookings/place.js';
 import { change } from '../change.js';
 import { contained } from '../contained.js';
@@ -56,9 +56,7 @@ export function createDeskPool(site, date, ranges) {
     async book(tx, person, desk, range, options) {
       const request = { ownerId: person.id, spaceId: desk.id, source: 'suggested', ...range };
       const booking = await placeBooking({ ...tx, quiet: true }, request, options);
-      // Asked last, so that a report which has only just freed this desk is seen.
-      const occupied = await listOccupied(tx, booking.startAt);
-      if (occupied.some(({ id }) => id === desk.id)) throw justTaken();
+      await requireUnoccupied(tx, booking);
       tx.afterCommit(() => day.hold(desk, { from: +booking.startAt, to: +booking.endAt }));
       return booking;
     },
