@@ -28,7 +28,7 @@ export function teamToSeat(team, date, { siteId, capacity }) {
     const day = person.days.find((other) => other.date === date);
     if (day.status === 'off') groups.off.push(person);
     else if (day.siteId && day.siteId !== siteId) groups.away.push(person);
-    else if (day.zone) groups.seated.push(person);
+    else if (day.hasDesk ?? day.zone) groups.seated.push(person);
     else groups[groups.attendees.length + 1 < capacity ? 'attendees' : 'spare'].push(person);
   }
   const note = Object.entries(LEFT_OUT)

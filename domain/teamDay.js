@@ -40,12 +40,15 @@ export function weighTeamDay({ date, siteId, team, plan, blocks, placesLeft }) {
   const block = bestBlock(blocks, unseated.length + 1, zones);
   const { attendees, note } = seatsFor(block?.capacity ?? 0);
   const newcomers = attendees.filter((one) => !isIn(one)).length + Number(plan.siteId !== siteId);
+  const sitsApart = (person) =>
+    dayOf(person).hasDesk && !(block?.zone && block.zone === dayOf(person).zone);
   const leadIsOff = plan.status === 'off';
   return {
     date,
     inOffice,
     off: team.filter((person) => dayOf(person).status === 'off'),
     away: team.filter((person) => dayOf(person).siteId && !isIn(person)),
+    apart: inOffice.filter(sitsApart),
     leadIsIn: plan.siteId === siteId,
     block,
     attendees,
@@ -55,9 +58,11 @@ export function weighTeamDay({ date, siteId, team, plan, blocks, placesLeft }) {
   };
 }
 
-// Someone who is remote can change their plan, and someone who is off or abroad cannot.
-const scoreOf = ({ inOffice, leadIsIn, off, away }) =>
-  inOffice.length + Number(leadIsIn) - 2 * (off.length + away.length);
+// The block brings in someone who is remote, but not someone who is off, abroad or seated apart.
+function scoreOf({ inOffice, leadIsIn, off, away, apart }) {
+  const together = inOffice.length - apart.length + Number(leadIsIn);
+  return together - apart.length - 2 * (off.length + away.length);
+}
 
 /** Best first: days on which a block seats everyone, then some, then days that cannot be booked. */
 export const rankTeamDays = (days, teamSize) =>

@@ -1,3 +1,4 @@
+import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { eq } from 'drizzle-orm';
 import { preferences, users } from '../db/schema/people.js';
@@ -38,7 +39,12 @@ export function editProfile(ctx, { name }) {
 export function editPreference(ctx, fields) {
   return change(ctx, async (tx) => {
     const [person] = await lockPeople(tx, [ctx.caller.id]);
-    const next = { ...person.preference, ...fields, userId: person.id };
+    // Read once the lock is held, or an edit that was waited for would be overwritten.
+    const [stored] = await tx.db
+      .select()
+      .from(preferences)
+      .where(eq(preferences.userId, person.id));
+    const next = { ...DEFAULT_PREFERENCE, ...stored, ...fields, userId: person.id };
     if (next.defaultStart >= next.defaultEnd) {
       throw new Refusal('empty_range', 'The end must be after the start.');
     }

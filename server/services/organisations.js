@@ -1,5 +1,6 @@
 import { Refusal } from '@hereabouts/domain/refusal';
 import { and, arrayContains, arrayOverlaps, eq, inArray, not, sql } from 'drizzle-orm';
+import { waitForTurn } from '../db/fragments.js';
 import { organisations } from '../db/schema/organisations.js';
 import { users } from '../db/schema/people.js';
 import { signOnSettings } from '../db/schema/signIn.js';
@@ -11,7 +12,7 @@ const isAtOneOf = (domains) => inArray(sql`split_part(${users.email}, '@', 2)`, 
 
 /** An address must lead to one organisation. The lock keeps two commands from taking one domain. */
 async function claimDomains({ db }, domains, ownId) {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('e-mail domains'))`);
+  await waitForTurn(db, 'e-mail domains');
   const holders = await db
     .select()
     .from(organisations)

@@ -4,9 +4,11 @@ import { capacityAmong } from '@hereabouts/domain/teamBlocks';
 import { and, eq, gt, inArray, isNull, lt, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { idText } from '../db/packed.js';
-import { given, isAnyOf, prepared, unseen } from '../db/prepared.js';
+import { given, prepared, unseen } from '../db/prepared.js';
 import { bookings, hasOnIt, holdsSpace, longestBooking } from '../db/schema/bookings.js';
+import { occupiedDesks } from '../db/schema/deskReports.js';
 import { floors, spaces } from '../db/schema/workplace.js';
+import { isStillOccupied } from './bookings/occupied.js';
 import { fromLayout } from './layout.js';
 import { listSites, naturally } from './sites.js';
 
@@ -79,24 +81,20 @@ export const holdsSpaceInRange = () =>
 
 const selectHolds = prepared('space_holds', (db) =>
   db
-    .select({
-      spaceId: bookings.spaceId,
-      blockBookingId: bookings.blockBookingId,
-      ownBookingId: sql`case when ${given('userId')} = any(${bookings.attendeeIds} || ${bookings.ownerId}) then ${bookings.id} end`,
-    })
+    .select({ spaceId: bookings.spaceId, blockBookingId: bookings.blockBookingId })
     .from(bookings)
     .where(
       and(
         eq(bookings.orgId, given('orgId')),
-        isAnyOf(bookings.siteId, 'siteIds'),
+        eq(bookings.siteId, given('siteId')),
         holdsSpaceInRange(),
       ),
     ),
 );
 
-/** What holds a space at these sites in a range, with the booking's id if the person is on it. */
-export const listHolds = ({ db, orgId }, userId, { siteIds, startAt, endAt }) =>
-  selectHolds(db, { orgId, userId, siteIds, startAt, endAt });
+/** What holds a space at a site in a range. */
+export const listHolds = ({ db, orgId }, { siteId, startAt, endAt }) =>
+  selectHolds(db, { orgId, siteId, startAt, endAt });
 
 const desks = alias(spaces, 'desks');
 
@@ -126,8 +124,16 @@ const selectTaken = prepared('spaces_taken', (db) => {
     .select({ bySpace: sql`json_object_agg(${bookings.spaceId}, ${bookings.id})` })
     .from(bookings)
     .where(and(hasOnIt(given('userId')), holdsSpaceInRange()));
+  // A handful at most, of which only those among the site's own spaces are used.
+  const occupied = db
+    .select({ ids: idText(occupiedDesks.spaceId) })
+    .from(occupiedDesks)
+    .where(isStillOccupied);
   return db
-    .select({ takenIds: idText(bookings.spaceId), ownBookingIds: sql`${own}` })
+    .select({
+      takenIds: sql`concat_ws(' ', ${idText(bookings.spaceId)}, ${occupied})`,
+      ownBookingIds: sql`${own}`,
+    })
     .from(bookings)
     .where(
       and(
@@ -142,8 +148,8 @@ async function readSite(ctx, siteId, { floorId = null, startAt, endAt }) {
   const all = await listSpacesAt(ctx, siteId);
   const there = floorId ? all.filter((space) => space.floorId === floorId) : all;
   if (there.length === 0) return { there };
-  const userId = ctx.caller.id;
-  const [held] = await selectTaken(ctx.db, { siteId, floorId, userId, startAt, endAt });
+  const [userId, now] = [ctx.caller.id, ctx.clock.now()];
+  const [held] = await selectTaken(ctx.db, { siteId, floorId, userId, startAt, endAt, now });
   return { there, ...held };
 }
 

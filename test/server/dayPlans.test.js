@@ -136,3 +136,18 @@ test('a malformed plan names the field at fault', async () => {
     assert.ok(fields[field], `${field} is not named in ${JSON.stringify(fields)}`);
   }
 });
+
+test('preferences that are changed at once are all kept', async () => {
+  const { ana } = await server.company();
+  const wanted = {
+    autoCheckIn: true,
+    notifyReminders: false,
+    notifyChanges: false,
+    defaultEnd: '18:00',
+  };
+  await Promise.all(
+    Object.entries(wanted).map(([key, value]) => ok(ana.put('/preferences', { [key]: value }))),
+  );
+  const stored = await ok(ana.get('/preferences'));
+  assert.deepEqual(stored, { ...stored, ...wanted });
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ok, refused } from '../support/client.js';
-import { FRIDAY, THURSDAY, WEDNESDAY, during } from '../support/dates.js';
+import { FRIDAY, MONDAY, THURSDAY, WEDNESDAY, during } from '../support/dates.js';
 import { assertInvariants } from '../support/invariants.js';
 import { titlesToldTo } from '../support/layout.js';
 import { serverPerFile } from '../support/serverPerFile.js';
@@ -59,4 +59,13 @@ test('a deactivated person cannot be invited to a room', async () => {
   const { ana, ben, admin, room } = await server.company();
   await deactivate(admin, ben);
   await refused(ana.book(room, during(WEDNESDAY), { attendeeIds: [ben.id] }), 404, 'not_found');
+});
+
+test("deactivation leaves a person's past office days alone, even with every site deleted", async () => {
+  const { ana, admin, sites } = await server.company();
+  await ok(ana.plan(MONDAY, 'office'));
+  for (const { id } of sites) await ok(admin.delete(`/admin/sites/${id}`));
+  await ok(admin.post(`/admin/people/${ana.id}/deactivate`));
+  const { days } = await ok(admin.get('/admin/overview', { from: MONDAY, to: MONDAY }));
+  assert.equal(days[0].planned, 1);
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { mailNotices } from '../../server/services/notices/mail.js';
 import { sendReminders } from '../../server/services/notices/reminders.js';
 import { ok } from '../support/client.js';
-import { TUESDAY, at, during } from '../support/dates.js';
+import { FRIDAY, THURSDAY, TUESDAY, at, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
 const server = await serverPerFile({ environment: { LOG_LEVEL: 'silent' } });
@@ -14,8 +14,8 @@ const subjectsTo = ({ email }) => server.mailCatcher.mailTo(email).map(({ subjec
 const remindersOf = async (person) => (await ok(person.get('/reminders'))).items;
 
 /** Twice at once, as two processes might. */
-async function remindAt(time) {
-  server.clock.stopAt(at(TUESDAY, time));
+async function remindAt(time, date = TUESDAY) {
+  server.clock.stopAt(at(date, time));
   await Promise.all([sendReminders(server.deps), sendReminders(server.deps)]);
   await server.settled();
 }
@@ -67,6 +67,18 @@ test('what a phone has scheduled is not mailed, until that phone signs out', asy
   await ok(ana.post('/auth/sign-out'));
   await remindAt('09:25');
   assert.deepEqual(subjectsTo(ana), [WARNING]);
+});
+
+test('a phone that has been silent for three days no longer counts as showing them', async () => {
+  const { ana, ben, desks } = await server.company();
+  for (const [index, person] of [ana, ben].entries()) {
+    await ok(person.book(desks[index], during(FRIDAY)));
+    await scheduleOnPhone(person);
+  }
+  server.clock.stopAt(at(THURSDAY, '08:00'));
+  await ok(ben.get('/today'));
+  await remindAt('08:50', FRIDAY);
+  assert.deepEqual([subjectsTo(ana), subjectsTo(ben)], [[REMINDER], []]);
 });
 
 test('a booking that moved after the phone last looked is reminded of by mail', async () => {

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { notices } from '../../server/db/schema/notices.js';
 import { ok, refused } from '../support/client.js';
-import { TUESDAY, at, during } from '../support/dates.js';
+import { TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 
 const server = await serverPerFile();
@@ -68,6 +68,38 @@ test('a taken desk gives way to the nearest like it, once, and never to one know
   );
   assert.equal((await ok(reportTaken(ana, booking))).space.name, 'N-01');
   assert.equal((await ok(reportTaken(ana, moved))).space.name, 'N-03');
+});
+
+test('a reported desk shows as taken everywhere until that booking would have ended', async () => {
+  const { ana, ben, lead, desks, block } = await server.company({ withBlock: true });
+  const tomorrow = await ok(ben.book(desks[0], during(WEDNESDAY)));
+  const booking = await ok(ana.book(desks[0], during(TUESDAY, '08:00', '13:00')));
+  await ok(reportTaken(ana, booking));
+  await ok(ana.post(`/bookings/${booking.id}/cancel`));
+  const isReported = ({ id }) => id === desks[0].id;
+  const showsFree = async (range) =>
+    (await ok(ben.get('/spaces', range))).items.find(isReported).available;
+
+  assert.equal(await showsFree(during(TUESDAY)), false);
+  assert.equal(await showsFree(during(TUESDAY, '13:00')), true);
+  assert.equal((await ok(ben.get(`/spaces/${desks[0].id}`, during(TUESDAY)))).available, false);
+  await ok(ben.put('/preferences', { deskFeatures: desks[0].features }));
+  assert.ok(!(await ok(ben.get('/today'))).suggestions.some(isReported));
+  const [today] = (await ok(ben.get(`/bookings/${tomorrow.id}/other-days`))).items;
+  assert.deepEqual([today.date, today.space.name], [TUESDAY, 'N-02']);
+  assert.equal((await ok(lead.get(`/spaces/${block.id}`, during(TUESDAY)))).capacity, 3);
+  assert.equal((await ok(lead.book(block, during(TUESDAY)))).ownDesk.space.name, 'N-02');
+  setTime('13:00');
+  assert.equal(await showsFree(during(TUESDAY)), true);
+});
+
+test('whoever sits at a reported desk can book it by its label, and it is free when they leave', async () => {
+  const { ana, ben, desks } = await server.company();
+  await ok(reportTaken(ana, await ok(ana.book(desks[0], during(TUESDAY, '08:00')))));
+  const claimed = await ok(ben.post('/desk-claims', { qrCode: desks[0].qrCode }));
+  setTime('10:00');
+  await ok(ben.post(`/bookings/${claimed.id}/leave`));
+  assert.equal((await ok(ben.get(`/spaces/${desks[0].id}`, during(TUESDAY)))).available, true);
 });
 
 test('people who are moved at once each get a desk, and with none left the booking stands', async () => {

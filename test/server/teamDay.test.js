@@ -39,6 +39,29 @@ test('days rank by who is in, who is off and whether a block is free, and give a
   await refused(admin.get('/team-days', { siteId: london.id }), 403, 'forbidden');
 });
 
+for (const zone of ['Quiet', null]) {
+  test(`a day on which the team already sits apart, in ${zone ?? 'no zone'}, comes last`, async () => {
+    const company = await withBlock({
+      adjust({ desks, block }) {
+        block.zone = 'North';
+        for (const desk of desks.slice(4)) desk.zone = zone;
+      },
+    });
+    const { ana, ben, lead, desks } = company;
+    await ok(ana.book(desks[4], during(WEDNESDAY)));
+    await ok(ana.book(desks[0], during(FRIDAY)));
+    await ok(ben.plan(THURSDAY, 'office'));
+    await ok(lead.plan(FRIDAY, 'office'));
+
+    const { items } = await teamDays(company);
+    assert.deepEqual(
+      items.map(({ date, apart }) => [date, ...names(apart)]),
+      [[FRIDAY], [THURSDAY], [NEXT_MONDAY], [WEDNESDAY, 'Ana Silva']],
+    );
+    assert.deepEqual(names(items.at(-1).attendees), ['Ben Carter']);
+  });
+}
+
 test("a day books as offered, in place of the lead's own desk once they agree", async () => {
   const company = await withBlock();
   const { ana, ben, lead, desks } = company;

@@ -55,7 +55,10 @@ export default [
     route: 'GET /admin/gate-keys',
     summary: "A site's gate keys, without the keys themselves",
     query: bySite,
-    handle: async (ctx, { query }) => ({ items: await listGateKeys(ctx, query.siteId) }),
+    handle: async (ctx, { query }) => ({
+      items: await listGateKeys(ctx, query.siteId),
+      nextCursor: null,
+    }),
   },
   {
     route: 'POST /admin/gate-keys',

@@ -4,8 +4,10 @@ import { capacityAmong } from '@hereabouts/domain/teamBlocks';
 import { and, eq, isNotNull, or, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
+import { occupiedDesks } from '../../db/schema/deskReports.js';
 import { floors, spaces } from '../../db/schema/workplace.js';
 import { holdsSpaceInRange, spaceFields } from '../spaces.js';
+import { isStillOccupied } from './occupied.js';
 
 const milliseconds = (instant) => sql`date_part('epoch', ${instant}) * 1000`;
 
@@ -20,9 +22,15 @@ const holds = (db) =>
 const selectIn = (name, place) =>
   prepared(name, (db) =>
     db
-      .select({ ...spaceFields, active: spaces.active, holds: sql`coalesce(${holds(db)}, '[]')` })
+      .select({
+        ...spaceFields,
+        active: spaces.active,
+        holds: sql`coalesce(${holds(db)}, '[]')`,
+        occupiedUntil: occupiedDesks.until,
+      })
       .from(spaces)
       .innerJoin(floors, eq(floors.id, spaces.floorId))
+      .leftJoin(occupiedDesks, and(eq(occupiedDesks.spaceId, spaces.id), isStillOccupied))
       .where(
         and(
           eq(spaces.orgId, given('orgId')),
@@ -42,10 +50,11 @@ const selectAtSite = selectIn('held_at_site', eq(floors.siteId, given('siteId'))
  * Reads one `type` of space, on a floor or at a whole site, once for many ranges. Gives `all` of
  * them, and `freeFor(range)`: those that the caller could have for the whole of it.
  */
-export async function readSpacesOver({ db, orgId, caller }, scope, ranges) {
+export async function readSpacesOver({ db, orgId, caller, clock }, scope, ranges) {
   const all = await (scope.floorId ? selectOnFloor : selectAtSite)(db, {
     ...scope,
     orgId,
+    now: clock.now(),
     startAt: new Date(Math.min(...ranges.map(({ startAt }) => startAt))),
     endAt: new Date(Math.max(...ranges.map(({ endAt }) => endAt))),
   });
@@ -55,7 +64,8 @@ export async function readSpacesOver({ db, orgId, caller }, scope, ranges) {
     freeFor({ startAt, endAt }) {
       const [start, end] = [+startAt, +endAt];
       const free = open.filter(
-        ({ holds }) => !holds.some(([from, to]) => from < end && to > start),
+        ({ holds, occupiedUntil }) =>
+          !(occupiedUntil > start) && !holds.some(([from, to]) => from < end && to > start),
       );
       const capacityOf = capacityAmong(free);
       return free
@@ -66,15 +76,15 @@ export async function readSpacesOver({ db, orgId, caller }, scope, ranges) {
 }
 
 /**
- * Gives a booking's space as `wanted`, and `find(range, { people, isUsable })`, the nearest free
- * one like it. The rest of the site is read only if its own floor has no full match.
+ * Gives a booking's space as `wanted`, and `find(range, people)`, the nearest free one like it.
+ * The rest of the site is read only if its own floor has no full match.
  */
 export async function searchAround(ctx, { siteId, space: { id, type, floorId } }, ranges) {
   const floor = await readSpacesOver(ctx, { type, floorId }, ranges);
   const wanted = floor.all.find((space) => space.id === id);
   let site;
-  async function find(range, { people, isUsable = () => true }) {
-    const nearestIn = ({ freeFor }) => nearestLike(wanted, freeFor(range).filter(isUsable), people);
+  async function find(range, people) {
+    const nearestIn = ({ freeFor }) => nearestLike(wanted, freeFor(range), people);
     const near = nearestIn(floor);
     if (near && featuresLacking(near, wanted).length === 0) return near;
     return nearestIn(await (site ??= readSpacesOver(ctx, { type, siteId }, ranges)));

@@ -1,7 +1,8 @@
-// Desks at which someone was found sitting. Nothing that picks a desk for a person may pick one.
+// Desks at which someone was found sitting. None shows as free or is picked for a person, though
+// whoever sits there can still book it by scanning it.
 import { justTaken } from '@hereabouts/domain/bookingRules';
 import { DAY } from '@hereabouts/domain/time';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { occupiedDesks } from '../../db/schema/deskReports.js';
 import { spaces } from '../../db/schema/workplace.js';
@@ -15,23 +16,36 @@ export const reportOccupied = ({ db }, { spaceId, endAt: until }) =>
       set: { until: sql`greatest(${occupiedDesks.until}, excluded.until)` },
     });
 
+export const withdrawReport = ({ db }, spaceId) =>
+  db.delete(occupiedDesks).where(eq(occupiedDesks.spaceId, spaceId));
+
+/** For a prepared query that is given a range's `startAt`, and `now`. */
+export const isStillOccupied = gt(
+  occupiedDesks.until,
+  sql`greatest(${given('startAt')}::timestamptz, ${given('now')})`,
+);
+
 const selectReports = prepared('occupied_desks', (db) =>
   db
     .select({ id: spaces.id, until: occupiedDesks.until })
     .from(occupiedDesks)
     .innerJoin(spaces, eq(spaces.id, occupiedDesks.spaceId))
-    .where(and(eq(spaces.orgId, given('orgId')), gt(occupiedDesks.until, given('from')))),
+    .where(and(eq(spaces.orgId, given('orgId')), isStillOccupied)),
 );
 
 // A report lasts to the end of a booking that is due, and no booking is longer than a day.
 const LONGEST_REPORT = 2 * DAY;
 
-/** The desks that still count as occupied at `from`, each as `{ id, until }`. */
-export const listOccupied = async ({ db, orgId, clock }, from) =>
-  from - clock.now() > LONGEST_REPORT ? [] : selectReports(db, { orgId, from });
+/** The desks that count as occupied for a range that begins at `startAt`, as `{ id, until }`. */
+export async function listOccupied({ db, orgId, clock }, startAt) {
+  const now = clock.now();
+  return startAt - now > LONGEST_REPORT ? [] : selectReports(db, { orgId, startAt, now });
+}
 
 /** Ask once the desk is booked, so that a report which has only just freed it is seen. */
 export async function requireUnoccupied(tx, { spaceId, startAt }) {
-  const occupied = await listOccupied(tx, startAt > tx.now ? startAt : tx.now);
-  if (occupied.some(({ id }) => id === spaceId)) throw justTaken();
+  if ((await listOccupied(tx, startAt)).some(({ id }) => id === spaceId)) throw justTaken();
 }
+
+export const forgetOldReports = ({ db, clock }) =>
+  db.delete(occupiedDesks).where(lte(occupiedDesks.until, clock.now()));

@@ -6,12 +6,12 @@ import { teamToSeat } from '@hereabouts/domain/teamBlocks';
 import { datesBetween } from '@hereabouts/domain/time';
 import { readPlans } from '../dayPlans/read.js';
 import { listColleagues } from '../people/directory.js';
-import { withDays } from '../people/visible.js';
 import { findSite } from '../sites.js';
 import { offeredSpace, searchAround } from './freeSpaces.js';
 import { getBooking, listHeldBy } from './read.js';
 import { createBooking } from './requests.js';
 import { withSiteDays } from './siteDays.js';
+import { withSeats } from './teamSeats.js';
 
 const NOTHING_FREE = { code: 'nothing_free', message: 'Nothing like it is free' };
 
@@ -19,7 +19,7 @@ async function offerFor(range, { wanted, find }, people) {
   const { attendees, note } = isBlock(wanted)
     ? teamToSeat(people, range.date, { siteId: wanted.siteId, capacity: Infinity })
     : { attendees: people };
-  const space = await find(range, { people: attendees.length + 1 });
+  const space = await find(range, attendees.length + 1);
   if (!space) return { obstacle: NOTHING_FREE };
   return {
     space: offeredSpace(space),
@@ -54,7 +54,7 @@ export async function listOtherDays(ctx, id) {
     withSiteDays(ctx, site, ranges),
     readPlans(ctx, caller, ...span),
     listColleagues(ctx, booking.attendeeIds).then((found) =>
-      withDays(ctx, found, datesBetween(...span)),
+      withSeats(ctx, found, datesBetween(...span)),
     ),
     searchAround(ctx, booking, ranges),
   ]);

@@ -13,6 +13,7 @@ import { lockPeople, lockSpaces } from '../locks.js';
 import { naturally } from '../sites.js';
 import { listHolds } from '../spaces.js';
 import { endAlone, endBooking } from './end.js';
+import { listOccupied } from './occupied.js';
 import { placeBooking } from './place.js';
 import { listHeldBy, lockHeldDesks, takesPart } from './read.js';
 
@@ -59,14 +60,16 @@ async function dropDesks(tx, block, heldDesks) {
 }
 
 async function freeDesks(tx, block, desks) {
-  const holds = await listHolds(tx, block.ownerId, {
-    siteIds: [block.siteId],
-    startAt: block.startAt > tx.now ? block.startAt : tx.now,
-    endAt: block.endAt,
-  });
-  const taken = new Set(
-    holds.filter((hold) => hold.blockBookingId !== block.id).map(({ spaceId }) => spaceId),
-  );
+  const startAt = block.startAt > tx.now ? block.startAt : tx.now;
+  const [holds, occupied] = await Promise.all([
+    listHolds(tx, { ...block, startAt }),
+    listOccupied(tx, startAt),
+  ]);
+  const isOurs = ({ blockBookingId }) => blockBookingId === block.id;
+  const taken = new Set(occupied.map(({ id }) => id));
+  // Someone who reported their desk, and could not be moved, keeps it.
+  for (const { spaceId } of holds.filter(isOurs)) taken.delete(spaceId);
+  for (const hold of holds) if (!isOurs(hold)) taken.add(hold.spaceId);
   return desks.filter(({ id }) => !taken.has(id));
 }
 

@@ -5,7 +5,7 @@ import { deskTakenRefusal, lateRefusal, laterStart, noOtherDesk } from '@hereabo
 import { change } from '../change.js';
 import { dropAttendee } from './attendance.js';
 import { searchAround } from './freeSpaces.js';
-import { listOccupied, reportOccupied, requireUnoccupied } from './occupied.js';
+import { reportOccupied, requireUnoccupied } from './occupied.js';
 import { placeBooking } from './place.js';
 import { lockBooking, lockOwnBooking } from './read.js';
 
@@ -28,9 +28,8 @@ async function moveToNearest(tx, id, { spaceId }) {
   enforce(deskTakenRefusal(booking, tx.now));
   if (booking.spaceId !== spaceId) return { booking };
   await reportOccupied(tx, booking);
-  const occupied = new Set((await listOccupied(tx, tx.now)).map((desk) => desk.id));
   const { find } = await searchAround(tx, booking, [booking]);
-  const desk = await find(booking, { isUsable: (space) => !occupied.has(space.id) });
+  const desk = await find(booking);
   // Not thrown, because the report must stand: at a full site, the waitlist gets this desk next.
   if (!desk) return { refusal: noOtherDesk(booking) };
   const moved = await edit(tx, booking, { spaceId: desk.id });

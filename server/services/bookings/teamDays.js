@@ -8,11 +8,11 @@ import { rankTeamDays, weighTeamDay } from '@hereabouts/domain/teamDay';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { readPlans } from '../dayPlans/read.js';
 import { listTeammates } from '../people/directory.js';
-import { withDays } from '../people/visible.js';
 import { findSite } from '../sites.js';
 import { offeredSpace, readSpacesOver } from './freeSpaces.js';
 import { listHeldBy } from './read.js';
 import { withSiteDays } from './siteDays.js';
+import { withSeats } from './teamSeats.js';
 
 const faces = (people) => people.map(({ id, name, avatarUrl }) => ({ id, name, avatarUrl }));
 
@@ -21,6 +21,7 @@ const present = (day, siteId, held) => ({
   inOffice: faces(day.inOffice),
   off: faces(day.off),
   away: faces(day.away),
+  apart: faces(day.apart),
   attendees: faces(day.attendees),
   block: day.block && offeredSpace(day.block),
   cancels: [
@@ -39,7 +40,7 @@ async function weighDays(ctx, site, teammates, dates, now) {
     ...rangeToBook(plan, site, now),
   }));
   const [team, days, { freeFor }] = await Promise.all([
-    withDays(ctx, teammates, dates),
+    withSeats(ctx, teammates, dates),
     withSiteDays(ctx, site, ranges),
     readSpacesOver(ctx, { type: 'team_block', siteId: site.id }, ranges),
   ]);

@@ -7,6 +7,7 @@ import { and, eq, gt, min } from 'drizzle-orm';
 import { bookings, holdsSpace } from '../../db/schema/bookings.js';
 import { checkIn } from '../bookings/checkIn.js';
 import { endBooking } from '../bookings/end.js';
+import { withdrawReport } from '../bookings/occupied.js';
 import { placeBooking } from '../bookings/place.js';
 import { listHeldBy, lockBooking } from '../bookings/read.js';
 import { change } from '../change.js';
@@ -53,6 +54,8 @@ async function claim(tx, scanned, options) {
   const previous = moving && (await lockBooking(tx, moving.id));
   const [desk] = await lockSpaces(tx, [scanned.id]);
   await releaseMissed(tx, held);
+  // From here on the booking says whether the desk is in use.
+  await withdrawReport(tx, desk.id);
   if (!previous) {
     return { booking: await checkIn(tx, await bookAfresh(tx, person, desk, options), 'scan') };
   }

@@ -6,16 +6,19 @@ import {
   remindersFor,
 } from '@hereabouts/domain/reminders';
 import { DAY, MINUTE, shift } from '@hereabouts/domain/time';
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
+import { isAmong, waitForTurn } from '../../db/fragments.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { notices, phoneReminders } from '../../db/schema/notices.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { preferences } from '../../db/schema/people.js';
+import { signInTokens } from '../../db/schema/signIn.js';
 import { isActiveAt, listHeldBy, presentBooking, selectBookings } from '../bookings/read.js';
 import { change } from '../change.js';
 import { listVouchedFor } from '../entry/arrivals.js';
 
-const isAmong = (column, ids) => sql`${column} = any(${sql.param(ids)}::uuid[])`;
+// A phone cannot say that the app was removed, so only silence tells. This outlasts a weekend.
+const PHONE_TRUSTED_FOR = 3 * DAY;
 
 /** The caller's coming reminders, soonest first, for their phone to schedule. */
 export async function listReminders(ctx) {
@@ -64,21 +67,30 @@ const selectSent = (db) =>
     .from(notices)
     .where(isNotNull(notices.reminderKey));
 
+async function listKeysOnPhones({ db, now }, userIds) {
+  const phones = await db
+    .select({ keys: phoneReminders.keys })
+    .from(phoneReminders)
+    .innerJoin(signInTokens, eq(signInTokens.tokenHash, phoneReminders.tokenHash))
+    .where(
+      and(
+        isAmong(phoneReminders.userId, userIds),
+        gt(signInTokens.lastUsedAt, shift(now, -PHONE_TRUSTED_FOR)),
+      ),
+    );
+  return phones.flatMap(({ keys }) => keys);
+}
+
 /** Sends the reminders that no phone has scheduled, in every organisation. */
 export const sendReminders = (deps) =>
   change(deps, async (tx) => {
-    const { db } = tx;
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('hereabouts reminders'))`);
+    await waitForTurn(tx.db, 'hereabouts reminders');
     const current = await listCurrent(tx);
-    const sent = await selectSent(db);
+    const sent = await selectSent(tx.db);
     const ownerIds = current.map(({ userId }) => userId);
-    const phones = await db
-      .select()
-      .from(phoneReminders)
-      .where(isAmong(phoneReminders.userId, ownerIds));
     const covered = new Set([
       ...sent.map(({ reminderKey }) => reminderKey),
-      ...phones.flatMap(({ keys }) => keys),
+      ...(await listKeysOnPhones(tx, ownerIds)),
     ]);
     for (const { userId, key, at: _, ...notice } of current) {
       if (!covered.has(key)) tx.notify(userId, { ...notice, reminderKey: key });

@@ -3,6 +3,7 @@ import { DAY, addDays, datesBetween, instantAt } from '@hereabouts/domain/time';
 import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { isOutOfStep, needOn, withWindow } from '@hereabouts/domain/usualWeek';
 import { and, eq, lte, not, sql } from 'drizzle-orm';
+import { isAmong } from '../../db/fragments.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { usualWeeks } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
@@ -105,9 +106,7 @@ export async function fillWindow(context, userIds, { deskDays } = {}) {
   await ctx.db
     .update(usualWeeks)
     .set({ dueAt: new Date(Math.min(+now + 2 * DAY, ...midnights)) })
-    .where(
-      and(sql`${usualWeeks.userId} = any(${sql.param([...done])})`, lte(usualWeeks.dueAt, now)),
-    );
+    .where(and(isAmong(usualWeeks.userId, [...done]), lte(usualWeeks.dueAt, now)));
 }
 
 /** Fills every usual week that is due. Between one midnight and the next, that is one query. */

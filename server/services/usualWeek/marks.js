@@ -1,4 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
+import { isAmong } from '../../db/fragments.js';
 import { declinedDays, usualWeeks } from '../../db/schema/usualWeek.js';
 
 export const FILL_USUAL_WEEKS = 'fill-usual-weeks';
@@ -17,7 +18,7 @@ export const declineDay = ({ db }, userId, date, { wholeDay = false } = {}) =>
  * without it they are the whole organisation's.
  */
 export async function revisitUsualWeeks(tx, whose) {
-  const named = whose && sql`${usualWeeks.userId} = any(${sql.param([whose].flat())})`;
+  const named = whose && isAmong(usualWeeks.userId, [whose].flat());
   const { rowCount } = await tx.db
     .update(usualWeeks)
     .set({ dueAt: tx.now })

@@ -1,5 +1,6 @@
 import { NO_SHOWS_TO_PAUSE, PAUSED_BECAUSE } from '@hereabouts/domain/usualWeek';
 import { and, eq, not, sql } from 'drizzle-orm';
+import { isAmong } from '../../db/fragments.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { usualWeeks } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
@@ -50,6 +51,6 @@ export async function pauseAbsentees(ctx, userIds) {
   const absent = await ctx.db
     .select({ userId: usualWeeks.userId, orgId: usualWeeks.orgId })
     .from(usualWeeks)
-    .where(and(sql`${usualWeeks.userId} = any(${sql.param(userIds)})`, keepsStayingAway));
+    .where(and(isAmong(usualWeeks.userId, userIds), keepsStayingAway));
   await eachContained(ctx, absent, (own, { userId }) => change(own, (tx) => pause(tx, userId)));
 }

@@ -25,6 +25,7 @@ async function freeOfficeDays(tx, person) {
   const fromToday = (await listSites(tx)).map(({ id, timezone }) =>
     and(eq(dayPlans.siteId, id), gte(dayPlans.date, dateIn(tx.now, timezone))),
   );
+  if (fromToday.length === 0) return;
   const days = await tx.db
     .select({ date: dayPlans.date })
     .from(dayPlans)

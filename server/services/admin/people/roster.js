@@ -1,5 +1,6 @@
 import { Refusal } from '@hereabouts/domain/refusal';
-import { and, eq, isNull, not, or, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, or } from 'drizzle-orm';
+import { isAmong, waitForTurn } from '../../../db/fragments.js';
 import { teams, users } from '../../../db/schema/people.js';
 import { change } from '../../change.js';
 import { markRosterChanged } from '../../people/cards.js';
@@ -52,7 +53,7 @@ export async function offerAsLeads(tx, changes) {
     .where(
       and(
         eq(users.orgId, tx.orgId),
-        sql`${users.email} = any(${sql.param(emails)})`,
+        isAmong(users.email, emails),
         users.active,
         eq(teams.id, users.teamId),
         isNull(teams.leadId),
@@ -66,9 +67,7 @@ export async function offerAsLeads(tx, changes) {
  */
 export const rosterChange = (ctx, work) =>
   change(ctx, async (tx) => {
-    await tx.db.execute(
-      sql`select pg_advisory_xact_lock(hashtext('roster'), hashtext(${tx.orgId}))`,
-    );
+    await waitForTurn(tx.db, 'roster', tx.orgId);
     const result = await work(tx);
     await dropUnfitLeads(tx);
     await requireAnAdmin(tx);

@@ -1,6 +1,6 @@
 import { LAYOUT_TOPIC } from '@hereabouts/domain/liveTopics';
 import { fieldRefusal } from '@hereabouts/domain/refusal';
-import { sql } from 'drizzle-orm';
+import { waitForTurn } from '../../../db/fragments.js';
 import { change } from '../../change.js';
 import { markLayoutChanged } from '../../layout.js';
 import { revisitUsualWeeks } from '../../usualWeek/marks.js';
@@ -13,9 +13,7 @@ import { SERVE_WAITLIST } from '../../waitlist/entries.js';
  */
 export const layoutChange = (ctx, work, { minor } = {}) =>
   change(ctx, async (tx) => {
-    await tx.db.execute(
-      sql`select pg_advisory_xact_lock(hashtext('layout'), hashtext(${tx.orgId}))`,
-    );
+    await waitForTurn(tx.db, 'layout', tx.orgId);
     const result = await work(tx);
     if (!minor) {
       await revisitUsualWeeks(tx);
