@@ -11,7 +11,12 @@ import { topicRoom } from '../live/rooms.js';
 const ROWS_PER_INSERT = 2000;
 
 // After these, someone may no longer be let in, and every process checks its sockets.
-const MAY_END_ACCESS = ['person.deactivated', 'person.edited', 'operator.set_subscription'];
+const MAY_END_ACCESS = [
+  'person.deactivated',
+  'person.edited',
+  'person.unlinked',
+  'operator.set_subscription',
+];
 
 export async function insertAll(db, table, rows) {
   for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
