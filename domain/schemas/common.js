@@ -70,6 +70,9 @@ export const byId = z.object({ id });
 /** Says that the caller has agreed to the cancellations that their request brings. */
 export const consent = z.object({ cancelBookings: z.boolean().optional() });
 
+/** With `askFirst`, consent is asked for even if nothing would be cancelled, so nothing changes. */
+export const removal = consent.extend({ askFirst: z.boolean().optional() });
+
 export const endAfterStart = (start = 'start', end = 'end') =>
   z.refine((value) => value[start] < value[end], {
     path: [end],

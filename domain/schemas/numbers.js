@@ -13,16 +13,15 @@ const typed = (pattern, schema) =>
     return Number.parseFloat(text.replace(',', '.')) / (text.endsWith('%') ? 100 : 1);
   }, schema);
 
-function between(kind, words, least, most) {
-  const error = `Enter ${words} from ${least} to ${most}.`;
-  return kind(error).min(least, error).max(most, error);
-}
+const between = (kind, least, most, error) => kind(error).min(least, error).max(most, error);
+
+const number = (least, most, error = `Enter a number from ${least} to ${most}.`) =>
+  between(z.number, least, most, error);
 
 export const wholeNumber = (least, most) =>
-  typed(WHOLE, between(z.int, 'a whole number', least, most));
+  typed(WHOLE, between(z.int, least, most, `Enter a whole number from ${least} to ${most}.`));
 
-export const decimal = (least, most) => typed(DECIMAL, between(z.number, 'a number', least, most));
+export const decimal = (least, most, error) => typed(DECIMAL, number(least, most, error));
 
 /** A blank gives null. */
-export const decimalOrBlank = (least, most) =>
-  typed(DECIMAL, between(z.number, 'a number', least, most).nullable());
+export const decimalOrBlank = (least, most) => typed(DECIMAL, number(least, most).nullable());

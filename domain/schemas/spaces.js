@@ -2,14 +2,14 @@ import * as z from 'zod';
 import { MAX_GRID_DESKS } from '../deskGrid.js';
 import { MAX_FEATURES } from '../layoutRules.js';
 import { SPACE_TYPES } from '../model.js';
-import { MAX_PAGE, consent, email, id, name, setOf } from './common.js';
+import { MAX_PAGE, consent, email, id, name, removal, setOf } from './common.js';
 import { importOptions } from './imports.js';
 import { decimal, wholeNumber } from './numbers.js';
 
 export const MAX_FLOOR_SPACES = MAX_PAGE;
 
 const type = z.enum(SPACE_TYPES, 'The type must be desk, room, amenity or team block.');
-const fraction = decimal(0, 1);
+const fraction = decimal(0, 1, 'Enter 0 to 100%.');
 const capacity = wholeNumber(1, 1000);
 const zone = z
   .string()
@@ -44,9 +44,11 @@ export const newSpace = spaceForm.extend({
   deskIds: spaceIds.default([]),
 });
 
-export const chosenSpaces = consent.extend({
+const chosenSpaces = consent.extend({
   ids: spaceIds.refine((ids) => ids.length > 0, 'Choose at least one space.'),
 });
+
+export const spacesRemoval = chosenSpaces.extend(removal.shape);
 
 export const spacesEdit = chosenSpaces.extend({
   changes: spaceForm.partial().default({}),
@@ -101,7 +103,7 @@ export const spaceRow = z.object({
     .optional(),
   block: name.optional(),
   assigned: email.optional(),
-  x: fraction.optional(),
-  y: fraction.optional(),
+  x: decimal(0, 1).optional(),
+  y: decimal(0, 1).optional(),
   bookable: z.stringbool('Bookable must be yes or no.').optional(),
 });

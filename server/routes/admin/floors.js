@@ -1,6 +1,11 @@
-import { byId, consent } from '@hereabouts/domain/schemas/common';
+import { byId, removal } from '@hereabouts/domain/schemas/common';
 import { MAX_PLAN_MB, floorFields, newFloor } from '@hereabouts/domain/schemas/sites';
-import { chosenSpaces, newDeskGrid, newSpace, spacesEdit } from '@hereabouts/domain/schemas/spaces';
+import {
+  newDeskGrid,
+  newSpace,
+  spacesEdit,
+  spacesRemoval,
+} from '@hereabouts/domain/schemas/spaces';
 import {
   addFloor,
   deleteFloor,
@@ -42,7 +47,7 @@ export default [
   {
     route: 'DELETE /admin/floors/:id',
     summary: 'Delete a floor with its spaces. Their history stays',
-    body: consent,
+    body: removal,
     ...onFloor(deleteFloor),
   },
   {
@@ -77,7 +82,7 @@ export default [
   {
     route: 'DELETE /admin/floors/:id/spaces',
     summary: 'Delete spaces. Their history stays',
-    body: chosenSpaces,
+    body: spacesRemoval,
     ...onFloor(deleteSpaces),
   },
 ].map((route) => ({ ...route, access: 'admin' }));

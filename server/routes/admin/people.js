@@ -1,4 +1,4 @@
-import { byId, consent } from '@hereabouts/domain/schemas/common';
+import { byId, removal } from '@hereabouts/domain/schemas/common';
 import { peopleTableQuery, personEdit, personFields } from '@hereabouts/domain/schemas/roster';
 import { FileReply } from '../../middleware/serveRoutes.js';
 import { deactivatePerson, reactivatePerson } from '../../services/admin/people/deactivate.js';
@@ -40,7 +40,7 @@ export default [
     route: 'POST /admin/people/:id/deactivate',
     summary: 'Sign a person out for good, and cancel their bookings',
     params: byId,
-    body: consent,
+    body: removal,
     handle: (ctx, { params, body }) => deactivatePerson(ctx, params.id, body),
   },
   {

@@ -1,4 +1,4 @@
-import { MAX_PAGE, byId, consent, paging } from '@hereabouts/domain/schemas/common';
+import { MAX_PAGE, byId, paging, removal } from '@hereabouts/domain/schemas/common';
 import { bySite, newGateKey } from '@hereabouts/domain/schemas/entry';
 import { byClosure, newClosure, newSite, siteEdit } from '@hereabouts/domain/schemas/sites';
 import * as z from 'zod';
@@ -35,7 +35,7 @@ export default [
     route: 'DELETE /admin/sites/:id',
     summary: 'Delete a site with its floors, spaces and gate keys. Its history stays',
     params: byId,
-    body: consent,
+    body: removal,
     handle: (ctx, { params, body }) => deleteSite(ctx, params.id, body),
   },
   {

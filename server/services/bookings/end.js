@@ -12,8 +12,8 @@ import { followDesks } from './followDesks.js';
 import { lockHeldDesks, lockOwnBooking } from './read.js';
 
 /** Nothing is cancelled as a side effect until the person has seen the list and agreed. */
-export function requireConsent(affected, agreed) {
-  if (affected.length === 0 || agreed) return;
+export function requireConsent(affected, agreed, askFirst) {
+  if (!askFirst && (affected.length === 0 || agreed)) return;
   throw new Refusal(
     'confirm_cancellation',
     `This will cancel ${counted(affected.length, 'booking')}.`,

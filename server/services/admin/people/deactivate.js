@@ -62,7 +62,7 @@ async function handOverApprovals(tx, lead) {
   }
 }
 
-export const deactivatePerson = (ctx, id, { cancelBookings }) =>
+export const deactivatePerson = (ctx, id, { cancelBookings, askFirst }) =>
   rosterChange(ctx, async (tx) => {
     const [person] = await lockPeople(tx, [id]);
     if (!person.active) return getPerson(tx, id);
@@ -72,7 +72,7 @@ export const deactivatePerson = (ctx, id, { cancelBookings }) =>
     await endUsualWeekAndWaiting(tx, id);
 
     const held = await listHeldBy(tx, id);
-    requireConsent(held, cancelBookings);
+    requireConsent(held, cancelBookings, askFirst);
     await endBookings(tx, held);
     await stopAttending(tx, person);
     const { rowCount: freedDesks } = await tx.db

@@ -84,11 +84,11 @@ export async function removeFloors(tx, floorsWhere, vacating) {
   await db.update(floors).set({ deletedAt: now, mapImageUrl: null }).where(floorsWhere);
 }
 
-export const deleteFloor = (ctx, id, { cancelBookings }) =>
+export const deleteFloor = (ctx, id, consent) =>
   floorChange(ctx, id, async (tx, floor) => {
     await removeFloors(tx, eq(floors.id, id), {
       reason: `${floor.name} is no longer in use.`,
-      cancelBookings,
+      ...consent,
     });
     logOnFloor(tx, floor, 'floor.deleted');
   });

@@ -103,14 +103,14 @@ export const editSite = (ctx, id, { policy, cancelBookings, ...fields }) =>
     return findSite(tx, id);
   });
 
-export const deleteSite = (ctx, id, { cancelBookings }) =>
+export const deleteSite = (ctx, id, consent) =>
   layoutChange(ctx, async (tx) => {
     const site = await findSite(tx, id);
     await removeFloors(tx, and(eq(floors.siteId, id), isNull(floors.deletedAt)), {
       siteId: id,
       plansWhere: and(eq(dayPlans.siteId, id), gte(dayPlans.date, dateIn(tx.now, site.timezone))),
       reason: `${site.name} has closed.`,
-      cancelBookings,
+      ...consent,
     });
     await tx.db.update(sites).set({ deletedAt: tx.now }).where(eq(sites.id, id));
     await tx.db.delete(gateKeys).where(eq(gateKeys.siteId, id));

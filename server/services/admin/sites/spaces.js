@@ -101,11 +101,11 @@ export const editSpaces = spacesChange(async (tx, floor, known, edit) => {
 });
 
 /** The desks of a deleted team block stay, on their own. */
-export const deleteSpaces = spacesChange(async (tx, floor, known, { ids, cancelBookings }) => {
+export const deleteSpaces = spacesChange(async (tx, floor, known, { ids, ...consent }) => {
   const gone = keyedById(pick(known, ids).map((space) => ({ ...space, ...deletedSpace(tx.now) })));
   const freed = [...known.values()]
     .filter(({ id, blockId }) => gone.has(blockId) && !gone.has(id))
     .map((desk) => ({ ...desk, blockId: null }));
-  await storeSpaces(tx, floor, known, [...gone.values(), ...freed], { cancelBookings });
+  await storeSpaces(tx, floor, known, [...gone.values(), ...freed], consent);
   logOnFloor(tx, floor, 'space.deleted', naming([...gone.values()]));
 });

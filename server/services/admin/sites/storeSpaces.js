@@ -65,7 +65,7 @@ export function checkSpaces(known, changed) {
 }
 
 /** The only code that adds or edits spaces. It ends the bookings that they can no longer hold. */
-export async function storeSpaces(tx, floor, known, changed, { cancelBookings } = {}) {
+export async function storeSpaces(tx, floor, known, changed, { cancelBookings, askFirst } = {}) {
   checkSpaces(known, changed);
   const after = keyedById(changed);
   const spaceIds = [...after.keys()].filter((id) => known.has(id));
@@ -78,6 +78,7 @@ export async function storeSpaces(tx, floor, known, changed, { cancelBookings } 
       endsBooking(known.get(booking.spaceId), after.get(booking.spaceId), booking),
     reason: 'That space is no longer available. Please book another.',
     cancelBookings,
+    askFirst,
   });
   for (const person of await lockPeople(tx, personIds)) enforce(leaverRefusal(person));
 

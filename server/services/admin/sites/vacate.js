@@ -26,8 +26,8 @@ async function findLosses(tx, { bookingsWhere, isLost = () => true, plansWhere }
   return { lost, plans, ownerIds: [...new Set(ownerIds)] };
 }
 
-function requireAgreement({ lost, plans, ownerIds }, agreed) {
-  if (agreed || ownerIds.length === 0) return;
+function requireAgreement({ lost, plans, ownerIds }, agreed, askFirst) {
+  if (!askFirst && (agreed || ownerIds.length === 0)) return;
   const people = new Set([...ownerIds, ...lost.flatMap(({ attendeeIds }) => attendeeIds)]).size;
   throw new Refusal(
     'confirm_cancellation',
@@ -68,11 +68,11 @@ async function makeRemote(tx, plans, reason) {
  */
 export async function vacate(
   tx,
-  { personIds = [], spaceIds = [], siteId, reason, cancelBookings, ...scope },
+  { personIds = [], spaceIds = [], siteId, reason, cancelBookings, askFirst, ...scope },
 ) {
   // People are locked first, so they have to be looked for twice.
   const likely = await findLosses(tx, scope);
-  requireAgreement(likely, cancelBookings);
+  requireAgreement(likely, cancelBookings, askFirst);
   await lockPeople(tx, [...likely.ownerIds, ...personIds]);
   await lockSpaces(tx, spaceIds);
   if (siteId) await lockSite(tx, siteId);
