@@ -1,6 +1,6 @@
 import { loggable, refusalForQuery } from '../db/errors.js';
 
-const isOutage = (error) => (refusalForQuery(error) ?? error).status >= 500;
+export const isOutage = (error) => (refusalForQuery(error) ?? error).status >= 500;
 
 /**
  * Runs one person's or one organisation's part of a job. A fault in it is logged, and gives

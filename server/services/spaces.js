@@ -70,13 +70,13 @@ const listSpacesAt = fromLayout(100, async ({ db, orgId }, siteId) =>
   (await selectAtSite(db, { orgId, siteId })).sort(byFloorAndName),
 );
 
-export const holdsSpaceInRange = () =>
+export const holdsSpaceInRange = (value = given) =>
   and(
     holdsSpace(),
-    lt(bookings.startAt, given('endAt')),
-    gt(bookings.endAt, given('startAt')),
+    lt(bookings.startAt, value('endAt')),
+    gt(bookings.endAt, value('startAt')),
     // Follows from the above, and stops an index scan short of all the later days.
-    lt(bookings.endAt, sql`${given('endAt')}::timestamptz + ${longestBooking}`),
+    lt(bookings.endAt, sql`${value('endAt')}::timestamptz + ${longestBooking}`),
   );
 
 const selectHolds = prepared('space_holds', (db) =>

@@ -4,16 +4,33 @@ import iconv from 'iconv-lite';
 import * as z from 'zod';
 import { readCsv } from '../../server/services/admin/csv/read.js';
 
-const PLAIN = Array(4000).fill('A name with no accent in it at all');
-const NAMES = [...PLAIN, 'Zoë', ...PLAIN, 'Šárka'];
+const PLAIN = Array(10_000).fill('A name with no accent in it at all');
+const ACCENTED = [
+  'Zoë',
+  'Šárka Žáková',
+  'Siobhán O’Néill',
+  'Þór Guðmundsson',
+  'Søren Åberg',
+  'João',
+  'Café €5',
+];
+
+const namesIn = (bytes) =>
+  readCsv(bytes, { schema: z.object({ name: z.string() }) }).rows.map(({ name }) => name);
 
 for (const encoding of ['utf8', 'windows-1252', 'utf16le', 'utf16be']) {
+  const fileOf = (names, options) =>
+    iconv.encode(['name', ...names].join('\r\n'), encoding, options);
+
   test(`accents that come late in a long file in ${encoding} are kept`, () => {
-    const bytes = iconv.encode(['name', ...NAMES].join('\r\n'), encoding);
-    const { rows } = readCsv(bytes, { schema: z.object({ name: z.string() }) });
-    assert.deepEqual(
-      rows.map(({ name }) => name),
-      NAMES,
-    );
+    const names = [...PLAIN, ...ACCENTED];
+    assert.deepEqual(namesIn(fileOf(names)), names);
+  });
+
+  test(`a single name in ${encoding} is kept, with or without a byte-order mark`, () => {
+    for (const name of ACCENTED) {
+      for (const addBOM of [false, true])
+        assert.deepEqual(namesIn(fileOf([name], { addBOM })), [name]);
+    }
   });
 }

@@ -1,32 +1,28 @@
 import { Refusal } from '@hereabouts/domain/refusal';
-import { MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
+import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
 import { counted, figure, listed } from '@hereabouts/domain/wording';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { withoutFormulaGuard } from './formulas.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_SIZE = 65_536;
+// A short list of names is too little to tell Windows-1252 from other 8-bit code pages.
+const ENCODINGS = ['utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+const MAX_BYTES = MAX_IMPORT_MB * 2 ** 20;
 const ROWS_IN_A_SPREADSHEET = 2 ** 20;
-const HEADER_WITHIN_ROWS = 50;
+const HEADER_WITHIN = { rows: 50, characters: 65_536 };
 const MAX_LISTED_ROWS = 1000;
-// How a zip (.xlsx, .ods, .numbers) and an old .xls begin.
-const WORKBOOKS = ['504b0304', 'd0cf11e0'];
 
 const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
 
-// Detection takes a third of a second for each megabyte, and learns nothing from plain ASCII.
-function sampleOf(bytes) {
-  const telling = bytes.findIndex((byte) => byte > 127);
-  return bytes.subarray(telling - (telling % SAMPLE_SIZE), telling + SAMPLE_SIZE);
+function decode(bytes) {
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_BYTES });
+  if (!encoding)
+    throw badFile("This isn't a text file. Save it as CSV UTF-8, and choose that file.");
+  return iconv.decode(bytes, encoding);
 }
-
-// A short list of names is too little to tell Windows-1252 from other 8-bit code pages.
-const isUnicode = ({ name }) => name.startsWith('UTF');
-const decode = (bytes) =>
-  iconv.decode(bytes, chardet.analyse(sampleOf(bytes)).find(isUnicode)?.name ?? 'windows-1252');
 
 /**
  * The header is the first row that names every required column. It also settles the separator,
@@ -40,7 +36,7 @@ function findHeader(text, { schema, aliases = {} }) {
   ]);
   const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
   for (const delimiter of SEPARATORS) {
-    const { data } = Papa.parse(text, { delimiter, preview: HEADER_WITHIN_ROWS, fastMode: false });
+    const { data } = Papa.parse(text, { delimiter, preview: HEADER_WITHIN.rows, fastMode: false });
     for (const [index, titles] of data.entries()) {
       const fields = titles.map((title) =>
         known.get(title.toLowerCase().replace(/[^\p{L}\d]/gu, '')),
@@ -83,11 +79,8 @@ function readRow(cells, { fields }, schema) {
  * Gives `{ rows, ignoredColumns }`. Rows are numbered as a spreadsheet shows them.
  */
 export function readCsv(bytes, { maxRows = MAX_IMPORT_ROWS, ...format }) {
-  if (WORKBOOKS.includes(bytes.toString('hex', 0, 4))) {
-    throw badFile('This is a workbook. Save it as CSV, and choose that file.');
-  }
   const text = decode(bytes).replace(/\r\n?/g, '\n');
-  const header = findHeader(text.slice(0, SAMPLE_SIZE), format);
+  const header = findHeader(text.slice(0, HEADER_WITHIN.characters), format);
   const { delimiter, index, titles, fields } = header;
   const repeated = fields.find((field, column) => field && fields.indexOf(field) < column);
   if (repeated) throw badFile(`The file has two columns for ${repeated}. Keep one.`, index + 1);
