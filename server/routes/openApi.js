@@ -1,13 +1,17 @@
-import { describeApi } from '../services/openApi.js';
-
 let document;
+
+// Loaded when first asked for: the list of routes holds this one too, and few servers ever need it.
+async function describe() {
+  const { routes } = await import('./index.js');
+  const { describeApi } = await import('../services/openApi/document.js');
+  return describeApi(routes);
+}
 
 export default [
   {
     route: 'GET /openapi.json',
     summary: 'This API, as an OpenAPI document',
     access: 'public',
-    // The list holds this route too, so it is only complete once this file has loaded.
-    handle: async () => (document ??= describeApi((await import('./index.js')).routes)),
+    handle: () => (document ??= describe()),
   },
 ];

@@ -34,3 +34,14 @@ for (const encoding of ['utf8', 'windows-1252', 'utf16le', 'utf16be']) {
     }
   });
 }
+
+test('a file in two encodings is refused, and the row that would be garbled is named', () => {
+  const bytes = Buffer.concat([
+    Buffer.from('name\nZoë\n'),
+    iconv.encode('René Lang\n', 'windows-1252'),
+  ]);
+  assert.throws(
+    () => namesIn(bytes),
+    ({ details }) => details.rows[0].row === 2,
+  );
+});

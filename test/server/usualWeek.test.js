@@ -254,6 +254,23 @@ test('three no-shows in a row pause it and free its desks, and saving resumes it
   assert.equal((await bookingsOf(ana)).length, 8);
 });
 
+test("an admin's release is a no-show only once check-in has closed", async () => {
+  const { ana, admin, london } = await server.company();
+  await setUsualWeek(ana, officeOn(london, EVERY_DAY));
+  for (const [date, time] of [
+    [TUESDAY, '09:29'],
+    [WEDNESDAY, '09:30'],
+  ]) {
+    await server.settled();
+    server.clock.stopAt(at(date, time));
+    await ok(admin.post(`/admin/bookings/${(await bookingsOf(ana))[0].id}/release`));
+  }
+  await runJobsAt(THURSDAY, '09:35');
+  assert.equal((await ok(ana.get('/usual-week'))).paused, false);
+  const { noShows } = await ok(admin.get('/admin/overview', { from: TUESDAY, to: THURSDAY }));
+  assert.deepEqual(noShows, [{ type: 'desk', due: 2, missed: 2 }]);
+});
+
 test('several runs at once give each person one desk or one turn', async () => {
   const { crowd, london } = await server.company({ crowd: 10, policy: { maxDaysAhead: 1 } });
   await Promise.all(crowd.map((person) => setUsualWeek(person, officeOn(london, [4]))));

@@ -5,7 +5,7 @@ import {
   LONGEST_BOOKING_HOURS,
 } from '@hereabouts/domain/model';
 import { sql } from 'drizzle-orm';
-import { check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { belongsTo, instant, mayPointTo, primaryId } from '../columns.js';
 import { organisations } from './organisations.js';
 import { users } from './people.js';
@@ -18,6 +18,9 @@ export const checkInMethod = pgEnum('check_in_method', CHECK_IN_METHODS);
 
 // Spelled out, not passed as parameters, so that prepared queries can use the partial indexes.
 export const holdsSpace = (table = bookings) => sql`${table.state} in ('booked', 'checked_in')`;
+
+export const isNoShow = () =>
+  sql`(${bookings.state} = 'released' and not ${bookings.releasedEarly})`;
 
 export const longestBooking = sql.raw(`interval '${LONGEST_BOOKING_HOURS} hours'`);
 
@@ -45,6 +48,8 @@ export const bookings = pgTable(
     state: bookingState().notNull().default('booked'),
     checkedInAt: instant(),
     checkInMethod: checkInMethod(),
+    // An admin released it while its owner could still have checked in, so it is no no-show.
+    releasedEarly: boolean().notNull().default(false),
     source: bookingSource().notNull().default('manual'),
     origin: planOrigin().notNull().default('person'),
     // On each desk of a team block: the lead's booking of the block itself.

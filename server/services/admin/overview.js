@@ -1,6 +1,6 @@
 import { datesBetween, isWeekend } from '@hereabouts/domain/time';
 import { and, count, countDistinct, eq, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
-import { bookings } from '../../db/schema/bookings.js';
+import { bookings, isNoShow } from '../../db/schema/bookings.js';
 import { turnedAway } from '../../db/schema/entry.js';
 import { dayPlans } from '../../db/schema/schedule.js';
 import { floors, sites, spaces } from '../../db/schema/workplace.js';
@@ -8,7 +8,6 @@ import { sightings, within } from '../entry/sightings.js';
 import { findSite, naturally } from '../sites.js';
 
 const isDeskInUse = and(eq(spaces.type, 'desk'), spaces.active);
-const isNoShow = eq(bookings.state, 'released');
 
 async function countByDay(db, source, where) {
   const rows = await db
@@ -93,13 +92,13 @@ async function readDeskUse(db, scope, chosen) {
   });
 }
 
-// Cancelled bookings, and those that can still be checked in, are neither kept nor missed.
+// A booking that ended before its check-in closed, or is still open, is neither kept nor missed.
 const readNoShows = (db, scope) =>
   db
     .select({
       type: spaces.type,
       due: count(),
-      missed: sql`count(*) filter (where ${isNoShow})`.mapWith(Number),
+      missed: sql`count(*) filter (where ${isNoShow()})`.mapWith(Number),
     })
     .from(bookings)
     .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
@@ -107,7 +106,7 @@ const readNoShows = (db, scope) =>
       and(
         within(bookings, scope),
         ne(spaces.type, 'team_block'),
-        or(isNoShow, isNotNull(bookings.checkedInAt)),
+        or(isNoShow(), isNotNull(bookings.checkedInAt)),
       ),
     )
     .groupBy(spaces.type)

@@ -1,5 +1,5 @@
 import { oversightRefusal } from '@hereabouts/domain/bookingOversight';
-import { EARLY_CHECK_IN_MIN } from '@hereabouts/domain/bookingStates';
+import { EARLY_CHECK_IN_MIN, phaseOf } from '@hereabouts/domain/bookingStates';
 import { enforce } from '@hereabouts/domain/refusal';
 import { MINUTE, shift } from '@hereabouts/domain/time';
 import { and, eq, inArray, lte, ne, or, sql } from 'drizzle-orm';
@@ -79,13 +79,19 @@ export async function findBookings({ db, orgId, clock }, { q, show, date, siteId
   return { ...page, items: rows.map(withOwner) };
 }
 
+async function release(tx, booking) {
+  if (phaseOf(booking, tx.now) === 'due') {
+    await tx.db.update(bookings).set({ releasedEarly: true }).where(eq(bookings.id, booking.id));
+  }
+  return endBooking(tx, booking, {
+    ending: { state: 'released' },
+    reason: 'Nobody had checked in.',
+  });
+}
+
 const ACTIONS = {
   'check-in': { state: 'checked_in', take: (tx, booking) => checkIn(tx, booking, 'admin') },
-  release: {
-    state: 'released',
-    take: (tx, booking) =>
-      endBooking(tx, booking, { ending: { state: 'released' }, reason: 'Nobody had checked in.' }),
-  },
+  release: { state: 'released', take: release },
   cancel: { state: 'cancelled', take: endBooking },
 };
 

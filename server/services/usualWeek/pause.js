@@ -1,7 +1,7 @@
 import { NO_SHOWS_TO_PAUSE, PAUSED_BECAUSE } from '@hereabouts/domain/usualWeek';
 import { and, eq, not, sql } from 'drizzle-orm';
 import { isAmong } from '../../db/fragments.js';
-import { bookings } from '../../db/schema/bookings.js';
+import { bookings, isNoShow } from '../../db/schema/bookings.js';
 import { usualWeeks } from '../../db/schema/usualWeek.js';
 import { change } from '../change.js';
 import { eachContained } from '../contained.js';
@@ -9,7 +9,7 @@ import { lockPeople } from '../locks.js';
 import { withdrawOutdatedDays } from './withdraw.js';
 
 // A desk that came only after the day had begun is one that nobody could have planned on.
-const noShow = sql`${bookings.state} = 'released' and ${bookings.origin} = 'job'
+const noShow = sql`${isNoShow()} and ${bookings.origin} = 'job'
   and ${bookings.createdAt} < ${bookings.startAt}`;
 
 // Any check-in ends a run, also one to another desk later on the same day.

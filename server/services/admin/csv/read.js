@@ -13,6 +13,8 @@ const MAX_BYTES = MAX_IMPORT_MB * 2 ** 20;
 const ROWS_IN_A_SPREADSHEET = 2 ** 20;
 const HEADER_WITHIN = { rows: 50, characters: 65_536 };
 const MAX_LISTED_ROWS = 1000;
+// A lost letter, or "Ã«" for "ë", as in a file that was joined from two in different encodings.
+const GARBLED = /\uFFFD|Ã[\u00A1-\u00BF]/;
 
 const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
@@ -57,7 +59,7 @@ function readRow(cells, { fields }, schema) {
         'This row has more cells than the header. Put quotes around a value that holds a comma.',
     };
   }
-  if (cells.some((cell, column) => fields[column] && cell.includes('\uFFFD'))) {
+  if (cells.some((cell, column) => fields[column] && GARBLED.test(cell))) {
     return { problem: "This row has a character that can't be read. Save the file as CSV UTF-8." };
   }
   const given = Object.fromEntries(

@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module';
 import * as z from 'zod';
+import { EMPTY_REPLIES, FILE_REPLIES, JSON_REPLIES } from './replies.js';
 
-const { version } = createRequire(import.meta.url)('../package.json');
+const { version } = createRequire(import.meta.url)('../../package.json');
 
 const ACCESS = {
   public: 'Needs no sign-in.',
@@ -47,6 +48,13 @@ function requestBody({ body, upload }) {
   return body && { required: !body.safeParse({}).success, content: asJson(body) };
 }
 
+function success({ route }) {
+  if (EMPTY_REPLIES.includes(route)) return { 204: { description: 'Done' } };
+  const [schema, type] = [JSON_REPLIES[route], FILE_REPLIES[route]];
+  if (!schema && !type) return { '2XX': { description: 'Done' } };
+  return { 200: { description: 'Done', content: schema ? asJson(schema) : { [type]: {} } } };
+}
+
 function operation(declared, path) {
   const { summary, access = 'member', params, query } = declared;
   return {
@@ -57,7 +65,7 @@ function operation(declared, path) {
     parameters: [...parameters('path', params), ...parameters('query', query)],
     requestBody: requestBody(declared),
     responses: {
-      '2XX': { description: 'Done' },
+      ...success(declared),
       default: { $ref: '#/components/responses/Refusal' },
     },
   };

@@ -1,0 +1,1 @@
+ALTER TABLE "bookings" ADD COLUMN "released_early" boolean DEFAULT false NOT NULL;
