@@ -3,6 +3,7 @@ import { dayOfMonth, longDate, shortWeekday } from '@hereabouts/domain/wording';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../context/DeviceContext';
+import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -16,7 +17,7 @@ export function DateStrip({ today, value, onChange }) {
   const first = daysBetween(today, value) < SHOWN ? today : addDays(value, -2);
   return (
     <Row gap={6}>
-      <Row fill gap={6} role="radiogroup" aria-label="Day">
+      <Row fill gap={6} role="radiogroup" aria-label="Day" onKeyDown={chooseByArrows}>
         {datesBetween(first, addDays(first, SHOWN - 1)).map((date) => {
           const selected = date === value;
           return (
@@ -25,6 +26,7 @@ export function DateStrip({ today, value, onChange }) {
               role="radio"
               label={longDate(date)}
               aria-checked={selected}
+              tabIndex={tabIndexInGroup(selected)}
               onPress={() => onChange(date)}
               style={[styles.tile(selected), styles.day]}
             >

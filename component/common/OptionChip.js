@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles';
+import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -27,13 +28,21 @@ export function ChipGroup({ label, options, value, multiple, onChange }) {
   const isOn = (option) => (multiple ? value.includes(option) : value === option);
   const toggled = (option) =>
     isOn(option) ? value.filter((other) => other !== option) : [...value, option];
+  const tabStop = options.find((option) => isOn(option.value)) ?? options[0];
   return (
-    <Row wrap gap={8} role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
+    <Row
+      wrap
+      gap={8}
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      onKeyDown={multiple ? undefined : chooseByArrows}
+    >
       {options.map(({ value: option, ...chip }) => (
         <OptionChip
           key={String(option)}
           role={multiple ? 'checkbox' : 'radio'}
           selected={isOn(option)}
+          tabIndex={tabIndexInGroup(multiple || option === tabStop.value)}
           onPress={() => onChange(multiple ? toggled(option) : option)}
           {...chip}
         />

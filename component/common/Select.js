@@ -1,6 +1,7 @@
 import { dotted } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
+import { focusByArrows } from '../../utils/arrowKeys';
 import { AppText } from './AppText';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
@@ -35,7 +36,8 @@ export function Select({ label, options, value, onChange, invalid }) {
       </Touchable>
       {open && (
         <Dialog title={label} onClose={() => setOpen(false)}>
-          <Stack gap={0} role="radiogroup" aria-label={label}>
+          {/* Choosing closes the list, so arrows only move through it. */}
+          <Stack gap={0} role="radiogroup" aria-label={label} onKeyDown={focusByArrows}>
             {options.map((option) => (
               <Touchable
                 key={String(option.value)}

@@ -6,12 +6,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 
+// Clears the tab bar, and the button at the foot of a screen or a sheet.
+const ABOVE_CONTROLS = 82;
+
 function ToastBody({ tone, icon, text1, isVisible }) {
   if (!isVisible) return null;
   return (
     <Row gap={8} role="status" aria-live="polite" style={styles.toast(tone)}>
       <Icon name={icon} color={tone} />
-      <AppText variant="control" color={tone}>
+      <AppText variant="control" color={tone} maxFontSizeMultiplier={1.5}>
         {text1}
       </AppText>
     </Row>
@@ -25,7 +28,8 @@ const config = {
 };
 
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 12} />;
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={config} position="bottom" bottomOffset={bottom + ABOVE_CONTROLS} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -37,6 +41,7 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors[tone],
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors[`${tone}Soft`],
-    boxShadow: theme.shadow,
+    boxShadow: `0 8px 28px -8px ${theme.colors.scrim}`,
+    pointerEvents: 'none',
   }),
 }));

@@ -34,7 +34,7 @@ export function ColleagueDay({ day, ownPlan, today, onJoin }) {
       }
     >
       <Row>
-        <DateBadge date={day.date} isToday={day.date === today} />
+        <DateBadge date={day.date} today={today} />
         <Stack fill gap={4}>
           <Row wrap gap={6}>
             <Tag {...look} />

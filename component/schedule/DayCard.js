@@ -1,12 +1,13 @@
 import { closedLine } from '@hereabouts/domain/closures';
 import { likelySite } from '@hereabouts/domain/planRules';
-import { workingHours } from '@hereabouts/domain/timeOffRules';
-import { counted, dotted, hoursSpan, weekdayName } from '@hereabouts/domain/wording';
+import { counted, dotted, weekdayName } from '@hereabouts/domain/wording';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
-import { timeOffLine } from '../../constants/timeOff';
 import { useAccount, useSite } from '../../hooks/useAccount';
 import { useFavouritesIn } from '../../hooks/usePeople';
+import { isLargeText } from '../../styles/largeText';
+import { planLines } from '../../utils/planLines';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -17,16 +18,20 @@ import { Touchable } from '../common/Touchable';
 import { FacePile } from '../people/FacePile';
 import { DateBadge } from './DateBadge';
 
-const keepHoursWhole = (line) => line.replace(' – ', '\u00A0–\u2060\u00A0');
-
-function DayLink({ label, spoken, icon, color, onPress }) {
+function DayLinks({ weekday, onBook, onTimeOff }) {
   return (
-    <Touchable label={spoken} onPress={onPress} style={styles.link}>
-      <Icon name={icon} size={18} color={color} />
-      <AppText variant="tag" color={color} maxFontSizeMultiplier={1.2}>
-        {label}
-      </AppText>
-    </Touchable>
+    <View style={styles.links}>
+      {onBook && (
+        <Touchable label={`Book a desk for ${weekday}`} onPress={onBook} style={styles.link}>
+          <AppText variant="label" color="action" maxFontSizeMultiplier={1.3}>
+            Book
+          </AppText>
+        </Touchable>
+      )}
+      <Touchable label={`Time off on ${weekday}`} onPress={onTimeOff} style={styles.link}>
+        <Icon name="sunny-outline" size={19} color="textMuted" />
+      </Touchable>
+    </View>
   );
 }
 
@@ -36,62 +41,35 @@ function deliveryOf({ waiting, refused }) {
   return waiting && { label: 'Waiting to send', icon: 'time-outline', tone: 'warning' };
 }
 
-export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
+export function DayCard({ plan, desk, today, onPress, onBook, onTimeOff }) {
   const account = useAccount();
-  const site = useSite(plan.siteId);
   const favourites = useFavouritesIn(plan);
   const look = lookOfPlan(plan);
-  const status = dotted(look.label, desk?.name);
-  const working = plan.status !== 'off';
-  const faces = working ? favourites : [];
-  const lines = plan.timeOff.map(timeOffLine);
-  if (working) lines.unshift(dotted(site?.name, hoursSpan(workingHours(plan))));
-  const closed = working && closedLine(likelySite(account.sites, { ...account, plan }), plan.date);
+  const willWork = plan.status !== 'off' && plan.date >= today;
+  const lines = planLines(plan, useSite(plan.siteId));
+  const closed = willWork && closedLine(likelySite(account.sites, { ...account, plan }), plan.date);
   if (closed) lines.push(closed);
-  if (lines.length === 0) lines.push('Not working');
   const delivery = deliveryOf(plan);
-  const weekday = weekdayName(plan.date);
-
   return (
     <Card
       edge={look.tone}
-
       onPress={onPress}
-      action={
-        <Stack gap={0} style={styles.links}>
-          {onBook && (
-            <DayLink
-              label="Book"
-              spoken={`Book a desk for ${weekday}`}
-              icon="desktop-outline"
-              color="action"
-              onPress={onBook}
-            />
-          )}
-          <DayLink
-            label="Time off"
-            spoken={`Time off on ${weekday}`}
-            icon="sunny-outline"
-            color="textMuted"
-            onPress={onTimeOff}
-          />
-        </Stack>
-      }
+      action={<DayLinks weekday={weekdayName(plan.date)} onBook={onBook} onTimeOff={onTimeOff} />}
     >
       <Row>
-        <DateBadge date={plan.date} isToday={isToday} />
+        <DateBadge date={plan.date} today={today} />
         <Stack fill gap={4}>
-          <Row wrap gap={4} justify="space-between">
-            <Tag {...look} label={status} />
-            {faces.length > 0 && (
-              <Shorthand spoken={`${counted(faces.length, 'favourite')} in`}>
-                <FacePile people={faces} most={2} size={26} />
+          <Row wrap gap={6}>
+            <Tag {...look} label={dotted(look.label, desk?.name)} />
+            {willWork && favourites.length > 0 && (
+              <Shorthand spoken={`${counted(favourites.length, 'favourite')} in`}>
+                <FacePile people={favourites} most={2} size={26} />
               </Shorthand>
             )}
           </Row>
           {lines.map((line) => (
             <AppText key={line} variant="caption" color="textSoft">
-              {keepHoursWhole(line)}
+              {line}
             </AppText>
           ))}
           {Boolean(plan.note) && (
@@ -113,14 +91,12 @@ export function DayCard({ plan, desk, isToday, onPress, onBook, onTimeOff }) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
+  // The links bring their own padding, so they take the card's.
   links: {
-    marginVertical: 4,
-    marginLeft: -6,
-    marginRight: -5,
-    paddingLeft: 7,
-    borderLeftWidth: 1,
-    borderLeftColor: theme.colors.border,
+    flexDirection: isLargeText(runtime) ? 'column' : 'row',
+    marginLeft: -15,
+    marginRight: -10,
   },
   link: {
     minWidth: theme.target,

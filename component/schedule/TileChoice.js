@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles';
+import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -7,7 +8,7 @@ import { Touchable } from '../common/Touchable';
 /** `looks` gives each value its label and an icon that also comes in outline. */
 export function TileChoice({ label, looks, value, onChange }) {
   return (
-    <Row gap={10} align="stretch" role="radiogroup" aria-label={label}>
+    <Row gap={10} align="stretch" role="radiogroup" aria-label={label} onKeyDown={chooseByArrows}>
       {Object.entries(looks).map(([option, look]) => {
         const selected = option === value;
         const color = selected ? 'action' : 'text';
@@ -17,6 +18,7 @@ export function TileChoice({ label, looks, value, onChange }) {
             role="radio"
             label={look.label}
             aria-checked={selected}
+            tabIndex={tabIndexInGroup(selected)}
             onPress={() => onChange(option)}
             style={styles.tile(selected)}
           >

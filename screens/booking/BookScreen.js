@@ -17,7 +17,7 @@ import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { bookingDraft } from '../../utils/bookingDraft';
 
-// On a shorter screen the map needs the height that the days would take.
+// On a shorter screen the map needs the height that the days and the filters would take.
 const TALL_SCREEN = 720;
 
 export default function BookScreen({ navigation, route }) {
@@ -27,9 +27,11 @@ export default function BookScreen({ navigation, route }) {
   const [filtering, setFiltering] = useState(false);
   const [wantsMap, setWantsMap] = useState(false);
   const query = useSpaceSearch(search, { enabled: !refusal && !isPending });
-  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const tall = height / fontScale >= TALL_SCREEN;
   const onMap = wantsMap && !refusal && site.floors.length > 0;
 
+  const mapAlone = onMap && !tall;
   const openFilters = () => setFiltering(true);
   const pick = (space) => navigation.navigate('ConfirmBooking', bookingDraft(space, search));
   const days = (
@@ -59,11 +61,15 @@ export default function BookScreen({ navigation, route }) {
       title="Book a space"
       actions={
         <>
-          <IconButton
-            label="My bookings"
-            icon="bookmark-outline"
-            onPress={() => navigation.navigate('Bookings')}
-          />
+          {mapAlone ? (
+            <IconButton label="Filters" icon="options-outline" onPress={openFilters} />
+          ) : (
+            <IconButton
+              label="My bookings"
+              icon="bookmark-outline"
+              onPress={() => navigation.navigate('Bookings')}
+            />
+          )}
           <IconButton
             label={wantsMap ? 'Show list' : 'Show map'}
             icon={wantsMap ? 'list-outline' : 'map-outline'}
@@ -74,9 +80,12 @@ export default function BookScreen({ navigation, route }) {
       }
       controls={
         <>
-          {(tall || !onMap) && days}
+          {' '}
+          {!mapAlone && days}
           {!onMap && types}
-          <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
+          {!mapAlone && (
+            <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
+          )}
           {onMap && <SoldOutOffer results={query.data} wanted={search} />}
         </>
       }

@@ -8,6 +8,7 @@ import { ScrollBody } from '../../component/common/ScreenBody';
 import { SideScroll } from '../../component/common/SideScroll';
 import { DayCard } from '../../component/schedule/DayCard';
 import { DayEditor } from '../../component/schedule/DayEditor';
+import { PastDaySheet } from '../../component/schedule/PastDaySheet';
 import { WeekPager } from '../../component/schedule/WeekPager';
 import { PausedNote } from '../../component/usualWeek/PausedNote';
 import { WaitingCard } from '../../component/waitlist/WaitingCard';
@@ -21,13 +22,19 @@ import { linkedDate } from '../../utils/linkedDate';
 
 function Week({ navigation, firstShown }) {
   const week = useShownWeek(firstShown);
-  const [editing, setEditing] = useState(null);
+  const [opened, setOpened] = useState(null);
   const plans = useWeekPlans(week.from);
   const { deskFor, needsDesk } = useDeskNeed();
   const approves = useLeadsOthers();
   const waiting = useWaitingCount();
   const inLine = useWaiting();
   const entryOn = (plan) => inLine.find(({ date }) => date === plan.date);
+  const close = () => setOpened(null);
+
+  function openTimeOff(plan) {
+    close();
+    navigation.navigate('TimeOff', timeOffLink(plan));
+  }
 
   return (
     <Screen
@@ -67,14 +74,14 @@ function Week({ navigation, firstShown }) {
                   <DayCard
                     plan={plan}
                     desk={deskFor(plan)}
-                    isToday={plan.date === week.today}
-                    onPress={() => setEditing(plan)}
+                    today={week.today}
+                    onPress={() => setOpened(plan)}
                     onBook={
                       needsDesk(plan) &&
                       !entryOn(plan) &&
                       (() => navigation.navigate('Book', { date: plan.date }))
                     }
-                    onTimeOff={() => navigation.navigate('TimeOff', timeOffLink(plan))}
+                    onTimeOff={() => openTimeOff(plan)}
                   />
                   {entryOn(plan) && <WaitingCard entry={entryOn(plan)} />}
                 </Fragment>
@@ -83,7 +90,12 @@ function Week({ navigation, firstShown }) {
           )}
         </Loaded>
       </ScrollBody>
-      {editing && <DayEditor key={editing.date} plan={editing} onClose={() => setEditing(null)} />}
+      {opened &&
+        (opened.date < week.today ? (
+          <PastDaySheet plan={opened} onTimeOff={() => openTimeOff(opened)} onClose={close} />
+        ) : (
+          <DayEditor key={opened.date} plan={opened} onClose={close} />
+        ))}
     </Screen>
   );
 }

@@ -33,7 +33,7 @@ test('by keyboard alone, someone signs in, plans the day, books a desk and check
 
   await use(page.getByRole('tab', { name: 'Schedule' }), 'Space');
   await use(button(page, /^Tuesday/));
-  await use(radio(page, 'Office'), 'Space');
+  await use(radio(page, 'Remote'), 'ArrowLeft');
   await expect(radio(page, 'Office')).toBeChecked();
   await use(button(page, 'Save'), 'Space');
   await use(button(page, 'See all desks'));
@@ -60,7 +60,9 @@ test('a sheet takes the focus and keeps it, and Escape closes one layer and give
   await page.keyboard.press('Tab');
   await expect(button(sheet, 'Close')).toBeFocused();
 
-  await use(radio(sheet, 'Office'));
+  await use(radio(sheet, 'Remote'), 'ArrowRight');
+  await page.keyboard.press('ArrowRight');
+  await expect(radio(sheet, 'Office')).toBeFocused();
   await use(button(sheet, /^Site/));
   await escapeFrom(dialog(page, 'Site'));
   await expect(button(sheet, /^Site/)).toBeFocused();
