@@ -1,7 +1,8 @@
 import moment from './moment.js';
 import { addDays, dateIn, timeIn } from './time.js';
 
-const dateAs = (pattern) => (date) => moment.utc(date).format(pattern);
+// Date reads the string many times faster than moment does.
+const dateAs = (pattern) => (date) => moment.utc(new Date(date)).format(pattern);
 
 export const longDate = dateAs('dddd D MMMM');
 export const fullDate = dateAs('ddd D MMM YYYY');

@@ -30,5 +30,13 @@ export function packed(selected) {
   return sql`json_build_array${columns}`.mapWith(unpack);
 }
 
+/** All the rows of a subquery as one such column. `from(select)` finishes the subquery. */
+export function packedRows(db, selected, from) {
+  const columns = [];
+  const unpack = unpacker(selected, columns);
+  const subquery = from(db.select({ row: sql`json_build_array${columns}` }));
+  return sql`to_json(array${subquery})`.mapWith((rows) => rows.map(unpack));
+}
+
 /** Every id in a group, with spaces between. Far cheaper than a row for each, or an array. */
 export const idText = (column) => sql`string_agg(${column}::text, ' ')`;

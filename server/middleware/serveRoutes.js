@@ -4,6 +4,7 @@ import { Refusal, forbidden } from '@hereabouts/domain/refusal';
 import express from 'express';
 import { checkInput } from '../checkInput.js';
 import { identify } from '../services/signIn/tokens.js';
+import { encodeJson } from './encodeJson.js';
 
 const JSON_LIMIT = '100 KB';
 const ROLES_WITH_ACCESS = { member: ROLES, lead: ['lead', 'admin'], admin: ['admin'] };
@@ -47,7 +48,7 @@ function bodyReader({ upload }) {
 function reply(response, result) {
   if (result === undefined) return response.status(204).end();
   if (result instanceof Redirect) return response.redirect(303, result.url);
-  if (!(result instanceof FileReply)) return response.json(result);
+  if (!(result instanceof FileReply)) return response.type('json').send(encodeJson(result));
   if (result.downloadAs) response.attachment(result.downloadAs);
   if (result.cacheControl) response.set('Cache-Control', result.cacheControl);
   return response.type(result.type).send(result.bytes);

@@ -1,7 +1,7 @@
 import { dayPlanEdit, dayPlanRange, onDate } from '@hereabouts/domain/schemas/dayPlans';
 import { listDayPlans } from '../services/dayPlans/read.js';
 import { editDayPlan } from '../services/dayPlans/set.js';
-import { listPlacesLeft } from '../services/sites.js';
+import { listPlacesLeft } from '../services/dayPlans/places.js';
 import { getToday } from '../services/today.js';
 
 export default [

@@ -1,10 +1,9 @@
 import { personTopic } from '@hereabouts/domain/liveTopics';
-import { getTableColumns, sql } from 'drizzle-orm';
-import { given, prepared } from '../db/prepared.js';
+import { rowWriter } from '../db/batched.js';
 import { relay } from '../db/relay.js';
 import { activityLog } from '../db/schema/activity.js';
 import { notices } from '../db/schema/notices.js';
-import { inTransaction, withoutWaiting } from '../db/transaction.js';
+import { inTransaction } from '../db/transaction.js';
 import { topicRoom } from '../live/rooms.js';
 
 // A statement takes at most 65,535 values.
@@ -24,28 +23,14 @@ export async function insertAll(db, table, rows) {
   }
 }
 
-const LOG_COLUMNS = Object.entries(getTableColumns(activityLog)).filter(
-  ([, column]) => !column.generated,
-);
-
-// With a list for each column, one prepared statement takes any number of entries.
-const insertLog = prepared('log_activity', (db) => {
-  const lists = LOG_COLUMNS.map(
-    ([key, column]) => sql`${given(key)}::${sql.raw(column.getSQLType())}[]`,
-  );
-  return db.insert(activityLog).select(sql`overriding user value select * from unnest${lists}`);
-});
-
-function storeLog(db, entries) {
-  const lists = LOG_COLUMNS.map(([key]) => [key, entries.map((entry) => entry[key])]);
-  return insertLog(db, Object.fromEntries(lists));
-}
+const storeLog = rowWriter('log_activity', activityLog);
 
 /**
  * Runs `work` as one transaction. It gets the context back with the transaction's `db`, one `now`
  * for every rule, and `notify` and `log`, whose rows are stored only if the whole change is.
  * `stale(...topics)`, `runSoon(jobName)` and `afterCommit(callback)` wait for the commit too, and add
  * no query. A callback must not throw. A notice is mailed as well, unless it has `mail: false`.
+ * `joinedBy(ctx)` is the same change for another caller in the organisation.
  */
 export async function change(ctx, work) {
   const committed = await inTransaction(ctx.db, async (db) => {
@@ -57,11 +42,14 @@ export async function change(ctx, work) {
     const runSoon = (name) => callbacks.push(() => ctx.promptJobs?.runSoon(name));
     const staleIn = (orgId, topics) =>
       callbacks.push(() => ctx.staleRooms?.add(topics.map((topic) => topicRoom(orgId, topic))));
-    const result = await work({
+    const locked = { people: new Map(), spaces: new Map(), siteDays: new Map() };
+    const joinedBy = ({ caller }) => ({
       ...ctx,
+      caller,
       db,
       now,
-      locked: { people: new Map(), spaces: new Map() },
+      locked,
+      joinedBy,
       afterCommit: (callback) => callbacks.push(callback),
       runSoon,
       staleIn,
@@ -73,15 +61,16 @@ export async function change(ctx, work) {
       log: (action, entry) =>
         logged.push({
           orgId: ctx.orgId,
-          actorId: ctx.caller?.id,
-          byAdmin: ctx.caller && ctx.caller.role === 'admin',
+          actorId: caller?.id,
+          byAdmin: caller && caller.role === 'admin',
           action,
           createdAt: now,
           ...entry,
         }),
     });
+    const result = await work(joinedBy(ctx));
     await insertAll(db, notices, told);
-    if (logged.length > 0) withoutWaiting(db, storeLog(db, logged));
+    if (logged.length > 0) storeLog(db, logged);
     if (told.length > 0) {
       staleIn(
         ctx.orgId,

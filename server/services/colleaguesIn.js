@@ -1,8 +1,8 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql, sum } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { given, isOneOfFew, prepared } from '../db/prepared.js';
 import { favourites, users } from '../db/schema/people.js';
-import { dayPlans } from '../db/schema/schedule.js';
+import { dayPlans, headCounts } from '../db/schema/schedule.js';
 import { bookedZone, colleagueFields } from './people/visible.js';
 
 // Spelled out, since PostgreSQL plans afresh for each call when a limit is a parameter.
@@ -33,14 +33,20 @@ function shortlist(db) {
   );
 }
 
-/** Deactivation frees a person's office days, so the plans can be counted without their people. */
+/** Deactivation frees a person's office days, so every head is a colleague's. */
+const headsAtSites = (db) =>
+  db
+    .select({ heads: sum(headCounts.heads) })
+    .from(headCounts)
+    .where(and(isOneOfFew(headCounts.siteId, 'siteIds'), eq(headCounts.day, given('date'))));
+
 const selectClosest = prepared('colleagues_in', (db) =>
   db
     .select({
       ...colleagueFields,
       siteId: dayPlans.siteId,
       zone: bookedZone(db),
-      heads: db.$count(dayPlans, atSites('siteIds')),
+      heads: sql`${headsAtSites(db)}`.mapWith(Number),
     })
     .from(users)
     .innerJoin(dayPlans, planOfUser)

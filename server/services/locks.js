@@ -1,9 +1,9 @@
 // Every change takes its locks in one order, so that none can deadlock: people, then spaces,
-// each by id, then site days by date. A change to several people or spaces locks them all first.
-import { closedRefusal } from '@hereabouts/domain/closures';
+// each by id, then site days by date (`lockSiteDay`). A change to several people or spaces locks
+// them all first.
 import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
-import { enforce, notFound } from '@hereabouts/domain/refusal';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { notFound } from '@hereabouts/domain/refusal';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { packed } from '../db/packed.js';
 import { given, isOneOfFew, prepared } from '../db/prepared.js';
 import { preferences, users } from '../db/schema/people.js';
@@ -21,17 +21,30 @@ const lockPersonRows = prepared('lock_people', (db) =>
     .for('no key update', { of: users }),
 );
 
+const isAskedSpace = and(isOneOfFew(spaces.id, 'ids'), eq(spaces.orgId, given('orgId')));
+
 const lockSpaceRows = prepared('lock_spaces', (db) =>
+  db
+    .select({ id: spaces.id })
+    .from(spaces)
+    .where(isAskedSpace)
+    .orderBy(spaces.id)
+    .for('no key update'),
+);
+
+const selectSpaceRows = prepared('spaces_with_sites', (db) =>
   db
     .select({ row: packed({ ...spaceFields, active: spaces.active, site: siteFields }) })
     .from(spaces)
     .innerJoin(floors, eq(floors.id, spaces.floorId))
     .innerJoin(sites, eq(sites.id, floors.siteId))
     .innerJoin(bookingPolicies, eq(bookingPolicies.siteId, sites.id))
-    .where(and(isOneOfFew(spaces.id, 'ids'), eq(spaces.orgId, given('orgId'))))
-    .orderBy(spaces.id)
-    .for('no key update', { of: spaces }),
+    .where(isAskedSpace),
 );
+
+// A statement that has waited for a lock still sees the tables that it joins as they were before.
+const lockAndReadSpaces = async (db, values) =>
+  (await Promise.all([lockSpaceRows(db, values), selectSpaceRows(db, values)]))[1];
 
 const locker =
   (kind, noun, lockRows, shape = (row) => row) =>
@@ -54,31 +67,7 @@ export const lockPeople = locker('people', 'person', lockPersonRows, (person) =>
 }));
 
 /** Plain inserts that race on an exclusion constraint can deadlock, so racers queue here. */
-export const lockSpaces = locker('spaces', 'space', lockSpaceRows);
-
-const lockSiteDayRow = prepared('lock_site_day', (db) =>
-  db
-    .select({
-      name: sites.name,
-      capacity: sites.capacity,
-      closures: sites.closures,
-      lock: sql`pg_advisory_xact_lock(hashtext(${sites.id}::text), hashtext(${given('date')}))`,
-    })
-    .from(sites)
-    .where(and(eq(sites.id, given('siteId')), isSiteOf(given('orgId'))))
-    .for('key share'),
-);
-
-/**
- * Guards the head count of one site on one date, and refuses a closed day. Nobody has an office
- * plan on such a day, so every new plan or booking for it comes through here.
- */
-export async function lockSiteDay(tx, siteId, date) {
-  const [site] = await lockSiteDayRow(tx.db, { siteId, date, orgId: tx.orgId });
-  if (!site) throw notFound('site');
-  enforce(closedRefusal(site, date));
-  return site;
-}
+export const lockSpaces = locker('spaces', 'space', lockAndReadSpaces);
 
 /** Every day of a site at once: waits for the changes under way there, and holds up new ones. */
 export const lockSite = ({ db, orgId }, id) =>

@@ -1,6 +1,7 @@
 // What most calls read and few change is remembered in each process, under a version on the
 // organisation's row. A call reads that row along with its token, so it never gets an old copy.
 import { eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { organisations } from '../db/schema/organisations.js';
 
 /** Gives the function that a change calls to make every process forget what it has under `field`. */
@@ -20,7 +21,7 @@ export const renewsVersion =
  * afresh, since it must see what stands under its locks, and so does a job, which has no version.
  */
 export function rememberUnder(field, limit, read) {
-  const remembered = new Map();
+  const remembered = new LRUCache({ max: limit });
   return (ctx, id, ...more) => {
     const version = !ctx.locked && ctx.caller?.organisation?.[field];
     if (!version) return read(ctx, id, ...more);
@@ -29,10 +30,8 @@ export function rememberUnder(field, limit, read) {
     if (entry?.version !== version) {
       entry = { version, result: read(ctx, id, ...more) };
       entry.result.catch(() => remembered.delete(key));
+      remembered.set(key, entry);
     }
-    remembered.delete(key);
-    remembered.set(key, entry);
-    if (remembered.size > limit) remembered.delete(remembered.keys().next().value);
     return entry.result;
   };
 }

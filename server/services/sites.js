@@ -1,8 +1,6 @@
 import { notFound } from '@hereabouts/domain/refusal';
-import { and, count, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { queryPage } from '../db/paging.js';
+import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { given, prepared } from '../db/prepared.js';
-import { dayPlans } from '../db/schema/schedule.js';
 import { bookingPolicies, floors, sites, spaces } from '../db/schema/workplace.js';
 import { fromLayout } from './layout.js';
 
@@ -56,18 +54,3 @@ export const describeSites = fromLayout(1000, async (ctx) => {
     return { ...site, floors: allFloors.filter(here), featuresByType };
   });
 });
-
-export const listPlacesLeft = ({ db, orgId }, { date, ...paging }) =>
-  queryPage(
-    db
-      .select({
-        siteId: sites.id,
-        placesLeft: sql`greatest(${sites.capacity} - ${count(dayPlans.userId)}, 0)`.mapWith(Number),
-      })
-      .from(sites)
-      .leftJoin(dayPlans, and(eq(dayPlans.siteId, sites.id), eq(dayPlans.date, date)))
-      .where(isSiteOf(orgId))
-      .groupBy(sites.id)
-      .orderBy(sites.id),
-    paging,
-  );

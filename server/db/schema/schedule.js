@@ -10,6 +10,7 @@ import {
   check,
   date,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -51,6 +52,20 @@ export const dayPlans = pgTable(
     check('day_plans_hours', sql`${table.start} < ${table.end}`),
     check('day_plans_site', sql`(${table.status} = 'office') = (${table.siteId} is not null)`),
   ],
+);
+
+// Only triggers on day_plans write these: see the count_heads migration. A day's count is the sum
+// of its rows, since a writer takes a row that no other holds, and so never waits or deadlocks.
+export const headCounts = pgTable(
+  'head_counts',
+  {
+    id: primaryId(),
+    siteId: uuid().notNull(),
+    // Not `date`, or old history would be deleted here and then subtracted again with its plans.
+    day: date().notNull(),
+    heads: integer().notNull(),
+  },
+  (table) => [index('head_counts_day').on(table.siteId, table.day)],
 );
 
 // Drizzle cannot declare the exclusion constraint: see the no_overlap migration.

@@ -10,7 +10,7 @@ import { findSite } from '../sites.js';
 import { offeredSpace, searchAround } from './freeSpaces.js';
 import { getBooking, listHeldBy } from './read.js';
 import { createBooking } from './requests.js';
-import { withSiteDays } from './siteDays.js';
+import { withPlacesLeft } from '../dayPlans/places.js';
 import { withSeats } from './teamSeats.js';
 
 const NOTHING_FREE = { code: 'nothing_free', message: 'Nothing like it is free' };
@@ -51,7 +51,7 @@ export async function listOtherDays(ctx, id) {
 
   const span = [ranges[0].date, ranges.at(-1).date];
   const [days, plans, people, search] = await Promise.all([
-    withSiteDays(ctx, site, ranges),
+    withPlacesLeft(ctx, site, ranges),
     readPlans(ctx, caller, ...span),
     listColleagues(ctx, booking.attendeeIds).then((found) =>
       withSeats(ctx, found, datesBetween(...span)),

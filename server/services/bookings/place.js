@@ -12,6 +12,7 @@ import { leaverRefusal } from '@hereabouts/domain/planRules';
 import { enforce, notFound } from '@hereabouts/domain/refusal';
 import { dateIn } from '@hereabouts/domain/time';
 import { and, eq, inArray, ne, or } from 'drizzle-orm';
+import { asked, batchedRead, batchedWrite } from '../../db/batched.js';
 import { given, givenFields, pick, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { users } from '../../db/schema/people.js';
@@ -27,27 +28,37 @@ import { announce } from './announce.js';
 import { isActiveAt, presentBooking } from './read.js';
 
 const PLACEMENT = ['siteId', 'spaceId', 'attendeeIds', 'date', 'startAt', 'endAt', 'origin'];
-const IDENTITY = ['id', 'orgId', 'ownerId', 'source', 'blockBookingId', 'requestHash', 'createdAt'];
 const UNUSED = { state: 'booked', checkedInAt: null, checkInMethod: null };
 
-const selectRivals = prepared('booking_rivals', (db) => {
-  const { ownerId, siteId, date, startAt, endAt, blockBookingId } = bookings;
-  const clashes = and(eq(bookings.spaceId, given('spaceId')), holdsSpaceInRange());
-  const isOwners = and(eq(ownerId, given('ownerId')), isActiveAt(given('now')));
-  return db
-    .select({ clashes, siteId, date, startAt, endAt, blockBookingId, space: { type: spaces.type } })
-    .from(bookings)
-    .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
-    .where(and(ne(bookings.id, given('id')), or(clashes, isOwners)));
+const isOnTheSpace = and(eq(bookings.spaceId, asked('spaceId')), holdsSpaceInRange(asked));
+const isTheOwners = and(eq(bookings.ownerId, asked('ownerId')), isActiveAt(asked('now')));
+
+const selectRivals = batchedRead('booking_rivals', {
+  types: {
+    id: 'uuid',
+    ownerId: 'uuid',
+    spaceId: 'uuid',
+    startAt: 'timestamptz',
+    endAt: 'timestamptz',
+    now: 'timestamptz',
+  },
+  fields: {
+    clashes: isOnTheSpace,
+    ...pick(bookings, ['siteId', 'date', 'startAt', 'endAt', 'blockBookingId']),
+    space: { type: spaces.type },
+  },
+  from: (select) =>
+    select
+      .from(bookings)
+      .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
+      .where(and(ne(bookings.id, asked('id')), or(isOnTheSpace, isTheOwners))),
 });
 
 /** What could stand in a booking's way: whatever `clashes` with it, and all that its owner holds. */
 const listRivals = ({ db, now }, { id, ownerId, spaceId, startAt, endAt }) =>
   selectRivals(db, { id, ownerId, spaceId, startAt, endAt, now });
 
-const insertBooking = prepared('insert_booking', (db) =>
-  db.insert(bookings).values(givenFields(...IDENTITY, ...PLACEMENT)),
-);
+const insertBooking = batchedWrite('insert_booking', bookings);
 
 const updateBooking = prepared('update_booking', (db) =>
   db
@@ -120,8 +131,9 @@ export async function placeBooking(tx, request, options = {}) {
   const moved = rivals.some(({ date, siteId }) => date === booking.date && siteId !== site.id);
   enforce(holdingsRefusal(booking, moved ? await listRivals(tx, booking) : rivals));
 
-  withoutWaiting(tx.db, (previous ? updateBooking : insertBooking)(tx.db, booking));
   const row = previous ? { ...previous, ...pick(booking, PLACEMENT) } : { ...booking, ...UNUSED };
+  if (previous) withoutWaiting(tx.db, updateBooking(tx.db, row));
+  else await insertBooking(tx.db, row);
   const placed = presentBooking({ ...row, space, site, graceMin: site.policy.checkInGraceMin });
   announce(tx, previous ? 'edited' : 'created', placed, { previous });
   if (space.type === 'desk') await followPlacedDesk(tx, placed, previous);

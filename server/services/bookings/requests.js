@@ -7,6 +7,7 @@ import { given, prepared } from '../../db/prepared.js';
 import { bookings } from '../../db/schema/bookings.js';
 import { change } from '../change.js';
 import { lockPeople } from '../locks.js';
+import { sharedChange } from '../sharedChange.js';
 import { findBlockDeskIds } from '../spaces.js';
 import { checkInAsCaller } from './checkIn.js';
 import { findOwnDesk } from './detail.js';
@@ -41,12 +42,14 @@ export async function createBooking(ctx, { cancelBookings, ...fields }) {
   const request = { ...fields, ownerId: ctx.caller.id };
   request.requestHash = hashRequest(request);
   const deskIds = await findBlockDeskIds(ctx, request.spaceId);
-  return change(ctx, async (tx) => {
-    if (request.attendeeIds?.length)
-      await lockPeople(tx, [request.ownerId, ...request.attendeeIds]);
-    const place = deskIds ? placeBlock : placeBooking;
-    return place(tx, request, { deskIds, cancelBookings });
-  }).catch((error) => answerRetry(ctx, request, error));
+  const { ownerId: personId, spaceId, attendeeIds = [] } = request;
+  const place = (tx) =>
+    (deskIds ? placeBlock : placeBooking)(tx, request, { deskIds, cancelBookings });
+  const mayReachOthers = deskIds || attendeeIds.length > 0 || cancelBookings;
+  const placing = mayReachOthers
+    ? change(ctx, (tx) => lockPeople(tx, [personId, ...attendeeIds]).then(() => place(tx)))
+    : sharedChange(ctx, { personId, spaceId }, place);
+  return placing.catch((error) => answerRetry(ctx, request, error));
 }
 
 export function editBooking(ctx, id, { cancelBookings, ...fields }) {

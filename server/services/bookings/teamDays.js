@@ -11,7 +11,7 @@ import { listTeammates } from '../people/directory.js';
 import { findSite } from '../sites.js';
 import { offeredSpace, readSpacesOver } from './freeSpaces.js';
 import { listHeldBy } from './read.js';
-import { withSiteDays } from './siteDays.js';
+import { withPlacesLeft } from '../dayPlans/places.js';
 import { withSeats } from './teamSeats.js';
 
 const faces = (people) => people.map(({ id, name, avatarUrl }) => ({ id, name, avatarUrl }));
@@ -41,7 +41,7 @@ async function weighDays(ctx, site, teammates, dates, now) {
   }));
   const [team, days, { freeFor }] = await Promise.all([
     withSeats(ctx, teammates, dates),
-    withSiteDays(ctx, site, ranges),
+    withPlacesLeft(ctx, site, ranges),
     readSpacesOver(ctx, { type: 'team_block', siteId: site.id }, ranges),
   ]);
   return days.map(({ startAt, endAt, ...day }) => ({

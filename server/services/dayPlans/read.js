@@ -1,48 +1,48 @@
 import { personalToday, unplannedDay } from '@hereabouts/domain/planRules';
 import { addDays, dateIn, datesBetween } from '@hereabouts/domain/time';
 import { and, between, eq, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { asked, batchedRead } from '../../db/batched.js';
 import { listPage } from '../../db/paging.js';
-import { packed } from '../../db/packed.js';
-import { given, prepared, unseen } from '../../db/prepared.js';
 import { dayPlans, takesDaysOff, timeOff } from '../../db/schema/schedule.js';
 import { listSites } from '../sites.js';
 
 const day = sql`days.day`;
 
-const timeOffOnDay = (db) =>
-  db
-    .select({
-      requests: sql`json_agg(json_build_object(
+const timeOffOnDay = new QueryBuilder({ casing: 'snake_case' })
+  .select({
+    requests: sql`json_agg(json_build_object(
         'id', ${timeOff.id}, 'type', ${timeOff.type}, 'state', ${timeOff.state},
         'half', ${timeOff.half}, 'splitAt', to_char(${timeOff.splitAt}, 'HH24:MI')
       ) order by ${timeOff.half})`,
-    })
-    .from(timeOff)
-    .where(
-      and(
-        eq(timeOff.userId, given('userId')),
-        takesDaysOff(),
-        between(day, timeOff.startDate, timeOff.endDate),
-      ),
-    );
+  })
+  .from(timeOff)
+  .where(
+    and(
+      eq(timeOff.userId, asked('userId')),
+      takesDaysOff(),
+      between(day, timeOff.startDate, timeOff.endDate),
+    ),
+  );
 
-const selectDays = prepared('days_of_person', (db) =>
-  db
-    .select({ stored: packed(dayPlans), requests: sql`${timeOffOnDay(db)}` })
-    .from(sql`unnest(${unseen('dates', 'date[]')}) as days(day)`)
-    .leftJoin(dayPlans, and(eq(dayPlans.userId, given('userId')), eq(dayPlans.date, day)))
-    .orderBy(day),
-);
+const selectDays = batchedRead('days_of_person', {
+  types: { userId: 'uuid', dates: 'date[]' },
+  fields: { date: day, stored: dayPlans, requests: sql`${timeOffOnDay}` },
+  from: (select) =>
+    select
+      .from(sql`unnest(${asked('dates')}) with ordinality as days(day)`)
+      .leftJoin(dayPlans, and(eq(dayPlans.userId, asked('userId')), eq(dayPlans.date, day)))
+      .orderBy(sql`days.ordinality`),
+});
 
 /**
  * One plan for each date, stored or not, with the `timeOff` that stands on it. These hold the note
  * and the leave type, so only their owner may get them.
  */
 export async function readPlans({ db }, person, from, to) {
-  const dates = datesBetween(from, to);
-  const rows = await selectDays(db, { userId: person.id, dates });
-  return rows.map(({ stored, requests }, index) => ({
-    ...(stored ? { ...stored, confirmed: true } : unplannedDay(dates[index], person.preference)),
+  const rows = await selectDays(db, { userId: person.id, dates: datesBetween(from, to) });
+  return rows.map(({ date, stored, requests }) => ({
+    ...(stored ? { ...stored, confirmed: true } : unplannedDay(date, person.preference)),
     timeOff: requests ?? [],
   }));
 }

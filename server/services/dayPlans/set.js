@@ -12,53 +12,37 @@ import {
 import { enforce } from '@hereabouts/domain/refusal';
 import { hoursRefusal } from '@hereabouts/domain/timeOffRules';
 import { capitalise, shortDate } from '@hereabouts/domain/wording';
-import { and, count, eq, getTableColumns, isNull } from 'drizzle-orm';
-import { given, givenFields, pick, prepared } from '../../db/prepared.js';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { batchedWrite } from '../../db/batched.js';
+import { pick } from '../../db/prepared.js';
 import { dayPlans } from '../../db/schema/schedule.js';
-import { withoutWaiting } from '../../db/transaction.js';
 import { endBooking, requireConsent } from '../bookings/end.js';
 import { listHeldBy } from '../bookings/read.js';
 import { change } from '../change.js';
-import { lockPeople, lockSiteDay } from '../locks.js';
+import { lockPeople } from '../locks.js';
 import { noteTurnedAway } from '../turnedAway.js';
 import { revisitUsualWeeks } from '../usualWeek/marks.js';
 import { followPlan } from '../waitlist/follow.js';
+import { giveUpPlace, lockSiteDay } from './places.js';
 import { readPlan } from './read.js';
-
-const countOccupants = prepared('site_occupancy', (db) =>
-  db
-    .select({ occupants: count() })
-    .from(dayPlans)
-    .where(and(eq(dayPlans.siteId, given('siteId')), eq(dayPlans.date, given('date')))),
-);
 
 const PLAN_FIELDS = Object.keys(getTableColumns(dayPlans));
 
-const storePlan = prepared('store_plan', (db) => {
-  const set = givenFields(
-    ...PLAN_FIELDS.filter((field) => !['id', 'userId', 'date'].includes(field)),
-  );
-  return db
-    .insert(dayPlans)
-    .values(givenFields(...PLAN_FIELDS))
-    .onConflictDoUpdate({ target: [dayPlans.userId, dayPlans.date], set });
+const storePlan = batchedWrite('store_plan', dayPlans, (insert) => {
+  const excluded = alias(dayPlans, 'excluded');
+  const changing = PLAN_FIELDS.filter((field) => !['id', 'userId', 'date'].includes(field));
+  return insert.onConflictDoUpdate({
+    target: [dayPlans.userId, dayPlans.date],
+    set: Object.fromEntries(changing.map((field) => [field, sql`${excluded[field]}`])),
+  });
 });
 
-export async function placesLeftAt({ db }, { id: siteId, capacity }, date) {
-  const [{ occupants }] = await countOccupants(db, { siteId, date });
-  return capacity - occupants;
-}
-
-async function takePlace(tx, person, { siteId, date }) {
-  enforce(leaverRefusal(person));
-  // Sent together, but the count starts only once the lock is held.
-  const [{ capacity }, [{ occupants }]] = await Promise.all([
-    lockSiteDay(tx, siteId, date),
-    countOccupants(tx.db, { siteId, date }),
-  ]);
-  if (occupants < capacity) return;
-  noteTurnedAway(tx, { userId: person.id, siteId, date });
-  throw siteFull();
+async function findDisplaced(tx, person, plan, next, movingBookingId) {
+  // Every booking confirms its day, so an unplanned day has none to displace.
+  if (!plan.confirmed || (next.status === plan.status && next.siteId === plan.siteId)) return [];
+  const held = await listHeldBy(tx, person.id);
+  return displacedBookings(held, next).filter(({ id }) => id !== movingBookingId);
 }
 
 /**
@@ -77,18 +61,24 @@ export async function setDayPlan(
   if (next.status !== 'office') next.siteId = null;
 
   if (isOnLeave(plan) && next.status !== 'off') throw dayOff(plan.date);
-  if (takesNewPlace(plan, next)) await takePlace(tx, person, next);
-
-  // Every booking confirms its day, so an unplanned day has none to displace.
-  if (plan.confirmed && (next.status !== plan.status || next.siteId !== plan.siteId)) {
-    const held = await listHeldBy(tx, person.id);
-    const displaced = displacedBookings(held, next).filter(({ id }) => id !== movingBookingId);
-    requireConsent(displaced, cancelBookings);
-    for (const booking of displaced) await endBooking(tx, booking);
+  const needsPlace = takesNewPlace(plan, next);
+  if (needsPlace) enforce(leaverRefusal(person));
+  const [siteDay, displaced] = await Promise.all([
+    needsPlace && lockSiteDay(tx, next),
+    findDisplaced(tx, person, plan, next, movingBookingId),
+  ]);
+  // Nothing is awaited from this check until the place is taken, since others may share the change.
+  if (needsPlace && siteDay.placesLeft <= 0) {
+    noteTurnedAway(tx, { userId: person.id, siteId: next.siteId, date: next.date });
+    throw siteFull();
   }
+  requireConsent(displaced, cancelBookings);
+  if (needsPlace) siteDay.placesLeft -= 1;
+  if (plan.siteId && plan.siteId !== next.siteId) await giveUpPlace(tx, plan);
+  for (const booking of displaced) await endBooking(tx, booking);
 
   const stored = pick({ id: randomUUID(), ...next, userId: person.id }, PLAN_FIELDS);
-  withoutWaiting(tx.db, storePlan(tx.db, stored));
+  await storePlan(tx.db, stored);
   tx.log('plan.set', {
     personId: person.id,
     targetId: stored.id,

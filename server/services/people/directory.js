@@ -1,11 +1,12 @@
 import { notFound } from '@hereabouts/domain/refusal';
 import { addDays, datesBetween, weekOf } from '@hereabouts/domain/time';
-import { and, count, eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { and, count, eq, exists, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import { queryPage } from '../../db/paging.js';
 import { favourites, teams, users } from '../../db/schema/people.js';
 import { dayPlans } from '../../db/schema/schedule.js';
 import { holdsWords } from '../../db/wordSearch.js';
 import { readComingDays } from '../dayPlans/read.js';
+import { findSite, listSites } from '../sites.js';
 import { cardFields } from './cards.js';
 import { withDays } from './visible.js';
 import { pageOfThoseIn } from './whoIsIn.js';
@@ -50,10 +51,14 @@ async function weekDates(ctx, from) {
   return datesBetween(first, addDays(first, 6));
 }
 
-async function pageOfPeople(ctx, condition, query) {
-  if (!query.date) return queryPage(selectPeople(ctx, condition), query);
-  const among = condition && new Set((await selectPeople(ctx, condition)).map(({ id }) => id));
-  return pageOfThoseIn(ctx, query, among);
+async function isInAnOffice(ctx, { date, siteId }) {
+  const sites = siteId ? [await findSite(ctx, siteId)] : await listSites(ctx);
+  const isAtOne = inArray(
+    dayPlans.siteId,
+    sites.map(({ id }) => id),
+  );
+  const isTheirs = and(eq(dayPlans.userId, users.id), eq(dayPlans.date, date));
+  return exists(ctx.db.select().from(dayPlans).where(and(isTheirs, isAtOne)));
 }
 
 /** With `date`, it lists who is in an office, and gives that day alone unless `from` asks for a week. */
@@ -63,9 +68,16 @@ export async function searchPeople(ctx, { q, scope, from, ...query }) {
     scope === 'favourites' ? isFavourite : undefined,
     scope === 'team' ? await isInTeam(ctx) : undefined,
   );
-  const page = await pageOfPeople(ctx, condition, query);
-  if (query.date && !from) return page;
-  return { ...page, items: await withDays(ctx, page.items, await weekDates(ctx, from)) };
+  const isWholeSite = query.date && query.siteId && !condition;
+  const page = isWholeSite
+    ? await pageOfThoseIn(ctx, query)
+    : await queryPage(
+        selectPeople(ctx, condition, query.date && (await isInAnOffice(ctx, query))),
+        query,
+      );
+  if (isWholeSite && !from) return page;
+  const dates = query.date && !from ? [query.date] : await weekDates(ctx, from);
+  return { ...page, items: await withDays(ctx, page.items, dates) };
 }
 
 export async function getColleague(ctx, id, { from }) {

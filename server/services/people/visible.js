@@ -8,6 +8,8 @@ import { spaces } from '../../db/schema/workplace.js';
 
 export const colleagueFields = { id: users.id, name: users.name, avatarUrl: users.avatarUrl };
 
+export const isUsed = sql`${bookings.state} in ('booked', 'checked_in', 'completed')`;
+
 /** The desks that say where someone is. Of several on one day, the one that starts last counts. */
 export const usedDesks = (db) =>
   db
@@ -20,9 +22,7 @@ export const usedDesks = (db) =>
     })
     .from(bookings)
     .innerJoin(spaces, eq(spaces.id, bookings.spaceId))
-    .where(
-      sql`${spaces.type} = 'desk' and ${bookings.state} in ('booked', 'checked_in', 'completed')`,
-    )
+    .where(sql`${spaces.type} = 'desk' and ${isUsed}`)
     .as('used_desks');
 
 /** For a query over a few day plans: the zone of the desk that goes with each. */

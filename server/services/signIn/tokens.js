@@ -2,7 +2,7 @@ import { DEFAULT_PREFERENCE } from '@hereabouts/domain/model';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { DAY, HOUR, shift } from '@hereabouts/domain/time';
 import { and, eq, getTableColumns, lte, not, or } from 'drizzle-orm';
-import { packed } from '../../db/packed.js';
+import { asked, batchedRead } from '../../db/batched.js';
 import { given, isAnyOf, prepared } from '../../db/prepared.js';
 import { relay } from '../../db/relay.js';
 import { organisations } from '../../db/schema/organisations.js';
@@ -19,28 +19,26 @@ const cutoffs = (now) => ({ idleSince: shift(now, -IDLE_LIFE), issuedBy: shift(n
 const hasLapsed = ({ idleSince, issuedBy }) =>
   or(lte(signInTokens.lastUsedAt, idleSince), lte(signInTokens.createdAt, issuedBy));
 
-const isLive = and(
-  users.active,
-  not(hasLapsed({ idleSince: given('idleSince'), issuedBy: given('issuedBy') })),
-);
+const isLive = (value) =>
+  and(users.active, not(hasLapsed({ idleSince: value('idleSince'), issuedBy: value('issuedBy') })));
 
-const selectBearer = prepared('bearer', (db) =>
-  db
-    .select({
-      caller: packed({
-        ...getTableColumns(users),
-        organisation: organisations,
-        preference: preferences,
-      }),
-      createdAt: signInTokens.createdAt,
-      lastUsedAt: signInTokens.lastUsedAt,
-    })
-    .from(signInTokens)
-    .innerJoin(users, eq(users.id, signInTokens.userId))
-    .innerJoin(organisations, eq(organisations.id, users.orgId))
-    .leftJoin(preferences, eq(preferences.userId, users.id))
-    .where(and(eq(signInTokens.tokenHash, given('tokenHash')), isLive)),
-);
+const selectBearer = batchedRead('bearer', {
+  types: { tokenHash: 'text', idleSince: 'timestamptz', issuedBy: 'timestamptz' },
+  fields: {
+    createdAt: signInTokens.createdAt,
+    lastUsedAt: signInTokens.lastUsedAt,
+    caller: { ...getTableColumns(users), organisation: organisations, preference: preferences },
+  },
+  from: (select) =>
+    select
+      .from(signInTokens)
+      .innerJoin(users, eq(users.id, signInTokens.userId))
+      .innerJoin(organisations, eq(organisations.id, users.orgId))
+      .leftJoin(preferences, eq(preferences.userId, users.id))
+      .where(and(eq(signInTokens.tokenHash, asked('tokenHash')), isLive(asked))),
+  // Until every call that has arrived has been read.
+  gatherUntil: setImmediate,
+});
 
 export async function issueToken({ db, clock }, userId) {
   const token = randomSecret();
@@ -77,7 +75,11 @@ const selectAdmitted = prepared('admitted', (db) =>
     .innerJoin(users, eq(users.id, signInTokens.userId))
     .innerJoin(organisations, eq(organisations.id, users.orgId))
     .where(
-      and(isAnyOf(signInTokens.tokenHash, 'tokenHashes'), isLive, organisations.subscriptionActive),
+      and(
+        isAnyOf(signInTokens.tokenHash, 'tokenHashes'),
+        isLive(given),
+        organisations.subscriptionActive,
+      ),
     ),
 );
 

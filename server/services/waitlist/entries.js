@@ -1,19 +1,22 @@
 import { personTopic } from '@hereabouts/domain/liveTopics';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { asked, batchedRead } from '../../db/batched.js';
 import { given, givenFields, prepared } from '../../db/prepared.js';
 import { isWaiting, waitlist } from '../../db/schema/usualWeek.js';
 
 export const SERVE_WAITLIST = 'serve-waitlist';
 
-const selectEntry = prepared('waiting_on_day', (db) =>
-  db
-    .select()
-    .from(waitlist)
-    .where(
-      and(eq(waitlist.userId, given('userId')), eq(waitlist.date, given('date')), isWaiting()),
-    ),
-);
+const selectEntry = batchedRead('waiting_on_day', {
+  types: { userId: 'uuid', date: 'date' },
+  fields: waitlist,
+  from: (select) =>
+    select
+      .from(waitlist)
+      .where(
+        and(eq(waitlist.userId, asked('userId')), eq(waitlist.date, asked('date')), isWaiting()),
+      ),
+});
 
 // Few people wait, and one booking asks more than once, so a change remembers each "no".
 const notWaiting = new WeakMap();

@@ -10,7 +10,7 @@ import { waitlist } from '../../db/schema/usualWeek.js';
 import { listHeldBy } from '../bookings/read.js';
 import { change } from '../change.js';
 import { readPlan } from '../dayPlans/read.js';
-import { placesLeftAt } from '../dayPlans/set.js';
+import { placesLeftAt } from '../dayPlans/places.js';
 import { lockPeople } from '../locks.js';
 import { findSite } from '../sites.js';
 import { declineDay } from '../usualWeek/marks.js';
