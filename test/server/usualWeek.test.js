@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { afterEach, test } from 'node:test';
 import { addDays } from '@hereabouts/domain/time';
 import { fillUsualWeeks } from '../../server/services/usualWeek/fill.js';
 import { ok, refused } from '../support/client.js';
@@ -18,6 +18,7 @@ import {
 } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
+afterEach(server.forgetEveryone);
 const EVERY_DAY = [1, 2, 3, 4, 5];
 
 const deskDates = async (person) => (await bookingsOf(person)).map(({ date }) => date);

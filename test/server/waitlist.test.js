@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { afterEach, test } from 'node:test';
 import { serveWaitlist } from '../../server/services/waitlist/serve.js';
 import { ok, refused } from '../support/client.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
@@ -16,6 +16,7 @@ import {
 } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
+afterEach(server.forgetEveryone);
 
 /** A company whose only London desk the lead holds on `date`. */
 async function soldOut(date, options) {

@@ -1,23 +1,29 @@
 import assert from 'node:assert/strict';
+import { request } from 'node:http';
 
 /** Calls the API over HTTP. Each method gives `{ status, body, headers }`. */
 export function clientFor(url, token) {
   async function call(method, path, body) {
     const asIs = typeof body === 'string' || body instanceof Uint8Array;
-    const response = await fetch(url + path, {
-      method,
-      redirect: 'manual',
-      headers: {
-        'Content-Type': 'application/json',
-        ...(token && { Authorization: `Bearer ${token}` }),
-      },
-      body: asIs ? body : JSON.stringify(body),
+    const sent = asIs ? body : (JSON.stringify(body) ?? '');
+    const headers = {
+      'Content-Type': 'application/json',
+      'Content-Length': Buffer.byteLength(sent),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    // Not fetch, which spends more on a call than the server does.
+    const response = await new Promise((resolve, reject) => {
+      request(url + path, { method, headers }, resolve)
+        .on('error', reject)
+        .end(sent);
     });
-    const isJson = response.headers.get('Content-Type')?.includes('json');
+    const bytes = Buffer.concat(await response.toArray());
     return {
-      status: response.status,
-      headers: response.headers,
-      body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+      status: response.statusCode,
+      get headers() {
+        return new Headers(response.headers);
+      },
+      body: response.headers['content-type']?.includes('json') ? JSON.parse(bytes) : bytes,
     };
   }
   return {

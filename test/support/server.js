@@ -1,12 +1,13 @@
 import { startDevServer } from '../../dev/api/devServer.js';
 import { dropDatabase } from '../../dev/database.js';
+import { users } from '../../server/db/schema/people.js';
 import { clientFor, ok } from './client.js';
 import { createCompany } from './company.js';
-import { newDatabaseUrl } from './database.js';
+import { readyDatabaseUrl } from './database.js';
 
 /** The dev server on a new database. Its jobs run only when a test or a change asks for them. */
 export async function startTestServer({ environment, ...options } = {}) {
-  const databaseUrl = newDatabaseUrl();
+  const databaseUrl = await readyDatabaseUrl();
   const server = await startDevServer(
     {
       DATABASE_URL: databaseUrl,
@@ -27,6 +28,11 @@ export async function startTestServer({ environment, ...options } = {}) {
     runJobs: () => ok(stranger.post('/dev/jobs')),
     /** Waits for the jobs that changes have asked to run soon. */
     settled: server.deps.promptJobs.settled,
+    /** Spares the next test's jobs from working for the people of earlier ones. */
+    async forgetEveryone() {
+      await server.deps.promptJobs.settled();
+      await server.deps.db.delete(users);
+    },
     async stop() {
       await server.stop();
       await dropDatabase(databaseUrl);
