@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import '@hereabouts/domain/allZoneYears';
 import pino from 'pino';
 import { createApp } from './app.js';
+import { systemClock } from './clock.js';
 import { migrateDatabase, openDatabase } from './db/connection.js';
 import { recurringJobs } from './jobs/index.js';
 import { serveSockets } from './live/sockets.js';
@@ -23,14 +24,6 @@ async function drain(http) {
   clearTimeout(deadline);
 }
 
-export const systemClock = { now: () => new Date() };
-
-export const prepareDatabase = (db) =>
-  migrateDatabase(db).catch((error) => {
-    const { message, code } = error.cause ?? error;
-    throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
-  });
-
 /** Migrates, serves and runs the jobs. Everything but `settings` has its production default. */
 export async function startServer({
   settings,
@@ -50,7 +43,7 @@ export async function startServer({
   }
 
   try {
-    await prepareDatabase(db);
+    await migrateDatabase(db);
     if (jobs.length > 0) stops.push((await startScheduler(deps, jobs)).stop);
 
     const http = createServer(createHandler(deps));

@@ -2,8 +2,8 @@ import { parseArgs } from 'node:util';
 import { Refusal } from '@hereabouts/domain/refusal';
 import dotenv from 'dotenv';
 import * as z from 'zod';
-import { openDatabase } from '../db/connection.js';
-import { prepareDatabase, systemClock } from '../server.js';
+import { systemClock } from '../clock.js';
+import { migrateDatabase, openDatabase } from '../db/connection.js';
 import { StartError } from '../settings.js';
 import { COMMANDS } from './commands.js';
 
@@ -26,7 +26,7 @@ async function run([name = '--help', ...args], { DATABASE_URL: databaseUrl }) {
   if (!databaseUrl) throw new StartError("Set DATABASE_URL to the server's database.");
   const db = openDatabase({ databaseUrl, databasePoolSize: 2 }, console);
   try {
-    await prepareDatabase(db);
+    await migrateDatabase(db);
     return await COMMANDS[name].run({ db, clock: systemClock }, options);
   } finally {
     await db.$client.end();

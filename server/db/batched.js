@@ -17,6 +17,14 @@ export function batched(run, options) {
   };
 }
 
+/** Calls of `read(db, values)` that are made together, and have the same key, share one result. */
+export const sharedBy = (keyOf, read) =>
+  batched((db, calls) => {
+    const distinct = new Map(calls.map((values) => [keyOf(values), values]));
+    const results = new Map([...distinct].map(([key, values]) => [key, read(db, values)]));
+    return Promise.all(calls.map((values) => results.get(keyOf(values))));
+  });
+
 /** A value of one call of a batched statement. */
 export const asked = (name) => sql`asked.${sql.identifier(name)}`;
 

@@ -2,7 +2,10 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { StartError } from '../settings.js';
 import { PIPELINED, sharingConnections } from './pipelining.js';
+
+const LONGEST_SILENCE_MS = 60_000;
 
 const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
 
@@ -17,7 +20,8 @@ export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
     // A connection that dies in silence must keep neither its place in the pool nor its locks.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
-    idle_in_transaction_session_timeout: 60_000,
+    query_timeout: LONGEST_SILENCE_MS,
+    idle_in_transaction_session_timeout: LONGEST_SILENCE_MS,
     // Compiling the larger queries takes longer than running them.
     options: '-c jit=off',
   });
@@ -31,15 +35,21 @@ export function openDatabase({ databaseUrl, databasePoolSize }, logger) {
 
 /** Runs set-up work in one process at a time, however many start together. */
 export async function aloneAtStart(db, work) {
-  const client = await db.$client.connect();
+  // A migration, and the wait for another process's, may take any time.
+  const client = new pg.Client({ ...db.$client.options, query_timeout: 0 });
+  // A lost connection fails the query under way too, and that is what gets reported.
+  await client.on('error', () => {}).connect();
   try {
     await client.query("select pg_advisory_lock(hashtext('hereabouts start'))");
     return await work(drizzleOn(client));
   } finally {
     // Closing the connection lets go of the lock.
-    client.release(true);
+    await client.end();
   }
 }
 
 export const migrateDatabase = (db) =>
-  aloneAtStart(db, (connection) => migrate(connection, { migrationsFolder }));
+  aloneAtStart(db, (connection) => migrate(connection, { migrationsFolder })).catch((error) => {
+    const { message, code } = error.cause ?? error;
+    throw new StartError(`Can't prepare the database (${message || code}). Check DATABASE_URL.`);
+  });

@@ -12,7 +12,7 @@ import { cancelOwnBooking, leaveEarly } from '../services/bookings/end.js';
 import { getBooking, listBookings } from '../services/bookings/read.js';
 import { checkInToBooking, createBooking, editBooking } from '../services/bookings/requests.js';
 import { orOfferDesk } from '../services/entry/deskClaim.js';
-import { getSpace } from '../services/spaces.js';
+import { getSpace } from '../services/availability.js';
 import { searchSpaces } from '../services/spaceSearch.js';
 
 export default [

@@ -8,9 +8,10 @@ import { given, prepared } from '../db/prepared.js';
 import { bookings } from '../db/schema/bookings.js';
 import { favourites, users } from '../db/schema/people.js';
 import { spaces } from '../db/schema/workplace.js';
+import { readAvailability } from './availability.js';
 import { readPlans } from './dayPlans/read.js';
 import { listSites } from './sites.js';
-import { holdsSpaceInRange, readAvailability } from './spaces.js';
+import { holdsSpaceInRange } from './spaces.js';
 
 const favouritesAtDesks = (db) =>
   db

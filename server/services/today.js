@@ -5,7 +5,7 @@ import { listUpcoming } from './bookings/read.js';
 import { listColleaguesIn } from './colleaguesIn.js';
 import { readComingDays } from './dayPlans/read.js';
 import { countUnread } from './notices/inbox.js';
-import { readAvailability } from './spaces.js';
+import { readAvailability } from './availability.js';
 import { areAllTaken, suggestSpaces } from './spaceSearch.js';
 import { getUsualWeek } from './usualWeek/read.js';
 import { listWaiting } from './waitlist/entries.js';

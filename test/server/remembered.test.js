@@ -34,8 +34,19 @@ test('every change to a person shows in the very next list of who is in', async 
   assert.equal((await shown()).days[0].zone, null);
   await ok(ana.book(desks[0], during(WEDNESDAY, '09:00', '12:00')));
   assert.equal((await shown()).days[0].zone, 'North');
-  await ok(ana.book(desks[3], during(WEDNESDAY, '12:00', '17:00')));
+  const later = await ok(ana.book(desks[1], during(WEDNESDAY, '12:00', '17:00')));
+  assert.equal((await shown()).days[0].zone, 'North');
+  await ok(ana.patch(`/bookings/${later.id}`, { spaceId: desks[3].id }));
   assert.equal((await shown()).days[0].zone, 'Quiet');
+  await ok(
+    admin.patch(`/admin/floors/${desks[3].floorId}/spaces`, {
+      ids: [desks[3].id],
+      changes: { zone: 'Library' },
+    }),
+  );
+  assert.equal((await shown()).days[0].zone, 'Library');
+  await ok(ana.post(`/bookings/${later.id}/cancel`));
+  assert.equal((await shown()).days[0].zone, 'North');
 
   await ok(ana.patch('/me', { name: 'Ana Costa' }));
   assert.equal((await shown()).name, 'Ana Costa');
@@ -46,4 +57,9 @@ test('every change to a person shows in the very next list of who is in', async 
 
   await ok(cleo.put(`/favourites/${ana.id}`));
   assert.deepEqual([(await shown()).favourite, (await shown(ben)).favourite], [true, false]);
+  await ok(ben.plan(WEDNESDAY, 'office'));
+  await ok(ana.plan(WEDNESDAY, 'remote', { cancelBookings: true }));
+  assert.equal((await shown()).id, ben.id);
+  await ok(ben.plan(WEDNESDAY, 'remote'));
+  assert.equal(await shown(), undefined);
 });
