@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { SheetHost } from './component/common/SheetHost';
 import { AppProviders } from './context/AppProviders';
 import { StoredDataProvider } from './context/StoredDataProvider';
 import { AppNavigator } from './navigation/AppNavigator';
@@ -10,9 +10,9 @@ export default function App({ device, apiUrl }) {
   return (
     <AppProviders device={device} apiUrl={apiUrl} DataProvider={StoredDataProvider}>
       <ThemedNavigation linking={linking}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <AppNavigator />
-        </BottomSheetModalProvider>
+        </SheetHost>
       </ThemedNavigation>
     </AppProviders>
   );

@@ -9,6 +9,7 @@ const RETRY_MS = 15_000;
 const listeners = { connect: new Set(), stale: new Set(), catchUp: new Set(), notice: new Set() };
 const watches = new Set();
 let socket = null;
+let sending;
 
 const announce = (event, payload) => listeners[event].forEach((listener) => listener(payload));
 
@@ -24,13 +25,19 @@ function sendWatched() {
   socket.emit('watch', topics.slice(-MAX_WATCHED));
 }
 
+// A move between screens drops and adds several watches, and the server hears of them once.
+function sendWatchedSoon() {
+  clearTimeout(sending);
+  sending = setTimeout(sendWatched);
+}
+
 /** Asks for `stale` events about `topics`, until the function that it gives is called. */
 export function watchTopics(topics) {
   watches.add(topics);
-  sendWatched();
+  sendWatchedSoon();
   return () => {
     watches.delete(topics);
-    sendWatched();
+    sendWatchedSoon();
   };
 }
 

@@ -5,6 +5,7 @@ import { Toasts } from '../component/common/Toasts';
 import { useConnectionWatch } from '../hooks/useConnectionWatch';
 import { network } from '../services/network';
 import { FONTS } from '../styles/fonts';
+import { AccountProvider } from './AccountContext';
 import { AccountDataProvider } from './AccountDataProvider';
 import { ConfirmProvider } from './ConfirmContext';
 import { DeviceContext } from './DeviceContext';
@@ -21,7 +22,9 @@ export function AppProviders({ device, apiUrl, DataProvider = AccountDataProvide
         <DeviceContext value={device}>
           <SignInProvider apiUrl={apiUrl}>
             <DataProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
+              <AccountProvider>
+                <ConfirmProvider>{children}</ConfirmProvider>
+              </AccountProvider>
             </DataProvider>
           </SignInProvider>
         </DeviceContext>

@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { fetchAccount, patchProfile, putPreferences } from '../api/accountApi';
+import { useContext } from 'react';
+import { patchProfile, putPreferences } from '../api/accountApi';
+import { ACCOUNT_QUERY, AccountContext } from '../context/AccountContext';
+import { withData } from '../services/queryClient';
 import { SCHEDULE_DATA, useChange } from './useChange';
 
-export const useAccountQuery = (options) =>
-  useQuery({ queryKey: ['account'], queryFn: fetchAccount, ...options });
-
 /** `{ user, organisation, preference, sites }`. Always there on a signed-in screen. */
-export const useAccount = () => useAccountQuery({ refetchOnMount: false }).data;
+export const useAccount = () => useContext(AccountContext);
+
+/** Fetches the account. It has `data` only once `useAccount` has it too. */
+export const useAccountQuery = () => withData(useQuery(ACCOUNT_QUERY), useAccount());
 
 export const useSite = (siteId) => useAccount().sites.find(({ id }) => id === siteId);
 

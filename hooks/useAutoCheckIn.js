@@ -11,13 +11,13 @@ import { refreshRoots, useChange } from './useChange';
 
 const STALE = ['account', 'autoCheckIn'];
 const SCAN_WORKS = 'Scan check-in still works.';
-const NEEDS_PERMISSION = `Auto check-in needs precise location, allowed "Always". ${SCAN_WORKS}`;
+const NEEDS_PERMISSION = `Auto check-in needs precise location, allowed “Always”. ${SCAN_WORKS}`;
 
 const BATTERY_WARNING = {
   title: 'Turn on auto check-in?',
   message:
     'It uses your location in the background, which can drain your battery heavily. Your company learns only when you enter or leave an office, never where else you are.',
-  lines: ['Next, allow location "Always" or "All the time".'],
+  lines: ['Next, allow location “Always” or “All the time”.'],
   confirmLabel: 'Continue',
 };
 

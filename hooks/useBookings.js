@@ -13,6 +13,7 @@ import {
   postLeave,
   postRunningLate,
 } from '../api/bookingsApi';
+import { withData } from '../services/queryClient';
 import { showDone } from '../utils/toast';
 import { useCancellationConsent } from './useCancellationConsent';
 import { SCHEDULE_DATA, useChange } from './useChange';
@@ -28,7 +29,7 @@ export const useBookingList = (when) =>
 export function useBooking(id) {
   const query = useQuery({ queryKey: keyOf(id), queryFn: () => fetchOneBooking(id) });
   const listed = useBookingList('upcoming').data?.items.find((booking) => booking.id === id);
-  return useOffline() && listed ? { ...query, data: { ...query.data, ...listed } } : query;
+  return useOffline() && listed ? withData(query, { ...query.data, ...listed }) : query;
 }
 
 /** `outcome` words the toast from the booking as it now stands. */

@@ -9,6 +9,7 @@ import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { onLive, openLiveSocket, watchTopics } from '../api/liveSocket';
 import { useSignIn } from '../context/SignInContext';
+import { afterTap } from '../utils/afterTap';
 
 const OWN_DATA = [
   'today',
@@ -32,6 +33,12 @@ async function refresh(client, filters) {
   const refetch = () => client.invalidateQueries(filters, JOIN_FETCH);
   if (client.isFetching(filters) > 0) await refetch();
   await refetch();
+}
+
+function refreshOnArrival(client, filters) {
+  const replies = () => client.getQueryCache().findAll(filters)[0]?.state.dataUpdateCount;
+  const before = replies();
+  afterTap(() => replies() === before && client.invalidateQueries(filters, JOIN_FETCH));
 }
 
 /** Refreshes queries when one of `topics` goes stale. */
@@ -71,7 +78,7 @@ export function useLive(queryKey, topics, { fetchedAtLaunch = false } = {}) {
   // Whatever the cache holds, nobody was watching it until now.
   useFocusEffect(
     useCallback(() => {
-      if (!isCurrent.current) client.invalidateQueries(filters, JOIN_FETCH);
+      if (!isCurrent.current) refreshOnArrival(client, filters);
       isCurrent.current = false;
     }, [client, filters]),
   );

@@ -4,7 +4,6 @@ import { BackHandler, Platform } from 'react-native';
 const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not(:disabled, [tabindex="-1"])';
 
 function holdKeyboard(panel, onLeave) {
-  const opener = document.activeElement;
   // A dialog that opens over the panel handles its own keys.
   const isOurs = ({ target }) => (target.closest('[aria-modal]') ?? panel) === panel;
 
@@ -24,15 +23,12 @@ function holdKeyboard(panel, onLeave) {
   document.addEventListener('keydown', keepTabInside, options);
   document.addEventListener('keyup', leaveOnEscape, options);
   panel.focus({ preventScroll: true });
-  return () => {
-    listening.abort();
-    opener.focus({ preventScroll: true });
-  };
+  return () => listening.abort();
 }
 
 /**
  * Gives the ref for a modal panel, which Android's back button or a browser's Escape asks to leave.
- * In a browser the focus moves into the panel, stays there, and goes back afterwards.
+ * In a browser the focus moves into the panel, and stays there.
  */
 export function useModalKeys(onLeave) {
   const [panel, setPanel] = useState(null);

@@ -1,10 +1,12 @@
 import { isActive } from '@hereabouts/domain/bookingRules';
 import { withEdits } from '@hereabouts/domain/planQueue';
 import { personalToday } from '@hereabouts/domain/planRules';
-import { addDays, dateIn } from '@hereabouts/domain/time';
+import { addDays } from '@hereabouts/domain/time';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { fetchToday } from '../api/dayPlansApi';
 import { useQueuedEdits } from '../context/PlanQueueContext';
+import { withData } from '../services/queryClient';
 import { useAccount } from './useAccount';
 import { useBookingList } from './useBookings';
 import { useWeekPlans } from './useDayPlans';
@@ -19,17 +21,19 @@ const useTodayReply = (options) =>
 function useKnownDay() {
   const now = useNow();
   const edits = useQueuedEdits();
-  // Every zone's date is within a day of UTC's.
-  const roughDate = dateIn(now, 'UTC');
+  const account = useAccount();
   const replied = useTodayReply(CACHED).data?.plan;
-  const known = [
-    ...(useWeekPlans(addDays(roughDate, -1), CACHED).data?.items ?? []),
-    ...(useWeekPlans(addDays(roughDate, 1), CACHED).data?.items ?? []),
-    ...(replied ? [withEdits(replied, edits)] : []),
-  ];
-  const byDate = new Map(known.map((plan) => [plan.date, plan]));
-  const date = personalToday({ ...useAccount(), plans: [...byDate.values()] }, now);
-  return { date, plan: byDate.get(date), now };
+  // Every zone's date is within a day of UTC's.
+  const weekOfYesterday = useWeekPlans(addDays(now, -1), CACHED).data?.items;
+  const weekOfTomorrow = useWeekPlans(addDays(now, 1), CACHED).data?.items;
+  return useMemo(() => {
+    const known = [weekOfYesterday, weekOfTomorrow, replied && withEdits(replied, edits)]
+      .flat()
+      .filter(Boolean);
+    const byDate = new Map(known.map((plan) => [plan.date, plan]));
+    const date = personalToday({ ...account, plans: [...byDate.values()] }, now);
+    return { date, plan: byDate.get(date), now };
+  }, [weekOfYesterday, weekOfTomorrow, replied, edits, account, now]);
 }
 
 /** The person's own date, by the server's clock and never by the phone's zone. */
@@ -56,6 +60,6 @@ export function useToday(options) {
   const upcoming = useBookingList('upcoming').data?.items ?? [];
   const reply = query.data;
   if (!reply) return query;
-  if (reply.date < day.date) return { ...query, data: day.plan && rebuild(day, upcoming) };
-  return { ...query, data: { ...reply, plan: withEdits(reply.plan, edits) } };
+  if (reply.date < day.date) return withData(query, day.plan && rebuild(day, upcoming));
+  return withData(query, { ...reply, plan: withEdits(reply.plan, edits) });
 }

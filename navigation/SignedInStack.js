@@ -1,17 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLiveSocket } from '../hooks/useLive';
 import { useIncomingNotices } from '../hooks/useNotices';
 import { usePhoneReminders } from '../hooks/useReminders';
+import { createStack, tabLayout } from './navigators';
 import { STACKED, TABS } from './screens';
 import { TabBar } from './TabBar';
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 const Tab = createBottomTabNavigator();
+
+const TAB_OPTIONS = { headerShown: false, sceneStyle: { backgroundColor: 'transparent' } };
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={tabLayout}
+      screenOptions={TAB_OPTIONS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ name, tabIcon, component }) => (
         <Tab.Screen key={name} name={name} component={component} options={{ tabIcon }} />
       ))}

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
+import { afterTap } from '../utils/afterTap';
 
 const documentTitle = { formatter: (options) => dotted(options?.title, 'Hereabouts') };
 
@@ -23,7 +24,9 @@ export function ThemedNavigation({ linking, children }) {
 
   // Screens stay mounted behind one another, so coming back to one would not refresh it.
   const refreshStale = () =>
-    client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
+    afterTap(() =>
+      client.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+    );
 
   return (
     <NavigationContainer

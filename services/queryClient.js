@@ -17,6 +17,19 @@ export async function reportChange(client, name, value, send) {
   client.setQueryData(key, report);
 }
 
+/**
+ * A query's result with other `data`. Spreading the result would read all of its fields, and so
+ * draw the screen again at the start and the end of every refresh.
+ */
+export const withData = (query, data) => ({
+  data,
+  error: query.error,
+  refetch: query.refetch,
+  get isFetching() {
+    return query.isFetching;
+  },
+});
+
 export function createQueryClient() {
   const client = new QueryClient({
     queryCache: new QueryCache({

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { partialMatchKey } from '@tanstack/react-query';
 import { clockOffset, restoreClock } from '../api/serverClock';
+import { afterTap } from '../utils/afterTap';
 import { createQueryClient } from './queryClient';
 
 // Raise this when a stored reply changes shape: caches in any other format are dropped.
@@ -64,7 +65,7 @@ const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: 'hereabouts.cache',
   throttleTime: 250,
-  serialize,
+  serialize: (cache) => afterTap(() => serialize(cache)),
   deserialize,
 });
 

@@ -7,12 +7,17 @@ const type = (fontFamily, fontSize, lineHeight, rest) => ({
   ...rest,
 });
 
+/** The least size of whatever can be tapped. */
+export const TARGET = 44;
+export const GUTTER = 16;
+/** Keeps a column readable on a tablet. */
+export const COLUMN = { width: '100%', maxWidth: 680, alignSelf: 'center' };
+
 const shared = {
   radius: { control: 12, card: 18, pill: 20, hero: 24 },
-  gutter: 16,
-  target: 44,
-  // Keeps a column readable on a tablet.
-  column: { width: '100%', maxWidth: 680, alignSelf: 'center' },
+  gutter: GUTTER,
+  target: TARGET,
+  column: COLUMN,
   type: {
     display: type('Inter-ExtraBold', 36, 42, { letterSpacing: -0.8 }),
     title: type('Inter-ExtraBold', 28, 34, { letterSpacing: -0.7 }),

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
+import { PlainView } from '../common/PlainView';
 
 const ZONE_ABOVE_DESKS = 0.075;
-const TOO_SMALL_TO_READ = 260;
+const TOO_SMALL_TO_READ = 200;
+const UNDER_MARKER = { top: 18, transform: [{ translateY: '50%' }] };
 
 /** Names for an image that has none: each zone above its first row of desks, and each other space. */
 export function captionsFor(spaces, markers) {
@@ -32,25 +34,27 @@ export function captionsFor(spaces, markers) {
 
 export function MapCaption({ caption: { name, type, isZone, underMarker }, drawn, spacing }) {
   if (drawn.width < TOO_SMALL_TO_READ) return null;
-  // Amenities stand side by side, so their names wrap.
-  const room = type === 'amenity' ? Math.min(spacing, drawn.width) : drawn.width;
+  const share = drawn.width / (isZone ? 2 : 4.5);
+  // Amenities stand side by side.
+  const room = Math.round(type === 'amenity' ? Math.min(spacing, share) : share);
   return (
-    <AppText
-      aria-hidden
-      centred
-      selectable={false}
-      allowFontScaling={false}
-      numberOfLines={2}
-      variant={isZone ? 'eyebrow' : 'tag'}
-      color="textSoft"
-      style={[styles.caption, underMarker && styles.underMarker(room)]}
-    >
-      {name}
-    </AppText>
+    <PlainView style={[{ maxWidth: room }, underMarker && UNDER_MARKER]}>
+      <AppText
+        aria-hidden
+        centred
+        selectable={false}
+        allowFontScaling={false}
+        numberOfLines={isZone ? 1 : 2}
+        variant={isZone ? 'eyebrow' : 'tag'}
+        color="textSoft"
+        style={styles.caption}
+      >
+        {name}
+      </AppText>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { fontSize: 10, lineHeight: 12, maxWidth: 120 },
-  underMarker: (maxWidth) => ({ maxWidth, top: 18, transform: [{ translateY: '50%' }] }),
+  caption: { fontSize: 10, lineHeight: 12 },
 });

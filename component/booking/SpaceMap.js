@@ -1,9 +1,12 @@
 import { matchesSearch } from '@hereabouts/domain/bookingRules';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { useFloorImage } from '../../hooks/useFloorImage';
 import { useFloorSpaces } from '../../hooks/useSpaces';
+import { TARGET } from '../../styles/theme';
+import { chooseByArrows } from '../../utils/arrowKeys';
+import { Deferred } from '../common/Deferred';
 import { ChipGroup } from '../common/OptionChip';
 import { Loaded } from '../common/Placeholder';
 import { FloorPlan } from '../map/FloorPlan';
@@ -11,8 +14,9 @@ import { MapCaption, captionsFor } from './MapCaption';
 import { PickedSpace } from './PickedSpace';
 import { MarkerLegend, SpaceMarker, markerScale } from './SpaceMarker';
 
+const ONE_CHOICE = { role: 'radiogroup', 'aria-label': 'Spaces', onKeyDown: chooseByArrows };
+
 function Floor({ floor, spaces, search, suggestions, toolbar, onPick }) {
-  const { target } = useUnistyles().theme;
   const [selectedId, setSelectedId] = useState();
   // A space that stays the same object is not drawn again.
   const markers = spaces
@@ -33,26 +37,34 @@ function Floor({ floor, spaces, search, suggestions, toolbar, onPick }) {
   function selectNearest(_spot, { marker, spacing, zoomThere }) {
     if (!marker) return;
     setSelectedId(marker.id);
-    if (spacing < target / 2) zoomThere(target / spacing);
+    if (spacing < TARGET / 2) zoomThere(TARGET / spacing);
   }
 
   return (
     <View style={styles.body}>
       <View style={styles.map}>
-        <FloorPlan
-          key={floor.id}
-          image={useFloorImage(floor)}
-          label={`Plan of ${floor.name}`}
-          toolbar={toolbar}
-          markers={markers}
-          renderMarker={(space) => (
-            <SpaceMarker space={space} selected={space === selected} onSelect={setSelectedId} />
-          )}
-          scaleMarker={(space, { spacing }) => markerScale(spacing, space === selected)}
-          captions={floor.mapImageUrl ? [] : captionsFor(spaces, markers)}
-          renderCaption={(caption, measures) => <MapCaption caption={caption} {...measures} />}
-          onPressPoint={selectNearest}
-        />
+        <Deferred>
+          <FloorPlan
+            key={floor.id}
+            image={useFloorImage(floor)}
+            label={`Plan of ${floor.name}`}
+            toolbar={toolbar}
+            markers={markers}
+            markerGroup={ONE_CHOICE}
+            renderMarker={(space) => (
+              <SpaceMarker
+                space={space}
+                selected={space === selected}
+                isTabStop={space === (selected ?? markers[0])}
+                onSelect={setSelectedId}
+              />
+            )}
+            scaleMarker={(space, { spacing }) => markerScale(spacing, space === selected)}
+            captions={floor.mapImageUrl ? [] : captionsFor(spaces, markers)}
+            renderCaption={(caption, measures) => <MapCaption caption={caption} {...measures} />}
+            onPressPoint={selectNearest}
+          />
+        </Deferred>
         <MarkerLegend />
       </View>
       <PickedSpace

@@ -3,6 +3,7 @@ import { spaceTitle } from '@hereabouts/domain/wording';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { tabIndexInGroup } from '../../utils/arrowKeys';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -37,13 +38,14 @@ function Dot({ kind, size }) {
 export const markerScale = (spacing, selected) =>
   Math.max(markerSize(spacing, LARGEST_DOT) / LARGEST_DOT, selected ? LEAST_SELECTED_SCALE : 0);
 
-export const SpaceMarker = memo(function SpaceMarker({ space, selected, onSelect }) {
+export const SpaceMarker = memo(function SpaceMarker({ space, selected, isTabStop, onSelect }) {
   const kind = kindOf(space);
   return (
     <Touchable
       role="radio"
       label={`${spaceTitle(space)}, ${KINDS[kind].label}`}
       aria-checked={selected}
+      tabIndex={tabIndexInGroup(isTabStop)}
       onPress={() => onSelect(space.id)}
       style={styles.ring(selected)}
     >
@@ -58,7 +60,7 @@ export function MarkerLegend() {
       {Object.entries(KINDS).map(([kind, { label }]) => (
         <Row key={kind} gap={4}>
           <Dot kind={kind} size={13} />
-          <AppText variant="tag" color="textSoft" maxFontSizeMultiplier={1.3}>
+          <AppText variant="tag" color="textSoft" allowFontScaling={false}>
             {label}
           </AppText>
         </Row>

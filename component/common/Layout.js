@@ -1,32 +1,18 @@
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { PlainView } from './PlainView';
 
-export function Row({
-  gap = 12,
-  wrap,
-  fill,
-  align = 'center',
-  justify = 'flex-start',
-  style,
-  ...rest
-}) {
-  return (
-    <View style={[styles.row(gap, wrap, align, justify), fill && styles.fill, style]} {...rest} />
+function box(layout, { fill, ...props }) {
+  const own = fill ? { ...layout, flex: 1 } : layout;
+  if ('style' in props) return <View {...props} style={[own, props.style]} />;
+  return <PlainView {...props} style={own} />;
+}
+
+export function Row({ gap = 12, wrap, align = 'center', justify, ...props }) {
+  const flexWrap = wrap ? 'wrap' : undefined;
+  return box(
+    { flexDirection: 'row', flexWrap, gap, alignItems: align, justifyContent: justify },
+    props,
   );
 }
 
-export function Stack({ gap = 12, fill, align = 'stretch', style, ...rest }) {
-  return <View style={[styles.stack(gap, align), fill && styles.fill, style]} {...rest} />;
-}
-
-const styles = StyleSheet.create({
-  row: (gap, wrap, alignItems, justifyContent) => ({
-    flexDirection: 'row',
-    flexWrap: wrap ? 'wrap' : 'nowrap',
-    gap,
-    alignItems,
-    justifyContent,
-  }),
-  stack: (gap, alignItems) => ({ gap, alignItems }),
-  fill: { flex: 1 },
-});
+export const Stack = ({ gap = 12, align, ...props }) => box({ gap, alignItems: align }, props);

@@ -1,27 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useState } from 'react';
-import { KeyboardAvoidingView, Platform, View, useWindowDimensions } from 'react-native';
+import { useDeferredValue } from 'react';
+import { KeyboardAvoidingView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { COLUMN, GUTTER, TARGET } from '../../styles/theme';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
+import { PlainView } from './PlainView';
 
 const NARROW_PHONE = 375;
+const NARROW_TITLE = { variant: 'headline', mostGrowth: 1.15 };
+const BODY = { flex: 1, ...COLUMN };
+const HEADER = { paddingTop: 18, paddingBottom: 10, paddingHorizontal: GUTTER + 4 };
+const CONTROLS = { gap: 10, paddingTop: 4, paddingBottom: 8, paddingHorizontal: GUTTER };
+const AS_WIDE_AS_BACK = { width: TARGET };
 
-/** Tells the screen whether a sheet lies over it. */
-export const CoverContext = createContext(null);
-
-export function Heading({ eyebrow, title, variant = 'title', actions }) {
+export function Heading({ eyebrow, title, variant = 'title', mostGrowth = 1.3, actions }) {
   return (
     <Row gap={8}>
       <Stack fill gap={1}>
         {eyebrow && (
-          <AppText variant="eyebrow" color="action" maxFontSizeMultiplier={1.5}>
+          <AppText variant="eyebrow" color="action" maxFontSizeMultiplier={1.2}>
             {eyebrow}
           </AppText>
         )}
-        <AppText variant={variant} role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant={variant}
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={mostGrowth}
+        >
           {title}
         </AppText>
       </Stack>
@@ -46,50 +55,47 @@ function BackBar({ title, actions }) {
           {title}
         </AppText>
       </Stack>
-      {actions || <View style={styles.balance} />}
+      {actions || <PlainView style={AS_WIDE_AS_BACK} />}
     </Row>
   );
 }
 
 /** The frame of every screen: a tab's large title, or with `back` a bar that leads back. */
 export function Screen({ back, controls, footer, children, ...heading }) {
-  const [covered, setCovered] = useState(false);
   const narrow = useWindowDimensions().width < NARROW_PHONE;
-  // A browser keeps a screen reader inside a sheet. A phone does not.
-  const hidden = covered && Platform.OS !== 'web';
+  // The title answers the tap, and the rest follows without holding up touches.
+  const titleIsDrawn = useDeferredValue(true, !heading.title);
   return (
-    <CoverContext value={setCovered}>
-      <View aria-hidden={hidden} style={styles.screen}>
-        <OfflineBanner />
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View style={styles.column}>
-            {heading.title && (
-              <View style={styles.header}>
-                {back ? (
-                  <BackBar {...heading} />
-                ) : (
-                  <Heading variant={narrow ? 'headline' : 'title'} {...heading} />
-                )}
-              </View>
-            )}
-            {controls && <View style={styles.controls}>{controls}</View>}
-            <Stack fill gap={0}>
-              {children}
-            </Stack>
-            {footer && <View style={styles.footer}>{footer}</View>}
-          </View>
-        </KeyboardAvoidingView>
-      </View>
-    </CoverContext>
+    <View style={styles.screen}>
+      <OfflineBanner />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <PlainView style={BODY}>
+          {heading.title && (
+            <PlainView style={HEADER}>
+              {back ? (
+                <BackBar {...heading} />
+              ) : (
+                <Heading {...(narrow && NARROW_TITLE)} {...heading} />
+              )}
+            </PlainView>
+          )}
+          {titleIsDrawn && (
+            <>
+              {controls && <PlainView style={CONTROLS}>{controls}</PlainView>}
+              <Stack fill gap={0}>
+                {children}
+              </Stack>
+              {footer && <View style={styles.footer}>{footer}</View>}
+            </>
+          )}
+        </PlainView>
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
   screen: { flex: 1, paddingTop: runtime.insets.top, backgroundColor: theme.colors.background },
-  column: { flex: 1, ...theme.column },
-  header: { paddingTop: 18, paddingBottom: 10, paddingHorizontal: theme.gutter + 4 },
-  controls: { gap: 10, paddingTop: 4, paddingBottom: 8, paddingHorizontal: theme.gutter },
-  balance: { width: theme.target },
   footer: {
     gap: 10,
     paddingTop: 10,

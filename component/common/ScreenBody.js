@@ -1,26 +1,26 @@
 import { FlashList } from '@shopify/flash-list';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useDeferredValue, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnistyles } from 'react-native-unistyles';
+import { GUTTER } from '../../styles/theme';
 import { showFailure } from '../../utils/toast';
 import { Button } from './Button';
 import { Spinner } from './Icon';
-import { Stack } from './Layout';
 import { Loaded } from './Placeholder';
+import { PlainView } from './PlainView';
 
+// A phone's default. A browser's is twice that, and every row that is kept ready costs time.
+const DRAW_DISTANCE = 250;
 const ROW_GAP = { paddingBottom: 10 };
-
-// A screen's title shows at once, and its body follows without holding up touches.
-const useFrameIsDrawn = () => useDeferredValue(true, false);
+const LIST_HEADER = { ...ROW_GAP, gap: 10 };
+const SECTIONS = { gap: 12 };
 
 function usePadding() {
-  const { gutter } = useUnistyles().theme;
   return {
     paddingTop: 4,
-    paddingHorizontal: gutter,
-    paddingBottom: useSafeAreaInsets().bottom + gutter,
+    paddingHorizontal: GUTTER,
+    paddingBottom: useSafeAreaInsets().bottom + GUTTER,
   };
 }
 
@@ -42,7 +42,7 @@ export function ScrollBody({ children, ...rest }) {
       refreshControl={<RefreshControl {...usePullToRefresh()} />}
       {...rest}
     >
-      <Stack style={usePadding()}>{useFrameIsDrawn() && children}</Stack>
+      <PlainView style={[SECTIONS, usePadding()]}>{children}</PlainView>
     </ScrollView>
   );
 }
@@ -58,12 +58,11 @@ export function ListBody({
 }) {
   // With a steady `renderItem`, a new page leaves the rows on screen alone.
   const renderRow = useCallback(
-    ({ item }) => <View style={ROW_GAP}>{renderItem(item)}</View>,
+    ({ item }) => <PlainView style={ROW_GAP}>{renderItem(item)}</PlainView>,
     [renderItem],
   );
   const padding = usePadding();
   const pullToRefresh = usePullToRefresh();
-  if (!useFrameIsDrawn()) return null;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isFetchNextPageError;
   const footer = query.isFetchNextPageError ? (
     <Button label="Try loading more" kind="soft" onPress={query.fetchNextPage} />
@@ -75,16 +74,11 @@ export function ListBody({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderRow}
-      ListHeaderComponent={
-        header ? (
-          <Stack gap={10} style={ROW_GAP}>
-            {header}
-          </Stack>
-        ) : null
-      }
+      ListHeaderComponent={header ? <PlainView style={LIST_HEADER}>{header}</PlainView> : null}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.hasNextPage ? footer : null}
       onEndReached={() => canLoadMore && query.fetchNextPage()}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

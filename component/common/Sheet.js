@@ -1,15 +1,26 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
+import { useLayer } from '../../hooks/useLayer';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
 import { IconButton } from './Button';
-import { CoverContext, Heading } from './Screen';
-import { Scrim } from './Scrim';
+import { Heading } from './Screen';
+import { ScrimContext } from './SheetHost';
 
 export const InSheetContext = createContext(false);
 
@@ -17,32 +28,66 @@ export const InSheetContext = createContext(false);
 const Background = () => <View style={styles.background} />;
 const Handle = () => <View style={styles.handle} />;
 
-/** Open for as long as it is mounted. With `unsaved`, closing it asks first. */
-export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
+function Panel({ eyebrow, title, onLeave, children }) {
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <InSheetContext value={true}>
+        <View
+          ref={useModalKeys(onLeave)}
+          tabIndex={-1}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onLeave}
+          {...useLayer()}
+          style={styles.content}
+        >
+          <Heading
+            eyebrow={eyebrow}
+            title={title}
+            variant="headline"
+            actions={<IconButton label="Close" icon="close" onPress={onLeave} />}
+          />
+          {children}
+        </View>
+      </InSheetContext>
+    </BottomSheetScrollView>
+  );
+}
+
+// The sheet slides in once its content has a height. Drawing that must not hold up touches.
+const WhenDrawn = ({ children }) => useDeferredValue(true, false) && children;
+
+function OpenSheet({ unsaved, onClose, ...panel }) {
   const sheet = useRef(null);
   const mounted = useRef(false);
   const confirm = useConfirm();
-  const cover = useContext(CoverContext);
+  const setScrim = useContext(ScrimContext);
 
-  const requestClose = useCallback(async () => {
-    if (!unsaved || (await confirm(DISCARD_QUESTION))) sheet.current?.dismiss();
-  }, [unsaved, confirm]);
+  async function requestClose() {
+    if (unsaved && !(await confirm(DISCARD_QUESTION))) return;
+    setScrim(null);
+    startTransition(close);
+  }
+
+  // A sheet slides away after it is unmounted, and must not then close its successor.
+  const close = () => mounted.current && onClose();
+
+  const onScrim = useEffectEvent(requestClose);
+  useLayoutEffect(() => {
+    setScrim({ onPress: () => onScrim() });
+    return () => setScrim(null);
+  }, [setScrim]);
 
   useEffect(() => {
     const opened = sheet.current;
     mounted.current = true;
-    cover(true);
     opened.present();
     return () => {
       mounted.current = false;
-      cover(false);
       opened.dismiss();
     };
-  }, [cover]);
-
-  const panel = useModalKeys(requestClose);
-
-  const Backdrop = useCallback(() => <Scrim onPress={requestClose} />, [requestClose]);
+  }, []);
 
   return (
     <BottomSheetModal
@@ -55,35 +100,22 @@ export function Sheet({ eyebrow, title, unsaved, onClose, children }) {
       enableOverDrag={false}
       overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      // A sheet slides away after it is unmounted, and must not then close its successor.
-      onDismiss={() => mounted.current && onClose()}
+      onDismiss={close}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <InSheetContext value={true}>
-          <View
-            ref={panel}
-            tabIndex={-1}
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={styles.content}
-          >
-            <Heading
-              eyebrow={eyebrow}
-              title={title}
-              variant="headline"
-              actions={<IconButton label="Close" icon="close" onPress={requestClose} />}
-            />
-            {children}
-          </View>
-        </InSheetContext>
-      </BottomSheetScrollView>
+      <WhenDrawn>
+        <Panel {...panel} onLeave={requestClose} />
+      </WhenDrawn>
     </BottomSheetModal>
   );
 }
+
+/**
+ * Open for as long as it is mounted. With `unsaved`, closing it asks first. It steps aside while a
+ * link or a notice has opened another screen.
+ */
+export const Sheet = (props) => useIsFocused() && <OpenSheet {...props} />;
 
 const styles = StyleSheet.create((theme, runtime) => ({
   background: {

@@ -11,12 +11,14 @@ import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { usePanZoom } from '../../hooks/usePanZoom';
+import { TARGET } from '../../styles/theme';
 import { IconButton } from '../common/Button';
 import { Spinner } from '../common/Icon';
 import { Row, Stack } from '../common/Layout';
 import { Placeholder } from '../common/Placeholder';
+import { PlainView } from '../common/PlainView';
 import { CentredOn, IN_CORNER } from './CentredOn';
 
 const ZOOM_STEP = 2;
@@ -31,11 +33,13 @@ const FROM_CORNER = { ...IN_CORNER, transformOrigin: 'left top' };
  * zoomed, the zoom, and the usual distance between markers. So does `scaleMarker`, which gives a
  * factor: scaling hundreds of markers at each zoom is far cheaper than drawing them again.
  * `onPressPoint(spot, { marker, spacing, zoomThere })` gets fractions, and any marker within reach.
+ * `markerGroup` holds props for the view around the markers.
  */
 export function FloorPlan({
   image,
   label,
   markers,
+  markerGroup,
   renderMarker,
   scaleMarker,
   captions = [],
@@ -44,7 +48,6 @@ export function FloorPlan({
   onPressPoint,
   toolbar,
 }) {
-  const { target } = useUnistyles().theme;
   const [frame, setFrame] = useState(UNMEASURED);
   const [imageSize, setImageSize] = useState(UNMEASURED);
   const [failed, setFailed] = useState(false);
@@ -54,7 +57,7 @@ export function FloorPlan({
   const { gesture, style, scale, zoomBy } = usePanZoom(fitted, frame, (spot, drawn, zoomThere) => {
     const { marker, distance } = nearestTo(spot, markers, drawn);
     onPressPoint?.(spot, {
-      marker: distance <= target / 2 ? marker : undefined,
+      marker: distance <= TARGET / 2 ? marker : undefined,
       spacing: typicalSpacing(markers, drawn),
       zoomThere,
     });
@@ -110,11 +113,14 @@ export function FloorPlan({
                 style={fitted}
               />
               {ready && (
-                <View style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}>
+                <PlainView
+                  {...markerGroup}
+                  style={{ ...FROM_CORNER, ...drawn, transform: [{ scale: 1 / scale }] }}
+                >
                   {place(captions, renderCaption)}
                   {renderLayer?.(measures)}
                   {place(markers, renderMarker, scaleMarker)}
-                </View>
+                </PlainView>
               )}
             </Animated.View>
             {!ready && <Spinner size="large" />}

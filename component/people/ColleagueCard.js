@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { Card } from '../common/Card';
 import { Face } from '../common/Face';
 import { InfoRow } from '../common/InfoRow';
+import { PlainView } from '../common/PlainView';
 import { FavouriteStar } from './FavouriteStar';
 import { WeekStrip } from './WeekStrip';
+
+const ROOM_FOR_STAR = <PlainView style={{ width: 20 }} />;
+const STAR_CORNER = { position: 'absolute', top: 13, right: 6 };
 
 export const ColleagueCard = memo(function ColleagueCard({ person, today }) {
   const navigation = useNavigation();
   const { nameOf, headline } = useWhereabouts();
   return (
-    <View>
+    <PlainView>
       <Card
         onPress={() =>
           navigation.navigate('Colleague', { id: person.id, date: person.days[0].date })
@@ -23,19 +25,14 @@ export const ColleagueCard = memo(function ColleagueCard({ person, today }) {
           leading={<Face person={person} />}
           title={nameOf(person)}
           caption={headline(person, today)}
-          trailing={<View style={styles.roomForStar} />}
+          trailing={ROOM_FOR_STAR}
         />
         {person.days.length > 1 && <WeekStrip lettered days={person.days} today={today} />}
       </Card>
       {/* Laid over the card, since one button may not hold another. */}
-      <View style={styles.star}>
+      <PlainView style={STAR_CORNER}>
         <FavouriteStar person={person} />
-      </View>
-    </View>
+      </PlainView>
+    </PlainView>
   );
-});
-
-const styles = StyleSheet.create({
-  roomForStar: { width: 20 },
-  star: { position: 'absolute', top: 13, right: 6 },
 });

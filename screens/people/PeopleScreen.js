@@ -1,5 +1,6 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useRef, useState } from 'react';
+import { Deferred } from '../../component/common/Deferred';
 import { ChipGroup } from '../../component/common/OptionChip';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
@@ -59,23 +60,25 @@ export default function PeopleScreen() {
         </>
       }
     >
-      {showsGrid ? (
-        <TeamGrid team={team} week={week} />
-      ) : (
-        <ColleagueList
-          key={scope}
-          filter={{ q, scope, from }}
-          today={week.today}
-          empty={{
-            ...(scope === 'team' ? NO_TEAM : NO_FAVOURITES),
-            action: {
-              label: 'Search people',
-              icon: 'search',
-              onPress: () => searchBox.current.focus(),
-            },
-          }}
-        />
-      )}
+      <Deferred subject={`${scope} ${from}`}>
+        {showsGrid ? (
+          <TeamGrid team={team} week={week} />
+        ) : (
+          <ColleagueList
+            key={scope}
+            filter={{ q, scope, from }}
+            today={week.today}
+            empty={{
+              ...(scope === 'team' ? NO_TEAM : NO_FAVOURITES),
+              action: {
+                label: 'Search people',
+                icon: 'search',
+                onPress: () => searchBox.current.focus(),
+              },
+            }}
+          />
+        )}
+      </Deferred>
     </Screen>
   );
 }
