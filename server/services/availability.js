@@ -3,7 +3,7 @@ import { notFound } from '@hereabouts/domain/refusal';
 import { capacityAmong } from '@hereabouts/domain/teamBlocks';
 import { and, eq, inArray, isNull, or } from 'drizzle-orm';
 import { asked, batchedRead, sharedBy } from '../db/batched.js';
-import { idText } from '../db/packed.js';
+import { idText, packed } from '../db/packed.js';
 import { given, prepared, unseen } from '../db/prepared.js';
 import { bookings, hasOnIt } from '../db/schema/bookings.js';
 import { floors, spaces } from '../db/schema/workplace.js';
@@ -33,7 +33,7 @@ const presentSpace = (space, available, ownBookingId) => ({
 
 const selectSpaces = (db, ...conditions) =>
   db
-    .select(spaceFields)
+    .select({ space: packed(spaceFields) })
     .from(spaces)
     .innerJoin(floors, eq(floors.id, spaces.floorId))
     .where(and(eq(spaces.orgId, given('orgId')), spaces.active, ...conditions));
@@ -50,14 +50,12 @@ const byFloorAndName = (one, other) =>
   naturally(one.id, other.id);
 
 const listSpacesAt = fromLayout(100, async ({ db, orgId }, siteId) =>
-  (await selectAtSite(db, { orgId, siteId })).sort(byFloorAndName),
+  (await selectAtSite(db, { orgId, siteId })).map(({ space }) => space).sort(byFloorAndName),
 );
 
 const selectTaken = prepared('spaces_taken', (db) => {
-  const onFloor = db
-    .select({ id: spaces.id })
-    .from(spaces)
-    .where(eq(spaces.floorId, given('floorId')));
+  const floorId = unseen('floorId', 'uuid');
+  const onFloor = db.select({ id: spaces.id }).from(spaces).where(eq(spaces.floorId, floorId));
   return db
     .select({ ids: idText(bookings.spaceId) })
     .from(bookings)
@@ -65,21 +63,28 @@ const selectTaken = prepared('spaces_taken', (db) => {
       and(
         eq(bookings.siteId, given('siteId')),
         holdsSpaceInRange((name) => unseen(name, 'timestamptz')),
-        or(isNull(unseen('floorId', 'uuid')), inArray(bookings.spaceId, onFloor)),
+        or(isNull(floorId), inArray(bookings.spaceId, onFloor)),
       ),
     );
 });
 
+async function markHeld(db, { ctx, ...where }) {
+  const { siteId, floorId, startAt } = where;
+  const all = await listSpacesAt(ctx, siteId);
+  const there = floorId ? all.filter((space) => space.floorId === floorId) : all;
+  if (there.length === 0) return [];
+  const [[{ ids }], occupied] = await Promise.all([
+    selectTaken(db, where),
+    listOccupied(ctx, startAt),
+  ]);
+  const heldIds = occupied.reduce((set, { id }) => set.add(id), new Set(ids?.split(' ')));
+  return there.map((space) => ({ space, held: heldIds.has(space.id) }));
+}
+
 // In a rush, many people ask about the same site and hours at the same moment.
-const readTaken = sharedBy(
+const readSite = sharedBy(
   ({ siteId, floorId, startAt, endAt }) => `${siteId} ${floorId} ${+startAt} ${+endAt}`,
-  async (db, { ctx, ...where }) => {
-    const [[{ ids }], occupied] = await Promise.all([
-      selectTaken(db, where),
-      listOccupied(ctx, where.startAt),
-    ]);
-    return occupied.reduce((taken, { id }) => taken.add(id), new Set(ids?.split(' ')));
-  },
+  markHeld,
 );
 
 const selectOwnBookings = batchedRead('own_bookings_in_range', {
@@ -89,31 +94,28 @@ const selectOwnBookings = batchedRead('own_bookings_in_range', {
     select.from(bookings).where(and(hasOnIt(asked('userId')), holdsSpaceInRange(asked))),
 });
 
-async function readSite(ctx, siteId, { floorId = null, startAt, endAt }) {
-  const all = await listSpacesAt(ctx, siteId);
-  const there = floorId ? all.filter((space) => space.floorId === floorId) : all;
-  if (there.length === 0) return { there };
-  return { there, held: await readTaken(ctx.db, { ctx, siteId, floorId, startAt, endAt }) };
-}
-
 /**
  * The spaces that match, by site, floor and name: the `free` ones, which the caller could have for
  * the whole range, and the `taken`. Pass each through `present` before it goes into a reply.
  */
 export async function readAvailability(ctx, filter) {
   const sites = (await listSites(ctx)).filter(({ id }) => id === (filter.siteId ?? id));
+  const { floorId = null, startAt, endAt } = filter;
   const [own, ...bySite] = await Promise.all([
-    selectOwnBookings(ctx.db, { ...filter, userId: ctx.caller.id }),
-    ...sites.map(({ id }) => readSite(ctx, id, filter)),
+    selectOwnBookings(ctx.db, { userId: ctx.caller.id, startAt, endAt }),
+    ...sites.map(({ id }) => readSite(ctx.db, { ctx, siteId: id, floorId, startAt, endAt })),
   ]);
+  const isFree = ({ space, held }) => !held && isOpenTo(space, ctx.caller.id);
   const found = { free: [], taken: [] };
-  for (const { there, held } of bySite) {
-    const isFree = (space) => !held.has(space.id) && isOpenTo(space, ctx.caller.id);
-    const capacityOf = capacityAmong(there.filter((space) => space.blockId && isFree(space)));
-    for (const stored of there) {
-      const space = isBlock(stored) ? { ...stored, capacity: capacityOf(stored) } : stored;
+  for (const there of bySite) {
+    const freeInBlocks = there.filter((each) => each.space.blockId && isFree(each));
+    const capacityOf = capacityAmong(freeInBlocks.map(({ space }) => space));
+    for (const each of there) {
+      const space = isBlock(each.space)
+        ? { ...each.space, capacity: capacityOf(each.space) }
+        : each.space;
       if (!matchesSearch(space, filter)) continue;
-      (isFree(space) && space.capacity > 0 ? found.free : found.taken).push(space);
+      (isFree(each) && space.capacity > 0 ? found.free : found.taken).push(space);
     }
   }
   const ownIds = new Map(own.map(({ id, spaceId }) => [spaceId, id]));
@@ -123,7 +125,7 @@ export async function readAvailability(ctx, filter) {
 }
 
 export async function getSpace(ctx, id, range = {}) {
-  const [space] = await selectOne(ctx.db, { id, orgId: ctx.orgId });
+  const [{ space } = {}] = await selectOne(ctx.db, { id, orgId: ctx.orgId });
   if (!space) throw notFound('space');
   if (!range.startAt) return presentSpace(space);
   const { siteId, floorId } = space;
