@@ -1,5 +1,5 @@
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { idText } from '../db/packed.js';
 import { given, prepared } from '../db/prepared.js';
 import { bookings, holdsSpace, longestBooking } from '../db/schema/bookings.js';
 import { floors, spaces } from '../db/schema/workplace.js';
@@ -48,21 +48,24 @@ const selectHolds = prepared('space_holds', (db) =>
 export const listHolds = ({ db, orgId }, { siteId, startAt, endAt }) =>
   selectHolds(db, { orgId, siteId, startAt, endAt });
 
-const desks = alias(spaces, 'desks');
-
-const selectBlocks = prepared('team_blocks', (db) =>
+const selectBlockIds = prepared('team_blocks', (db) =>
   db
-    .select({ id: spaces.id, deskIds: sql`array_remove(array_agg(${desks.id}), null)` })
+    .select({ ids: idText(spaces.id) })
     .from(spaces)
-    .leftJoin(desks, and(eq(desks.blockId, spaces.id), eq(desks.type, 'desk')))
-    .where(and(eq(spaces.orgId, given('orgId')), eq(spaces.type, 'team_block')))
-    .groupBy(spaces.id),
+    .where(and(eq(spaces.orgId, given('orgId')), sql`${spaces.type} = 'team_block'`)),
 );
 
-const listBlocks = fromLayout(1000, async ({ db, orgId }) => {
-  const blocks = await selectBlocks(db, { orgId });
-  return new Map(blocks.map(({ id, deskIds }) => [id, deskIds]));
+const readBlockIds = fromLayout(1000, async ({ db, orgId }) => {
+  const [{ ids }] = await selectBlockIds(db, { orgId });
+  return new Set(ids?.split(' '));
 });
 
 /** The ids of a team block's desks, or nothing for any other space. */
-export const findBlockDeskIds = async (ctx, id) => (await listBlocks(ctx)).get(id);
+export async function findBlockDeskIds(ctx, id) {
+  if (!(await readBlockIds(ctx)).has(id)) return undefined;
+  const desks = await ctx.db
+    .select({ id: spaces.id })
+    .from(spaces)
+    .where(and(eq(spaces.blockId, id), eq(spaces.type, 'desk')));
+  return desks.map((desk) => desk.id);
+}

@@ -108,6 +108,7 @@ export const spaces = pgTable(
   (table) => [
     index('spaces_floor').on(table.floorId),
     index('spaces_block').on(table.blockId),
+    index('spaces_type').on(table.orgId, table.type),
     uniqueIndex('spaces_qr_code').on(table.orgId, table.qrCode),
     check('spaces_deleted', sql`${table.deletedAt} is null or not ${table.active}`),
     check('spaces_capacity', sql`${table.capacity} > 0`),

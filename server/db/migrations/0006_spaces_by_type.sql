@@ -1,0 +1,1 @@
+CREATE INDEX "spaces_type" ON "spaces" USING btree ("org_id","type");
