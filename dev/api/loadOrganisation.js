@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isBlock } from '@hereabouts/domain/bookingRules';
-import { eq } from 'drizzle-orm';
+import { arrayOverlaps, eq, sql } from 'drizzle-orm';
 import { organisations } from '../../server/db/schema/organisations.js';
 import { favourites, preferences, teams, users } from '../../server/db/schema/people.js';
 import { resources, services } from '../../server/db/schema/services.js';
@@ -8,9 +8,26 @@ import { bookingPolicies, floors, sites, spaces } from '../../server/db/schema/w
 import { inTransaction } from '../../server/db/transaction.js';
 import { insertAll } from '../../server/services/change.js';
 
+/** An address must lead to one organisation, so whichever held these domains loses them. */
+async function takeDomains(db, domains) {
+  if (domains.length === 0) return;
+  await db.execute(sql`select pg_advisory_xact_lock(hashtext('e-mail domains'))`);
+  const holders = await db
+    .select()
+    .from(organisations)
+    .where(arrayOverlaps(organisations.emailDomains, domains));
+  for (const { id, emailDomains } of holders) {
+    await db
+      .update(organisations)
+      .set({ emailDomains: emailDomains.filter((domain) => !domains.includes(domain)) })
+      .where(eq(organisations.id, id));
+  }
+}
+
 /** Loads a whole company. A user may also carry a `preference` and `favouriteIds`. */
 export function loadOrganisation(database, company) {
   return inTransaction(database, async (db) => {
+    await takeDomains(db, company.organisation.emailDomains ?? []);
     const [organisation] = await db
       .insert(organisations)
       .values({ name: 'Company', ...company.organisation })

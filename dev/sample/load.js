@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { organisations } from '../../server/db/schema/organisations.js';
 import { loadOrganisation } from '../api/loadOrganisation.js';
 import { COMPANIES, TIDEWATER } from './companies.js';
+import { writeHistory } from './history.js';
 import { lifeSteps } from './life/index.js';
 
 export const sampleJob = {
@@ -23,4 +24,5 @@ export async function loadSample({ deps, signOn }) {
   // On every start, since the provider's port and keys are new each time.
   await signOn.connect(deps, TIDEWATER.organisation.id);
   await sampleJob.run(deps);
+  await writeHistory(deps);
 }

@@ -9,3 +9,5 @@ export const TEST_LOGINS = [
   { email: 'lee@lapsed.example', about: 'Subscription has lapsed' },
   { email: 'noor@newco.example', about: 'Admin, no sites yet' },
 ];
+
+export const isTestLogin = (person) => TEST_LOGINS.some(({ email }) => email === person.email);

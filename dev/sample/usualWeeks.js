@@ -1,9 +1,7 @@
-import { TEST_LOGINS } from './logins.js';
+import { TEST_LOGINS, isTestLogin } from './logins.js';
 import { users } from './people.js';
 import { chance } from './stable.js';
 import { BOATHOUSE, LONDON } from './workplace.js';
-
-export const isTestLogin = (person) => TEST_LOGINS.some(({ email }) => email === person.email);
 
 /** `places` gives a site, or null for remote, by weekday. */
 function weekOf(person, places) {

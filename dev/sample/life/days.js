@@ -1,14 +1,5 @@
 import { hoursToBook } from '@hereabouts/domain/planRules';
-import {
-  DAY,
-  MINUTE,
-  addDays,
-  dateIn,
-  isWeekend,
-  rangeOn,
-  shift,
-  weekdayOf,
-} from '@hereabouts/domain/time';
+import { DAY, MINUTE, addDays, dateIn, rangeOn, shift } from '@hereabouts/domain/time';
 import { usualOn } from '@hereabouts/domain/usualWeek';
 import { and, eq, lte } from 'drizzle-orm';
 import { bookings } from '../../../server/db/schema/bookings.js';
@@ -22,31 +13,11 @@ import { fillUsualWeeks } from '../../../server/services/usualWeek/fill.js';
 import { saveUsualWeek } from '../../../server/services/usualWeek/save.js';
 import { actingAs, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
-import { TEST_LOGINS } from '../logins.js';
-import { chance } from '../stable.js';
-import { USUAL_WEEKS, isTestLogin } from '../usualWeeks.js';
+import { DAYS_LIVED, deskOn, statusOn, staysAway } from '../habits.js';
+import { TEST_LOGINS, isTestLogin } from '../logins.js';
+import { USUAL_WEEKS } from '../usualWeeks.js';
 
-const DAYS_BACK = 6;
 const DAYS_AHEAD = 9;
-
-function statusOn(person, date) {
-  const roll = chance(person.id, date);
-  if (isWeekend(date)) return roll < 0.2 && !isTestLogin(person) ? 'office' : null;
-  const teamIsIn = person.habits.days.includes(weekdayOf(date));
-  if (teamIsIn && isTestLogin(person)) return 'office';
-  if (roll > 0.96) return 'off';
-  if (roll < (teamIsIn ? 0.85 : 0.25)) return 'office';
-  return roll < 0.88 ? 'remote' : null;
-}
-
-function deskOn(person, date) {
-  const { zone } = person.habits;
-  const desks = LARKSPUR.spaces.filter(
-    (space) => space.zone === zone && (space.type ?? 'desk') === 'desk',
-  );
-  const seat = LARKSPUR.users.filter(({ habits }) => habits.zone === zone).indexOf(person);
-  return desks[(seat + Math.floor(chance(zone, date) * 3)) % desks.length];
-}
 
 async function liveDay(deps, person, plan, today) {
   const { site } = person.habits;
@@ -78,8 +49,7 @@ async function turnUp(deps, person, today) {
       ),
     );
   for (const { id, date, startAt } of started) {
-    const staysAway = chance(person.id, date, 'no-show') < 0.06;
-    if (staysAway || (isTestLogin(person) && date === today)) continue;
+    if (staysAway(person, date) || (isTestLogin(person) && date === today)) continue;
     await checkInAsCaller(actingAs(deps, person, shift(startAt, -4 * MINUTE)), id, {}).catch(
       unlessRefused,
     );
@@ -102,7 +72,7 @@ export default async function liveAroundToday(deps) {
       const plans = await readPlans(
         deps,
         person,
-        addDays(today, -DAYS_BACK),
+        addDays(today, -DAYS_LIVED),
         addDays(today, DAYS_AHEAD),
       );
       const week = USUAL_WEEKS.get(person);

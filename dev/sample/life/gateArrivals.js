@@ -7,14 +7,12 @@ import { recordArrival } from '../../../server/services/entry/arrivals.js';
 import { lockPeople } from '../../../server/services/locks.js';
 import { listSites } from '../../../server/services/sites.js';
 import { LARKSPUR } from '../companies.js';
-import { TEST_LOGINS } from '../logins.js';
+import { isTestLogin } from '../logins.js';
 import { chance } from '../stable.js';
 
 const cameByGate = (id, date) =>
   chance(id, date, 'gate') < 0.8 &&
-  LARKSPUR.users.some(
-    (user) => user.id === id && !TEST_LOGINS.some(({ email }) => email === user.email),
-  );
+  LARKSPUR.users.some((user) => user.id === id && !isTestLogin(user));
 
 /** Most of those who have checked in today showed their pass a few minutes before. */
 export default async function passTheGate(deps) {

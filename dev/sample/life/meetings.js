@@ -4,7 +4,7 @@ import { dayPlans } from '../../../server/db/schema/schedule.js';
 import { createBooking } from '../../../server/services/bookings/requests.js';
 import { actingAs, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
-import { TEST_LOGINS } from '../logins.js';
+import { isTestLogin } from '../logins.js';
 import { chance, idFor } from '../stable.js';
 
 const DAYS_AHEAD = 4;
@@ -31,9 +31,7 @@ async function fillRooms(deps, site, date) {
       const people = peopleIn
         .toSorted((one, other) => chance(id, one.id) - chance(id, other.id))
         .slice(0, room.capacity / 2 + 1);
-      const host = people.find(
-        (person) => !TEST_LOGINS.some(({ email }) => email === person.email),
-      );
+      const host = people.find((person) => !isTestLogin(person));
       if (!host || chance(id) > 0.35) continue;
       await createBooking(actingAs(deps, host), {
         id,

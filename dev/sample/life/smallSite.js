@@ -1,4 +1,4 @@
-import { DAY, addDays, dateIn, isWeekend, rangeOn, shift } from '@hereabouts/domain/time';
+import { DAY, addDays, dateIn, datesBetween, rangeOn, shift } from '@hereabouts/domain/time';
 import { and, eq } from 'drizzle-orm';
 import { dayPlans } from '../../../server/db/schema/schedule.js';
 import { change } from '../../../server/services/change.js';
@@ -7,14 +7,8 @@ import { recordArrival } from '../../../server/services/entry/arrivals.js';
 import { lockPeople } from '../../../server/services/locks.js';
 import { actingAs, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
-import { chance } from '../stable.js';
-import { isTestLogin } from '../usualWeeks.js';
-import { BOATHOUSE, LONDON } from '../workplace.js';
-
-const DAYS_AGO = [1, 2, 3, 4, 5, 6];
-const MOST_TOO_MANY = 4;
-
-const locals = LARKSPUR.users.filter((one) => one.habits.site === LONDON && !isTestLogin(one));
+import { DAYS_LIVED, boathouseHopefuls } from '../habits.js';
+import { BOATHOUSE } from '../workplace.js';
 
 async function spendTheDay(deps, person, date) {
   const plan = { date, start: '09:00', end: '17:00', status: 'office', siteId: BOATHOUSE.id };
@@ -33,15 +27,14 @@ async function crowdOn(deps, date) {
     .select()
     .from(dayPlans)
     .where(onTheDay(eq(dayPlans.status, 'remote')));
-  const hopefuls = locals
-    .filter(({ id }) => remote.some(({ userId }) => userId === id))
-    .slice(0, BOATHOUSE.capacity + Math.ceil(chance(date, 'crowd') * MOST_TOO_MANY));
-  for (const person of hopefuls) await spendTheDay(deps, person, date).catch(unlessRefused);
+  const atHome = LARKSPUR.users.filter(({ id }) => remote.some(({ userId }) => userId === id));
+  for (const person of boathouseHopefuls(atHome, date))
+    await spendTheDay(deps, person, date).catch(unlessRefused);
 }
 
 /** On the last few working days, more people wanted the Boathouse than it holds. */
 export default async function crowdTheSmallSite(deps) {
   const today = dateIn(deps.clock.now(), BOATHOUSE.timezone);
-  const dates = DAYS_AGO.map((days) => addDays(today, -days)).filter((date) => !isWeekend(date));
-  for (const date of dates) await crowdOn(deps, date);
+  for (const date of datesBetween(addDays(today, -DAYS_LIVED), addDays(today, -1)))
+    await crowdOn(deps, date);
 }
