@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import '../styles/theme';
+import './styles/theme';
 import { registerRootComponent } from 'expo';
 import { AppProviders } from '../context/AppProviders';
 import { Picker } from '../services/browser/Picker';

@@ -17,4 +17,4 @@ export const fetchTeams = (params) => http.get('/admin/teams', { params });
 export const fetchTeam = (id) => http.get(`/admin/teams/${encodeURIComponent(id)}`);
 export const postTeam = (fields) => http.post('/admin/teams', fields);
 export const patchTeam = (id, fields) => http.patch(`/admin/teams/${id}`, fields);
-export const deleteTeam = (id) => http.delete(`/admin/teams/${id}`);
+export const deleteTeam = ({ id }) => http.delete(`/admin/teams/${id}`);

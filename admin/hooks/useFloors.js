@@ -1,16 +1,26 @@
 import { movedTogether } from '@hereabouts/domain/floorMap';
 import { MAX_PLAN_MB } from '@hereabouts/domain/schemas/sites';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { showFailure } from '../../utils/toast';
 import * as api from '../api/sitesApi';
 import { pickFile, readFile } from '../utils/files';
-import { useAffectedConsent } from './useAffectedConsent';
-import { useLayoutChange } from './useSites';
+import { KEPT_FRESH } from './freshness';
+import { useAffectedConsent, useRemoval } from './useAffectedConsent';
+import { useAsked } from './useAsked';
+import { LAYOUT_DATA, useLayoutChange } from './useSites';
 
 const floorKey = (id) => ['layout', 'floor', id];
 
-export const useFloor = (id) =>
-  useQuery({ queryKey: floorKey(id), queryFn: () => api.fetchFloor(id), staleTime: 0 });
+export function useFloor(id) {
+  const queryKey = floorKey(id);
+  // A refresh would pull the markers back while their moves are on the way.
+  const moving = useIsMutating({ mutationKey: queryKey }) > 0;
+  return useQuery({
+    queryKey,
+    queryFn: () => api.fetchFloor(id),
+    ...(!moving && KEPT_FRESH),
+  });
+}
 
 export const useSaveFloor = ({ id }, onDone) =>
   useLayoutChange((fields) => (id ? api.patchFloor(id, fields) : api.postFloor(fields)), {
@@ -20,7 +30,7 @@ export const useSaveFloor = ({ id }, onDone) =>
   });
 
 export const useDeleteFloor = () =>
-  useLayoutChange(useAffectedConsent(api.deleteFloor), { done: 'Floor deleted' });
+  useRemoval(api.deleteFloor, { stale: LAYOUT_DATA, done: 'Floor deleted' });
 
 export function useUploadPlan(floor) {
   async function upload() {
@@ -30,7 +40,8 @@ export function useUploadPlan(floor) {
   return useLayoutChange(upload, { done: 'Plan uploaded' });
 }
 
-export const useRemovePlan = () => useLayoutChange(api.deletePlan, { done: 'Plan removed' });
+export const useRemovePlan = () =>
+  useAsked(useLayoutChange(api.deletePlan, { done: 'Plan removed' }));
 
 export const useAddSpace = (floor, { type, deskIds }, onDone) =>
   useLayoutChange((fields) => api.postSpace(floor.id, { ...fields, type, deskIds }), {
@@ -58,10 +69,7 @@ export function useEditSpaces(floor, spaces, toEdit, options) {
 }
 
 export const useDeleteSpaces = (floor) =>
-  useLayoutChange(
-    useAffectedConsent((body) => api.deleteSpaces(floor.id, body)),
-    { done: 'Deleted' },
-  );
+  useRemoval((body) => api.deleteSpaces(floor.id, body), { stale: LAYOUT_DATA, done: 'Deleted' });
 
 /** Gives `move(spaces, by)`. It shows at once, and moves are sent one after another. */
 export function useMoveSpaces(floor) {
@@ -73,7 +81,7 @@ export function useMoveSpaces(floor) {
     mutationFn: (body) => api.patchSpaces(floor.id, body),
     onError: (error) => showFailure(error),
     onSettled() {
-      // An earlier refresh would pull the markers back while later moves are on their way.
+      // Only the last of several moves refreshes.
       if (client.isMutating({ mutationKey: queryKey }) === 1)
         client.invalidateQueries({ queryKey });
     },

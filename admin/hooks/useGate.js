@@ -4,10 +4,10 @@ import { setBearer } from '../../api/http';
 import { useDevice } from '../../context/DeviceContext';
 import { useChange } from '../../hooks/useChange';
 import * as api from '../api/gateApi';
+import { KEPT_FRESH } from './freshness';
 import { useTable } from './useTable';
 
 const STORE_KEY = 'hereabouts.gateKey';
-const ROLL_REFRESH_MS = 30_000;
 // An old "Admit" must not be taken for the next person's.
 const VERDICT_SHOWN_MS = 15_000;
 
@@ -37,25 +37,13 @@ export function useGateKey() {
 }
 
 export const useGate = () =>
-  useQuery({
-    queryKey: ['gate'],
-    queryFn: api.fetchGate,
-    staleTime: 0,
-    refetchInterval: ROLL_REFRESH_MS,
-  });
+  useQuery({ queryKey: ['gate'], queryFn: api.fetchGate, ...KEPT_FRESH });
 
-export function useRollTable(siteId) {
-  const table = useTable(['gate', 'roll', siteId], (view) => api.fetchRollPage(siteId, view), {
+export const useRollTable = (siteId) =>
+  useTable(['gate', 'roll', siteId], (view) => api.fetchRollPage(siteId, view), {
     sort: 'name',
     show: 'all',
   });
-  const { refetch } = table.query;
-  useEffect(() => {
-    const timer = setInterval(refetch, ROLL_REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [refetch]);
-  return table;
-}
 
 export const useWholeRoll = () => useChange(api.fetchRoll, { stale: [] });
 
@@ -68,10 +56,11 @@ export function useAdmission(siteId) {
       userId ? api.postAdmission(siteId, userId) : api.postPass(siteId, token.toUpperCase()),
     onSettled: () => void client.invalidateQueries({ queryKey: ['gate'] }),
   });
-  const { data, reset } = admission;
+  const { data, error, reset } = admission;
+  const answer = data ?? error;
   useEffect(() => {
-    const timer = data && setTimeout(reset, VERDICT_SHOWN_MS);
+    const timer = answer && setTimeout(reset, VERDICT_SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [data, reset]);
+  }, [answer, reset]);
   return admission;
 }

@@ -4,19 +4,23 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useChange } from '../../hooks/useChange';
 import * as api from '../api/organisationApi';
+import { KEPT_FRESH } from './freshness';
 
 export const useChecklist = () =>
-  useQuery({ queryKey: ['settings', 'checklist'], queryFn: api.fetchChecklist, staleTime: 0 });
+  useQuery({ queryKey: ['settings', 'checklist'], queryFn: api.fetchChecklist, ...KEPT_FRESH });
 
 export const useOverview = (params) =>
   useQuery({
     queryKey: ['overview', params],
     queryFn: () => api.fetchOverview(params),
     placeholderData: keepPreviousData,
-    refetchOnMount: 'always',
+    ...KEPT_FRESH,
+    // It counts months of rows.
+    refetchInterval: 60_000,
   });
 
-export const useSettings = () => useQuery({ queryKey: ['settings'], queryFn: api.fetchSettings });
+export const useSettings = () =>
+  useQuery({ queryKey: ['settings'], queryFn: api.fetchSettings, ...KEPT_FRESH });
 
 const deletionQuestion = ({ historyDays }, { message, records }) => ({
   title: `Keep history only ${historySpan(historyDays)}?`,

@@ -3,11 +3,14 @@ import { useDevice } from '../../context/DeviceContext';
 import { useChange } from '../../hooks/useChange';
 import { useBrowserSignOn } from '../../hooks/useSignInSteps';
 import * as api from '../api/organisationApi';
+import { KEPT_FRESH } from './freshness';
+import { useAsked } from './useAsked';
 
 // New credentials unlink everyone.
 const stale = ['signOn', 'roster'];
 
-export const useSignOnSettings = () => useQuery({ queryKey: ['signOn'], queryFn: api.fetchSignOn });
+export const useSignOnSettings = () =>
+  useQuery({ queryKey: ['signOn'], queryFn: api.fetchSignOn, ...KEPT_FRESH });
 
 export const useSaveSignOn = (onDone) =>
   useChange(api.putSignOn, { stale, done: 'Saved', inline: true, onDone });
@@ -15,7 +18,7 @@ export const useSaveSignOn = (onDone) =>
 export const useSwitchSignOn = () => useChange(api.patchSignOn, { stale, done: 'Saved' });
 
 export const useRemoveSignOn = () =>
-  useChange(api.deleteSignOn, { stale, done: 'Provider removed' });
+  useAsked(useChange(api.deleteSignOn, { stale, done: 'Provider removed' }));
 
 /** The page leaves for the provider, and finishes the trial when it has loaded again. */
 export function useSignOnTrial() {

@@ -2,7 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useChange } from '../../hooks/useChange';
 import * as api from '../api/sitesApi';
-import { useAffectedConsent } from './useAffectedConsent';
+import { KEPT_FRESH } from './freshness';
+import { useAffectedConsent, useRemoval } from './useAffectedConsent';
+import { useAsked } from './useAsked';
 import { changedFields } from './useSavingForm';
 
 export const LAYOUT_DATA = ['layout', 'account'];
@@ -15,6 +17,7 @@ export const useSites = () =>
     queryKey: ['layout', 'sites'],
     queryFn: api.fetchSites,
     select: ({ items }) => items,
+    ...KEPT_FRESH,
   });
 
 export function useSaveSite(site, onDone) {
@@ -37,7 +40,7 @@ export function useSaveSite(site, onDone) {
 }
 
 export const useDeleteSite = (onDone) =>
-  useLayoutChange(useAffectedConsent(api.deleteSite), { done: 'Site deleted', onDone });
+  useRemoval(api.deleteSite, { stale: LAYOUT_DATA, done: 'Site deleted', onDone });
 
 export const useCloseSite = (siteId) =>
   useLayoutChange(
@@ -48,9 +51,14 @@ export const useCloseSite = (siteId) =>
 export const useReopenSite = () => useLayoutChange(api.deleteClosure, { done: 'Open again' });
 
 export const useGateKeys = (siteId) =>
-  useQuery({ queryKey: ['layout', 'gateKeys', siteId], queryFn: () => api.fetchGateKeys(siteId) });
+  useQuery({
+    queryKey: ['layout', 'gateKeys', siteId],
+    queryFn: () => api.fetchGateKeys(siteId),
+    ...KEPT_FRESH,
+  });
 
 export const useMakeGateKey = (onDone) =>
   useLayoutChange(api.postGateKey, { inline: true, onDone });
 
-export const useRevokeGateKey = () => useLayoutChange(api.deleteGateKey, { done: 'Key revoked' });
+export const useRevokeGateKey = () =>
+  useAsked(useLayoutChange(api.deleteGateKey, { done: 'Key revoked' }));

@@ -1,19 +1,21 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { KEPT_FRESH } from './freshness';
 
 export const PAGE_SIZE = 25;
 
-const pageParam = (page) => ({ page: page > 1 ? String(page) : undefined });
+// An address can also give a name twice, or with no value.
+const plainWords = (params = {}) =>
+  Object.fromEntries(Object.entries(params).filter(([, value]) => typeof value === 'string'));
 
 /**
- * The state of a DataTable, kept in the page's address. `fetchPage` gets `q`, `sort`, `order`,
- * `limit`, `cursor` and the filters, and gives `{ items, total }`. `defaults` holds the first
+ * A table's search, order, filters and page, kept in the page's address. `defaults` holds the first
  * `sort` and `order`, and names each filter with its first value, which may be undefined.
  */
-export function useTable(key, fetchPage, defaults = {}) {
+export function useTableView(defaults) {
   const { setParams } = useNavigation();
-  const { params = {} } = useRoute();
+  const params = plainWords(useRoute().params);
   const { sort: firstSort, order: firstOrder = 'asc', ...firstFilters } = defaults;
   const { q, sort = firstSort, order = firstOrder } = params;
   const names = Object.keys(firstFilters);
@@ -22,21 +24,11 @@ export function useTable(key, fetchPage, defaults = {}) {
   );
   const page = Math.max(1, Number.parseInt(params.page, 10) || 1);
 
-  const request = { ...filters, q, sort, order, limit: PAGE_SIZE, cursor: (page - 1) * PAGE_SIZE };
-  const query = useQuery({
-    queryKey: [...key, request],
-    queryFn: () => fetchPage(request),
-    placeholderData: keepPreviousData,
-    staleTime: 0,
-  });
-
-  const lastPage = Math.max(1, Math.ceil((query.data?.total ?? 0) / PAGE_SIZE));
-  const pastTheEnd = query.isSuccess && !query.isFetching && page > lastPage;
-  useEffect(() => {
-    if (pastTheEnd) setParams(pageParam(lastPage));
-  }, [pastTheEnd, lastPage, setParams]);
-
   const filter = (changes) => setParams({ ...changes, page: undefined });
+  const turnTo = useCallback(
+    (next) => setParams({ page: next > 1 ? String(next) : undefined }),
+    [setParams],
+  );
 
   // The search box holds its own text, and starts afresh when this count changes.
   const [resets, setResets] = useState(0);
@@ -46,9 +38,11 @@ export function useTable(key, fetchPage, defaults = {}) {
   }
 
   return {
-    query,
+    request: { ...filters, q, sort, order, limit: PAGE_SIZE, cursor: (page - 1) * PAGE_SIZE },
     filters,
     filter,
+    /** The props of an input that sets one filter. */
+    inputFor: (name) => ({ value: filters[name], onChange: (value) => filter({ [name]: value }) }),
     narrowed: Boolean(q) || names.some((name) => filters[name] !== firstFilters[name]),
     q,
     reset,
@@ -58,7 +52,18 @@ export function useTable(key, fetchPage, defaults = {}) {
     sortBy: (next) =>
       filter({ sort: next, order: next === sort && order === 'asc' ? 'desc' : 'asc' }),
     page,
-    lastPage,
-    turnTo: (next) => setParams(pageParam(next)),
+    turnTo,
   };
+}
+
+/** What a DataTable takes. `fetchPage` gets the view's `request`, and gives `{ items, total }`. */
+export function useTable(key, fetchPage, defaults) {
+  const view = useTableView(defaults);
+  const query = useQuery({
+    queryKey: [...key, view.request],
+    queryFn: () => fetchPage(view.request),
+    placeholderData: keepPreviousData,
+    ...KEPT_FRESH,
+  });
+  return { ...view, query };
 }

@@ -9,6 +9,7 @@ import {
   saveResource,
   saveService,
 } from '../api/workplaceApi';
+import { useAsked } from './useAsked';
 import { useTable } from './useTable';
 
 const SERVICE_DATA = ['services', 'serviceRequests'];
@@ -24,7 +25,7 @@ export const useSaveService = (id) =>
   });
 
 export const useDeleteService = () =>
-  useChange(deleteService, { stale: SERVICE_DATA, done: 'Service deleted' });
+  useAsked(useChange(deleteService, { stale: SERVICE_DATA, done: 'Service deleted' }));
 
 export const useQueueTable = () =>
   useTable(['serviceRequests', 'table'], fetchQueue, {
@@ -52,4 +53,4 @@ export const useSaveResource = (id) =>
   });
 
 export const useDeleteResource = () =>
-  useChange(deleteResource, { stale: ['resources'], done: 'Resource deleted' });
+  useAsked(useChange(deleteResource, { stale: ['resources'], done: 'Resource deleted' }));

@@ -9,6 +9,8 @@ import { useAccountQuery } from '../../hooks/useAccount';
 import { SignedOutStack } from '../../navigation/SignedOutStack';
 import { ThemedNavigation } from '../../navigation/ThemedNavigation';
 import BlockedScreen from '../../screens/auth/BlockedScreen';
+import { KEPT_FRESH } from '../hooks/freshness';
+import { rem } from '../styles/textSize';
 import { PageNavigator } from './PageNavigator';
 import { PAGES, linkingFor } from './pages';
 
@@ -30,7 +32,7 @@ function Doorway({ below, children }) {
 }
 
 function AdminGate() {
-  const query = useAccountQuery();
+  const query = useAccountQuery(KEPT_FRESH);
   const { data, error } = query;
   const failed = error && (error.status === 403 || !data);
   if (failed || (data && data.user.role !== 'admin')) {
@@ -84,8 +86,8 @@ const styles = StyleSheet.create((theme) => ({
   door: {
     flex: 1,
     width: '100%',
-    maxWidth: 440,
-    maxHeight: 700,
+    maxWidth: rem(440),
+    maxHeight: rem(700),
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: theme.colors.border,

@@ -19,13 +19,15 @@ export function statusOn(person, date) {
   return roll < 0.88 ? 'remote' : null;
 }
 
-export function deskOn(person, date) {
+/** The desks of a person's zone, from the one that they like best that day. */
+export function desksFor(person, date) {
   const { zone } = person.habits;
   const desks = LARKSPUR.spaces.filter(
     (space) => space.zone === zone && (space.type ?? 'desk') === 'desk',
   );
   const seat = LARKSPUR.users.filter(({ habits }) => habits.zone === zone).indexOf(person);
-  return desks[(seat + Math.floor(chance(zone, date) * 3)) % desks.length];
+  const first = (seat + Math.floor(chance(zone, date) * 3)) % desks.length;
+  return [...desks.slice(first), ...desks.slice(0, first)];
 }
 
 export const staysAway = (person, date) => chance(person.id, date, 'no-show') < 0.06;

@@ -7,7 +7,7 @@ import { dayPlans } from '../../server/db/schema/schedule.js';
 import { inTransaction } from '../../server/db/transaction.js';
 import { insertAll } from '../../server/services/change.js';
 import { LARKSPUR } from './companies.js';
-import { DAYS_LIVED, boathouseHopefuls, deskOn, statusOn, staysAway } from './habits.js';
+import { DAYS_LIVED, boathouseHopefuls, desksFor, statusOn, staysAway } from './habits.js';
 import { BOATHOUSE } from './workplace.js';
 
 // The longest period of the console's overview.
@@ -40,7 +40,7 @@ const asBooking = ({ person, ...visit }) => ({
   ...visit,
   orgId,
   ownerId: person.id,
-  spaceId: deskOn(person, visit.date).id,
+  spaceId: desksFor(person, visit.date)[0].id,
   createdAt: visit.startAt,
   ...(staysAway(person, visit.date)
     ? { state: 'released' }

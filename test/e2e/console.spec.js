@@ -3,6 +3,7 @@ import { ok } from '../support/client.js';
 import { WEDNESDAY, during } from '../support/dates.js';
 import { signOnCompany } from '../support/signOn.js';
 import { expect, test } from './support/fixtures.js';
+import { pick } from './support/siteSteps.js';
 import {
   askForCode,
   button,
@@ -37,6 +38,7 @@ test('sign-in leads to the page asked for, and a table survives back and reload'
   await expect(page.getByRole('row').last()).toContainText('Person0 Crowd');
   await link(page, 'Person0 Crowd').press('Enter');
   await expect(heading(page, 'Person0 Crowd')).toBeVisible();
+  await page.waitForURL(/\/people\/./);
   await page.reload();
   await expect(heading(page, 'Person0 Crowd')).toBeVisible();
   await page.goBack();
@@ -78,8 +80,7 @@ test('an admin adds a person and a team, then sees a leaver out', async ({
   await button(page, 'Cancel').click();
   await button(page, 'Keep editing').click();
   await field(page, 'Work e-mail').fill(`nia@${domain}`);
-  await button(page, 'Team: No team').click();
-  await button(page, /^Product /).click();
+  await pick(page, 'Team: No team', 'Product');
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Nia Okafor')).toContainText('Product');
 
@@ -87,8 +88,12 @@ test('an admin adds a person and a team, then sees a leaver out', async ({
   await button(page, 'Add team').click();
   await field(page, 'Name').fill('Sales');
   await button(page, 'Lead: Nobody').click();
-  await field(page, 'Search').fill('cleo');
-  await button(page, /^Cleo Park /).click();
+  await expect(field(page, 'Search')).toBeFocused();
+  await page.keyboard.type('cleo p');
+  await expect(page.getByRole('option')).toHaveText([/Cleo Park/]);
+  await page.keyboard.press('ArrowDown');
+  await page.keyboard.press('Enter');
+  await expect(button(page, 'Lead: Cleo Park')).toBeFocused();
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Sales')).toContainText('Cleo Park');
 
@@ -96,9 +101,9 @@ test('an admin adds a person and a team, then sees a leaver out', async ({
   await link(page, 'Ana Silva').click();
   expect(JSON.parse(await download(page, 'Download')).bookings).toHaveLength(1);
   await button(page, 'Deactivate').click();
-  await button(dialog(page, 'Deactivate Ana Silva?'), 'Deactivate').click();
-  await expect(text(page, 'This affects 2 people.')).toBeVisible();
-  await button(page, 'Cancel and continue').click();
+  const question = dialog(page, 'Deactivate Ana Silva and cancel 1 booking?');
+  await expect(question).toContainText('This affects 2 people.');
+  await button(question, 'Deactivate').click();
   await button(page, 'Erase').click();
   await button(page, 'Erase for good').click();
   await expect(text(page, '1 – 5 of 5')).toBeVisible();

@@ -4,9 +4,9 @@ import { ok } from '../support/client.js';
 import { FRIDAY, TUESDAY, during } from '../support/dates.js';
 import { HANDBOOK, offerCatering } from '../support/services.js';
 import { expectAccessible } from './support/accessibility.js';
-import { TOUR, dialogsOn, settled } from './support/consoleTour.js';
+import { TOUR, dialogsOn, dropDownsOn, settled } from './support/consoleTour.js';
 import { expect, test } from './support/fixtures.js';
-import { button, field, signIn } from './support/steps.js';
+import { button, field, heading, link, signIn } from './support/steps.js';
 
 const SMALL_LAPTOP = { width: 1024, height: 768 };
 
@@ -20,14 +20,16 @@ async function companyAtWork(server) {
   return company;
 }
 
-const tablesCutOff = (page) =>
-  page
-    .getByRole('table')
-    .evaluateAll((tables) =>
-      tables
-        .filter((table) => table.offsetWidth > table.parentElement.offsetWidth)
-        .map((table) => table.ariaLabel),
-    );
+// A table that lacks the room puts its last columns on a second line.
+const crampedTables = (page) =>
+  page.getByRole('table').evaluateAll((tables) =>
+    tables
+      .filter((table) => {
+        const { firstChild, lastChild } = table.querySelector('[role=row]');
+        return lastChild.offsetTop > firstChild.offsetTop || table.scrollWidth > table.offsetWidth;
+      })
+      .map((table) => table.ariaLabel),
+  );
 
 test('the tour visits every page of the console', () => {
   const pages = readdirSync(new URL('../../admin/screens', import.meta.url), { recursive: true })
@@ -36,24 +38,37 @@ test('the tour visits every page of the console', () => {
   expect(Object.keys(TOUR).sort()).toEqual(pages.sort());
 });
 
-for (const [name, { path, explore }] of Object.entries(TOUR)) {
-  test(`${name} fits a small laptop, and it and its dialogs pass axe`, async ({
+// A few pages to a test, which saves loading the console for each.
+const PAGES_PER_TEST = 4;
+const rounds = Object.keys(TOUR).flatMap((_, index, names) =>
+  index % PAGES_PER_TEST === 0 ? [names.slice(index, index + PAGES_PER_TEST)] : [],
+);
+
+for (const names of rounds) {
+  test(`${names.join(', ')} fit a small laptop, and pass axe with their dialogs`, async ({
     server,
     openConsole,
   }) => {
     const company = await companyAtWork(server);
-    const page = await openConsole(company.admin, { path: path(company), viewport: SMALL_LAPTOP });
-    async function look(state) {
-      await settled(page);
-      await expectAccessible(page, state);
-      expect(await tablesCutOff(page), state).toEqual([]);
+    const page = await openConsole(company.admin, { viewport: SMALL_LAPTOP });
+    for (const name of names) {
+      const look = async (state) => {
+        await settled(page);
+        await expectAccessible(page, `${name}, ${state}`);
+        expect(await crampedTables(page), `${name}, ${state}`).toEqual([]);
+      };
+      for (const label of TOUR[name].links) await link(page, label).press('Enter');
+      await look('the page');
+      const [open, drop] = [dialogsOn(page, look), dropDownsOn(page, look)];
+      await TOUR[name].explore?.({ page, look, open, drop, company, server });
     }
-    await look('the page');
-    await explore?.({ page, look, open: dialogsOn(page, look), company, server });
   });
 }
 
-test("both ways in, and a new company's checklist, pass axe", async ({ server, openConsole }) => {
+test("both ways in, and a new company's checklist, pass axe, and text grows with the browser's", async ({
+  server,
+  openConsole,
+}) => {
   const page = await openConsole();
   await field(page, 'Work e-mail').waitFor();
   await expectAccessible(page, 'sign-in');
@@ -67,4 +82,8 @@ test("both ways in, and a new company's checklist, pass axe", async ({ server, o
   await button(page, 'Hide checklist').waitFor();
   await settled(page);
   await expectAccessible(page, 'the checklist');
+
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await expect(heading(page, 'Overview')).toHaveCSS('font-size', '56px');
 });

@@ -2,6 +2,7 @@ import { ok, refused } from '../support/client.js';
 import { FRIDAY, TUESDAY, at, during } from '../support/dates.js';
 import { proofFrom } from '../support/signOn.js';
 import { expect, test } from './support/fixtures.js';
+import { pick } from './support/siteSteps.js';
 import { button, dialog, field, link, radio, tableRow, text, toggle } from './support/steps.js';
 
 test('the overview says its charts in words and tables, and time off is decided beside it', async ({
@@ -36,6 +37,7 @@ test('the overview says its charts in words and tables, and time off is decided 
 
   await link(page, 'Time off').click();
   await button(page, /^Approve Lena Fischer/).click();
+  await expect(tableRow(page, 'Lena Fischer')).toHaveCount(0);
   await button(page, /^Reject Cleo Park/).click();
   await field(page, 'Reason').fill('Stocktake');
   await button(page, 'Reject request').click();
@@ -57,14 +59,13 @@ test('settings ask before deleting history, and single sign-on must pass its tri
   await field(page, 'Name').fill('Acme Group');
   await button(page, /^Time zone: /).click();
   await field(page, 'Search').fill('paris');
-  await button(page, /Paris/).click();
+  await page.getByRole('option', { name: 'Paris' }).click();
   await button(page, 'Save').click();
   await radio(page, 'Invited only').click();
   await radio(page, 'Text message').click();
   await toggle(page, 'Time off needs approval').click();
   for (const answer of ['Keep it', 'Delete older history']) {
-    await button(page, 'Keep history: For ever').click();
-    await radio(page, 'For 1 year').click();
+    await pick(page, 'Keep history: For ever', 'For 1 year');
     await expect(dialog(page, 'Keep history only for 1 year?')).toContainText(
       'before Mon 12 Jan 2026',
     );

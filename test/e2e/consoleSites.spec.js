@@ -8,6 +8,7 @@ import {
   addFloor,
   addSite,
   makeGateKey,
+  pick,
   readPrintedLabel,
   uploadPlan,
 } from './support/siteSteps.js';
@@ -80,6 +81,7 @@ test('a desk dragged in the console stands at the same spot in the app, at any z
   await dragOver(image, [0.12, 0.13], [0.2, 0.4]);
   await desk.press('Shift+ArrowRight');
   await expect.poll(stored).toEqual([0.25, 0.4]);
+  expect(Number(await field(page, 'From left').inputValue())).toBeCloseTo(25, 0);
   await expect(field(page, 'Zone')).toHaveValue('Typed before the move');
 
   const { width } = await image.boundingBox();
@@ -116,6 +118,7 @@ test('spaces are edited many at once, placed, imported and taken out of use', as
   await page.keyboard.press('Enter');
   await button(page, 'Save').click();
   await expect(text(page, 'Garden')).toBeVisible();
+  await expect(button(page, 'Save')).toBeEnabled();
   await button(page, 'Make a team block').click();
   await field(page, 'Name').fill('Garden bench');
   await page.keyboard.press('Enter');
@@ -129,15 +132,15 @@ test('spaces are edited many at once, placed, imported and taken out of use', as
   await button(page, 'Add room').click();
   await expect(text(page, 'This floor already has a space named harbour.')).toBeVisible();
   await field(page, 'Name').fill('Lantern');
+  await field(page, 'From top').fill('75');
   await button(page, 'Add room').click();
-  await expect.poll(() => spotOf(checkbox(page, 'Lantern'), image)).toEqual([0.8, 0.8]);
+  await expect.poll(() => spotOf(checkbox(page, 'Lantern'), image)).toEqual([0.8, 0.75]);
 
   await radio(page, 'List 9').click();
   await page.reload();
   await expect(tableRow(page, 'N-01')).toContainText('Standing, Two screens, Lamp');
   await button(page, 'Edit Desk Q-02').click();
-  await button(page, 'Assigned to: Nobody').click();
-  await button(page, /^Ben Carter /).click();
+  await pick(page, 'Assigned to: Nobody', 'Ben Carter');
   await button(page, 'Save').click();
   await expect(tableRow(page, 'Q-02')).toContainText('Ben Carter');
   await expect(button(page, 'Save')).toBeEnabled();

@@ -17,4 +17,8 @@ test('an address that has gone stale says so, and offers a way on', async ({
   await page.goto(`${server.url}/admin/people?sort=age`);
   await button(page, 'Clear filters').click();
   await expect(link(page, 'Ana Silva')).toBeVisible();
+
+  await page.goto(`${server.url}/admin/bookings?show=day&date=soon`);
+  await button(page, 'Clear filters').click();
+  await expect(text(page, 'Nothing is booked')).toBeVisible();
 });

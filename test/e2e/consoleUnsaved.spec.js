@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 import { button, checkbox, field, heading, link } from './support/steps.js';
 
-test('back, forward, the menu and reload all ask before they drop what was typed', async ({
+test('back, forward, the menu, sign-out and reload all ask before they drop what was typed', async ({
   server,
   openConsole,
 }) => {
@@ -25,6 +25,8 @@ test('back, forward, the menu and reload all ask before they drop what was typed
   }
 
   await typeAZone();
+  await button(page, 'Sign out').click();
+  await keepEditing('Zone', 'Atrium', /\/floors\//);
   await link(page, 'People and teams').click();
   await keepEditing('Zone', 'Atrium', /\/floors\//);
   await link(page, 'People and teams').click();

@@ -1,16 +1,18 @@
 import { ok } from '../support/client.js';
 import { TUESDAY, WEDNESDAY, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { button, dialog, field, radio, text } from './support/steps.js';
-
-const link = (page, name) => page.getByRole('link', { name, exact: true });
+import { pick } from './support/siteSteps.js';
+import { button, dialog, field, link, radio, tableRow, text } from './support/steps.js';
 
 test('an admin builds a form, answers a request to it, and adds a resource', async ({
   server,
   openConsole,
 }) => {
   const { admin, ana, domain } = await server.company();
-  const page = await openConsole(admin, { path: '/services' });
+  const page = await openConsole(admin, {
+    path: '/services',
+    beforeLoad: (opening) => opening.clock.install(),
+  });
   const question = (number) => page.getByRole('group', { name: `Question ${number}` });
 
   await button(page, 'Add service').click();
@@ -20,8 +22,7 @@ test('an admin builds a form, answers a request to it, and adds a resource', asy
   await question(1).getByRole('switch', { name: 'Required' }).click();
   await button(page, 'Add a question').click();
   await field(question(2), 'Question').fill('Size');
-  await button(question(2), 'Answer: Text').click();
-  await radio(page, 'Choice').click();
+  await pick(question(2), 'Answer: Text', 'Choice');
   await button(page, 'Save').click();
   await expect(text(page, 'Give at least two options.')).toBeVisible();
   await field(page, 'Options').fill('Small\nTall\n');
@@ -38,7 +39,9 @@ test('an admin builds a form, answers a request to it, and adds a resource', asy
   await ok(ana.post('/service-requests', { serviceId: id, payload: { [fields[0].key]: 'Tall' } }));
   expect(server.mailCatcher.mailTo(`desk@${domain}`)).toHaveLength(1);
 
-  await page.reload();
+  // An open page refreshes by itself.
+  await dialog(page, 'Add a service').waitFor({ state: 'detached' });
+  await page.clock.fastForward(15_000);
   await link(page, '1 open').click();
   await button(page, 'View Lockers for Ana Silva').click();
   await expect(dialog(page, 'Lockers')).toContainText('Tall');
@@ -71,7 +74,7 @@ test('an admin finds bookings and is offered only what each allows', async ({
   await ok(ana.book(desks[0], during(TUESDAY, '08:10')));
   await ok(ben.book(desks[0], during(WEDNESDAY)));
   const page = await openConsole(admin, { path: '/bookings' });
-  const rowOf = ({ name }) => page.getByRole('row').filter({ hasText: name });
+  const rowOf = ({ name }) => tableRow(page, name);
 
   await expect(rowOf(ana).getByRole('button')).toHaveText(['Check in', 'Release', 'Cancel']);
   await expect(rowOf(ben).getByRole('button')).toHaveText(['Cancel']);

@@ -1,6 +1,6 @@
 import { revokeGateKey } from '../../server/services/entry/gateKeys.js';
 import { ok } from '../support/client.js';
-import { TUESDAY } from '../support/dates.js';
+import { START, TUESDAY } from '../support/dates.js';
 import { frontDesk } from '../support/gate.js';
 import { plainPicture } from '../support/pictures.js';
 import { expect, test } from './support/fixtures.js';
@@ -26,6 +26,8 @@ test('a gate key opens reception, which scans, looks up and prints until the key
   server,
   openConsole,
 }) => {
+  // A pass must not run out between its two scans.
+  server.clock.stopAt(START);
   const company = await server.company();
   const { ana, ben, cleo, lead, organisation } = company;
   for (const person of [ana, ben, cleo, lead]) await ok(person.plan(TUESDAY, 'office'));
@@ -113,7 +115,8 @@ test("the webcam reads the pass on a phone's screen once, and lets go of the cam
   );
   await button(page, 'Try the webcam again').click();
   await expect(verdict(page)).toContainText(/Admit.*Ana Silva/);
-  await page.clock.runFor(16_000);
+  // In leaps, each of which reads one frame.
+  for (let leap = 0; leap < 8; leap++) await page.clock.fastForward(2000);
   await expect(verdict(page)).toContainText('Ready');
   expect(checks).toHaveLength(1);
 

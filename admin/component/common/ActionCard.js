@@ -1,22 +1,14 @@
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '../../../component/common/Button';
 import { Card } from '../../../component/common/Card';
-import { InfoRow } from '../../../component/common/InfoRow';
-import { Row } from '../../../component/common/Layout';
+import { SettingRow } from './SettingRow';
 
 /** Explains one thing that an admin can do. `action` holds its button's props. */
-export function ActionCard({ action, ...info }) {
+export function ActionCard({ action, ...words }) {
   return (
     <Card>
-      <Row wrap justify="flex-end">
-        <View style={styles.info}>
-          <InfoRow {...info} />
-        </View>
+      <SettingRow {...words}>
         <Button kind="soft" compact {...action} />
-      </Row>
+      </SettingRow>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ info: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Stack } from '../../../component/common/Layout';
+import { share } from '../../styles/textSize';
 
 /** Its children in equal columns, which wrap once they would be narrower than `least`. */
 export function Columns({ least = 130, gap = 12, children }) {
@@ -15,5 +16,5 @@ export function Columns({ least = 130, gap = 12, children }) {
 }
 
 const styles = StyleSheet.create({
-  column: (flexBasis) => ({ flexGrow: 1, flexShrink: 1, flexBasis }),
+  column: (least) => share(least),
 });

@@ -1,4 +1,5 @@
 import { figure } from '@hereabouts/domain/wording';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
@@ -7,10 +8,17 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { SearchBox } from '../../../component/common/SearchBox';
 import { PAGE_SIZE } from '../../hooks/useTable';
+import { rem, share } from '../../styles/textSize';
 import { isMissing } from './Missing';
 import { Table } from './Table';
 
-function Pager({ table: { page, lastPage, turnTo }, total }) {
+function Pager({ table: { query, page, turnTo }, total }) {
+  const lastPage = Math.ceil(total / PAGE_SIZE);
+  const pastTheEnd = !query.isFetching && page > lastPage;
+  useEffect(() => {
+    if (pastTheEnd) turnTo(lastPage);
+  }, [pastTheEnd, lastPage, turnTo]);
+
   const first = (page - 1) * PAGE_SIZE + 1;
   const turn = (label, icon, to) => (
     <IconButton
@@ -38,15 +46,23 @@ function Pager({ table: { page, lastPage, turnTo }, total }) {
 }
 
 /**
- * A Table that the server searches, sorts and pages. `table` comes from useTable, `search` labels
+ * A Table that is searched, sorted and paged. `table` comes from useTable, `search` labels
  * the search box, `filters` stand beside it, and `empty` holds a Placeholder's props.
  */
-export function DataTable({ table, label, columns, search, filters, empty }) {
+export function DataTable({
+  table,
+  label,
+  columns,
+  search,
+  filters,
+  empty,
+  searchAdvice = 'Check the spelling, or look more widely.',
+}) {
   const { query } = table;
   const noMatch = {
     icon: 'search-outline',
     title: 'Nothing matches',
-    message: table.q ? 'Check the spelling, or look more widely.' : 'This list is empty just now.',
+    message: table.q ? searchAdvice : 'This list is empty just now.',
     action: { label: 'Clear filters', onPress: table.reset },
   };
   return (
@@ -73,7 +89,7 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
         columns={columns}
         rows={query.data?.items ?? []}
         sorting={table}
-        busy={query.isFetching}
+        busy={query.isLoading || query.isPlaceholderData}
       >
         {isMissing(query) ? (
           <Placeholder {...noMatch} message="The link may be out of date." />
@@ -94,9 +110,8 @@ export function DataTable({ table, label, columns, search, filters, empty }) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 280, maxWidth: 400 },
-  // The padding leaves room for a focus ring inside the part that scrolls.
-  filters: { flexShrink: 1, padding: 2, _web: { overflowX: 'auto' } },
+  search: { ...share(280), maxWidth: rem(400) },
+  filters: { flexShrink: 1 },
   pager: {
     alignContent: 'center',
     minHeight: 52,

@@ -1,6 +1,5 @@
 import { IconButton } from '../../../component/common/Button';
 import { Row } from '../../../component/common/Layout';
-import { useConfirm } from '../../../context/ConfirmContext';
 
 export const deleteQuestion = (name, warning) => ({
   title: `Delete ${name}?`,
@@ -10,14 +9,9 @@ export const deleteQuestion = (name, warning) => ({
   danger: true,
 });
 
-/** The buttons at the end of a row. `warning` says what deleting it will do. */
-export function EditOrDelete({ name, warning, onEdit, onDelete }) {
-  const confirm = useConfirm();
-
-  async function askToDelete() {
-    if (await confirm(deleteQuestion(name, warning))) onDelete();
-  }
-
+/** The buttons at the end of a row. `warning` says what `removal` will do. */
+export function EditOrDelete({ id, name, warning, removal, onEdit }) {
+  const askToDelete = () => removal.ask({ id }, deleteQuestion(name, warning));
   return (
     <Row gap={0}>
       <IconButton label={`Edit ${name}`} icon="create-outline" kind="link" onPress={onEdit} />

@@ -37,6 +37,7 @@ export function FormDialog({
   values,
   save,
   submitLabel = 'Save',
+  cancelLabel = 'Cancel',
   width = 500,
   onClose,
   children,
@@ -53,7 +54,7 @@ export function FormDialog({
     <>
       <Callout message={form.failure} />
       <Row gap={8} justify="flex-end">
-        <Button label="Cancel" kind="quiet" compact onPress={requestClose} />
+        <Button label={cancelLabel} kind="quiet" compact onPress={requestClose} />
         <Button label={submitLabel} compact busy={save.isPending} onPress={form.submit} />
       </Row>
     </>

@@ -1,23 +1,19 @@
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { Select } from '../../../component/common/Select';
+import { rem } from '../../styles/textSize';
+import { OneOf } from './OneOf';
 
-/** Sets a table's filter `name` to the id of one of `rows`. `all` labels the choice of none. */
-export function NamedFilter({ table, name, label, all, rows }) {
+/** Chooses the id of one of `rows`. `all` labels the choice of none. */
+export function NamedFilter({ all, rows, ...input }) {
   const options = [
     { value: undefined, label: all },
     ...rows.map((row) => ({ value: row.id, label: row.name })),
   ];
   return (
     <View style={styles.filter}>
-      <Select
-        label={label}
-        options={options}
-        value={table.filters[name]}
-        onChange={(id) => table.filter({ [name]: id })}
-      />
+      <OneOf options={options} {...input} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ filter: { minWidth: 190, maxWidth: 320 } });
+const styles = StyleSheet.create({ filter: { minWidth: rem(190), maxWidth: rem(320) } });

@@ -2,12 +2,17 @@ import { StackActions, useLinkProps, useNavigation, useRoute } from '@react-navi
 import { useEffect, useRef } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { AppText } from '../../../component/common/AppText';
 import { IconButton } from '../../../component/common/Button';
+import { Callout } from '../../../component/common/Callout';
 import { Row, Stack } from '../../../component/common/Layout';
 import { OptionChip } from '../../../component/common/OptionChip';
-import { Heading } from '../../../component/common/Screen';
+import { useRefreshFailed } from '../../hooks/useRefreshFailed';
+import { rem, share } from '../../styles/textSize';
 
 const NARROW = 600;
+const OUTDATED =
+  "The server isn't answering, so this page may be out of date. It will catch up by itself.";
 
 function Tab({ to, params, label }) {
   const selected = useRoute().name === to;
@@ -40,6 +45,7 @@ function UpButton({ to, params, label }) {
  */
 export function Page({ eyebrow, title, parent, actions, tabs, children }) {
   const narrow = useWindowDimensions().width < NARROW;
+  const outdated = useRefreshFailed();
   const content = useRef(null);
   // The keyboard follows a link to its page, unless a field there has taken it already.
   useEffect(() => {
@@ -48,13 +54,23 @@ export function Page({ eyebrow, title, parent, actions, tabs, children }) {
   }, []);
   return (
     <View role="main" style={styles.page}>
+      {outdated && (
+        <View style={styles.notice}>
+          <Callout tone="warning" icon="cloud-offline" message={OUTDATED} />
+        </View>
+      )}
       <ScrollView>
         <Stack ref={content} tabIndex={-1} gap={14} style={styles.content(narrow)}>
           <Row wrap>
             {parent && <UpButton {...parent} />}
-            <View style={styles.heading}>
-              <Heading eyebrow={eyebrow} title={title} />
-            </View>
+            <Stack gap={1} style={styles.heading}>
+              <AppText variant="eyebrow" color="action">
+                {eyebrow}
+              </AppText>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+            </Stack>
             <Row wrap gap={8} style={styles.actions}>
               {actions}
             </Row>
@@ -75,13 +91,14 @@ export function Page({ eyebrow, title, parent, actions, tabs, children }) {
 
 const styles = StyleSheet.create((theme) => ({
   page: { flex: 1, backgroundColor: theme.colors.background },
+  notice: { padding: 8 },
   content: (narrow) => ({
     width: '100%',
-    maxWidth: 1440,
+    maxWidth: rem(1440),
     alignSelf: 'center',
     padding: narrow ? 12 : 28,
     _web: { outline: 'none' },
   }),
-  heading: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  heading: share(240),
   actions: { flexShrink: 1 },
 }));

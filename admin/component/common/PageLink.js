@@ -9,7 +9,7 @@ export function PageLink({ to, params, label, children, ...rest }) {
   return (
     <Touchable label={label} style={styles.link} {...link} {...rest}>
       {children ?? (
-        <AppText variant="control" color="action" numberOfLines={2}>
+        <AppText variant="control" color="action">
           {label}
         </AppText>
       )}

@@ -3,15 +3,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Icon } from '../../../component/common/Icon';
 import { Touchable } from '../../../component/common/Touchable';
+import { rem, share } from '../../styles/textSize';
+import { MOST_LINES } from './TwoLines';
 
-const SHARE_MIN_WIDTH = 76;
+const LEAST_PER_SHARE = 68;
 const ORDERS = {
   asc: { spoken: 'ascending', icon: 'arrow-up' },
   desc: { spoken: 'descending', icon: 'arrow-down' },
 };
-
-const widthOf = (columns) =>
-  columns.reduce((sum, { width, flex = 1 }) => sum + (width ?? flex * SHARE_MIN_WIDTH), 0);
 
 function ColumnHeader({ column: { title, header, sort, width, flex, untitled }, sorting }) {
   const order = sort && sorting?.sort === sort ? ORDERS[sorting.order] : undefined;
@@ -46,12 +45,12 @@ function ColumnHeader({ column: { title, header, sort, width, flex, untitled }, 
   );
 }
 
-function Cell({ column: { cell, width, flex }, row }) {
+function Cell({ column: { cell, width, flex, untitled }, row }) {
   const content = cell(row);
   return (
-    <View role="cell" style={styles.cell(width, flex)}>
+    <View role="cell" style={[styles.cell(width, flex), untitled && styles.buttons]}>
       {['string', 'number'].includes(typeof content) ? (
-        <AppText color="textSoft" numberOfLines={2}>
+        <AppText color="textSoft" numberOfLines={MOST_LINES}>
           {content}
         </AppText>
       ) : (
@@ -68,26 +67,19 @@ function Cell({ column: { cell, width, flex }, row }) {
 export function Table({ label, columns, rows, sorting, busy, children }) {
   return (
     <View style={styles.card}>
-      <View style={styles.scroller}>
-        <View
-          role="table"
-          aria-label={label}
-          aria-busy={busy}
-          style={styles.table(widthOf(columns))}
-        >
-          <View role="row" style={styles.head}>
-            {columns.map((column) => (
-              <ColumnHeader key={column.title} column={column} sorting={sorting} />
-            ))}
-          </View>
-          {rows.map((row) => (
-            <View key={row.id} role="row" style={styles.row}>
-              {columns.map((column) => (
-                <Cell key={column.title} column={column} row={row} />
-              ))}
-            </View>
+      <View role="table" aria-label={label} aria-busy={busy}>
+        <View role="row" style={styles.head}>
+          {columns.map((column) => (
+            <ColumnHeader key={column.title} column={column} sorting={sorting} />
           ))}
         </View>
+        {rows.map((row) => (
+          <View key={row.id} role="row" style={styles.row}>
+            {columns.map((column) => (
+              <Cell key={column.title} column={column} row={row} />
+            ))}
+          </View>
+        ))}
       </View>
       {children}
     </View>
@@ -103,26 +95,35 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     boxShadow: theme.shadow,
   },
-  scroller: { _web: { overflowX: 'auto' } },
-  table: (minWidth) => ({ minWidth }),
-  head: { flexDirection: 'row', minHeight: theme.target, paddingHorizontal: 10 },
+  // Every row wraps at the same columns as the head, so large text or a small window hides none.
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    minHeight: rem(theme.target),
+    paddingVertical: 2,
+    paddingHorizontal: 10,
+  },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 6,
     minHeight: 54,
-    paddingVertical: 4,
+    paddingVertical: rem(5),
     paddingHorizontal: 10,
     borderTopWidth: 1,
     borderTopColor: theme.colors.border,
     _web: { _hover: { backgroundColor: theme.colors.background } },
   },
-  cell: (width, flex) => ({
+  cell: (width, flex = 1) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    flexGrow: width ? 0 : (flex ?? 1),
-    flexBasis: width ?? 0,
+    ...(width ? share(width, 0) : share(flex * LEAST_PER_SHARE, flex)),
     paddingHorizontal: 8,
   }),
+  buttons: { justifyContent: 'flex-end', marginLeft: 'auto' },
   sorter: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: theme.target - 4 },
-  unseen: { opacity: 0 },
+  unseen: { height: 0, opacity: 0 },
 }));

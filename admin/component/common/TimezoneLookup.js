@@ -2,8 +2,6 @@ import moment from 'moment-timezone';
 import { useNow } from '../../../hooks/useNow';
 import { Lookup } from './Lookup';
 
-const SHOWN = 6;
-
 export const zoneName = (zone) => zone.replaceAll('_', ' ');
 
 // The zones that countries use, which leaves out old aliases and "Etc/GMT+5", whose sign misleads.
@@ -17,11 +15,11 @@ const ZONES = [
   ]),
 ];
 
-function matchingZones(q) {
-  const found = [...new Set([moment.tz.guess(), ...ZONES])]
+function matchingZones(current, { q, limit }) {
+  const found = [...new Set([current, moment.tz.guess(), ...ZONES])]
     .map((id) => ({ id, name: zoneName(id) }))
     .filter(({ name }) => name.toLowerCase().includes(zoneName(q).toLowerCase()));
-  return { data: { items: found.slice(0, SHOWN), total: found.length } };
+  return { data: { items: found.slice(0, limit), total: found.length } };
 }
 
 export function TimezoneLookup(props) {
@@ -29,11 +27,8 @@ export function TimezoneLookup(props) {
   return (
     <Lookup
       firstName={zoneName(props.value)}
-      useMatches={matchingZones}
-      describe={({ id }) => ({
-        icon: 'globe-outline',
-        caption: moment.tz(now, id).format('HH:mm [now · UTC]Z'),
-      })}
+      useMatches={(search) => matchingZones(props.value, search)}
+      describe={({ id }) => ({ caption: moment.tz(now, id).format('HH:mm [now · UTC]Z') })}
       {...props}
     />
   );

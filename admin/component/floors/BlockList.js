@@ -20,7 +20,7 @@ export function BlockList({ floor, selection }) {
   }
   const columns = [
     nameColumn(selection),
-    { title: 'Desks', flex: 3, cell: desksOf },
+    { title: 'Desks', flex: 2.5, cell: desksOf },
     STATUS_COLUMN,
   ];
   return (

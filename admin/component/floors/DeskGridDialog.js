@@ -1,6 +1,6 @@
 import { deskGrid, nextNumber } from '@hereabouts/domain/deskGrid';
 import { newDeskGrid } from '@hereabouts/domain/schemas/spaces';
-import { capitalise, counted } from '@hereabouts/domain/wording';
+import { counted } from '@hereabouts/domain/wording';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,16 +15,12 @@ import { FormDialog, TextField } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { AreaLayer } from './AreaLayer';
 import { FeaturePicker } from './FeaturePicker';
+import { PositionField } from './PositionField';
 import { SpaceDot, dotKind, dotSize } from './SpaceDot';
 
-const FIRST_GRID = {
-  prefix: 'D-',
-  rows: 2,
-  columns: 5,
-  area: { left: 0.2, top: 0.3, right: 0.8, bottom: 0.7 },
-  zone: '',
-  features: [],
-};
+const FIRST_GRID = { prefix: 'D-', rows: 2, columns: 5, zone: '', features: [] };
+const MIDDLE = { left: 0.2, top: 0.3, right: 0.8, bottom: 0.7 };
+const BUILT_IN_BENCH = { left: 0.12, top: 0.14, right: 0.56, bottom: 0.22 };
 
 function GridPreview({ floor, control, setValue }) {
   const { data: grid } = newDeskGrid.safeParse(useWatch({ control }));
@@ -72,7 +68,11 @@ export function DeskGridDialog({ floor, onAdded, onClose }) {
       title="Add a grid of desks"
       width={980}
       schema={newDeskGrid}
-      values={{ ...FIRST_GRID, first: nextNumber(floor.spaces, FIRST_GRID.prefix) }}
+      values={{
+        ...FIRST_GRID,
+        area: floor.mapImageUrl || floor.spaces.length > 0 ? MIDDLE : BUILT_IN_BENCH,
+        first: nextNumber(floor.spaces, FIRST_GRID.prefix),
+      }}
       save={useAddDeskGrid(floor, ({ items }) => onAdded(items))}
       submitLabel="Add desks"
       onClose={onClose}
@@ -95,15 +95,13 @@ export function DeskGridDialog({ floor, onAdded, onClose }) {
               />
               <TextField name="first" label="First number" inputMode="numeric" />
             </Columns>
-            <Columns least={80} gap={8}>
-              {Object.keys(FIRST_GRID.area).map((edge) => (
-                <TextField
-                  key={edge}
-                  name={`area.${edge}`}
-                  label={capitalise(edge)}
-                  placeholder="0 to 1"
-                />
-              ))}
+            <Columns least={190}>
+              <PositionField name="area.left" label="First desk, from left" />
+              <PositionField name="area.top" label="First desk, from top" />
+            </Columns>
+            <Columns least={190}>
+              <PositionField name="area.right" label="Last desk, from left" />
+              <PositionField name="area.bottom" label="Last desk, from top" />
             </Columns>
             <TextField name="zone" label="Zone" placeholder="Optional, such as North" />
             <BoundField

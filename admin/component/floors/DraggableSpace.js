@@ -1,13 +1,12 @@
 import { spaceTitle } from '@hereabouts/domain/wording';
 import { addsToSelection, usePointerDrag } from '../../hooks/usePointerDrag';
+import { BARE_BUTTON } from '../../styles/bareButton';
 import { SpaceDot, dotKind, dotSize } from './SpaceDot';
 
-const BARE_BUTTON = {
+const HANDLE = {
+  ...BARE_BUTTON,
   display: 'flex',
-  padding: 0,
-  border: 0,
   borderRadius: '50%',
-  background: 'none',
   cursor: 'move',
   touchAction: 'none',
 };
@@ -59,7 +58,7 @@ export function DraggableSpace({
       aria-checked={selected}
       aria-label={spaceTitle(space)}
       title={spaceTitle(space)}
-      style={BARE_BUTTON}
+      style={HANDLE}
       // The space bar. A click that the pointer made has been handled already.
       onClick={(event) => event.detail === 0 && onSelect(true)}
       onKeyDownCapture={pressKey}

@@ -6,8 +6,20 @@ import { ImportDialog } from '../imports/ImportDialog';
 import { DeskGridDialog } from './DeskGridDialog';
 import { LabelsDialog, withLabels } from './LabelsDialog';
 
-const IMPORT_HELP =
-  "The file holds this floor's spaces, and needs only the column name. It may also have type (desk, room, amenity or team block), zone, capacity, features, block, assigned (an e-mail address), x and y (0 to 1) and bookable (yes or no); a blank one changes nothing. Spaces are matched by name, and none is removed.";
+const IMPORT_GUIDE = {
+  required: ['name'],
+  optional: [
+    'type (desk, room, amenity or team block)',
+    'zone',
+    'capacity',
+    'features',
+    'block',
+    'assigned (an e-mail address)',
+    'x and y (such as 25%)',
+    'bookable (yes or no)',
+  ],
+  effect: "This floor's spaces are matched by name, and none is removed.",
+};
 
 export function FloorActions({ floor, selection }) {
   const params = { floorId: floor.id };
@@ -39,7 +51,7 @@ export function FloorActions({ floor, selection }) {
         <ImportDialog
           kind="spaces"
           noun="space"
-          help={IMPORT_HELP}
+          guide={IMPORT_GUIDE}
           params={params}
           stale={LAYOUT_DATA}
           onClose={close}

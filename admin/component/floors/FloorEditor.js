@@ -1,6 +1,7 @@
 import { isWithin, movedTogether } from '@hereabouts/domain/floorMap';
 import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import { MapCaption, captionsFor } from '../../../component/booking/MapCaption';
 import { Card } from '../../../component/common/Card';
 import { FloorPlan } from '../../../component/map/FloorPlan';
@@ -11,9 +12,6 @@ import { AreaLayer, roundedSpot } from './AreaLayer';
 import { DraggableSpace } from './DraggableSpace';
 import { PlanActions } from './PlanActions';
 
-const AROUND_THE_MAP = 206;
-const LEAST_HEIGHT = 440;
-
 const captionsOf = (spaces) => [
   ...captionsFor(spaces, []).filter(({ isZone }) => isZone),
   ...spaces
@@ -23,11 +21,6 @@ const captionsOf = (spaces) => [
 
 /** The app's own map, with spaces that can be chosen and moved. */
 export function FloorEditor({ floor, selection }) {
-  const screen = useWindowDimensions();
-  const height = Math.min(
-    Math.max(screen.height - AROUND_THE_MAP, LEAST_HEIGHT),
-    screen.width * 1.2,
-  );
   const move = useMoveSpaces(floor);
   const [moving, setMoving] = useState(null);
   const draft = selection.draft && { ...selection.draft, id: 'draft', name: 'to be added' };
@@ -66,7 +59,7 @@ export function FloorEditor({ floor, selection }) {
 
   return (
     <Card>
-      <View style={{ height }}>
+      <View style={styles.map}>
         <FloorPlan
           key={floor.mapImageUrl}
           image={useFloorImage(floor)}
@@ -96,3 +89,8 @@ export function FloorEditor({ floor, selection }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the window has room for under the page's title.
+  map: { width: '100%', aspectRatio: 0.85, minHeight: 440, maxHeight: 'calc(100vh - 206px)' },
+});

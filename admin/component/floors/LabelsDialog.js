@@ -1,7 +1,7 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { counted, dotted, spaceTitle } from '@hereabouts/domain/wording';
 import { memo, useState } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
 import { Dialog } from '../../../component/common/Dialog';
@@ -26,6 +26,7 @@ const LABEL = {
   borderRadius: '2mm',
   breakInside: 'avoid',
 };
+const SHORT_NAME = 12;
 const PREVIEWED = 6;
 
 const QrLabel = memo(function QrLabel({ floor, space }) {
@@ -38,13 +39,18 @@ const QrLabel = memo(function QrLabel({ floor, space }) {
     >
       <QrCode value={space.qrCode} size={92} />
       <Stack fill gap={4}>
-        <AppText variant="strong" color="ink" numberOfLines={2}>
+        <AppText
+          variant="strong"
+          color="ink"
+          style={styles.print(space.name.length > SHORT_NAME ? 12 : 15)}
+          numberOfLines={4}
+        >
           {spaceTitle(space)}
         </AppText>
-        <AppText variant="caption" color="ink" numberOfLines={2}>
+        <AppText variant="caption" color="ink" style={styles.print(12)} numberOfLines={2}>
           {dotted(floor.name, space.zone)}
         </AppText>
-        <AppText variant="tag" color="fill">
+        <AppText variant="tag" color="fill" style={styles.print(12)}>
           Scan to check in
         </AppText>
       </Stack>
@@ -95,3 +101,8 @@ export function LabelsDialog({ floor, chosen, onClose }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // A label's size is fixed, whatever the browser's font size.
+  print: (fontSize) => ({ fontSize, lineHeight: fontSize * 1.25 }),
+});

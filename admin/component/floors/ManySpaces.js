@@ -4,12 +4,12 @@ import * as z from 'zod';
 import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { useEditSpaces } from '../../hooks/useFloors';
-import { changedFields, useSavingForm } from '../../hooks/useSavingForm';
+import { changedFields } from '../../hooks/useSavingForm';
 import { TextField } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { tallyOf } from '../sites/spaceCounts';
 import { FeaturePicker } from './FeaturePicker';
-import { BlockField, PanelForm } from './PanelForm';
+import { BlockField, PanelForm, usePanelForm } from './PanelForm';
 import { SpaceActions } from './SpaceActions';
 
 const VARIOUS = 'Various';
@@ -36,7 +36,7 @@ export function ManySpaces({ floor, selection, spaces }) {
     removeFeatures: shared.features.filter((one) => !features.includes(one)),
   });
   const save = useEditSpaces(floor, spaces, toEdit, { inline: true });
-  const form = useSavingForm({ schema, save, values: shared });
+  const form = usePanelForm({ schema, save, values: shared });
   const types = [...new Set(spaces.map(({ type }) => type))];
 
   return (

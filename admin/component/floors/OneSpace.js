@@ -5,27 +5,23 @@ import { Button } from '../../../component/common/Button';
 import { Tag } from '../../../component/common/Tag';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { useAddSpace, useEditSpaces } from '../../hooks/useFloors';
-import { changedFields, useSavingForm } from '../../hooks/useSavingForm';
+import { changedFields } from '../../hooks/useSavingForm';
 import { Columns } from '../common/Columns';
 import { TextField } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { PersonLookup } from '../people/RosterLookups';
 import { FeaturePicker } from './FeaturePicker';
-import { BlockField, PanelForm } from './PanelForm';
+import { BlockField, PanelForm, usePanelForm } from './PanelForm';
+import { PositionField } from './PositionField';
 import { SpaceActions } from './SpaceActions';
 import { standingOf } from './standing';
 
-/** The form follows the space, which may be dragged meanwhile, and keeps what has been typed. */
-function useSpaceForm(space, save) {
-  const form = useSavingForm({
+const useSpaceForm = (space, save) =>
+  usePanelForm({
     schema: spaceForm,
     save,
     values: Object.fromEntries(Object.keys(spaceForm.shape).map((name) => [name, space[name]])),
-    resetOptions: { keepDirtyValues: true },
-    onSaved: () => form.reset(form.getValues(), { keepDirtyValues: false }),
   });
-  return form;
-}
 
 function SpaceFields({ floor, space, control, autoFocus }) {
   return (
@@ -34,12 +30,12 @@ function SpaceFields({ floor, space, control, autoFocus }) {
         <TextField name="name" label="Name" autoComplete="off" autoFocus={autoFocus} />
         <TextField name="zone" label="Zone" placeholder="None" />
       </Columns>
-      <Columns least={80} gap={8}>
-        {['room', 'amenity'].includes(space.type) && (
-          <TextField name="capacity" label="Seats" inputMode="numeric" />
-        )}
-        <TextField name="x" label="Across" placeholder="0 to 1" />
-        <TextField name="y" label="Down" placeholder="0 to 1" />
+      {['room', 'amenity'].includes(space.type) && (
+        <TextField name="capacity" label="Seats" inputMode="numeric" />
+      )}
+      <Columns least={100} gap={8}>
+        <PositionField name="x" label="From left" />
+        <PositionField name="y" label="From top" />
       </Columns>
       {space.type === 'desk' && (
         <>
@@ -114,7 +110,7 @@ export function NewSpace({ floor, selection, draft }) {
       tag={draft.deskIds && <Tag label={counted(draft.deskIds.length, 'desk')} />}
       footer={<Button label={`Add ${noun}`} compact busy={save.isPending} onPress={form.submit} />}
     >
-      <Hint>Click the plan, or drag the blue marker, to say where it stands.</Hint>
+      <Hint>On the map, click where it stands or drag its blue marker.</Hint>
       <SpaceFields floor={floor} space={draft} autoFocus control={form.control} />
     </PanelForm>
   );

@@ -4,9 +4,20 @@ import { AppText } from '../../../component/common/AppText';
 import { BoundField } from '../../../component/common/BoundField';
 import { IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
-import { Row, Stack } from '../../../component/common/Layout';
-import { Select } from '../../../component/common/Select';
+import { Row } from '../../../component/common/Layout';
+import { useSavingForm } from '../../hooks/useSavingForm';
 import { FormScope } from '../common/FormDialog';
+import { OneOf } from '../common/OneOf';
+
+/** Follows its `values`, which a drag or another admin may change, and keeps what has been typed. */
+export function usePanelForm(options) {
+  const form = useSavingForm({
+    ...options,
+    resetOptions: { keepDirtyValues: true },
+    onSaved: () => form.reset(form.getValues(), { keepDirtyValues: false }),
+  });
+  return form;
+}
 
 /** The frame of a form in the side panel. It tells the `selection` whether anything is unsaved. */
 export function PanelForm({ form, selection, title, tag, footer, children }) {
@@ -20,12 +31,12 @@ export function PanelForm({ form, selection, title, tag, footer, children }) {
   return (
     <FormScope value={form}>
       <Row gap={4}>
-        <Stack fill>
+        <Row fill wrap gap={6} justify="space-between">
           <AppText variant="section" role="heading" aria-level={2}>
             {title}
           </AppText>
-        </Stack>
-        {tag}
+          {tag}
+        </Row>
         <IconButton
           label="Clear the selection"
           icon="close"
@@ -46,6 +57,6 @@ export function BlockField({ floor, control, firstOptions = [] }) {
   if (blocks.length === 0) return null;
   const options = [...firstOptions, { value: null, label: 'None' }, ...blocks];
   return (
-    <BoundField control={control} name="blockId" as={Select} label="Team block" options={options} />
+    <BoundField control={control} name="blockId" as={OneOf} label="Team block" options={options} />
   );
 }

@@ -1,6 +1,5 @@
 import { Button } from '../../../component/common/Button';
 import { Row } from '../../../component/common/Layout';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useRemovePlan, useUploadPlan } from '../../hooks/useFloors';
 import { Hint } from '../common/Hint';
 import { deleteQuestion } from '../common/EditOrDelete';
@@ -8,10 +7,8 @@ import { deleteQuestion } from '../common/EditOrDelete';
 const QUESTION = deleteQuestion('this plan', 'The spaces keep their places, on the built-in plan.');
 
 export function PlanActions({ floor }) {
-  const confirm = useConfirm();
   const upload = useUploadPlan(floor);
   const remove = useRemovePlan();
-  const askToRemove = async () => (await confirm(QUESTION)) && remove.mutate(floor.id);
   return (
     <Row wrap gap={8}>
       <Button
@@ -28,10 +25,10 @@ export function PlanActions({ floor }) {
           kind="link"
           compact
           busy={remove.isPending}
-          onPress={askToRemove}
+          onPress={() => remove.ask(floor.id, QUESTION)}
         />
       ) : (
-        <Hint>PNG or JPEG</Hint>
+        <Hint>PNG, JPEG or WebP</Hint>
       )}
     </Row>
   );

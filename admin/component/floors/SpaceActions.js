@@ -1,7 +1,6 @@
 import { counted, spaceTitle } from '@hereabouts/domain/wording';
 import { Button, IconButton } from '../../../component/common/Button';
 import { Row } from '../../../component/common/Layout';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { idsOf, useDeleteSpaces, useEditSpaces } from '../../hooks/useFloors';
 import { Hint } from '../common/Hint';
 import { deleteQuestion } from '../common/EditOrDelete';
@@ -10,13 +9,11 @@ const WARNING = 'Printed labels stop working, and this cannot be undone. Past bo
 
 /** The foot of the panel for spaces that exist. */
 export function SpaceActions({ floor, spaces, saving, onSave }) {
-  const confirm = useConfirm();
   const remove = useDeleteSpaces(floor);
   const setUse = useEditSpaces(floor, spaces, (active) => ({ changes: { active } }));
   const upcoming = spaces.reduce((sum, space) => sum + space.upcoming, 0);
   const name = spaces.length > 1 ? `${spaces.length} spaces` : spaceTitle(spaces[0]);
-  const askToDelete = async () =>
-    (await confirm(deleteQuestion(name, WARNING))) && remove.mutate({ ids: idsOf(spaces) });
+  const askToDelete = () => remove.ask({ ids: idsOf(spaces) }, deleteQuestion(name, WARNING));
   const switchTo = (active, label, kind) =>
     spaces.some((space) => space.active !== active) && (
       <Button

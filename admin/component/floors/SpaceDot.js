@@ -52,9 +52,13 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: size > 16 ? 2 : 1,
     borderColor: theme.colors.surface,
     backgroundColor: theme.colors[fill],
-    boxShadow: halo ? `0 0 0 ${size / 6}px ${theme.colors.fill}44` : undefined,
+    _web: halo
+      ? {
+          outline: `${size / 5}px solid color-mix(in srgb, ${theme.colors.action} 30%, transparent)`,
+        }
+      : {},
     pointerEvents: 'none',
   }),
   faint: { opacity: 0.3 },
-  number: (size) => ({ fontSize: size * 0.38 }),
+  number: (size) => ({ fontSize: size * 0.38, lineHeight: size / 2 }),
 }));

@@ -4,13 +4,13 @@ import { AppText } from '../../../component/common/AppText';
 import { Tag } from '../../../component/common/Tag';
 import { Touchable } from '../../../component/common/Touchable';
 import { SPACE_TYPE } from '../../../constants/booking';
-import { useTable } from '../../hooks/useTable';
+import { useTableView } from '../../hooks/useTable';
 import { DataTable } from '../common/DataTable';
 import { TwoLines } from '../common/TwoLines';
 import { standingOf } from './standing';
 
 function Tick({ label, spaces, selection }) {
-  const { colors, dark, target } = useUnistyles().theme;
+  const { colors, target } = useUnistyles().theme;
   return (
     <label style={{ display: 'flex', alignItems: 'center', flex: 1, height: target }}>
       <input
@@ -18,12 +18,7 @@ function Tick({ label, spaces, selection }) {
         aria-label={label}
         checked={spaces.length > 0 && spaces.every(selection.has)}
         onChange={() => selection.toggle(spaces)}
-        style={{
-          width: 18,
-          height: 18,
-          accentColor: colors.fill,
-          colorScheme: dark ? 'dark' : 'light',
-        }}
+        style={{ width: 18, height: 18, accentColor: colors.fill }}
       />
     </label>
   );
@@ -31,7 +26,7 @@ function Tick({ label, spaces, selection }) {
 
 export const nameColumn = (selection) => ({
   title: 'Name',
-  flex: 1.2,
+  flex: 1.4,
   cell: (space) => (
     <Touchable
       label={`Edit ${spaceTitle(space)}`}
@@ -86,11 +81,9 @@ function pageOf(spaces, { q = '', sort, order, cursor, limit }) {
   return { matches, items: matches.slice(cursor, cursor + limit), total: matches.length };
 }
 
-export function SpaceList({ floor, readAt, selection }) {
-  const table = useTable(['floorList', floor.id, readAt], (view) => pageOf(floor.spaces, view), {
-    sort: 'name',
-  });
-  const matches = table.query.data?.matches ?? [];
+export function SpaceList({ floor, selection }) {
+  const view = useTableView({ sort: 'name' });
+  const { matches, ...data } = pageOf(floor.spaces, view.request);
   const columns = [
     {
       title: 'Select',
@@ -104,20 +97,20 @@ export function SpaceList({ floor, readAt, selection }) {
     {
       title: 'Kind',
       sort: 'kind',
-      flex: 2,
+      flex: 1.6,
       cell: (row) => <TwoLines title={row.kind} caption={row.featureList} />,
     },
     {
       title: 'Zone',
       sort: 'zone',
-      flex: 1.3,
+      flex: 1.5,
       cell: (row) => <TwoLines title={row.zone} caption={row.blockName} />,
     },
     { ...STATUS_COLUMN, sort: 'status' },
   ];
   return (
     <DataTable
-      table={table}
+      table={{ ...view, query: { data } }}
       label="Spaces"
       columns={columns}
       search="Search by name, zone, feature or person"

@@ -1,7 +1,7 @@
 import { NEW_SPACE } from '@hereabouts/domain/layoutRules';
 import { AppText } from '../../../component/common/AppText';
 import { Card } from '../../../component/common/Card';
-import { Row } from '../../../component/common/Layout';
+import { Row, Stack } from '../../../component/common/Layout';
 import { OptionChip } from '../../../component/common/OptionChip';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { Columns } from '../common/Columns';
@@ -10,6 +10,8 @@ import { tallyOf } from '../sites/spaceCounts';
 import { ManySpaces } from './ManySpaces';
 import { NewSpace, OneSpace } from './OneSpace';
 import { DOT_KINDS, SpaceDot } from './SpaceDot';
+
+const KEY_DOT = 26;
 
 const PanelHeading = (props) => <AppText variant="eyebrow" color="textMuted" {...props} />;
 
@@ -53,7 +55,9 @@ function NothingChosen({ floor: { spaces }, selection }) {
       <Columns least={120} gap={8}>
         {Object.entries(DOT_KINDS).map(([kind, { label }]) => (
           <Row key={kind} gap={8}>
-            <SpaceDot kind={kind} room={26} />
+            <Stack align="center" style={{ width: KEY_DOT }}>
+              <SpaceDot kind={kind} room={KEY_DOT} />
+            </Stack>
             <AppText color="textSoft">{label}</AppText>
           </Row>
         ))}

@@ -1,19 +1,19 @@
 import { counted } from '@hereabouts/domain/wording';
-import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Dialog } from '../../../component/common/Dialog';
 import { Row } from '../../../component/common/Layout';
 import { useImport, useTemplate } from '../../hooks/useFiles';
 import { ActionCard } from '../common/ActionCard';
+import { ColumnGuide } from './ColumnGuide';
 import { BadRows, ImportPreview } from './ImportPreview';
 import { Progress } from './Progress';
 
 /**
  * Imports a CSV file through /admin/imports/<kind>, after a preview. `kind` is also the plural of
- * `noun`, `help` explains the columns, and `stale` lists the query roots that the import changes.
+ * `noun`, `guide` is for its ColumnGuide, and `stale` lists the query roots that the import changes.
  */
-export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
+export function ImportDialog({ kind, noun, guide, params, stale, onClose }) {
   const template = useTemplate(kind, params);
   const { choose, preview, commit, sent } = useImport(kind, { params, stale });
   const title = `Import ${kind}`;
@@ -65,7 +65,7 @@ export function ImportDialog({ kind, noun, help, params, stale, onClose }) {
 
   return (
     <Dialog title={title} width={760} footer={footer} onClose={() => commit.isPending || onClose()}>
-      {!file && <AppText color="textSoft">{help}</AppText>}
+      {!file && <ColumnGuide {...guide} />}
       <ActionCard
         icon="document-text-outline"
         title={file?.name ?? 'A CSV file from any spreadsheet'}

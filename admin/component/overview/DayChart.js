@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
+import { rem, textScale } from '../../styles/textSize';
 import { Bar } from './Bars';
 import { sumOf } from './figures';
 
 const EDGE = { top: 20, bottom: 24, left: 46, right: 16 };
+const FONT_SIZE = 12;
 const GRID_LINES = 4;
 const ROOM_FOR_DATE = 84;
 const ROOM_FOR_DIGIT = 8;
@@ -17,7 +19,9 @@ const WIDEST_BAR = 40;
 function gridStep(most) {
   const rough = Math.max(1, most / GRID_LINES);
   const power = 10 ** Math.floor(Math.log10(rough));
-  return power * [1, 2, 3, 5, 10].find((times) => times * power >= rough);
+  return [1, 1.5, 2, 3, 4, 5, 10]
+    .map((times) => Math.ceil(times * power))
+    .find((step) => step >= rough);
 }
 
 function describe(days, { field, label }) {
@@ -29,7 +33,9 @@ function describe(days, { field, label }) {
 /** A bar for each of `series`, as `{ field, label, tone?, hollow? }`, on each of `days`. */
 export function DayChart({ days, series, height }) {
   const { colors, type } = useUnistyles().theme;
-  const [width, setWidth] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  // It is drawn for the usual font size, and enlarged as a whole.
+  const width = measured / textScale();
   const step = gridStep(Math.max(...days.flatMap((day) => series.map(({ field }) => day[field]))));
   const ground = height - EDGE.bottom;
   const yOf = (value) => ground - (value / (step * GRID_LINES)) * (ground - EDGE.top);
@@ -47,7 +53,7 @@ export function DayChart({ days, series, height }) {
       textAnchor={textAnchor}
       fill={colors.textSoft}
       fontFamily={type.tag.fontFamily}
-      fontSize={type.tag.fontSize}
+      fontSize={FONT_SIZE}
     >
       {words}
     </Text>
@@ -85,9 +91,9 @@ export function DayChart({ days, series, height }) {
     <View
       role="img"
       aria-label={series.map((each) => describe(days, each)).join(' ')}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.width)}
     >
-      <Svg width="100%" height={height}>
+      <Svg width="100%" height={rem(height)} viewBox={`0 0 ${width} ${height}`}>
         {Array.from({ length: GRID_LINES + 1 }, (_, line) => line * step).map((value) => (
           <G key={value}>
             <Line x1={EDGE.left} x2="100%" y1={yOf(value)} y2={yOf(value)} stroke={colors.border} />

@@ -32,35 +32,39 @@ export function Totals({ days, noShows }) {
   const total = (field) => figure(sumOf(days, field));
   const missed = percent(sumOf(noShows, 'missed'), sumOf(noShows, 'due'));
   return (
-    <Columns least={170} gap={14}>
-      <Total
-        label="Planned"
-        value={total('planned')}
-        caption="Office days"
-        icon="calendar"
-        tone="action"
-      />
-      <Total
-        label="Attended"
-        value={total('attended')}
-        caption="Arrived or checked in"
-        icon="walk"
-        tone="success"
-      />
-      <Total
-        label="No-show rate"
-        value={missed}
-        caption="Of due bookings"
-        icon="alarm"
-        tone="danger"
-      />
-      <Total
-        label="Turned away"
-        value={total('turnedAway')}
-        caption="By a full site"
-        icon="hand-left"
-        tone="warning"
-      />
+    <Columns least={354} gap={14}>
+      <Columns least={170} gap={14}>
+        <Total
+          label="Planned"
+          value={total('planned')}
+          caption="Office days"
+          icon="calendar"
+          tone="action"
+        />
+        <Total
+          label="Attended"
+          value={total('attended')}
+          caption="Arrived or checked in"
+          icon="walk"
+          tone="success"
+        />
+      </Columns>
+      <Columns least={170} gap={14}>
+        <Total
+          label="No-show rate"
+          value={missed}
+          caption="Of due bookings"
+          icon="alarm"
+          tone="danger"
+        />
+        <Total
+          label="Turned away"
+          value={total('turnedAway')}
+          caption="By a full site"
+          icon="hand-left"
+          tone="warning"
+        />
+      </Columns>
     </Columns>
   );
 }

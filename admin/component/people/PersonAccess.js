@@ -1,13 +1,10 @@
 import { TitledSection } from '../../../component/common/TitledSection';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useDeactivate, useReactivate, useUnlinkSignOn } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
 
-const EFFECTS =
-  'They are signed out at once, their bookings are cancelled, and time off that awaits them passes to the admins.';
+const EFFECTS = 'They are signed out at once, and time off that awaits them passes to the admins.';
 
 function SignOnLink({ id, name }) {
-  const confirm = useConfirm();
   const unlink = useUnlinkSignOn();
   const question = {
     title: `Unlink ${name}?`,
@@ -24,27 +21,21 @@ function SignOnLink({ id, name }) {
       action={{
         label: 'Unlink',
         busy: unlink.isPending,
-        onPress: async () => (await confirm(question)) && unlink.mutate(id),
+        onPress: () => unlink.ask(id, question),
       }}
     />
   );
 }
 
 export function PersonAccess({ person: { id, name, active, signOnLinked } }) {
-  const confirm = useConfirm();
   const deactivate = useDeactivate();
   const reactivate = useReactivate();
-
-  async function askToDeactivate() {
-    const question = {
-      title: `Deactivate ${name}?`,
-      message: EFFECTS,
-      confirmLabel: 'Deactivate',
-      danger: true,
-    };
-    if (await confirm(question)) deactivate.mutate({ id });
-  }
-
+  const question = {
+    title: `Deactivate ${name}?`,
+    message: EFFECTS,
+    confirmLabel: 'Deactivate',
+    danger: true,
+  };
   return (
     <TitledSection title="Access">
       {active ? (
@@ -57,7 +48,7 @@ export function PersonAccess({ person: { id, name, active, signOnLinked } }) {
             label: 'Deactivate',
             kind: 'danger',
             busy: deactivate.isPending,
-            onPress: askToDeactivate,
+            onPress: () => deactivate.ask({ id }, question),
           }}
         />
       ) : (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { TitledSection } from '../../../component/common/TitledSection';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useDownloadData, useErase, useMailData } from '../../hooks/useRoster';
 import { ActionCard } from '../common/ActionCard';
 
@@ -9,13 +8,11 @@ const ERASES = 'Removes their profile, plans, bookings, time off and requests fo
 export function PersonalData({ person }) {
   const { id, name, email, active } = person;
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const download = useDownloadData(person);
   const mail = useMailData();
   const erase = useErase(() => navigation.replace('People'));
 
-  const askTo = (mutation, question) => async () =>
-    (await confirm(question)) && mutation.mutate(id);
+  const askTo = (mutation, question) => () => mutation.ask(id, question);
 
   return (
     <TitledSection title="Personal data">

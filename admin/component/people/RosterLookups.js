@@ -9,8 +9,8 @@ export function PersonLookup(props) {
       none="Nobody"
       useMatches={useMatchingPeople}
       describe={(person) => ({
-        leading: <Face person={person} />,
-        caption: dotted(person.email, person.team),
+        leading: <Face person={person} size={36} />,
+        caption: person.email,
       })}
       {...props}
     />
@@ -23,7 +23,6 @@ export function TeamLookup(props) {
       none="No team"
       useMatches={useMatchingTeams}
       describe={({ size, lead }) => ({
-        icon: 'people-outline',
         caption: dotted(counted(size, 'person', 'people'), lead && `Led by ${lead}`),
       })}
       {...props}

@@ -32,6 +32,10 @@ export function FrontDesk({ site, keyName, actions, children }) {
       }
     >
       {children}
+      <Callout
+        tone="warning"
+        message={site.closedToday && `${site.name} is closed today (${site.closedToday}).`}
+      />
       {site.entryMode === 'none' && (
         <Callout
           tone="action"

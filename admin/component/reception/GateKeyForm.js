@@ -1,23 +1,18 @@
 import { gateKeyForm } from '@hereabouts/domain/schemas/entry';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Card } from '../../../component/common/Card';
 import { Stack } from '../../../component/common/Layout';
 import { Logo } from '../../../component/common/Logo';
-import { TextBox } from '../../../component/common/TextBox';
+import { useSavingForm } from '../../hooks/useSavingForm';
+import { rem } from '../../styles/textSize';
+import { FormScope, TextField } from '../common/FormDialog';
 
 export function GateKeyForm({ open }) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(gateKeyForm),
-    defaultValues: { key: '' },
-  });
-  const submit = handleSubmit((fields) => open.mutate(fields));
+  const form = useSavingForm({ schema: gateKeyForm, save: open, defaultValues: { key: '' } });
   return (
     <ScrollView role="main" style={styles.ground}>
       <Stack style={styles.column}>
@@ -31,20 +26,18 @@ export function GateKeyForm({ open }) {
               Paste the gate key for your site. A workplace admin makes one on the page of that
               site.
             </AppText>
-            <BoundField
-              titled
-              control={control}
-              name="key"
-              as={TextBox}
-              label="Gate key"
-              icon="key-outline"
-              autoComplete="off"
-              autoFocus
-              secureTextEntry
-              onSubmitEditing={submit}
-            />
-            <Callout message={open.error?.message} />
-            <Button label="Open reception" busy={open.isPending} onPress={submit} />
+            <FormScope value={form}>
+              <TextField
+                name="key"
+                label="Gate key"
+                icon="key-outline"
+                autoComplete="off"
+                autoFocus
+                secureTextEntry
+              />
+            </FormScope>
+            <Callout message={form.failure} />
+            <Button label="Open reception" busy={open.isPending} onPress={form.submit} />
           </Stack>
         </Card>
         <Button label="Sign in as an admin" kind="link" onPress={() => location.assign('/admin')} />
@@ -57,7 +50,7 @@ const styles = StyleSheet.create((theme) => ({
   ground: { backgroundColor: theme.colors.background },
   column: {
     width: '100%',
-    maxWidth: 472,
+    maxWidth: rem(472),
     alignSelf: 'center',
     padding: theme.gutter,
     paddingTop: 120,

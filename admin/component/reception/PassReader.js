@@ -11,6 +11,7 @@ import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TextBox } from '../../../component/common/TextBox';
 import { useDevice } from '../../../context/DeviceContext';
 import { useKeyboardScanner, useOncePerShowing } from '../../hooks/usePassScanners';
+import { share } from '../../styles/textSize';
 
 const NO_WEBCAM = {
   denied: "The browser is blocking the webcam. Allow it beside the page's address.",
@@ -81,6 +82,6 @@ export function PassReader({ onPass, onStrayScan }) {
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  column: share(300),
   camera: { justifyContent: 'center', minHeight: 190 },
 });

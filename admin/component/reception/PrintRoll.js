@@ -7,7 +7,13 @@ import { useWholeRoll } from '../../hooks/useGate';
 import { PrintSheet } from '../common/PrintSheet';
 import { arrivalOf, expectedHours, howKnown } from './arrivalWords';
 
-const WIDTHS = { Name: '22%', Team: '14%', Expected: '15%', Arrival: '11%', 'How we know': '38%' };
+const WIDTHS = { Name: '28%', Team: '19%', Expected: '15%', Arrival: '11%', 'How we know': '27%' };
+const TABLE = {
+  width: '100%',
+  tableLayout: 'fixed',
+  borderCollapse: 'collapse',
+  overflowWrap: 'anywhere',
+};
 const CELL = { padding: '3pt 6pt 3pt 0', borderBottom: '0.5pt solid', textAlign: 'left' };
 
 // A real table, so that the browser repeats its head on each page.
@@ -15,7 +21,7 @@ function Group({ title, entries, timezone }) {
   return (
     <>
       <h2>{`${title}: ${entries.length}`}</h2>
-      <table hidden={entries.length === 0} style={{ width: '100%', borderCollapse: 'collapse' }}>
+      <table hidden={entries.length === 0} style={TABLE}>
         <thead>
           <tr>
             {Object.entries(WIDTHS).map(([heading, width]) => (
@@ -48,7 +54,7 @@ const RollSheet = memo(function RollSheet({ site: { name, timezone }, roll }) {
   useEffect(() => void window.print(), [roll]);
   return (
     <PrintSheet>
-      <div style={{ color: colors.ink, font: `9.5pt ${type.body.fontFamily}, sans-serif` }}>
+      <div style={{ color: colors.ink, font: `9.5pt ${type.body.fontFamily}` }}>
         <h1>{name}</h1>
         <p>{dotted(fullDate(date), `as of ${timeIn(asOf, timezone)}`)}</p>
         <Group

@@ -12,7 +12,7 @@ const columnsFor = ({ timezone }, onAdmit) => [
   {
     title: 'Person',
     sort: 'name',
-    flex: 1.8,
+    flex: 2.5,
     cell: (entry) => (
       <TwoLines leading={<Face person={entry} />} title={entry.name} caption={entry.team} />
     ),
@@ -54,14 +54,8 @@ export function RollTable({ site, table, onAdmit }) {
       label="Expected today"
       columns={columnsFor(site, onAdmit)}
       search="No pass? Look up their name"
-      filters={
-        <ChipGroup
-          label="Show"
-          options={lists}
-          value={table.filters.show}
-          onChange={(show) => table.filter({ show })}
-        />
-      }
+      searchAdvice="Only people who plan to be here today are listed. Anyone else must first make today an office day in the app."
+      filters={<ChipGroup label="Show" options={lists} {...table.inputFor('show')} />}
       empty={{
         icon: 'people-outline',
         title: 'Nobody is expected today',

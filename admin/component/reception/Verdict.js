@@ -3,6 +3,7 @@ import { AppText } from '../../../component/common/AppText';
 import { Face } from '../../../component/common/Face';
 import { Icon } from '../../../component/common/Icon';
 import { Row, Stack } from '../../../component/common/Layout';
+import { rem, share } from '../../styles/textSize';
 
 const READY = {
   tone: 'neutral',
@@ -42,9 +43,7 @@ export function Verdict({ admission }) {
       {person && (
         <Row gap={16} style={styles.person}>
           <Face person={person} size={84} />
-          <AppText variant="title" numberOfLines={2} style={styles.name}>
-            {person.name}
-          </AppText>
+          <AppText variant="title">{person.name}</AppText>
         </Row>
       )}
       {message && (
@@ -58,9 +57,7 @@ export function Verdict({ admission }) {
 
 const styles = StyleSheet.create((theme) => ({
   panel: (tone) => ({
-    flexGrow: 2,
-    flexShrink: 1,
-    flexBasis: 420,
+    ...share(420, 2),
     justifyContent: 'center',
     minHeight: 208,
     padding: 16,
@@ -69,7 +66,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.hero,
     backgroundColor: theme.colors[`${tone}Soft`],
   }),
-  word: { fontSize: 60, lineHeight: 70 },
+  word: { fontSize: rem(60), lineHeight: rem(70) },
   person: { maxWidth: '100%' },
-  name: { flexShrink: 1 },
 }));

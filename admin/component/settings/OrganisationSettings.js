@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Callout } from '../../../component/common/Callout';
 import { MenuCard } from '../../../component/common/MenuCard';
 import { ChipGroup } from '../../../component/common/OptionChip';
-import { Select } from '../../../component/common/Select';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TitledSection } from '../../../component/common/TitledSection';
 import { useEditSettings } from '../../hooks/useOrganisation';
-import { SettingRow } from './SettingRow';
+import { rem } from '../../styles/textSize';
+import { OneOf } from '../common/OneOf';
+import { SettingRow } from '../common/SettingRow';
 
 const JOINERS = [
   { value: false, label: 'Any work address' },
@@ -76,7 +77,7 @@ export function OrganisationSettings({ settings }) {
             caption="Plans, bookings, arrivals, time off, closed requests, notices and the activity log."
           >
             <View style={styles.select}>
-              <Select label="Keep history" options={spans} {...input('historyDays')} />
+              <OneOf label="Keep history" options={spans} {...input('historyDays')} />
             </View>
           </SettingRow>
         </MenuCard>
@@ -85,4 +86,4 @@ export function OrganisationSettings({ settings }) {
   );
 }
 
-const styles = StyleSheet.create({ select: { width: 200 } });
+const styles = StyleSheet.create({ select: { width: rem(200) } });

@@ -6,7 +6,6 @@ import { MenuCard } from '../../../component/common/MenuCard';
 import { Loaded } from '../../../component/common/Placeholder';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TitledSection } from '../../../component/common/TitledSection';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useAccount } from '../../../hooks/useAccount';
 import {
   useRemoveSignOn,
@@ -15,7 +14,7 @@ import {
   useSwitchSignOn,
 } from '../../hooks/useSignOnSettings';
 import { ActionCard } from '../common/ActionCard';
-import { SettingRow } from './SettingRow';
+import { SettingRow } from '../common/SettingRow';
 import { OPENS_IN, SignOnDialog } from './SignOnDialog';
 
 const REMOVAL = {
@@ -27,10 +26,9 @@ const REMOVAL = {
 
 function Provider({ signOn: { issuer, clientId, opensIn, provenAt, enabled }, trial, onEdit }) {
   const { user, organisation } = useAccount();
-  const confirm = useConfirm();
   const switching = useSwitchSignOn();
   const remove = useRemoveSignOn();
-  const askToRemove = async () => (await confirm(REMOVAL)) && remove.mutate();
+  const askToRemove = () => remove.ask(null, REMOVAL);
   return (
     <MenuCard>
       <SettingRow

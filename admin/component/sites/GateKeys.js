@@ -8,7 +8,6 @@ import { Dialog } from '../../../component/common/Dialog';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { Loaded } from '../../../component/common/Placeholder';
 import { TitledSection } from '../../../component/common/TitledSection';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { useGateKeys, useMakeGateKey, useRevokeGateKey } from '../../hooks/useSites';
 import { CopyBox } from '../common/CopyBox';
 import { FormDialog, TextField } from '../common/FormDialog';
@@ -28,7 +27,6 @@ function NewKey({ made, onClose }) {
 }
 
 function KeyCard({ gateKey: { id, name, lastUsedAt }, timezone }) {
-  const confirm = useConfirm();
   const revoke = useRevokeGateKey();
   const question = {
     title: `Revoke the key for ${name}?`,
@@ -37,7 +35,6 @@ function KeyCard({ gateKey: { id, name, lastUsedAt }, timezone }) {
     cancelLabel: 'Keep it',
     danger: true,
   };
-  const askToRevoke = async () => (await confirm(question)) && revoke.mutate(id);
   return (
     <Card
       action={
@@ -47,7 +44,7 @@ function KeyCard({ gateKey: { id, name, lastUsedAt }, timezone }) {
           kind="link"
           compact
           busy={revoke.isPending}
-          onPress={askToRevoke}
+          onPress={() => revoke.ask(id, question)}
         />
       }
     >
@@ -72,19 +69,31 @@ export function GateKeys({ site }) {
       link={{ label: 'Add gate key', icon: 'add', onPress: () => setAdding(true) }}
     >
       <Loaded query={query}>
-        {({ items }) =>
-          items.map((gateKey) => (
-            <KeyCard key={gateKey.id} gateKey={gateKey} timezone={site.timezone} />
-          ))
-        }
+        {({ items }) => (
+          <>
+            {items.map((gateKey) => (
+              <KeyCard key={gateKey.id} gateKey={gateKey} timezone={site.timezone} />
+            ))}
+            <Card>
+              {items.length > 0 ? (
+                <>
+                  <CopyBox label="Site id" value={site.id} />
+                  <Hint>
+                    A turnstile sends this with its key. A receptionist needs only the key.
+                  </Hint>
+                </>
+              ) : (
+                <InfoRow
+                  icon="key-outline"
+                  tone="neutral"
+                  title="No gate keys yet"
+                  caption="A key lets a receptionist or a turnstile check passes here, with no admin rights."
+                />
+              )}
+            </Card>
+          </>
+        )}
       </Loaded>
-      <Card>
-        <Hint>
-          A key lets a gate or a receptionist check passes at this site, with no admin rights. A
-          gate also needs the site id.
-        </Hint>
-        <CopyBox label="Site id" value={site.id} />
-      </Card>
       {adding && (
         <FormDialog
           title="Add a gate key"

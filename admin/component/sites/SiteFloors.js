@@ -34,7 +34,7 @@ function FloorDialog({ floor, onClose }) {
 }
 
 export function SiteFloors({ site }) {
-  const remove = useDeleteFloor();
+  const removal = useDeleteFloor();
   const [editing, setEditing] = useState(null);
   const add = {
     label: 'Add floor',
@@ -48,10 +48,11 @@ export function SiteFloors({ site }) {
           key={floor.id}
           action={
             <EditOrDelete
+              id={floor.id}
               name={floor.name}
               warning="Its plan and its spaces go with it, and their labels stop working. Past bookings are kept."
+              removal={removal}
               onEdit={() => setEditing(floor)}
-              onDelete={() => remove.mutate({ id: floor.id })}
             />
           }
         >

@@ -5,11 +5,11 @@ import { Button, IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Card } from '../../../component/common/Card';
 import { Row, Stack } from '../../../component/common/Layout';
-import { Select } from '../../../component/common/Select';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TextBox } from '../../../component/common/TextBox';
 import { TitledSection } from '../../../component/common/TitledSection';
 import { TextField } from '../common/FormDialog';
+import { OneOf } from '../common/OneOf';
 
 const ANSWER_KINDS = [
   { value: 'text', label: 'Text' },
@@ -52,7 +52,7 @@ function Question({ control, index, questions }) {
             fill
             control={control}
             name={`${path}.type`}
-            as={Select}
+            as={OneOf}
             label="Answer"
             options={ANSWER_KINDS}
           />

@@ -55,6 +55,7 @@ export function RequestDialog({ request, onClose }) {
       values={{ state: 'done', reply: '' }}
       save={close}
       submitLabel="Close request"
+      cancelLabel="Leave open"
       onClose={onClose}
     >
       {({ control }) => (

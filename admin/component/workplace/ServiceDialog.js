@@ -6,6 +6,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { SERVICE_TOPIC } from '../../../constants/workplace';
 import { useSaveService } from '../../hooks/useWorkplace';
+import { share } from '../../styles/textSize';
 import { FormDialog, TextField } from '../common/FormDialog';
 import { LinkField } from './LinkField';
 import { QuestionList, newQuestion } from './QuestionList';
@@ -95,4 +96,4 @@ export function ServiceDialog({ service, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ editor: { flexGrow: 2, flexShrink: 1, flexBasis: 500 } });
+const styles = StyleSheet.create({ editor: share(500, 2) });

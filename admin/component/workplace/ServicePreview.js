@@ -6,6 +6,7 @@ import { InfoRow } from '../../../component/common/InfoRow';
 import { Stack } from '../../../component/common/Layout';
 import { AnswerField } from '../../../component/workplace/AnswerField';
 import { SERVICE_TOPIC } from '../../../constants/workplace';
+import { share } from '../../styles/textSize';
 
 const asDrafted = (field) => ({
   ...field,
@@ -49,9 +50,7 @@ export function ServicePreview({ control }) {
 
 const styles = StyleSheet.create((theme) => ({
   preview: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 320,
+    ...share(320),
     padding: theme.gutter,
     borderWidth: 1,
     borderColor: theme.colors.border,

@@ -55,14 +55,7 @@ export default function ActivityPage() {
         label="Activity"
         columns={columns}
         search="Search by person or details"
-        filters={
-          <ChipGroup
-            label="Show"
-            options={AREAS}
-            value={table.filters.area}
-            onChange={(area) => table.filter({ area })}
-          />
-        }
+        filters={<ChipGroup label="Show" options={AREAS} {...table.inputFor('area')} />}
         empty={{
           icon: 'time-outline',
           title: 'Nothing has happened yet',

@@ -1,3 +1,4 @@
+import { date } from '@hereabouts/domain/schemas/common';
 import { dotted, shortDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
 import { DateInput } from '../../../component/common/DateTimeInputs';
 import { Face } from '../../../component/common/Face';
@@ -74,11 +75,16 @@ export default function BookingsPage() {
         search="Search by person or space"
         filters={
           <>
-            {filters.show === 'day' && (
-              <DateInput label="Date" value={filters.date} onChange={(date) => filter({ date })} />
+            {filters.show === 'day' && date.safeParse(filters.date).success && (
+              <DateInput label="Date" {...table.inputFor('date')} />
             )}
             {sites.length > 1 && (
-              <NamedFilter table={table} name="siteId" label="Site" all="All sites" rows={sites} />
+              <NamedFilter
+                label="Site"
+                all="All sites"
+                rows={sites}
+                {...table.inputFor('siteId')}
+              />
             )}
           </>
         }

@@ -43,11 +43,11 @@ function Charts({ params = {}, setParams }) {
         />
         {sites.length > 1 && (
           <NamedFilter
-            table={{ filters: { siteId: site?.id }, filter: setParams }}
-            name="siteId"
             label="Site"
             all="All sites"
             rows={sites}
+            value={site?.id}
+            onChange={(siteId) => setParams({ siteId })}
           />
         )}
       </Row>

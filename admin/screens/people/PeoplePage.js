@@ -21,14 +21,17 @@ const SHOWN = [
   { value: 'deactivated', label: 'Deactivated' },
 ];
 
-const IMPORT_HELP =
-  'The file needs the columns name and email. It may also have role (employee, lead or admin), team and phone; a blank one changes nothing. People are matched by address, new teams are added, and nobody is removed.';
+const IMPORT_GUIDE = {
+  required: ['name', 'email'],
+  optional: ['role (employee, lead or admin)', 'team', 'phone'],
+  effect: 'People are matched by address, new teams are added, and nobody is removed.',
+};
 
 const COLUMNS = [
   {
     title: 'Name',
     sort: 'name',
-    flex: 2.2,
+    flex: 2.1,
     cell: (person) => (
       <>
         <Face person={person} size={38} />
@@ -36,8 +39,8 @@ const COLUMNS = [
       </>
     ),
   },
-  { title: 'E-mail', sort: 'email', flex: 2.6, cell: ({ email }) => email },
-  { title: 'Team', sort: 'team', flex: 1.5, cell: ({ team }) => team },
+  { title: 'E-mail', sort: 'email', flex: 2.4, cell: ({ email }) => email },
+  { title: 'Team', sort: 'team', flex: 1.3, cell: ({ team }) => team },
   { title: 'Role', sort: 'role', width: 130, cell: (person) => <Tag {...standingOf(person)} /> },
 ];
 
@@ -51,7 +54,7 @@ export default function PeoplePage() {
   const table = usePeopleTable();
   const [editing, setEditing] = useState(null);
   const [importing, setImporting] = useState(false);
-  const { show, teamId } = table.filters;
+  const { teamId } = table.filters;
 
   const edit = {
     title: 'Edit',
@@ -93,12 +96,7 @@ export default function PeoplePage() {
         search="Search by name or e-mail"
         filters={
           <>
-            <ChipGroup
-              label="Show"
-              options={SHOWN}
-              value={show}
-              onChange={(next) => table.filter({ show: next })}
-            />
+            <ChipGroup label="Show" options={SHOWN} {...table.inputFor('show')} />
             {teamId && (
               <TeamFilter id={teamId} onRemove={() => table.filter({ teamId: undefined })} />
             )}
@@ -110,7 +108,7 @@ export default function PeoplePage() {
         <ImportDialog
           kind="people"
           noun="person"
-          help={IMPORT_HELP}
+          guide={IMPORT_GUIDE}
           stale={ROSTER_DATA}
           onClose={() => setImporting(false)}
         />

@@ -43,7 +43,7 @@ const deletionWarning = ({ size }) =>
 export default function TeamsPage() {
   const { organisation } = useAccount();
   const table = useTeamsTable();
-  const remove = useDeleteTeam();
+  const removal = useDeleteTeam();
   const [editing, setEditing] = useState(null);
 
   const actions = {
@@ -52,10 +52,11 @@ export default function TeamsPage() {
     width: 104,
     cell: (team) => (
       <EditOrDelete
+        id={team.id}
         name={team.name}
         warning={deletionWarning(team)}
+        removal={removal}
         onEdit={() => setEditing(team)}
-        onDelete={() => remove.mutate(team.id)}
       />
     ),
   };

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Button } from '../../../component/common/Button';
+import { Callout } from '../../../component/common/Callout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { Loaded, Placeholder } from '../../../component/common/Placeholder';
 import { useConfirm } from '../../../context/ConfirmContext';
@@ -68,6 +69,7 @@ function Reception({ onForgetKey }) {
         )
       }
     >
+      <Callout message={gate.error?.status === 403 && gate.error.message} />
       {sites.length > 1 && (
         <ChipGroup
           label="Site"

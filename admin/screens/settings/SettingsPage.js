@@ -13,6 +13,7 @@ import { TimezoneLookup, zoneName } from '../../component/common/TimezoneLookup'
 import { OrganisationSettings } from '../../component/settings/OrganisationSettings';
 import { SignOnSection } from '../../component/settings/SignOnSection';
 import { useEditSettings, useSettings } from '../../hooks/useOrganisation';
+import { rem } from '../../styles/textSize';
 
 function DetailsDialog({ settings: { name, timezone }, onClose }) {
   const save = useEditSettings({ inline: true });
@@ -66,4 +67,4 @@ export default function SettingsPage() {
   );
 }
 
-const styles = StyleSheet.create({ column: { maxWidth: 900 } });
+const styles = StyleSheet.create({ column: { maxWidth: rem(900) } });

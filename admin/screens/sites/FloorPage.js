@@ -14,10 +14,11 @@ import { SpaceList } from '../../component/floors/SpaceList';
 import { SpacePanel } from '../../component/floors/SpacePanel';
 import { useFloor } from '../../hooks/useFloors';
 import { useSelection } from '../../hooks/useSelection';
+import { rem } from '../../styles/textSize';
 
 const VIEWS = { map: FloorEditor, list: SpaceList, blocks: BlockList };
 
-function Floor({ floor, readAt, view, onView }) {
+function Floor({ floor, view, onView }) {
   const selection = useSelection(floor);
   const Shown = VIEWS[view];
   const views = [
@@ -35,7 +36,7 @@ function Floor({ floor, readAt, view, onView }) {
       <ChipGroup label="View" options={views} value={view} onChange={onView} />
       <Row wrap gap={14} align="flex-start">
         <View style={styles.view}>
-          <Shown floor={floor} readAt={readAt} selection={selection} />
+          <Shown floor={floor} selection={selection} />
         </View>
         <View role="region" aria-label="Selection" style={styles.panel}>
           <SpacePanel floor={floor} selection={selection} />
@@ -53,7 +54,6 @@ export default function FloorPage({ navigation, route: { params } }) {
     return (
       <Floor
         floor={query.data}
-        readAt={query.dataUpdatedAt}
         view={view}
         onView={(next) => navigation.setParams({ view: next })}
       />
@@ -66,6 +66,12 @@ export default function FloorPage({ navigation, route: { params } }) {
 }
 
 const styles = StyleSheet.create({
-  view: { flexGrow: 1000, flexShrink: 1, flexBasis: 420 },
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 320, _web: { position: 'sticky', top: 14 } },
+  // Large text must not push the panel out of sight, below the map.
+  view: { flexGrow: 1000, flexShrink: 1, flexBasis: 400 },
+  panel: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: `clamp(320px, 44%, ${rem(320)})`,
+    _web: { position: 'sticky', top: 14 },
+  },
 });

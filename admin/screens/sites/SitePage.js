@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { Button } from '../../../component/common/Button';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
-import { useConfirm } from '../../../context/ConfirmContext';
 import { Columns } from '../../component/common/Columns';
 import { Missing } from '../../component/common/Missing';
 import { Page } from '../../component/common/Page';
@@ -18,15 +17,14 @@ const WARNING = 'Its floors, spaces and gate keys go with it. Past plans and boo
 const LAST_SITE = 'It is your only site, so nobody can sign in to the app until you add another.';
 
 export default function SitePage({ navigation, route }) {
-  const confirm = useConfirm();
   const query = useSites();
   const remove = useDeleteSite(() => navigation.replace('Sites'));
   const [editing, setEditing] = useState(false);
   const site = query.data?.find(({ id }) => id === route.params.id);
 
-  async function askToDelete() {
+  function askToDelete() {
     const warning = query.data.length > 1 ? WARNING : `${WARNING} ${LAST_SITE}`;
-    if (await confirm(deleteQuestion(site.name, warning))) remove.mutate({ id: site.id });
+    remove.ask({ id: site.id }, deleteQuestion(site.name, warning));
   }
 
   const actions = site && (
@@ -62,7 +60,9 @@ export default function SitePage({ navigation, route }) {
           </Stack>
         </Columns>
       ) : (
-        <Loaded query={query.isFetching ? {} : query}>{() => <Missing thing="site" />}</Loaded>
+        <Loaded query={query.isFetchedAfterMount ? query : {}}>
+          {() => <Missing thing="site" />}
+        </Loaded>
       )}
       {editing && site && <SiteDialog site={site} onClose={() => setEditing(false)} />}
     </Page>

@@ -31,10 +31,10 @@ const COLUMNS = [
       </>
     ),
   },
-  { title: 'Time zone', flex: 1.5, cell: ({ timezone }) => zoneName(timezone) },
-  { title: 'Capacity', width: 100, cell: ({ capacity }) => capacity },
-  { title: 'Floors', width: 84, cell: ({ floors }) => floors.length },
-  { title: 'Bookable', flex: 2.5, cell: ({ floors }) => bookableOn(floors) },
+  { title: 'Time zone', flex: 1.9, cell: ({ timezone }) => zoneName(timezone) },
+  { title: 'Capacity', width: 92, cell: ({ capacity }) => capacity },
+  { title: 'Floors', width: 76, cell: ({ floors }) => floors.length },
+  { title: 'Bookable', flex: 3, cell: ({ floors }) => bookableOn(floors) },
   { title: 'Today', width: 90, cell: (site) => <OpenToday site={site} /> },
 ];
 

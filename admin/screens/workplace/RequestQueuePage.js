@@ -74,18 +74,12 @@ export default function RequestQueuePage() {
         search="Search by person or service"
         filters={
           <>
-            <ChipGroup
-              label="State"
-              options={STATES}
-              value={table.filters.state}
-              onChange={(state) => table.filter({ state })}
-            />
+            <ChipGroup label="State" options={STATES} {...table.inputFor('state')} />
             <NamedFilter
-              table={table}
-              name="serviceId"
               label="Service"
               all="All services"
               rows={services}
+              {...table.inputFor('serviceId')}
             />
           </>
         }

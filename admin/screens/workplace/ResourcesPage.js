@@ -11,7 +11,7 @@ import { useDeleteResource, useResourceTable } from '../../hooks/useWorkplace';
 
 export default function ResourcesPage() {
   const table = useResourceTable();
-  const remove = useDeleteResource();
+  const removal = useDeleteResource();
   const [editing, setEditing] = useState(null);
   const columns = [
     {
@@ -33,10 +33,11 @@ export default function ResourcesPage() {
       width: 104,
       cell: (resource) => (
         <EditOrDelete
+          id={resource.id}
           name={resource.title}
           warning="The link goes from the app. What it leads to is not touched."
+          removal={removal}
           onEdit={() => setEditing(resource)}
-          onDelete={() => remove.mutate(resource)}
         />
       ),
     },

@@ -51,13 +51,14 @@ const COLUMNS = [
 
 export default function ServicesPage() {
   const [editing, setEditing] = useState(null);
-  const remove = useDeleteService();
+  const removal = useDeleteService();
   const actions = (service) => (
     <EditOrDelete
+      id={service.id}
       name={service.name}
       warning="It goes from the app at once. Requests that were already sent stay in the queue."
+      removal={removal}
       onEdit={() => setEditing(service)}
-      onDelete={() => remove.mutate(service)}
     />
   );
 

@@ -13,7 +13,7 @@ import { fillUsualWeeks } from '../../../server/services/usualWeek/fill.js';
 import { saveUsualWeek } from '../../../server/services/usualWeek/save.js';
 import { actingAs, unlessRefused } from '../acting.js';
 import { LARKSPUR } from '../companies.js';
-import { DAYS_LIVED, deskOn, statusOn, staysAway } from '../habits.js';
+import { DAYS_LIVED, desksFor, statusOn, staysAway } from '../habits.js';
 import { TEST_LOGINS, isTestLogin } from '../logins.js';
 import { USUAL_WEEKS } from '../usualWeeks.js';
 
@@ -33,8 +33,11 @@ async function liveDay(deps, person, plan, today) {
   const { date, start, end } = plan;
   await editDayPlan(ctx, { date, start, end, status, siteId: site.id, updatedAt: when });
   const leftToTry = isTestLogin(person) && date >= today && !showcase;
-  if (status === 'office' && !leftToTry)
-    await createBooking(ctx, { spaceId: deskOn(person, date).id, ...range });
+  if (status !== 'office' || leftToTry) return;
+  // Someone's usual week may have taken the first choice.
+  for (const { id } of desksFor(person, date).slice(0, showcase ? Infinity : 1)) {
+    if (await createBooking(ctx, { spaceId: id, ...range }).catch(unlessRefused)) return;
+  }
 }
 
 async function turnUp(deps, person, today) {

@@ -12,30 +12,43 @@ export const dialogsOn = (page, look) =>
     await escapeFrom(opened);
   };
 
+/** The same for a drop-down. Escape must close it alone, and hand the focus back. */
+export const dropDownsOn = (page, look) =>
+  async function drop(opener) {
+    const face = button(page, opener).first();
+    await face.press('Enter');
+    await page.getByRole('option').first().waitFor();
+    await page.locator('[popover]:focus-within').waitFor();
+    await look(`${opener} drop-down`);
+    await page.keyboard.press('Escape');
+    await page.locator('[role=listbox]').waitFor({ state: 'detached' });
+    await face.and(page.locator(':focus')).waitFor();
+  };
+
 /**
- * Every page of the console, under its file's name. `path` is given the company, and `explore` goes
+ * Every page of the console, under its file's name. `links` lead to it from any page, and `explore` goes
  * through the page's dialogs and other states.
  */
 export const TOUR = {
   OverviewPage: {
-    path: () => '/overview',
-    async explore({ page, look, open }) {
-      await open('Site: All sites');
+    links: ['Overview'],
+    async explore({ page, look, drop }) {
+      await drop('Site: All sites');
       await button(page, 'Show table: Planned and attended').press('Enter');
       await look('as a table');
     },
   },
   SitesPage: {
-    path: () => '/sites',
-    explore: ({ page, open }) =>
+    links: ['Sites and floors'],
+    explore: ({ page, open, drop }) =>
       open('Add site', async () => {
         await button(page, 'Save').press('Enter');
         await page.getByRole('alert').waitFor();
-        await open(/^Time zone: /);
+        await drop(/^Time zone: /);
       }),
   },
   SitePage: {
-    path: ({ london }) => `/sites/${london.id}`,
+    links: ['Sites and floors', 'Riverside House'],
     async explore({ page, look, open }) {
       for (const opener of ['Add floor', 'Add closed days', 'Delete site']) await open(opener);
       await open('Add gate key', async () => {
@@ -47,7 +60,7 @@ export const TOUR = {
     },
   },
   FloorPage: {
-    path: ({ floor }) => `/floors/${floor.id}`,
+    links: ['Sites and floors', 'Riverside House', /^Floor 3/],
     async explore({ page, look, open }) {
       for (const opener of ['Add desks', 'Print QR labels']) await open(opener);
       await checkbox(page, 'Desk N-01').press('Enter');
@@ -61,7 +74,7 @@ export const TOUR = {
     },
   },
   PeoplePage: {
-    path: () => '/people',
+    links: ['People and teams'],
     async explore({ page, look, open, company }) {
       await open('Add person', async () => {
         await button(page, 'Save').press('Enter');
@@ -79,21 +92,25 @@ export const TOUR = {
       });
     },
   },
-  PersonPage: { path: ({ ana }) => `/people/${ana.id}` },
+  PersonPage: { links: ['People and teams', 'Ana Silva'] },
   TeamsPage: {
-    path: () => '/teams',
-    explore: ({ open }) => open('Add team', () => open(/^Lead: /)),
+    links: ['People and teams', 'Teams'],
+    explore: ({ open, drop }) => open('Add team', () => drop(/^Lead: /)),
   },
   BookingsPage: {
-    path: () => '/bookings?show=day',
-    explore: ({ open }) => open(/^Cancel: /),
+    links: ['Bookings'],
+    async explore({ page, look, open }) {
+      await open(/^Cancel: /);
+      await radio(page, 'By date').press('Enter');
+      await look('by date');
+    },
   },
-  TimeOffPage: { path: () => '/time-off', explore: ({ open }) => open(/^Reject /) },
-  ServicesPage: { path: () => '/services', explore: ({ open }) => open('Add service') },
-  RequestQueuePage: { path: () => '/requests', explore: ({ open }) => open(/^View /) },
-  ResourcesPage: { path: () => '/resources', explore: ({ open }) => open('Add resource') },
+  TimeOffPage: { links: ['Time off'], explore: ({ open }) => open(/^Reject /) },
+  ServicesPage: { links: ['Services'], explore: ({ open }) => open('Add service') },
+  RequestQueuePage: { links: ['Services', 'Request queue'], explore: ({ open }) => open(/^View /) },
+  ResourcesPage: { links: ['Resources'], explore: ({ open }) => open('Add resource') },
   ReceptionPage: {
-    path: ({ london }) => `/reception?siteId=${london.id}`,
+    links: ['Reception'],
     async explore({ page, look }) {
       await field(page, 'Pass code').fill('not a pass');
       await field(page, 'Pass code').press('Enter');
@@ -106,9 +123,9 @@ export const TOUR = {
       await look('an admission');
     },
   },
-  ActivityPage: { path: () => '/activity' },
+  ActivityPage: { links: ['Activity log'] },
   SettingsPage: {
-    path: () => '/settings',
+    links: ['Settings'],
     async explore({ page, look, open, server }) {
       const { issuer, clientId, clientSecret } = (await server.signOn.provider()).client;
       await open('Edit name and time zone');

@@ -1,6 +1,12 @@
 import { plainPicture } from '../../support/pictures.js';
 import { button, chooseFile, dialog, field, heading, link, readQrCode } from './steps.js';
 
+/** Opens the drop-down whose button is `opener`, and chooses from it. */
+export async function pick(scope, opener, name) {
+  await button(scope, opener).click();
+  await scope.getByRole('option', { name }).click();
+}
+
 async function submitDialog(page, { opener, title, fields, submit = 'Save' }) {
   await button(page, opener).click();
   const form = dialog(page, title);

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { InfoRow } from '../../../component/common/InfoRow';
 import { Row, Stack } from '../../../component/common/Layout';
+import { share } from '../../styles/textSize';
 
 /** A setting's words, with its controls beside them, or under them in a narrow window. */
 export function SettingRow({ children, ...words }) {
@@ -9,9 +10,11 @@ export function SettingRow({ children, ...words }) {
       <Stack style={styles.words}>
         <InfoRow {...words} />
       </Stack>
-      {children}
+      <Row wrap gap={8} style={styles.controls}>
+        {children}
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 300 } });
+const styles = StyleSheet.create({ words: share(300), controls: { flexShrink: 1 } });
