@@ -32,6 +32,7 @@ test("the team's lead approves, and the admins do for leads and people without a
   assert.deepEqual([seen.state, seen.decidedByName], ['approved', 'Lena Fischer']);
   const [decided] = (await ok(lead.get('/approvals', { state: 'decided' }))).items;
   assert.deepEqual([decided.id, decided.teammatesOff], [anas.id, 1]);
+  assert.deepEqual((await ok(admin.get('/approvals', { state: 'decided' }))).items, []);
   assert.deepEqual(await kindsTo(ana), ['time_off.approved']);
   await ok(act(ana, 'cancel', anas));
   assert.deepEqual(await kindsTo(lead), ['time_off.cancelled', 'time_off.requested']);

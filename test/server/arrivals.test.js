@@ -38,6 +38,13 @@ test('the gate checks in a due desk but not a room, with auto check-in off', asy
   assert.equal(await ana.stateOf(meeting), 'booked');
 });
 
+test('a geofence checks in a due room as well', async () => {
+  const { ana, room, fence } = await withDeskAtNine();
+  const meeting = await ok(ana.book(room, during(TUESDAY, '08:00', '09:00')));
+  await ok(ana.put(fence));
+  assert.equal(await ana.stateOf(meeting), 'checked_in');
+});
+
 test('someone through the gate at 08:20 is checked in when the window opens', async () => {
   const { passGate, standing } = await withDeskAtNine({ autoCheckIn: false });
   itIs('08:20');

@@ -66,6 +66,17 @@ test('an edit keeps the id of its event, and what is cancelled leaves the feed',
   assert.deepEqual((await read(path)).events, [{ ...day, summary: 'Day off', location: null }]);
 });
 
+test('a released desk leaves the feed, and its office day stays', async () => {
+  const { ana, admin, desks } = await server.company();
+  const { id } = await ok(ana.book(desks[0], during(TUESDAY, '08:00')));
+  await ok(admin.post(`/admin/bookings/${id}/release`));
+  const { events } = await read(await issue(ana));
+  assert.deepEqual(
+    events.map(({ summary }) => summary),
+    ['Office: Riverside House'],
+  );
+});
+
 test("a space's name stays text, whatever it holds", async () => {
   const name = `Zoë's; desk, ${'窓'.repeat(30)}\\\nEND:VEVENT`;
   const { ana, desks } = await server.company({

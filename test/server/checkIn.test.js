@@ -44,6 +44,26 @@ test('at 09:31 a scan, or an edit to dodge release, is refused though no job has
   await refused(ana.patch(`/bookings/${booking.id}`, during(TUESDAY, '10:00')), 422, 'too_late');
 });
 
+test('someone who was too late can book again at once, and nobody else until the release', async () => {
+  const { ana, ben, booking, desks, room } = await bookedForNine();
+  await ok(ben.book(room, during(TUESDAY)));
+  itIs('09:29');
+  await refused(ana.book(desks[0], during(TUESDAY)), 409, 'just_taken');
+  itIs('09:31');
+  await ok(ben.book(room, during(TUESDAY)));
+  await refused(ben.book(desks[0], during(TUESDAY)), 409, 'just_taken');
+  await ok(ana.book(desks[1], during(TUESDAY)));
+  assert.equal(await ana.stateOf(booking), 'released');
+});
+
+test('a booking that is shorter than the grace period is released at its end', async () => {
+  const { ana, room } = await server.company();
+  const booking = await ok(ana.book(room, during(TUESDAY, '09:00', '09:15')));
+  itIs('09:15');
+  await server.runJobs();
+  assert.equal(await ana.stateOf(booking), 'released');
+});
+
 test("a scan must be of the booked space's own code", async () => {
   const { act, desks } = await bookedForNine();
   itIs('08:50');

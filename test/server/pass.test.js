@@ -83,8 +83,10 @@ test("another site refuses a pass without using it up, and another company doesn
 });
 
 test('a pass dies with its plan or its person', async () => {
-  const { ana, newToken, reasonFor } = await inTheOffice();
+  const { ana, singapore, newToken, reasonFor } = await inTheOffice();
   const token = await newToken();
+  await ok(ana.plan(TUESDAY, 'office', { siteId: singapore.id }));
+  assert.equal(await reasonFor(token), 'no_office_plan');
   await ok(ana.plan(TUESDAY, 'remote'));
   assert.equal(await reasonFor(token), 'no_office_plan');
   await server.db.update(users).set({ active: false }).where(eq(users.id, ana.id));

@@ -6,6 +6,7 @@ import { TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { frontDesk } from '../support/gate.js';
 import { plainPicture } from '../support/pictures.js';
 import { serverPerFile } from '../support/serverPerFile.js';
+import { closeSite } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
 const names = ({ items }) => items.map(({ name }) => name);
@@ -66,12 +67,18 @@ test('the roll says who is expected, who has arrived and how that is known', asy
   assert.deepEqual(names(await list({ q: 'adam' })), []);
 });
 
-test("the roll is for the site's own date", async () => {
-  const { ana, admin, singapore } = await server.company();
+test("the roll, and whether the site is closed, go by the site's own date", async () => {
+  const { ana, admin, london, singapore } = await server.company();
   await ok(ana.plan(WEDNESDAY, 'office', { siteId: singapore.id }));
   server.clock.stopAt(at(TUESDAY, '23:30'));
   const roll = await ok(admin.get(`/gate/sites/${singapore.id}/roll`));
   assert.deepEqual([roll.date, names(roll)], [WEDNESDAY, ['Ana Silva']]);
+  for (const site of [london, singapore]) await closeSite(server, site, TUESDAY);
+  const { sites } = await ok(admin.get('/gate'));
+  assert.deepEqual(
+    sites.map(({ closedToday }) => closedToday),
+    ['Repairs', null],
+  );
 });
 
 test('reception admits an expected person by name, which checks in their desk and is logged', async () => {

@@ -56,7 +56,9 @@ test("a desk in a team block is rescued alone, and stays the block's", async () 
 });
 
 test('a taken desk gives way to the nearest like it, once, and never to one known to be taken', async () => {
-  const { ana, desks } = await server.company();
+  const { ana, desks, room } = await server.company();
+  const meeting = await ok(ana.book(room, during(TUESDAY, '08:00')));
+  await refused(reportTaken(ana, meeting), 422, 'desks_only');
   const booking = await ok(ana.book(desks[1], during(TUESDAY)));
   await refused(reportTaken(ana, booking), 422, 'too_early');
   setTime('09:05');

@@ -27,7 +27,7 @@ test('a label finds its booking among several, for an attendee too', async () =>
 });
 
 test('each scan that cannot check in says why', async () => {
-  const { ana, admin, desks, room } = await server.company();
+  const { ana, admin, desks, room, floor } = await server.company();
   await ok(ana.book(desks[0], during(TUESDAY)));
   await ok(ana.book(desks[1], during(WEDNESDAY)));
   await refused(scanAt('08:44', ana, desks[0]), 422, 'too_early');
@@ -36,6 +36,8 @@ test('each scan that cannot check in says why', async () => {
   await refused(scanAt('08:50', ana, room), 422, 'not_booked');
   await refused(scanAt('08:50', admin, desks[0]), 422, 'not_booked');
   await refused(scanAt('08:50', ana, (await server.company()).desks[0]), 422, 'unknown_code');
+  await ok(admin.delete(`/admin/floors/${floor.id}/spaces`, { ids: [desks[2].id] }));
+  await refused(scanAt('08:50', ana, desks[2]), 422, 'unknown_code');
   await refused(scanAt('09:31', ana, desks[0]), 422, 'too_late');
   await server.runJobs();
   await refused(scanAt('09:40', ana, desks[0]), 422, 'too_late');

@@ -88,6 +88,28 @@ test('tagged, uninvited and deactivated addresses get the reason by mail, and no
   }
 });
 
+test("a code's hash is of no use without the server's secret", async (t) => {
+  const { ana } = await server.company();
+  const code = await askForCode(ana.email);
+  const { settings } = server.deps;
+  const { secret } = settings;
+  t.after(() => (settings.secret = secret));
+  settings.secret = `not ${secret}`;
+  await refused(verify(ana.email, code), 401, 'wrong_code');
+});
+
+test('a right code lets in neither someone deactivated since, nor an employee to the console', async () => {
+  const { ana, ben, admin } = await server.company();
+  const code = await askForCode(ana.email);
+  await ok(admin.post(`/admin/people/${ana.id}/deactivate`));
+  await refused(verify(ana.email, code), 403, 'deactivated');
+  await refused(
+    verify(ben.email, await askForCode(ben.email), { console: true }),
+    403,
+    'forbidden',
+  );
+});
+
 test('a code lasts ten minutes', async () => {
   const { ana, ben } = await server.company();
   const codes = [await askForCode(ana.email), await askForCode(ben.email)];

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createDevSignOn } from '../../dev/api/devSignOn.js';
+import { setSubscription } from '../../server/services/organisations.js';
 import { clientFor, latestCode, ok, refused } from '../support/client.js';
 import { TUESDAY, at } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
 import { proofFrom, signOnCompany, visitProvider } from '../support/signOn.js';
 
 const server = await serverPerFile({ environment: { LOG_LEVEL: 'silent' } });
-const { accounts } = await server.signOn.provider();
+const { accounts, client } = await server.signOn.provider();
 
 const start = (email, fields) => server.stranger.post('/auth/start', { email, ...fields });
 const finish = (proof) => server.stranger.post('/auth/sso/finish', proof);
@@ -103,6 +104,36 @@ test("the provider's answer is taken once, and leads back only to our own pages"
     /\/admin\/#signOn=[\w-]{43}$/,
   );
   assert.match(String((await server.stranger.get(callback)).body), /has expired/);
+});
+
+test("a sign-in that stays 15 minutes on the provider's page has expired", async () => {
+  const { email } = (await signOnCompany(server)).ana;
+  const { url } = await ok(start(email));
+  const callback = await visitProvider(url, { account: email }, `${server.url}/`);
+  server.clock.stopAt(at(TUESDAY, '08:15'));
+  assert.match(
+    String((await server.stranger.get(callback.slice(server.url.length))).body),
+    /has expired/,
+  );
+});
+
+test('a subscription that lapses during a sign-in stops it', async () => {
+  const { ana, domain } = await signOnCompany(server);
+  const proof = await proofFrom(start(ana.email), { account: ana.email });
+  await setSubscription(server.deps, domain, false);
+  await refused(finish(proof), 403, 'subscription_inactive');
+});
+
+test('a new client ID unlinks everyone, and a new secret nobody', async () => {
+  const { ana, admin } = await signOnCompany(server);
+  await ok(signOn(ana.email));
+  for (const [changed, linked] of [
+    [{ clientSecret: 'renewed' }, true],
+    [{ clientId: 'another' }, false],
+  ]) {
+    await ok(admin.put('/admin/sign-on', { ...client, ...changed }));
+    assert.equal((await ok(admin.get(`/admin/people/${ana.id}`))).signOnLinked, linked);
+  }
 });
 
 test("cancelling on the provider's page says so", async () => {

@@ -28,6 +28,15 @@ test('codes go by mail where the company chooses that, or the server has no SMS 
   for (const { email } of people) assert.ok(latestCode(server.mailCatcher, email));
 });
 
+test('someone who may not sign in gets the reason by mail, and no text', async () => {
+  const { ana, admin } = await companyUsing('sms');
+  await ok(admin.post(`/admin/people/${ana.id}/deactivate`));
+  const texts = server.smsCatcher.textsTo(PHONE).length;
+  await ok(start(ana));
+  assert.equal(server.smsCatcher.textsTo(PHONE).length, texts);
+  assert.match(server.mailCatcher.mailTo(ana.email)[0].text, /deactivated/);
+});
+
 test('texts that fail are reported and do not use up the hourly sends', async (t) => {
   const { ana } = await companyUsing('sms');
   t.mock.method(server.smsCatcher, 'send', () => Promise.reject(new Error('down')), { times: 11 });

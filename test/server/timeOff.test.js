@@ -145,6 +145,13 @@ test('a half day trims the desk, cancels what else is in the free half, and keep
   await ok(ben.book(desks[0], during(FRIDAY, '12:30')));
 });
 
+test('a room that reaches into the free half is cancelled, not trimmed', async () => {
+  const { ana, room } = await server.company();
+  const booking = await ok(ana.book(room, during(FRIDAY, '12:00', '14:00')));
+  await ok(askOff(ana, FRIDAY, { half: 'afternoon', ...agreed }));
+  assert.equal(await ana.stateOf(booking), 'cancelled');
+});
+
 test('the free half refuses bookings and hours, and Home suggests the other', async () => {
   const { ana, desks } = await server.company();
   await ok(askOff(ana, TUESDAY, { half: 'morning' }));

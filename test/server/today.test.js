@@ -26,8 +26,11 @@ test('a search says what is free, under each filter, and never who holds a desk 
 });
 
 test('suggestions weigh the site, features, favourites nearby and past check-ins', async () => {
-  const { ana, ben, desks, singapore } = await server.company({
-    adjust: (company) => (company.ana.favouriteIds = [company.ben.id]),
+  const { ana, ben, desks, room, singapore } = await server.company({
+    adjust(company) {
+      company.ana.favouriteIds = [company.ben.id];
+      company.room.zone = 'North';
+    },
   });
   await ok(
     ana.put('/preferences', { defaultSiteId: singapore.id, deskFeatures: ['Standing', 'Window'] }),
@@ -35,6 +38,9 @@ test('suggestions weigh the site, features, favourites nearby and past check-ins
   const used = await ok(ana.book(desks[1], during(TUESDAY, '08:00')));
   await ok(ana.post(`/bookings/${used.id}/check-in`));
   await ok(ben.book(desks[5], during(WEDNESDAY)));
+  // Neither a desk that was only booked nor a favourite's room scores.
+  await ok(ana.book(desks[0], during(THURSDAY)));
+  await ok(ben.book(room, during(WEDNESDAY)));
   const scores = async () => {
     const { suggestions } = await ok(ana.get('/spaces', { ...during(WEDNESDAY), type: 'desk' }));
     return Object.fromEntries(suggestions.map(({ name, score }) => [name, score]));

@@ -188,6 +188,22 @@ test('changing it updates only the days that it filled', async () => {
   assert.deepEqual(await noticesOf(ana), []);
 });
 
+test('changing it leaves a day that has begun as it is', async () => {
+  const { ana, london } = await server.company({ policy: { maxDaysAhead: 1 } });
+  await setUsualWeek(ana, officeOn(london, [2, 3]));
+  server.clock.stopAt(at(TUESDAY, '09:00'));
+  await setUsualWeek(ana, remoteOn([2, 3]));
+  assert.deepEqual(await deskDates(ana), [TUESDAY]);
+});
+
+test('when someone else cancels its desk, it finds another', async () => {
+  const { ana, admin, london } = await server.company({ policy: { maxDaysAhead: 1 } });
+  await setUsualWeek(ana, officeOn(london, [3]));
+  await ok(admin.post(`/admin/bookings/${(await bookingsOf(ana))[0].id}/cancel`));
+  await server.settled();
+  assert.deepEqual(await deskDates(ana), [WEDNESDAY]);
+});
+
 test('when desks are scarce, whoever missed out last goes first', async () => {
   const { ana, ben, london } = await server.company({
     adjust: onlyDesks(1),

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+import { setSubscription } from '../../server/services/organisations.js';
 import { serveWaitlist } from '../../server/services/waitlist/serve.js';
 import { ok, refused } from '../support/client.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
@@ -165,6 +166,17 @@ test('a line ends with its hours, or with a notice when the site closes', async 
   await server.runJobs();
   assert.deepEqual(await waitsOf(ben), []);
   assert.match((await noticesOf(ben, 'waitlist.ended'))[0].body, /Riverside House is closed/);
+});
+
+test('while the subscription is off, nobody is served and turns are kept', async () => {
+  const { ana, domain, join } = await soldOut(TUESDAY);
+  await ok(join(ana));
+  await setSubscription(server.deps, domain, false);
+  server.clock.stopAt(at(TUESDAY, '09:35'));
+  await server.runJobs();
+  await server.settled();
+  await setSubscription(server.deps, domain, true);
+  assert.deepEqual([await bookingsOf(ana), await positions(ana)], [[], [1]]);
 });
 
 test('nobody waits for what they could never be given', async () => {

@@ -34,6 +34,11 @@ const BREACHES = {
   'a site is over its capacity': `
     select date from plans join places using (site_id)
     group by site_id, capacity, date having count(*) > capacity`,
+  'a head count is not the number of plans': `
+    select day from (
+      select site_id, day, heads from head_counts join places using (site_id)
+      union all select site_id, date, -1 from plans where site_id is not null
+    ) both_ways group by site_id, day having sum(heads) <> 0`,
   'a booking is on a day off': `
     select id from active a join days_off d on (d.user_id, d.date) = (owner_id, a.date)
     where type <> 'team_block'`,

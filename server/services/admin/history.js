@@ -6,16 +6,26 @@ import { activityLog } from '../../db/schema/activity.js';
 import { notices } from '../../db/schema/notices.js';
 import { organisations } from '../../db/schema/organisations.js';
 import { users } from '../../db/schema/people.js';
+import { headCounts } from '../../db/schema/schedule.js';
 import { serviceRequests } from '../../db/schema/services.js';
 import { sites } from '../../db/schema/workplace.js';
 import { change } from '../change.js';
 
 const BATCH = 5000;
 
-const lastDateOf = (table) => table.endDate ?? table.date;
+const lastDateOf = (table) => table.endDate ?? table.date ?? table.day;
 
-/** Any table with a `date` or an `endDate` is history, so a new one cannot be left out. */
-export const HISTORY_TABLES = [...TABLES.filter(lastDateOf), serviceRequests, notices, activityLog];
+// Head counts only mirror the plans. They go last, since deleting a plan writes to them.
+const holdsRecords = (table) => table !== headCounts;
+
+/** Any table with a date is history, so a new one cannot be left out. */
+export const HISTORY_TABLES = [
+  ...TABLES.filter(lastDateOf).filter(holdsRecords),
+  serviceRequests,
+  notices,
+  activityLog,
+  headCounts,
+];
 
 // A request that nobody has answered is not history, however old.
 const FINISHED = new Map([[serviceRequests, ne(serviceRequests.state, 'open')]]);
@@ -26,26 +36,24 @@ function ofOrganisation(db, table, orgId) {
   return inArray(column, db.select({ id: parent.id }).from(parent).where(eq(parent.orgId, orgId)));
 }
 
-/** The first date that the organisation keeps, and each table with the rows from before it. */
-function oldHistory({ db, clock }, { id, timezone, historyDays }) {
+/** Has `act` count or delete the rows from `before` the first date that the organisation keeps. */
+async function overOldHistory({ db, clock }, { id, timezone, historyDays }, act) {
   const before = addDays(dateIn(clock.now(), timezone), -historyDays);
   const isOld = (table) =>
     lastDateOf(table)
       ? lt(lastDateOf(table), before)
       : lt(table.createdAt, instantAt(before, '00:00', timezone));
-  const tables = HISTORY_TABLES.map((table) => ({
-    table,
-    where: and(ofOrganisation(db, table, id), isOld(table), FINISHED.get(table)),
-  }));
-  return { before, tables };
-}
-
-export async function countOldHistory(ctx, organisation) {
-  const { before, tables } = oldHistory(ctx, organisation);
   let records = 0;
-  for (const { table, where } of tables) records += await ctx.db.$count(table, where);
+  for (const table of HISTORY_TABLES) {
+    const where = and(ofOrganisation(db, table, id), isOld(table), FINISHED.get(table));
+    const rows = await act(db, table, where);
+    if (holdsRecords(table)) records += rows;
+  }
   return { before, records };
 }
+
+export const countOldHistory = (ctx, organisation) =>
+  overOldHistory(ctx, organisation, (db, table, where) => db.$count(table, where));
 
 // In batches, so that no transaction runs long and an interrupted run keeps its progress.
 async function deleteAll(db, table, where) {
@@ -58,9 +66,7 @@ export async function deleteOldHistory(deps) {
   const { db } = deps;
   const limited = await db.select().from(organisations).where(isNotNull(organisations.historyDays));
   for (const organisation of limited) {
-    const { before, tables } = oldHistory(deps, organisation);
-    let records = 0;
-    for (const { table, where } of tables) records += await deleteAll(db, table, where);
+    const { before, records } = await overOldHistory(deps, organisation, deleteAll);
     if (records === 0) continue;
     const summary = `${counted(records, 'record')} from before ${fullDate(before)}`;
     await change(deps, (tx) => tx.log('history.deleted', { orgId: organisation.id, summary }));

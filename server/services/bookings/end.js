@@ -1,5 +1,5 @@
 import { isActive, isBlock } from '@hereabouts/domain/bookingRules';
-import { earlyEnding, overRefusal } from '@hereabouts/domain/bookingStates';
+import { earlyEnding, overRefusal, phaseOf } from '@hereabouts/domain/bookingStates';
 import { Refusal, enforce } from '@hereabouts/domain/refusal';
 import { counted } from '@hereabouts/domain/wording';
 import { sql } from 'drizzle-orm';
@@ -75,6 +75,14 @@ export async function endBookings(tx, list, options = {}) {
 
 export const endBooking = async (tx, booking, options) =>
   (await endBookings(tx, [booking], options))[0];
+
+/** What a locked person has missed would count as theirs until the release job came round. */
+export const releaseMissed = (tx, held) =>
+  endBookings(
+    tx,
+    held.filter((booking) => phaseOf(booking, tx.now) === 'missed'),
+    { ending: { state: 'released' } },
+  );
 
 const ownEnding = (state, otherwise) => (ctx, id) =>
   change(ctx, async (tx) => {

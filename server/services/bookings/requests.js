@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { isBlock } from '@hereabouts/domain/bookingRules';
+import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { eq } from 'drizzle-orm';
 import { refusalForQuery } from '../../db/errors.js';
@@ -11,9 +12,10 @@ import { sharedChange } from '../sharedChange.js';
 import { findBlockDeskIds } from '../spaces.js';
 import { checkInAsCaller } from './checkIn.js';
 import { findOwnDesk } from './detail.js';
+import { releaseMissed } from './end.js';
 import { placeBooking } from './place.js';
 import { placeBlock } from './placeBlock.js';
-import { getBooking, lockOwnBooking } from './read.js';
+import { getBooking, listHeldBy, lockOwnBooking } from './read.js';
 
 const selectRequestHash = prepared('booking_request_hash', (db) =>
   db
@@ -38,18 +40,36 @@ async function answerRetry(ctx, request, error) {
   throw new Refusal('id_in_use', 'That request was already used for another booking.');
 }
 
-export async function createBooking(ctx, { cancelBookings, ...fields }) {
-  const request = { ...fields, ownerId: ctx.caller.id };
-  request.requestHash = hashRequest(request);
+async function placeNew(ctx, request, cancelBookings) {
   const deskIds = await findBlockDeskIds(ctx, request.spaceId);
   const { ownerId: personId, spaceId, attendeeIds = [] } = request;
   const place = (tx) =>
     (deskIds ? placeBlock : placeBooking)(tx, request, { deskIds, cancelBookings });
   const mayReachOthers = deskIds || attendeeIds.length > 0 || cancelBookings;
-  const placing = mayReachOthers
+  return mayReachOthers
     ? change(ctx, (tx) => lockPeople(tx, [personId, ...attendeeIds]).then(() => place(tx)))
     : sharedChange(ctx, { personId, spaceId }, place);
-  return placing.catch((error) => answerRetry(ctx, request, error));
+}
+
+const SOMETHING_IN_THE_WAY = ['just_taken', 'second_desk', 'booking_limit'];
+
+/** Someone who is too late to check in is told to book again, so what they missed must give way. */
+async function clearTheWay(ctx, error) {
+  const { id } = ctx.caller;
+  const held = SOMETHING_IN_THE_WAY.includes(error.code) ? await listHeldBy(ctx, id) : [];
+  if (!held.some((booking) => phaseOf(booking, ctx.clock.now()) === 'missed')) throw error;
+  await change(ctx, async (tx) => {
+    await lockPeople(tx, [id]);
+    await releaseMissed(tx, await listHeldBy(tx, id));
+  });
+}
+
+export function createBooking(ctx, { cancelBookings, ...fields }) {
+  const request = { ...fields, ownerId: ctx.caller.id };
+  request.requestHash = hashRequest(request);
+  const attempt = () =>
+    placeNew(ctx, request, cancelBookings).catch((error) => answerRetry(ctx, request, error));
+  return attempt().catch((error) => clearTheWay(ctx, error).then(attempt));
 }
 
 export function editBooking(ctx, id, { cancelBookings, ...fields }) {

@@ -1,12 +1,11 @@
 import { justTaken } from '@hereabouts/domain/bookingRules';
-import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { deskIsTaken, deskToMove, rangeToMove, walkInRange } from '@hereabouts/domain/scanRules';
 import { dateIn } from '@hereabouts/domain/time';
 import { and, eq, gt, min } from 'drizzle-orm';
 import { bookings, holdsSpace } from '../../db/schema/bookings.js';
 import { checkIn } from '../bookings/checkIn.js';
-import { endBooking } from '../bookings/end.js';
+import { releaseMissed } from '../bookings/end.js';
 import { withdrawReport } from '../bookings/occupied.js';
 import { placeBooking } from '../bookings/place.js';
 import { listHeldBy, lockBooking } from '../bookings/read.js';
@@ -30,14 +29,6 @@ async function nextHoldOn({ db, orgId, now }, desk) {
       ),
     );
   return startAt;
-}
-
-/** A desk that someone missed would count as theirs until the release job came round. */
-async function releaseMissed(tx, held) {
-  const missed = held.filter(
-    (booking) => booking.space.type === 'desk' && phaseOf(booking, tx.now) === 'missed',
-  );
-  for (const booking of missed) await endBooking(tx, booking, { ending: { state: 'released' } });
 }
 
 async function bookAfresh(tx, person, desk, options) {

@@ -1,3 +1,4 @@
+import { closureOn } from '@hereabouts/domain/closures';
 import { dateIn } from '@hereabouts/domain/time';
 import { and, count, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { arrivals } from '../../db/schema/entry.js';
@@ -14,7 +15,11 @@ export async function describeGate(ctx) {
   const sites = (await listSites(ctx)).filter(({ id }) => !ctx.gate || id === ctx.gate.siteId);
   return {
     keyName: ctx.gate?.name ?? null,
-    sites: sites.map(({ id, name, timezone, entryMode }) => ({ id, name, timezone, entryMode })),
+    sites: sites.map((site) => {
+      const { id, name, timezone, entryMode } = site;
+      const closedToday = closureOn(site, dateIn(ctx.clock.now(), timezone))?.reason ?? null;
+      return { id, name, timezone, entryMode, closedToday };
+    }),
   };
 }
 
