@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
@@ -6,28 +7,41 @@ import { HeroBackdrop } from '../common/Hero';
 import { Stack } from '../common/Layout';
 import { Logo } from '../common/Logo';
 
+const HEIGHT_FOR = { name: 84, everything: 250 };
+
+/** It gives way to the keyboard and to large text, and shows only what still fits whole. */
+function Brand() {
+  const [height, setHeight] = useState(Infinity);
+  const roomy = height >= HEIGHT_FOR.everything;
+  return (
+    <View style={styles.brand}>
+      <HeroBackdrop />
+      <View
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={styles.pitch}
+      >
+        {roomy && <Logo size={68} />}
+        {height >= HEIGHT_FOR.name && (
+          <AppText variant="display" color="onHero" allowFontScaling={false} style={styles.name}>
+            Hereabouts
+          </AppText>
+        )}
+        {roomy && (
+          <AppText variant="lead" color="onHeroSoft" maxFontSizeMultiplier={1.2}>
+            Plan your week, find your people and get a desk near them.
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
 export function WelcomeFrame({ title, message, children }) {
   return (
     <View style={styles.page}>
       <StatusBar style="light" />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View style={styles.brand}>
-          <HeroBackdrop />
-          <Stack gap={8} style={styles.pitch}>
-            <Logo size={68} />
-            <AppText
-              variant="display"
-              color="onHero"
-              maxFontSizeMultiplier={1.2}
-              style={styles.name}
-            >
-              Hereabouts
-            </AppText>
-            <AppText variant="lead" color="onHeroSoft" maxFontSizeMultiplier={1.2}>
-              Plan your week, find your people and get a desk near them.
-            </AppText>
-          </Stack>
-        </View>
+        <Brand />
         <View style={styles.panel}>
           <ScrollView keyboardShouldPersistTaps="handled" bounces={false}>
             <Stack gap={16} style={styles.form}>
@@ -48,15 +62,21 @@ export function WelcomeFrame({ title, message, children }) {
 
 const styles = StyleSheet.create((theme, runtime) => ({
   page: { flex: 1, backgroundColor: theme.colors.surface },
-  // The brand gives way to the keyboard, so that the form never has to.
   brand: {
     flex: 1,
     minHeight: runtime.insets.top + 40,
-    justifyContent: 'center',
+    paddingTop: runtime.insets.top,
     overflow: 'hidden',
     backgroundColor: theme.colors.heroTo,
   },
-  pitch: { ...theme.column, paddingHorizontal: 28, paddingBottom: 24 },
+  pitch: {
+    ...theme.column,
+    flex: 1,
+    gap: 8,
+    justifyContent: 'center',
+    paddingHorizontal: 28,
+    paddingBottom: 24,
+  },
   name: { marginTop: 12 },
   panel: {
     flexShrink: 1,

@@ -43,7 +43,7 @@ function Candidate({ person, date, disabled, onPress }) {
 /** Picks who joins the caller on `date`. `seats`, if known, is how many fit, the caller included. */
 export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onClose }) {
   const { user } = useAccount();
-  const [changed, setChosen] = useState(null);
+  const [changed, setChanged] = useState(null);
   const chosen = changed ?? attendees;
   const [q, setQ] = useState('');
   const search = usePeopleSearch({
@@ -75,7 +75,7 @@ export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onC
               icon="close"
               label={firstName(person.name)}
               aria-label={`Remove ${person.name}`}
-              onPress={() => setChosen(chosen.filter((other) => other !== person))}
+              onPress={() => setChanged(chosen.filter((other) => other !== person))}
             />
           ))}
         </Row>
@@ -93,7 +93,7 @@ export function AttendeeSheet({ attendees, date, seats, error, busy, onSave, onC
               person={person}
               date={date}
               disabled={full}
-              onPress={() => setChosen([...chosen, person])}
+              onPress={() => setChanged([...chosen, person])}
             />
           ))
         }

@@ -23,16 +23,33 @@ import { RunningLateLink } from './RunningLateLink';
 
 const DEADLINE = { due: 'Check in by', missed: 'Check-in closed at' };
 
+/** On its day, a booking says when it must be checked in to. */
+function CheckInTime({ booking: { site, checkInOpensAt, checkInClosesAt }, phase, isToday }) {
+  const at = (instant) => timeIn(instant, site.timezone);
+  if (DEADLINE[phase])
+    return (
+      <AppText
+        variant="label"
+        color="warning"
+      >{`${DEADLINE[phase]} ${at(checkInClosesAt)}`}</AppText>
+    );
+  if (phase !== 'upcoming' || !isToday) return null;
+  return (
+    <AppText variant="label" color="textSoft">{`Check in from ${at(checkInOpensAt)}`}</AppText>
+  );
+}
+
 export function BookedSpaceCard({ booking }) {
   const navigation = useNavigation();
   const { space, site } = booking;
   const now = useNow();
+  const today = useTodayDate();
   const phase = phaseOf(booking, now);
   const mayBeLate = useAccount().user.id === booking.ownerId && offersRunningLate(booking, now);
   const hasActions = phase === 'due' || mayBeLate;
   const state = BOOKING_STATE[booking.state];
   const when = dotted(
-    capitalise(relativeDate(booking.date, useTodayDate())),
+    capitalise(relativeDate(booking.date, today)),
     timeSpan(booking, site.timezone),
   );
   const company =
@@ -63,12 +80,7 @@ export function BookedSpaceCard({ booking }) {
         <AppText variant="caption" color="textSoft">
           {dotted(site.name, space.floorName, company || space.zone)}
         </AppText>
-        {DEADLINE[phase] && (
-          <AppText
-            variant="label"
-            color="warning"
-          >{`${DEADLINE[phase]} ${timeIn(booking.checkInClosesAt, site.timezone)}`}</AppText>
-        )}
+        <CheckInTime booking={booking} phase={phase} isToday={booking.date === today} />
       </Stack>
     </Card>
   );

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { TitledSection } from '../common/TitledSection';
 import { BookedSpaceCard } from './BookedSpaceCard';
 import { CheckInButton } from './CheckInButton';
@@ -43,19 +43,16 @@ export function BookingStanding({ booking }) {
         icon="time"
         message={`Check in by ${at(booking.checkInClosesAt)} to keep it.`}
       />
-      <Row gap={10}>
-        <Stack fill>
-          <CheckInButton booking={booking} />
-        </Stack>
-        <Stack fill>
-          <Button
-            label="Scan"
-            kind="soft"
-            icon="scan-outline"
-            needsConnection
-            onPress={() => navigation.navigate('Scan', { bookingId: booking.id })}
-          />
-        </Stack>
+      <Row wrap gap={10}>
+        <CheckInButton fill booking={booking} />
+        <Button
+          fill
+          label="Scan"
+          kind="soft"
+          icon="scan-outline"
+          needsConnection
+          onPress={() => navigation.navigate('Scan', { bookingId: booking.id })}
+        />
       </Row>
     </>
   );

@@ -1,6 +1,6 @@
 import { addDays, datesBetween, daysBetween } from '@hereabouts/domain/time';
 import { dayOfMonth, longDate, shortWeekday } from '@hereabouts/domain/wording';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../context/DeviceContext';
 import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
@@ -9,16 +9,18 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
 
-const SHOWN = 5;
+// On a narrower phone five days would each be too small to tap.
+const FITS_FIVE_DAYS = 360;
 
 /** The next few days, or those around a later choice, and a calendar for any other. */
 export function DateStrip({ today, value, onChange }) {
   const { Picker } = useDevice();
-  const first = daysBetween(today, value) < SHOWN ? today : addDays(value, -2);
+  const shown = useWindowDimensions().width < FITS_FIVE_DAYS ? 4 : 5;
+  const first = daysBetween(today, value) < shown ? today : addDays(value, -2);
   return (
     <Row gap={6}>
       <Row fill gap={6} role="radiogroup" aria-label="Day" onKeyDown={chooseByArrows}>
-        {datesBetween(first, addDays(first, SHOWN - 1)).map((date) => {
+        {datesBetween(first, addDays(first, shown - 1)).map((date) => {
           const selected = date === value;
           return (
             <Touchable

@@ -2,7 +2,7 @@ import { SPACE_TYPE } from '../../constants/booking';
 import { Placeholder } from '../common/Placeholder';
 
 /** Why Book has nothing to show, and the way on. `refusal` is a rule that stopped the search. */
-export function NoFreeSpaces({ refusal, site, type, onType, onFilters }) {
+export function NoFreeSpaces({ refusal, site, type, onType, onToday, onFilters }) {
   if (refusal?.code === 'forbidden') {
     return (
       <Placeholder
@@ -15,13 +15,12 @@ export function NoFreeSpaces({ refusal, site, type, onType, onFilters }) {
     );
   }
   if (refusal) {
+    const look =
+      refusal.code === 'site_closed'
+        ? { title: 'Closed that day' }
+        : { title: 'Too far ahead', action: { label: 'Back to today', onPress: onToday } };
     return (
-      <Placeholder
-        icon="calendar-outline"
-        tone="warning"
-        title={refusal.code === 'site_closed' ? 'Closed that day' : 'Too far ahead'}
-        message={refusal.message}
-      />
+      <Placeholder icon="calendar-outline" tone="warning" message={refusal.message} {...look} />
     );
   }
   const { icon, plural } = SPACE_TYPE[type];

@@ -1,11 +1,10 @@
 import { dotted, featureLabel, listed, spaceTitle } from '@hereabouts/domain/wording';
-import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
-import { DateBadge } from '../schedule/DateBadge';
+import { DatedRow } from '../schedule/DatedRow';
 import { WaitForDay } from './WaitForDay';
 
 const SAME = { label: 'Free', icon: 'checkmark', tone: 'success' };
@@ -21,16 +20,11 @@ const PLANNED = {
 export function OtherDayRow({ day, booking, chosen, disabled, onToggle }) {
   const { date, space, lacks, obstacle } = day;
   if (obstacle) {
+    const canWait = booking.space.type === 'desk' && WORTH_WAITING.includes(obstacle.code);
     return (
-      <Row style={styles.row}>
-        <DateBadge date={date} />
-        <Stack fill>
-          <AppText color="textMuted">{obstacle.message}</AppText>
-        </Stack>
-        {booking.space.type === 'desk' && WORTH_WAITING.includes(obstacle.code) && (
-          <WaitForDay day={day} siteId={booking.siteId} />
-        )}
-      </Row>
+      <DatedRow date={date} trailing={canWait && <WaitForDay day={day} siteId={booking.siteId} />}>
+        <AppText color="textMuted">{obstacle.message}</AppText>
+      </DatedRow>
     );
   }
   const tag = space.id === booking.spaceId ? SAME : NEAREST;
@@ -48,27 +42,26 @@ export function OtherDayRow({ day, booking, chosen, disabled, onToggle }) {
       disabled={disabled}
       onPress={onToggle}
     >
-      <Row style={styles.row}>
-        <DateBadge date={date} />
-        <Stack fill gap={3}>
-          <Row wrap gap={6}>
-            <AppText variant="strong">{spaceTitle(space)}</AppText>
-            <Tag {...tag} />
-          </Row>
-          {Boolean(caption) && (
-            <AppText variant="caption" color="textSoft">
-              {caption}
-            </AppText>
-          )}
-        </Stack>
-        <Icon
-          name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={chosen ? 'action' : 'textMuted'}
-        />
-      </Row>
+      <DatedRow
+        date={date}
+        trailing={
+          <Icon
+            name={chosen ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={chosen ? 'action' : 'textMuted'}
+          />
+        }
+      >
+        <Row wrap gap={6}>
+          <AppText variant="strong">{spaceTitle(space)}</AppText>
+          <Tag {...tag} />
+        </Row>
+        {Boolean(caption) && (
+          <AppText variant="caption" color="textSoft">
+            {caption}
+          </AppText>
+        )}
+      </DatedRow>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({ row: { minHeight: theme.target } }));

@@ -8,7 +8,7 @@ import { useConfirm } from '../../context/ConfirmContext';
 import { useCancelBooking, useLeaveEarly } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../common/Button';
-import { Row } from '../common/Layout';
+import { MenuCard, MenuRow } from '../common/MenuCard';
 import { TimeSheet } from './TimeSheet';
 
 function endingOf({ space, blockBookingId }, phase) {
@@ -41,6 +41,7 @@ export function OwnerActions({ booking }) {
     );
   }
 
+  const movable = !booking.blockBookingId;
   const ending = endingOf(booking, phase);
   const change = phase === 'running' ? leave : cancel;
 
@@ -58,42 +59,35 @@ export function OwnerActions({ booking }) {
 
   return (
     <>
-      {phase !== 'missed' && !booking.blockBookingId && (
-        <Row wrap gap={10}>
-          <Button
-            fill
-            label="Change time"
-            kind="quiet"
-            compact
-            icon="time-outline"
-            needsConnection
-            onPress={() => setEditingTime(true)}
-          />
-          <Button
-            fill
-            label={`Change ${SPACE_TYPE[booking.space.type].label.toLowerCase()}`}
-            kind="quiet"
-            compact
-            icon="swap-horizontal"
-            needsConnection
-            onPress={() => navigation.navigate('MoveBooking', { id: booking.id })}
-          />
-        </Row>
-      )}
       {phase !== 'missed' && (
-        <Button
-          label="Book other days"
-          kind="quiet"
-          compact
-          icon="copy-outline"
-          needsConnection
-          onPress={() => navigation.navigate('OtherDays', { id: booking.id })}
-        />
+        <MenuCard>
+          {movable && (
+            <MenuRow
+              needsConnection
+              icon="time-outline"
+              title="Change time"
+              onPress={() => setEditingTime(true)}
+            />
+          )}
+          {movable && (
+            <MenuRow
+              needsConnection
+              icon="swap-horizontal"
+              title={`Change ${SPACE_TYPE[booking.space.type].label.toLowerCase()}`}
+              onPress={() => navigation.navigate('MoveBooking', { id: booking.id })}
+            />
+          )}
+          <MenuRow
+            needsConnection
+            icon="copy-outline"
+            title="Book other days"
+            onPress={() => navigation.navigate('OtherDays', { id: booking.id })}
+          />
+        </MenuCard>
       )}
       <Button
         label={ending.label}
         kind="danger"
-        compact
         needsConnection
         busy={change.isPending}
         onPress={end}

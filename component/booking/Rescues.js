@@ -2,29 +2,11 @@ import { deskTakenRefusal, laterStart, offersRunningLate } from '@hereabouts/dom
 import { timeIn } from '@hereabouts/domain/time';
 import { useDeskTaken, useRunningLate } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
-import { useOffline } from '../../hooks/useOffline';
 import { Callout } from '../common/Callout';
-import { Spinner } from '../common/Icon';
-import { InfoRow } from '../common/InfoRow';
-import { MenuCard } from '../common/MenuCard';
-import { Touchable } from '../common/Touchable';
+import { MenuCard, MenuRow } from '../common/MenuCard';
 
 /** It acts at once, so its caption says what will happen. */
-function RescueRow({ title, outcome, icon, busy, onPress }) {
-  const offline = useOffline();
-  const caption = offline ? 'Needs a connection' : outcome;
-  return (
-    <Touchable label={`${title}. ${caption}`} disabled={offline || busy} onPress={onPress}>
-      <InfoRow
-        icon={icon}
-        tone="warning"
-        title={title}
-        caption={caption}
-        trailing={busy && <Spinner />}
-      />
-    </Touchable>
-  );
-}
+const RescueRow = (row) => <MenuRow needsConnection tone="warning" chevron={false} {...row} />;
 
 /** One-tap help for a booking's owner on a bad morning. Most of the time it shows nothing. */
 export function Rescues({ booking }) {
@@ -40,7 +22,7 @@ export function Rescues({ booking }) {
         {mayBeLate && (
           <RescueRow
             title="Running late"
-            outcome={`Start at ${timeIn(laterStart(booking), booking.site.timezone)} instead`}
+            caption={`Start at ${timeIn(laterStart(booking), booking.site.timezone)} instead`}
             icon="walk-outline"
             busy={late.isPending}
             onPress={() => late.mutate(booking)}
@@ -49,7 +31,7 @@ export function Rescues({ booking }) {
         {mayBeTaken && (
           <RescueRow
             title="Someone's at my desk"
-            outcome="Move to the nearest free desk like it"
+            caption="Move to the nearest free desk like it"
             icon="people-outline"
             busy={taken.isPending}
             onPress={() => taken.mutate(booking)}

@@ -1,8 +1,7 @@
 import { blockRoleRefusal } from '@hereabouts/domain/teamBlocks';
 import { SPACE_TYPE } from '../../constants/booking';
 import { useAccount } from '../../hooks/useAccount';
-import { ChipGroup } from '../common/OptionChip';
-import { SideScroll } from '../common/SideScroll';
+import { ListSwitch } from '../common/ListSwitch';
 
 export function TypeChoice({ value, onChange }) {
   const locked = blockRoleRefusal(useAccount().user);
@@ -12,9 +11,5 @@ export function TypeChoice({ value, onChange }) {
     ...(type === 'team_block' &&
       locked && { icon: 'lock-closed', 'aria-label': `${label}, locked` }),
   }));
-  return (
-    <SideScroll>
-      <ChipGroup label="Kind of space" options={options} value={value} onChange={onChange} />
-    </SideScroll>
-  );
+  return <ListSwitch label="Kind of space" options={options} value={value} onChange={onChange} />;
 }

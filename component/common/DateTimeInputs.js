@@ -18,9 +18,7 @@ export const DateInput = (props) => (
   <PickerInput mode="date" icon="calendar-outline" text={longDate(props.value)} {...props} />
 );
 
-export const TimeInput = (props) => (
-  <PickerInput mode="time" icon="time-outline" text={props.value} {...props} />
-);
+export const TimeInput = (props) => <PickerInput mode="time" text={props.value} {...props} />;
 
 export function HoursFields({ control, start = 'start', end = 'end' }) {
   return (

@@ -1,25 +1,9 @@
-import { useEffect, useState } from 'react';
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useLayer } from '../../hooks/useLayer';
 import { AppText } from './AppText';
 import { Stack } from './Layout';
 import { Scrim } from './Scrim';
-
-const openDialogs = [];
-
-/** Whether another dialog has opened over this one. */
-function useCovered() {
-  const [covered, setCovered] = useState(false);
-  useEffect(() => {
-    openDialogs.at(-1)?.(true);
-    openDialogs.push(setCovered);
-    return () => {
-      openDialogs.splice(openDialogs.indexOf(setCovered), 1);
-      openDialogs.at(-1)?.(false);
-    };
-  }, []);
-  return covered;
-}
 
 /** `footer` stays in view while the rest scrolls. */
 export function Dialog({ title, width = 380, footer, onClose, children }) {
@@ -30,7 +14,7 @@ export function Dialog({ title, width = 380, footer, onClose, children }) {
       // iOS drops a dialog that opens while the last one is still fading out.
       animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       aria-label={title}
-      aria-hidden={useCovered()}
+      {...useLayer()}
       onRequestClose={onClose}
     >
       <View style={styles.centre}>
@@ -38,7 +22,7 @@ export function Dialog({ title, width = 380, footer, onClose, children }) {
         <View tabIndex={-1} style={styles.dialog(width)}>
           <ScrollView keyboardShouldPersistTaps="handled">
             <Stack style={styles.content}>
-              <AppText variant="subtitle" role="heading">
+              <AppText variant="subtitle" role="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </AppText>
               {children}
@@ -57,9 +41,12 @@ const styles = StyleSheet.create((theme) => ({
     width: '100%',
     maxWidth,
     maxHeight: '88%',
+    borderWidth: 1,
+    borderColor: theme.colors.border,
     borderRadius: theme.radius.hero,
     backgroundColor: theme.colors.surface,
-    _web: { outline: 'none' },
+    // The console's text follows the browser's font size.
+    _web: { outline: 'none', maxWidth: `${maxWidth / 16}rem` },
   }),
   content: { padding: 20 },
   footer: {

@@ -1,7 +1,9 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+import { useOffline } from '../../hooks/useOffline';
 import { Card } from './Card';
+import { Spinner } from './Icon';
 import { InfoRow } from './InfoRow';
 import { Touchable } from './Touchable';
 
@@ -21,13 +23,17 @@ export function MenuCard({ children }) {
   );
 }
 
-export function MenuRow({ onPress, ...row }) {
+/** With `needsConnection` the row is disabled while offline, and says why. */
+export function MenuRow({ title, caption, needsConnection, busy, onPress, ...row }) {
+  const unavailable = useOffline() && needsConnection;
+  const detail = unavailable ? 'Needs a connection' : caption;
   return (
     <Touchable
-      label={[row.title, row.caption].filter(Boolean).join(': ')}
+      label={detail ? `${title}. ${detail}` : title}
+      disabled={unavailable || busy}
       onPress={() => onPress()}
     >
-      <InfoRow chevron {...row} />
+      <InfoRow chevron title={title} caption={detail} trailing={busy && <Spinner />} {...row} />
     </Touchable>
   );
 }

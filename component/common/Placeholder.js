@@ -5,6 +5,13 @@ import { Button } from './Button';
 import { IconTile, Spinner } from './Icon';
 import { Stack } from './Layout';
 
+const OFFLINE = {
+  icon: 'cloud-offline-outline',
+  tone: 'neutral',
+  title: 'This needs a connection',
+};
+const FAILED = { icon: 'alert-circle-outline', tone: 'danger', title: "That didn't load" };
+
 /** Stands where content would be, and says what to do next. `action` holds a button's props. */
 export function Placeholder({ icon, tone, title, message, action }) {
   return (
@@ -23,29 +30,28 @@ export function Placeholder({ icon, tone, title, message, action }) {
   );
 }
 
-function NotLoaded({ query }) {
+export const Working = () => (
+  <Stack style={styles.placeholder}>
+    <Spinner size="large" />
+  </Stack>
+);
+
+/** For a query without data. Offline it says so at once, since a call can take 10 s to fail. */
+export function Awaiting({ query: { error, isFetching, refetch } }) {
   const offline = useOffline();
+  if (!offline && (!error || isFetching)) return <Working />;
   return (
     <Placeholder
-      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      tone={offline ? 'neutral' : 'danger'}
-      title={offline ? 'This needs a connection' : "That didn't load"}
-      message={query.error.message}
-      action={{ label: 'Try again', icon: 'refresh', onPress: query.refetch }}
+      {...(offline ? OFFLINE : FAILED)}
+      message={error?.message ?? "It loads as soon as you're back online."}
+      action={{ label: 'Try again', icon: 'refresh', busy: isFetching, onPress: refetch }}
     />
   );
 }
 
 /** Calls `children` with a query's data, and until there is any shows a spinner or the error. */
-export function Loaded({ query, children }) {
-  if (query.data !== undefined) return children(query.data);
-  if (query.error && !query.isFetching) return <NotLoaded query={query} />;
-  return (
-    <Stack style={styles.placeholder}>
-      <Spinner size="large" />
-    </Stack>
-  );
-}
+export const Loaded = ({ query, children }) =>
+  query.data === undefined ? <Awaiting query={query} /> : children(query.data);
 
 const styles = StyleSheet.create({
   placeholder: { paddingVertical: 40, paddingHorizontal: 24 },

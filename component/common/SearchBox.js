@@ -1,5 +1,7 @@
 import { MAX_SEARCH } from '@hereabouts/domain/schemas/people';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { isLargeText } from '../../styles/largeText';
 import { IconButton } from './Button';
 import { TextBox } from './TextBox';
 
@@ -9,6 +11,7 @@ const PAUSE_MS = 200;
 export function SearchBox({ label, placeholder = label, initial = '', onSearch, ...rest }) {
   const [typed, setTyped] = useState(null);
   const text = typed ?? initial;
+  const large = isLargeText(useWindowDimensions());
   const search = useEffectEvent(onSearch);
 
   useEffect(() => {
@@ -20,7 +23,8 @@ export function SearchBox({ label, placeholder = label, initial = '', onSearch, 
   return (
     <TextBox
       label={label}
-      placeholder={placeholder}
+      placeholder={large ? 'Search' : placeholder}
+      onPage
       icon="search"
       value={text}
       onChange={setTyped}

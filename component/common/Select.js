@@ -11,7 +11,7 @@ import { Tag } from './Tag';
 import { Touchable } from './Touchable';
 
 /** Each of `options` is `{ value, label, tag? }`, where `tag` holds the props of a Tag. */
-export function Select({ label, options, value, onChange, invalid }) {
+export function Select({ label, options, value, onChange, invalid, onPage }) {
   const [open, setOpen] = useState(false);
   const current = options.find((option) => option.value === value) ?? { label: 'Choose' };
 
@@ -32,6 +32,7 @@ export function Select({ label, options, value, onChange, invalid }) {
           trailing={current.tag && <Tag {...current.tag} />}
           icon="chevron-down"
           invalid={invalid}
+          onPage={onPage}
         />
       </Touchable>
       {open && (

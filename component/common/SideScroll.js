@@ -1,16 +1,15 @@
 import { ScrollView } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
+import { GUTTER } from '../../styles/theme';
 
 /** One line that scrolls sideways, through the gutters to the edges of the screen. */
 export function SideScroll({ gap, children }) {
-  const { gutter } = useUnistyles().theme;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={{ marginHorizontal: -gutter }}
-      contentContainerStyle={{ gap, paddingHorizontal: gutter }}
+      style={{ marginHorizontal: -GUTTER }}
+      contentContainerStyle={{ gap, paddingHorizontal: GUTTER }}
     >
       {children}
     </ScrollView>

@@ -6,14 +6,24 @@ import { Icon } from './Icon';
 import { InputFrame } from './InputFrame';
 import { InSheetContext } from './Sheet';
 
-export function TextBox({ label, icon, value, onChange, invalid, trailing, focusTarget, ...rest }) {
+export function TextBox({
+  label,
+  icon,
+  value,
+  onChange,
+  invalid,
+  onPage,
+  trailing,
+  focusTarget,
+  ...rest
+}) {
   const { theme } = useUnistyles();
   const [focused, setFocused] = useState(false);
   // A sheet's own input lifts it clear of the keyboard, but throws on blur in a browser.
   const Input =
     useContext(InSheetContext) && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
-    <InputFrame focused={focused} invalid={invalid}>
+    <InputFrame focused={focused} invalid={invalid} onPage={onPage}>
       {icon && <Icon name={icon} size={18} color={focused ? 'action' : 'textMuted'} />}
       <Input
         ref={focusTarget}

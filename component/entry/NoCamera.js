@@ -1,13 +1,12 @@
 import { Button } from '../common/Button';
 import { Placeholder } from '../common/Placeholder';
-import { ScrollBody } from '../common/ScreenBody';
 
 const TITLES = { denied: 'Camera access is off', unavailable: "The camera isn't available" };
 
 /** `remedy` holds the props of a button that may bring the camera back. */
 export function NoCamera({ cause, remedy, onManual }) {
   return (
-    <ScrollBody>
+    <>
       <Placeholder
         icon="videocam-off-outline"
         tone="warning"
@@ -16,6 +15,6 @@ export function NoCamera({ cause, remedy, onManual }) {
       />
       <Button label="Check in manually" onPress={onManual} />
       {remedy && <Button kind="quiet" {...remedy} />}
-    </ScrollBody>
+    </>
   );
 }

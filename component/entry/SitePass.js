@@ -1,11 +1,9 @@
-import { dotted, shortDate } from '@hereabouts/domain/wording';
+import { shortDate } from '@hereabouts/domain/wording';
 import { useAccount, useSite } from '../../hooks/useAccount';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { Face } from '../common/Face';
 import { Hero } from '../common/Hero';
 import { InfoRow } from '../common/InfoRow';
-import { Row, Stack } from '../common/Layout';
+import { PersonHeading } from '../people/PersonHeading';
 import { PassCode } from './PassCode';
 
 const WAYS_IN = {
@@ -23,15 +21,7 @@ export function SitePass({ plan }) {
   return (
     <>
       <Hero>
-        <Row gap={10}>
-          <Face person={user} size={48} />
-          <Stack fill gap={1}>
-            <AppText variant="section" color="onHero" numberOfLines={2}>
-              {user.name}
-            </AppText>
-            <AppText color="onHeroSoft">{dotted(name, shortDate(plan.date))}</AppText>
-          </Stack>
-        </Row>
+        <PersonHeading person={user} eyebrow={shortDate(plan.date)} caption={name} />
         {entryMode === 'qr' && <PassCode plan={plan} />}
       </Hero>
       <Card>

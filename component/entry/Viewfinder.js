@@ -30,6 +30,7 @@ export function Viewfinder({ children }) {
 const styles = StyleSheet.create((theme) => ({
   window: {
     flex: 1,
+    minHeight: 160,
     overflow: 'hidden',
     borderRadius: theme.radius.hero,
     backgroundColor: theme.colors.heroTo,

@@ -5,7 +5,7 @@ import { useRunningLate } from '../../hooks/useBookings';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/Icon';
+import { SideTile } from '../common/InfoRow';
 import { Row, Stack } from '../common/Layout';
 import { Tag } from '../common/Tag';
 
@@ -35,8 +35,6 @@ function LateButton({ notice }) {
 
 export function NoticeCard({ notice, now, timezone, onPress }) {
   const { kind, title, body, createdAt, readAt, lateFrom } = notice;
-  const { icon, tone } = noticeLook(kind);
-  const age = ageOf(createdAt, now, timezone);
   return (
     <Stack gap={6}>
       <Card
@@ -45,7 +43,7 @@ export function NoticeCard({ notice, now, timezone, onPress }) {
         onPress={onPress}
       >
         <Row align="flex-start">
-          <IconTile name={icon} tone={tone} />
+          <SideTile {...noticeLook(kind)} />
           <Stack fill gap={3}>
             <AppText variant="control" color={readAt ? 'textSoft' : 'text'}>
               {title}
@@ -53,7 +51,7 @@ export function NoticeCard({ notice, now, timezone, onPress }) {
             <AppText color="textSoft">{body}</AppText>
             <Row justify="space-between">
               <AppText variant="caption" color="textMuted">
-                {age}
+                {ageOf(createdAt, now, timezone)}
               </AppText>
               {!readAt && <Tag label="New" tone="action" />}
             </Row>

@@ -5,9 +5,9 @@ import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
-import { DateBadge } from '../schedule/DateBadge';
+import { DatedRow } from '../schedule/DatedRow';
 
 /** One day of a colleague's, held against the viewer's `ownPlan` for it. */
 export function ColleagueDay({ day, ownPlan, today, onJoin }) {
@@ -33,20 +33,17 @@ export function ColleagueDay({ day, ownPlan, today, onJoin }) {
         )
       }
     >
-      <Row>
-        <DateBadge date={day.date} today={today} />
-        <Stack fill gap={4}>
-          <Row wrap gap={6}>
-            <Tag {...look} />
-            {together && <Tag label="You're in too" icon="people" tone="accent" />}
-          </Row>
-          {inOffice && (
-            <AppText variant="caption" color="textSoft">
-              {placeOn(day)}
-            </AppText>
-          )}
-        </Stack>
-      </Row>
+      <DatedRow date={day.date} today={today}>
+        <Row wrap gap={6}>
+          <Tag {...look} />
+          {together && <Tag label="You're in too" icon="people" tone="accent" />}
+        </Row>
+        {inOffice && (
+          <AppText variant="caption" color="textSoft">
+            {placeOn(day)}
+          </AppText>
+        )}
+      </DatedRow>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { FacePile } from './FacePile';
 
 const who = (people) => (people.length === 1 ? firstName(people[0].name) : people.length);
 
-function reasonsFor({ inOffice, leadIsIn, off, away, desksShort, obstacle }) {
+function reasonsFor({ inOffice, leadIsIn, off, away, apart, desksShort, obstacle }) {
   const heads = inOffice.length + Number(leadIsIn);
   return [
     heads > 0
@@ -19,6 +19,7 @@ function reasonsFor({ inOffice, leadIsIn, off, away, desksShort, obstacle }) {
     off.length === 0 &&
       obstacle?.code !== 'day_off' && { label: 'Nobody off', icon: 'checkmark', tone: 'success' },
     away.length > 0 && { label: `${who(away)} at another site` },
+    !obstacle && apart.length > 0 && { label: `${who(apart)} seated elsewhere`, tone: 'warning' },
     !obstacle &&
       desksShort > 0 && { label: `${counted(desksShort, 'desk')} short`, tone: 'warning' },
   ].filter(Boolean);

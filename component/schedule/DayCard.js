@@ -11,12 +11,12 @@ import { planLines } from '../../utils/planLines';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Shorthand } from '../common/Shorthand';
 import { Tag } from '../common/Tag';
 import { Touchable } from '../common/Touchable';
 import { FacePile } from '../people/FacePile';
-import { DateBadge } from './DateBadge';
+import { DatedRow } from './DatedRow';
 
 function DayLinks({ weekday, onBook, onTimeOff }) {
   return (
@@ -29,7 +29,7 @@ function DayLinks({ weekday, onBook, onTimeOff }) {
         </Touchable>
       )}
       <Touchable label={`Time off on ${weekday}`} onPress={onTimeOff} style={styles.link}>
-        <Icon name="sunny-outline" size={19} color="textMuted" />
+        <Icon name="airplane-outline" size={18} color="textMuted" />
       </Touchable>
     </View>
   );
@@ -56,37 +56,34 @@ export function DayCard({ plan, desk, today, onPress, onBook, onTimeOff }) {
       onPress={onPress}
       action={<DayLinks weekday={weekdayName(plan.date)} onBook={onBook} onTimeOff={onTimeOff} />}
     >
-      <Row>
-        <DateBadge date={plan.date} today={today} />
-        <Stack fill gap={4}>
-          <Row wrap gap={6}>
-            <Tag {...look} label={dotted(look.label, desk?.name)} />
-            {willWork && favourites.length > 0 && (
-              <Shorthand spoken={`${counted(favourites.length, 'favourite')} in`}>
-                <FacePile people={favourites} most={2} size={26} />
-              </Shorthand>
-            )}
+      <DatedRow date={plan.date} today={today}>
+        <Row wrap gap={6}>
+          <Tag {...look} label={dotted(look.label, desk?.name)} />
+          {willWork && favourites.length > 0 && (
+            <Shorthand spoken={`${counted(favourites.length, 'favourite')} in`}>
+              <FacePile people={favourites} most={3} size={26} />
+            </Shorthand>
+          )}
+        </Row>
+        {lines.map((line) => (
+          <AppText key={line} variant="caption" color="textSoft">
+            {line}
+          </AppText>
+        ))}
+        {Boolean(plan.note) && (
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {plan.note}
+          </AppText>
+        )}
+        {delivery && (
+          <Row gap={4}>
+            <Icon name={delivery.icon} size={14} color={delivery.tone} />
+            <AppText variant="tag" color={delivery.tone}>
+              {delivery.label}
+            </AppText>
           </Row>
-          {lines.map((line) => (
-            <AppText key={line} variant="caption" color="textSoft">
-              {line}
-            </AppText>
-          ))}
-          {Boolean(plan.note) && (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {plan.note}
-            </AppText>
-          )}
-          {delivery && (
-            <Row gap={4}>
-              <Icon name={delivery.icon} size={14} color={delivery.tone} />
-              <AppText variant="tag" color={delivery.tone}>
-                {delivery.label}
-              </AppText>
-            </Row>
-          )}
-        </Stack>
-      </Row>
+        )}
+      </DatedRow>
     </Card>
   );
 }

@@ -19,12 +19,12 @@ import { Callout } from '../common/Callout';
 import { HoursFields } from '../common/DateTimeInputs';
 import { Sheet } from '../common/Sheet';
 import { TextBox } from '../common/TextBox';
+import { TileChoice } from '../common/TileChoice';
 import { PlaceOffer } from '../waitlist/WaitlistOffer';
 import { DeskPrompt } from './DeskPrompt';
 import { FavouritesIn } from './FavouritesIn';
 import { RefusedEdit } from './RefusedEdit';
 import { SiteChoice } from './SiteChoice';
-import { TileChoice } from './TileChoice';
 
 /** `proposal` holds fields that the form starts with in place of the plan's own. */
 export function DayEditor({ plan, proposal, onClose }) {

@@ -17,7 +17,7 @@ export function FavouritesIn({ date, siteId }) {
     <Row gap={10}>
       <FacePile people={people} most={NAMED} size={32} />
       <AppText color="textSoft">
-        {who} {people.length === 1 ? 'is' : 'are'} in on {weekdayName(date)}
+        {`${who} ${people.length === 1 ? 'is' : 'are'} in on ${weekdayName(date)}`}
       </AppText>
     </Row>
   );

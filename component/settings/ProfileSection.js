@@ -2,13 +2,13 @@ import { profileEdit } from '@hereabouts/domain/schemas/account';
 import { useState } from 'react';
 import { useAccount, useEditProfile } from '../../hooks/useAccount';
 import { useChoosePhoto, useRemovePhoto } from '../../hooks/usePhoto';
-import { AppText } from '../common/AppText';
 import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { Face } from '../common/Face';
 import { Hero } from '../common/Hero';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { TextBox } from '../common/TextBox';
+import { PersonHeading } from '../people/PersonHeading';
 import { SettingSheet } from './SettingSheet';
 
 function PhotoChoice({ user }) {
@@ -21,6 +21,7 @@ function PhotoChoice({ user }) {
         compact
         label={user.avatarUrl ? 'Change photo' : 'Add a photo'}
         kind="soft"
+        needsConnection
         busy={choose.isPending}
         onPress={choose.mutate}
       />
@@ -30,6 +31,7 @@ function PhotoChoice({ user }) {
           label="Remove"
           spoken="Remove photo"
           kind="link"
+          needsConnection
           busy={remove.isPending}
           onPress={remove.mutate}
         />
@@ -71,20 +73,7 @@ export function ProfileSection() {
   return (
     <>
       <Hero>
-        <Row gap={14}>
-          <Face person={user} size={68} />
-          <Stack fill gap={2}>
-            <AppText variant="eyebrow" color="onHeroSoft">
-              {organisation.name}
-            </AppText>
-            <AppText variant="subtitle" color="onHero">
-              {user.name}
-            </AppText>
-            <AppText variant="caption" color="onHeroSoft">
-              {user.email}
-            </AppText>
-          </Stack>
-        </Row>
+        <PersonHeading person={user} eyebrow={organisation.name} caption={user.email} />
         <Button
           compact
           label="Edit name and photo"

@@ -30,7 +30,7 @@ export function ApprovalCard({ request, today, onReject }) {
         )}
       </Row>
       {pending ? (
-        <Row gap={8}>
+        <Row wrap gap={8}>
           <Button
             label="Reject"
             needsConnection

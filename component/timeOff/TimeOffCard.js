@@ -35,25 +35,28 @@ export function TimeOffCard({ request, leadName, today }) {
   }
 
   return (
-    <Card edge={tone}>
+    <Card
+      edge={tone}
+      stacks
+      action={
+        isStanding(request) && (
+          <Button
+            label="Cancel"
+            needsConnection
+            spoken={`Cancel ${dates}`}
+            kind="link"
+            compact
+            busy={cancel.isPending}
+            onPress={askToCancel}
+          />
+        )
+      }
+    >
       <InfoRow
         icon={icon}
         tone={tone}
         title={dates}
         caption={dotted(label, timeOffLength(request))}
-        trailing={
-          isStanding(request) && (
-            <Button
-              label="Cancel"
-              needsConnection
-              spoken={`Cancel ${dates}`}
-              kind="link"
-              compact
-              busy={cancel.isPending}
-              onPress={askToCancel}
-            />
-          )
-        }
       />
       <RequestStanding request={request} detail={details[request.state]} />
     </Card>

@@ -14,7 +14,7 @@ import { Callout } from '../common/Callout';
 import { DateInput } from '../common/DateTimeInputs';
 import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
-import { TileChoice } from '../schedule/TileChoice';
+import { TileChoice } from '../common/TileChoice';
 
 const LENGTHS = [
   { value: false, label: 'Whole days' },

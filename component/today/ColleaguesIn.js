@@ -58,10 +58,11 @@ export function ColleaguesIn({ today }) {
 
 const styles = StyleSheet.create((_theme, runtime) => ({
   face: {
-    width: 68 * Math.min(Math.max(runtime.fontScale, 1), 2),
+    minWidth: 68,
+    maxWidth: 96 * runtime.fontScale,
     gap: 1,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 5,
   },
   name: { maxWidth: '100%' },
 }));

@@ -12,7 +12,6 @@ import { HeroHeading } from '../common/HeroHeading';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
-import { RefusedEdits } from '../schedule/RefusedEdit';
 
 function wordsFor(plan, site) {
   const notes = [...plan.timeOff.map(timeOffLine), ...(plan.waiting ? ['Waiting to send'] : [])];
@@ -34,7 +33,7 @@ const QuietLink = ({ label, onPress }) => (
   </Touchable>
 );
 
-function PlanHero({ plan, onEdit }) {
+export function StatusHero({ plan, onEdit }) {
   const navigation = useNavigation();
   const site = useSite(plan.siteId);
   const words = wordsFor(plan, site);
@@ -83,13 +82,6 @@ function PlanHero({ plan, onEdit }) {
     </Hero>
   );
 }
-
-export const StatusHero = (props) => (
-  <>
-    <RefusedEdits />
-    <PlanHero {...props} />
-  </>
-);
 
 const styles = StyleSheet.create((theme) => ({
   ownLine: { width: '100%', marginTop: -4, marginBottom: -12 },

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { NOTHING_BOOKED } from '../../constants/booking';
 import { BookedSpaceCard } from '../booking/BookedSpaceCard';
 import { Card } from '../common/Card';
 import { InfoRow } from '../common/InfoRow';
 import { TitledSection } from '../common/TitledSection';
 import { PausedNote } from '../usualWeek/PausedNote';
 import { WaitingCard } from '../waitlist/WaitingCard';
-import { NOTHING_BOOKED } from '../../constants/booking';
 
 export function TodaysBookings({ today }) {
   const navigation = useNavigation();

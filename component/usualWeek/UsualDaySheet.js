@@ -8,7 +8,7 @@ import { Button } from '../common/Button';
 import { HoursFields } from '../common/DateTimeInputs';
 import { Select } from '../common/Select';
 import { Sheet } from '../common/Sheet';
-import { TileChoice } from '../schedule/TileChoice';
+import { TileChoice } from '../common/TileChoice';
 
 /** `onDone` gets the day, or nothing when it is to be left unplanned. */
 export function UsualDaySheet({ name, day, onDone, onClose }) {

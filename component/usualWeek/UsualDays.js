@@ -33,7 +33,7 @@ function DayRow({ name, short, day, onPress }) {
           <Tag {...look} />
           <Stack gap={0} style={styles.details}>
             {details.map((line) => (
-              <AppText key={line} variant="caption" color="textSoft" numberOfLines={1}>
+              <AppText key={line} variant="caption" color="textSoft">
                 {line}
               </AppText>
             ))}

@@ -5,11 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { SERVICE_TOPIC } from '../../constants/workplace';
 import { useSendRequest } from '../../hooks/useServices';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Card } from '../common/Card';
+import { Hero } from '../common/Hero';
+import { HeroHeading } from '../common/HeroHeading';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScreenBody';
 import { UnsavedGuard } from '../common/UnsavedGuard';
@@ -36,7 +38,7 @@ export function RequestForm({ service }) {
   return (
     <Screen
       back
-      title={service.name}
+      title="New request"
       footer={
         <>
           <Callout
@@ -53,11 +55,14 @@ export function RequestForm({ service }) {
     >
       <UnsavedGuard unsaved={started && !send.isSuccess} />
       <ScrollBody>
-        {Boolean(service.description) && (
-          <AppText color="textSoft" centred>
-            {service.description}
-          </AppText>
-        )}
+        <Hero>
+          <HeroHeading
+            eyebrow="Service"
+            title={service.name}
+            caption={service.description}
+            icon={SERVICE_TOPIC[service.topic].icon}
+          />
+        </Hero>
         <Card gap={18}>
           {service.fields.map((field) => (
             <AnswerField key={field.key} control={control} field={field} />

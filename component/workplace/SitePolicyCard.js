@@ -23,13 +23,11 @@ export function SitePolicyCard({ site }) {
         <InfoRow
           icon="business-outline"
           title={site.name}
-          caption={site.timezone.replaceAll('_', ' ')}
+          caption={`${site.timezone.split('/').at(-1).replaceAll('_', ' ')} time`}
         />
         {Object.entries(factsOf(site)).map(([name, value]) => (
-          <Row key={name} accessible>
-            <Stack fill>
-              <AppText color="textSoft">{name}</AppText>
-            </Stack>
+          <Row key={name} wrap gap={6} justify="space-between" accessible>
+            <AppText color="textSoft">{name}</AppText>
             <AppText variant="control">{value}</AppText>
           </Row>
         ))}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 import { Row, Stack } from '../../component/common/Layout';
-import { Loaded, Placeholder } from '../../component/common/Placeholder';
+import { Placeholder, Working } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { Tag } from '../../component/common/Tag';
 import { useDevice } from '../../context/DeviceContext';
@@ -47,7 +47,7 @@ export default function SignOnScreen({ navigation, route }) {
           />
         </Stack>
       )}
-      {finish.isPending && <Loaded query={finish} />}
+      {finish.isPending && <Working />}
       {failure && (
         <Placeholder
           icon="lock-closed-outline"

@@ -10,19 +10,21 @@ import { SpaceMap } from '../../component/booking/SpaceMap';
 import { SpaceResults } from '../../component/booking/SpaceResults';
 import { TypeChoice } from '../../component/booking/TypeChoice';
 import { IconButton } from '../../component/common/Button';
+import { Deferred } from '../../component/common/Deferred';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { SoldOutOffer } from '../../component/waitlist/AllTaken';
 import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { bookingDraft } from '../../utils/bookingDraft';
+import { linkedDate } from '../../utils/linkedDate';
 
-// On a shorter screen the map needs the height that the days and the filters would take.
+// On a shorter screen the choices scroll away with the list, and the map leaves them to Filters.
 const TALL_SCREEN = 720;
 
 export default function BookScreen({ navigation, route }) {
   const { filter, search, choose, setType, site, today, refusal, isPending } = useSpaceFilter(
-    route.params?.date,
+    linkedDate(route),
   );
   const [filtering, setFiltering] = useState(false);
   const [wantsMap, setWantsMap] = useState(false);
@@ -34,20 +36,23 @@ export default function BookScreen({ navigation, route }) {
   const mapAlone = onMap && !tall;
   const openFilters = () => setFiltering(true);
   const pick = (space) => navigation.navigate('ConfirmBooking', bookingDraft(space, search));
-  const days = (
-    <DateStrip
-      today={today}
-      value={filter.date}
-      onChange={(date) => navigation.setParams({ date })}
-    />
-  );
+  const showDay = (date) => navigation.setParams({ date });
+  const days = <DateStrip today={today} value={filter.date} onChange={showDay} />;
   const types = <TypeChoice value={filter.type} onChange={setType} />;
+  const choices = (
+    <>
+      {days}
+      {!onMap && types}
+      <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
+    </>
+  );
   const nothing = (
     <NoFreeSpaces
       refusal={refusal}
       site={site}
       type={filter.type}
       onType={setType}
+      onToday={() => showDay(today)}
       onFilters={openFilters}
     />
   );
@@ -79,36 +84,45 @@ export default function BookScreen({ navigation, route }) {
         </>
       }
       controls={
-        <>
-          {' '}
-          {!mapAlone && days}
-          {!onMap && types}
-          {!mapAlone && (
-            <FilterSummary filter={filter} site={site} withType={onMap} onPress={openFilters} />
-          )}
-          {onMap && <SoldOutOffer results={query.data} wanted={search} />}
-        </>
+        (tall || onMap) && (
+          <>
+            {tall && choices}
+            {onMap && <SoldOutOffer results={query.data} wanted={search} />}
+          </>
+        )
       }
     >
-      {refusal && <ScrollBody>{nothing}</ScrollBody>}
-      {!refusal && !onMap && (
-        <SpaceResults
-          search={query}
-          wanted={search}
-          header={<AlreadyOnDay date={filter.date} type={filter.type} />}
-          onPick={pick}
-          empty={nothing}
-        />
-      )}
-      {onMap && (
-        <SpaceMap
-          floors={site.floors}
-          search={search}
-          query={query}
-          onFloor={(floorId) => choose({ ...filter, floorId })}
-          onPick={pick}
-        />
-      )}
+      <Deferred subject={JSON.stringify([onMap, filter])}>
+        {refusal && (
+          <ScrollBody>
+            {!tall && choices}
+            {nothing}
+          </ScrollBody>
+        )}
+        {!refusal && !onMap && (
+          <SpaceResults
+            search={query}
+            wanted={search}
+            header={
+              <>
+                {!tall && choices}
+                <AlreadyOnDay date={filter.date} type={filter.type} />
+              </>
+            }
+            onPick={pick}
+            empty={nothing}
+          />
+        )}
+        {onMap && (
+          <SpaceMap
+            floors={site.floors}
+            search={search}
+            query={query}
+            onFloor={(floorId) => choose({ ...filter, floorId })}
+            onPick={pick}
+          />
+        )}
+      </Deferred>
       {filtering && (
         <FilterSheet filter={filter} onApply={choose} onClose={() => setFiltering(false)}>
           {wantsMap && !tall && days}

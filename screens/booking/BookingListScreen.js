@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { IconButton } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/OptionChip';
+import { ListSwitch } from '../../component/common/ListSwitch';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';
@@ -41,7 +41,7 @@ export default function BookingListScreen({ navigation }) {
         <IconButton label="Scan a desk" icon="scan" onPress={() => navigation.navigate('Scan')} />
       }
       controls={
-        <ChipGroup label="Which bookings" options={LISTS} value={when} onChange={setWhen} />
+        <ListSwitch label="Which bookings" options={LISTS} value={when} onChange={setWhen} />
       }
     >
       <ListBody

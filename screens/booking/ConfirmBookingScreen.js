@@ -7,9 +7,10 @@ import { AttendeeList } from '../../component/booking/AttendeeList';
 import { AttendeeSheet } from '../../component/booking/AttendeeSheet';
 import { BookingSummary } from '../../component/booking/BookingSummary';
 import { PolicyNotes } from '../../component/booking/PolicyNotes';
+import { SpotOnPlan } from '../../component/booking/SpotOnPlan';
 import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
-import { Loaded } from '../../component/common/Placeholder';
+import { PendingScreen } from '../../component/common/PendingScreen';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { WaitlistOffer } from '../../component/waitlist/WaitlistOffer';
@@ -85,6 +86,7 @@ function Draft({ draft, space, site }) {
         {takesAttendees(space) && (
           <AttendeeList attendees={attendees} note={note} onEdit={() => setPicking(true)} />
         )}
+        <SpotOnPlan siteId={site.id} space={space} range={draft} />
         <PolicyNotes siteId={site.id} space={space} />
       </ScrollBody>
       {picking && (
@@ -104,9 +106,5 @@ export default function ConfirmBookingScreen({ route: { params: draft } }) {
   const query = useSpace(draft.spaceId, draft);
   const site = useSite(query.data?.siteId);
   if (site) return <Draft draft={draft} space={query.data} site={site} />;
-  return (
-    <Screen back title={TITLE}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={TITLE} query={query} />;
 }

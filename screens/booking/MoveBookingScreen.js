@@ -2,13 +2,17 @@ import { bookingLine, spaceTitle } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
 import { SpaceResults } from '../../component/booking/SpaceResults';
 import { Callout } from '../../component/common/Callout';
-import { Loaded, Placeholder } from '../../component/common/Placeholder';
+import { PendingScreen } from '../../component/common/PendingScreen';
+import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
+import { ScrollBody } from '../../component/common/ScreenBody';
 import { useConfirm } from '../../context/ConfirmContext';
 import { useBooking, useEditBooking } from '../../hooks/useBookings';
 import { useOffline } from '../../hooks/useOffline';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { showFailure } from '../../utils/toast';
+
+const TITLE = 'Move booking';
 
 function OtherSpaces({ booking }) {
   const navigation = useNavigation();
@@ -33,18 +37,20 @@ function OtherSpaces({ booking }) {
     if (agreed)
       edit.mutate(
         { id, spaceId: space.id },
-        { onSuccess: () => navigation.goBack(), onError: showFailure },
+        { onSuccess: (moved) => moved && navigation.goBack(), onError: showFailure },
       );
   }
 
   if (offline) {
     return (
-      <Placeholder
-        icon="cloud-offline-outline"
-        tone="neutral"
-        title="Moving needs a connection"
-        message={`You still have ${bookingLine(booking)}.`}
-      />
+      <ScrollBody>
+        <Placeholder
+          icon="cloud-offline-outline"
+          tone="neutral"
+          title="Moving needs a connection"
+          message={`You still have ${bookingLine(booking)}.`}
+        />
+      </ScrollBody>
     );
   }
   return (
@@ -60,11 +66,11 @@ function OtherSpaces({ booking }) {
 }
 
 export default function MoveBookingScreen({ route }) {
+  const query = useBooking(route.params.id);
+  if (!query.data) return <PendingScreen title={TITLE} query={query} />;
   return (
-    <Screen back title="Move booking">
-      <Loaded query={useBooking(route.params.id)}>
-        {(booking) => <OtherSpaces booking={booking} />}
-      </Loaded>
+    <Screen back title={TITLE}>
+      <OtherSpaces booking={query.data} />
     </Screen>
   );
 }

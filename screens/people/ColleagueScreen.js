@@ -1,14 +1,13 @@
-import { dateSpan } from '@hereabouts/domain/wording';
+import { dateSpan, listed, shortWeekday } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Card } from '../../component/common/Card';
-import { Face } from '../../component/common/Face';
-import { InfoRow } from '../../component/common/InfoRow';
+import { Hero } from '../../component/common/Hero';
 import { Stack } from '../../component/common/Layout';
 import { Loaded } from '../../component/common/Placeholder';
 import { Heading, Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { ColleagueDay } from '../../component/people/ColleagueDay';
 import { FavouriteStar } from '../../component/people/FavouriteStar';
+import { PersonHeading } from '../../component/people/PersonHeading';
 import { DayEditor } from '../../component/schedule/DayEditor';
 import { WeekPager } from '../../component/schedule/WeekPager';
 import { useAccount } from '../../hooks/useAccount';
@@ -16,6 +15,13 @@ import { useWeekPlans } from '../../hooks/useDayPlans';
 import { useColleague } from '../../hooks/usePeople';
 import { useShownWeek } from '../../hooks/useShownWeek';
 import { linkedDate } from '../../utils/linkedDate';
+
+function officeDays({ days }) {
+  const weekdays = days
+    .filter(({ status }) => status === 'office')
+    .map(({ date }) => shortWeekday(date));
+  return weekdays.length > 0 ? `In the office ${listed(weekdays)}` : 'No office days planned';
+}
 
 export default function ColleagueScreen({ route }) {
   const { id } = route.params;
@@ -27,18 +33,22 @@ export default function ColleagueScreen({ route }) {
   const [joining, setJoining] = useState(null);
 
   return (
-    <Screen back title={isSelf ? 'What colleagues see' : 'Colleague'}>
+    <Screen
+      back
+      title={isSelf ? 'What colleagues see' : 'Colleague'}
+      actions={!isSelf && query.data && <FavouriteStar person={query.data} />}
+    >
       <ScrollBody>
         <Loaded query={query}>
           {(person) => (
             <>
-              <Card action={<FavouriteStar person={person} />}>
-                <InfoRow
-                  leading={<Face person={person} size={60} />}
-                  title={person.name}
-                  caption={person.teamName}
+              <Hero>
+                <PersonHeading
+                  person={person}
+                  eyebrow={person.teamName}
+                  caption={officeDays(person)}
                 />
-              </Card>
+              </Hero>
               <Heading
                 variant="section"
                 title={dateSpan(week.from, week.to)}

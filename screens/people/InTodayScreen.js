@@ -30,7 +30,7 @@ export default function InTodayScreen() {
         <>
           <SearchBox label="Search who is in" onSearch={setQ} />
           {sites.length > 1 && (
-            <Select label="Site" options={options} value={siteId} onChange={setSiteId} />
+            <Select onPage label="Site" options={options} value={siteId} onChange={setSiteId} />
           )}
         </>
       }

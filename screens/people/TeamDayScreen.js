@@ -54,7 +54,7 @@ function AtSite({ sites }) {
   return (
     <>
       {sites.length > 1 && (
-        <Select label="Site" options={options} value={site.id} onChange={setSiteId} />
+        <Select onPage label="Site" options={options} value={site.id} onChange={setSiteId} />
       )}
       <Loaded query={useTeamDays(site.id)}>{(days) => <RankedDays site={site} {...days} />}</Loaded>
     </>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ChipGroup } from '../../component/common/OptionChip';
+import { ListSwitch } from '../../component/common/ListSwitch';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';
@@ -33,7 +33,7 @@ export default function ApprovalsScreen() {
       back
       title="Approvals"
       controls={
-        <ChipGroup label="Which requests" options={LISTS} value={state} onChange={setState} />
+        <ListSwitch label="Which requests" options={LISTS} value={state} onChange={setState} />
       }
     >
       <ListBody

@@ -1,5 +1,6 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { Fragment, useState } from 'react';
+import { Deferred } from '../../component/common/Deferred';
 import { Stack } from '../../component/common/Layout';
 import { OptionChip } from '../../component/common/OptionChip';
 import { Loaded } from '../../component/common/Placeholder';
@@ -42,54 +43,56 @@ function Week({ navigation, firstShown }) {
       title="Your week"
       actions={<WeekPager week={week} />}
     >
-      <ScrollBody>
-        <SideScroll gap={8}>
-          {!week.isCurrent && (
-            <OptionChip label="This week" icon="today-outline" onPress={week.reset} />
-          )}
-          <OptionChip
-            label="Time off"
-            icon="sunny-outline"
-            onPress={() => navigation.navigate('TimeOff')}
-          />
-          <OptionChip
-            label="Usual week"
-            icon="repeat"
-            onPress={() => navigation.navigate('UsualWeek')}
-          />
-          {approves && (
+      <Deferred subject={week.from}>
+        <ScrollBody>
+          <SideScroll gap={8}>
+            {!week.isCurrent && (
+              <OptionChip label="This week" icon="today-outline" onPress={week.reset} />
+            )}
             <OptionChip
-              label={waiting ? `Approvals ${waiting}` : 'Approvals'}
-              icon="checkmark-done"
-              onPress={() => navigation.navigate('Approvals')}
+              label="Time off"
+              icon="airplane-outline"
+              onPress={() => navigation.navigate('TimeOff')}
             />
-          )}
-        </SideScroll>
-        <PausedNote />
-        <Loaded query={plans}>
-          {({ items }) => (
-            <Stack gap={8}>
-              {items.map((plan) => (
-                <Fragment key={plan.date}>
-                  <DayCard
-                    plan={plan}
-                    desk={deskFor(plan)}
-                    today={week.today}
-                    onPress={() => setOpened(plan)}
-                    onBook={
-                      needsDesk(plan) &&
-                      !entryOn(plan) &&
-                      (() => navigation.navigate('Book', { date: plan.date }))
-                    }
-                    onTimeOff={() => openTimeOff(plan)}
-                  />
-                  {entryOn(plan) && <WaitingCard entry={entryOn(plan)} />}
-                </Fragment>
-              ))}
-            </Stack>
-          )}
-        </Loaded>
-      </ScrollBody>
+            <OptionChip
+              label="Usual week"
+              icon="repeat"
+              onPress={() => navigation.navigate('UsualWeek')}
+            />
+            {approves && (
+              <OptionChip
+                label={waiting ? `Approvals ${waiting}` : 'Approvals'}
+                icon="checkmark-done"
+                onPress={() => navigation.navigate('Approvals')}
+              />
+            )}
+          </SideScroll>
+          <PausedNote />
+          <Loaded query={plans}>
+            {({ items }) => (
+              <Stack gap={8}>
+                {items.map((plan) => (
+                  <Fragment key={plan.date}>
+                    <DayCard
+                      plan={plan}
+                      desk={deskFor(plan)}
+                      today={week.today}
+                      onPress={() => setOpened(plan)}
+                      onBook={
+                        needsDesk(plan) &&
+                        !entryOn(plan) &&
+                        (() => navigation.navigate('Book', { date: plan.date }))
+                      }
+                      onTimeOff={() => openTimeOff(plan)}
+                    />
+                    {entryOn(plan) && <WaitingCard entry={entryOn(plan)} />}
+                  </Fragment>
+                ))}
+              </Stack>
+            )}
+          </Loaded>
+        </ScrollBody>
+      </Deferred>
       {opened &&
         (opened.date < week.today ? (
           <PastDaySheet plan={opened} onTimeOff={() => openTimeOff(opened)} onClose={close} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/OptionChip';
+import { ListSwitch } from '../../component/common/ListSwitch';
 import { Placeholder } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
 import { ListBody } from '../../component/common/ScreenBody';
@@ -42,7 +42,7 @@ export default function TimeOffScreen({ route, navigation }) {
       back
       title="Time off"
       controls={
-        <ChipGroup label="Which time off" options={LISTS} value={when} onChange={setWhen} />
+        <ListSwitch label="Which time off" options={LISTS} value={when} onChange={setWhen} />
       }
       footer={
         <Button

@@ -11,7 +11,7 @@ import { BoundField } from '../../component/common/BoundField';
 import { Button } from '../../component/common/Button';
 import { Callout } from '../../component/common/Callout';
 import { Card } from '../../component/common/Card';
-import { Loaded } from '../../component/common/Placeholder';
+import { PendingScreen } from '../../component/common/PendingScreen';
 import { Screen } from '../../component/common/Screen';
 import { ScrollBody } from '../../component/common/ScreenBody';
 import { SwitchRow } from '../../component/common/SwitchRow';
@@ -36,7 +36,9 @@ const STOP_QUESTION = {
 
 function savedMessage({ days, moreDesksAtMidnight }) {
   if (days.length === 0) return 'Usual week stopped';
-  return moreDesksAtMidnight ? 'Saved. Desks for later days follow tonight' : 'Usual week saved';
+  return moreDesksAtMidnight
+    ? 'Saved. Desks for later days are booked tonight.'
+    : 'Usual week saved';
 }
 
 const deskCaption = (allowance) =>
@@ -124,9 +126,5 @@ function WeekForm({ week }) {
 export default function UsualWeekScreen() {
   const query = useUsualWeek();
   if (query.data) return <WeekForm week={query.data} />;
-  return (
-    <Screen back title={TITLE}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
-  );
+  return <PendingScreen title={TITLE} query={query} />;
 }

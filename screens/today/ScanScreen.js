@@ -3,6 +3,7 @@ import { phaseOf } from '@hereabouts/domain/bookingStates';
 import { timeIn } from '@hereabouts/domain/time';
 import { spaceTitle } from '@hereabouts/domain/wording';
 import { useIsFocused } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { BookedSpaceCard } from '../../component/booking/BookedSpaceCard';
 import { Button } from '../../component/common/Button';
@@ -60,40 +61,40 @@ export default function ScanScreen({ navigation, route }) {
   }
 
   if (scan.checkedIn) return <CheckedIn booking={scan.checkedIn} onDone={navigation.goBack} />;
-  if (offline) {
-    return (
-      <Screen back title={TITLE}>
-        <Placeholder
-          icon="cloud-offline-outline"
-          tone="neutral"
-          title="Check-in needs a connection"
-          message="The camera opens as soon as you're back online."
-        />
-      </Screen>
-    );
-  }
   return (
     <Screen back title={TITLE}>
-      <Stack fill style={styles.body}>
-        <Scanner
-          active={isFocused}
-          onCode={scan.onCode}
-          renderBlocked={(problem) => <NoCamera {...problem} onManual={checkInManually} />}
-        >
-          <ScanOutcome
-            scan={scan}
-            wanted={likely && spaceTitle(likely.space)}
-            onBook={() => navigation.popTo('Tabs', { screen: 'Book' })}
-          />
-          <Button label="Check in manually" kind="link" compact onPress={checkInManually} />
-        </Scanner>
-      </Stack>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <Stack style={styles.body}>
+          {offline ? (
+            <Placeholder
+              icon="cloud-offline-outline"
+              tone="neutral"
+              title="Check-in needs a connection"
+              message="The camera opens as soon as you're back online."
+            />
+          ) : (
+            <Scanner
+              active={isFocused}
+              onCode={scan.onCode}
+              renderBlocked={(problem) => <NoCamera {...problem} onManual={checkInManually} />}
+            >
+              <ScanOutcome
+                scan={scan}
+                wanted={likely && spaceTitle(likely.space)}
+                onBook={() => navigation.popTo('Tabs', { screen: 'Book' })}
+              />
+              <Button label="Check in manually" kind="link" compact onPress={checkInManually} />
+            </Scanner>
+          )}
+        </Stack>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
   body: {
+    flexGrow: 1,
     paddingTop: 4,
     paddingHorizontal: theme.gutter,
     paddingBottom: runtime.insets.bottom + 8,

@@ -2,6 +2,7 @@ import { likelySite } from '@hereabouts/domain/planRules';
 import { MINUTE, timeIn } from '@hereabouts/domain/time';
 import { firstName, longDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
+import { Deferred } from '../../component/common/Deferred';
 import { Face } from '../../component/common/Face';
 import { Loaded } from '../../component/common/Placeholder';
 import { Screen } from '../../component/common/Screen';
@@ -10,6 +11,7 @@ import { Shorthand } from '../../component/common/Shorthand';
 import { Touchable } from '../../component/common/Touchable';
 import { Bell } from '../../component/notices/Bell';
 import { DayEditor } from '../../component/schedule/DayEditor';
+import { RefusedEdits } from '../../component/schedule/RefusedEdit';
 import { WaitingApprovals } from '../../component/timeOff/WaitingApprovals';
 import { ColleaguesIn } from '../../component/today/ColleaguesIn';
 import { RenewSignIn } from '../../component/today/RenewSignIn';
@@ -21,10 +23,18 @@ import { useLiveToday } from '../../hooks/useLive';
 import { useNow } from '../../hooks/useNow';
 import { useToday, useTodayDate } from '../../hooks/useToday';
 
-function greetingAt(time) {
+const LONGEST_GREETED_NAME = 12;
+
+function partOfDay(time) {
   if (time < '12:00') return 'Morning';
   return time < '18:00' ? 'Afternoon' : 'Evening';
 }
+
+/** A name that would be cut short is better left out. */
+const greeting = (time, name) =>
+  name.length > LONGEST_GREETED_NAME
+    ? `Good ${partOfDay(time).toLowerCase()}`
+    : `${partOfDay(time)}, ${name}`;
 
 export default function TodayScreen({ navigation }) {
   const account = useAccount();
@@ -36,7 +46,7 @@ export default function TodayScreen({ navigation }) {
   return (
     <Screen
       eyebrow={longDate(useTodayDate())}
-      title={`${greetingAt(timeIn(useNow(), timezone))}, ${firstName(account.user.name)}`}
+      title={greeting(timeIn(useNow(), timezone), firstName(account.user.name))}
       actions={
         <>
           <Bell unread={query.data?.unreadNotices} />
@@ -48,20 +58,23 @@ export default function TodayScreen({ navigation }) {
         </>
       }
     >
-      <ScrollBody>
-        <RenewSignIn />
-        <Loaded query={query}>
-          {(today) => (
-            <>
-              <StatusHero plan={today.plan} onEdit={() => setEditing(today.plan)} />
-              <WaitingApprovals />
-              <TodaysBookings today={today} />
-              <ColleaguesIn today={today} />
-              <SuggestedDesks today={today} />
-            </>
-          )}
-        </Loaded>
-      </ScrollBody>
+      <Deferred>
+        <ScrollBody>
+          <RenewSignIn />
+          <Loaded query={query}>
+            {(today) => (
+              <>
+                <RefusedEdits />
+                <StatusHero plan={today.plan} onEdit={() => setEditing(today.plan)} />
+                <WaitingApprovals />
+                <TodaysBookings today={today} />
+                <ColleaguesIn today={today} />
+                <SuggestedDesks today={today} />
+              </>
+            )}
+          </Loaded>
+        </ScrollBody>
+      </Deferred>
       {editing && <DayEditor plan={editing} onClose={() => setEditing(null)} />}
     </Screen>
   );

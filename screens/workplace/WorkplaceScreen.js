@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { IconButton } from '../../component/common/Button';
-import { ChipGroup } from '../../component/common/OptionChip';
+import { Deferred } from '../../component/common/Deferred';
+import { ListSwitch } from '../../component/common/ListSwitch';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
 import { ResourceList } from '../../component/workplace/ResourceList';
@@ -34,12 +35,14 @@ export default function WorkplaceScreen({ navigation }) {
       }
       controls={
         <>
-          <ChipGroup label="Show" options={LISTS} value={list} onChange={show} />
+          <ListSwitch label="Show" options={LISTS} value={list} onChange={show} />
           {list === 'resources' && <SearchBox label="Search resources" onSearch={setSearch} />}
         </>
       }
     >
-      {list === 'services' ? <ServiceList /> : <ResourceList search={search} />}
+      <Deferred subject={list}>
+        {list === 'services' ? <ServiceList /> : <ResourceList search={search} />}
+      </Deferred>
     </Screen>
   );
 }

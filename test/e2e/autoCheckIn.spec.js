@@ -15,8 +15,15 @@ async function turnOn(page) {
   await button(page, 'Continue').click();
 }
 
-const cross = (page, label) =>
-  Promise.all([page.waitForResponse('**/arrivals/*'), button(page, label).click()]);
+const crossing = (label, method) => (page) =>
+  Promise.all([
+    page.waitForResponse(
+      (reply) => reply.url().includes('/arrivals/') && reply.request().method() === method,
+    ),
+    button(page, label).click(),
+  ]);
+const arrive = crossing('Arrive at Riverside House', 'PUT');
+const leave = crossing('Leave Riverside House', 'DELETE');
 
 test('with location denied, the toggle returns to off and says that scanning still works', async ({
   server,
@@ -42,17 +49,17 @@ test('an early arrival is checked in when the window opens, but not after leavin
   const meeting = await ok(ana.book(room, during(TUESDAY, '14:00', '15:00')));
   const page = await openApp(ana, IN_SETTINGS);
   await turnOn(page);
-  await cross(page, 'Arrive at Riverside House');
+  await arrive(page);
   expect(await ana.stateOf(desk)).toBe('booked');
   server.clock.moveTo(at(TUESDAY, '08:45'));
   await server.runJobs();
   expect(await ana.stateOf(desk)).toBe('checked_in');
 
-  await cross(page, 'Leave Riverside House');
+  await leave(page);
   server.clock.moveTo(at(TUESDAY, '13:55'));
   await server.runJobs();
   expect(await ana.stateOf(meeting)).toBe('booked');
-  await cross(page, 'Arrive at Riverside House');
+  await arrive(page);
   expect(await ana.stateOf(meeting)).toBe('checked_in');
 });
 
@@ -70,7 +77,7 @@ test('switching off, withdrawing the permission and signing out each stop the ge
   }
 
   await stopsAfter(() => flip(page, 'Auto check-in'));
-  expect(await isOnFor(ana)).toBe(false);
+  await expect.poll(() => isOnFor(ana)).toBe(false);
 
   await stopsAfter(() => flip(page, 'Deny location'));
   await expect(dialog(page, 'Auto check-in is now off')).toContainText('Scan check-in still works');

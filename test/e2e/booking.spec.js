@@ -1,7 +1,7 @@
 import { addDays } from '@hereabouts/domain/time';
 import { ok } from '../support/client.js';
 import { TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
-import { expect, test } from './support/fixtures.js';
+import { WITH_MOTION, expect, test } from './support/fixtures.js';
 import { button, checkbox, dialog, field, openTab, radio, signIn, text } from './support/steps.js';
 
 test('the main job: sign in, plan a day, book the suggested desk and check in', async ({
@@ -9,7 +9,7 @@ test('the main job: sign in, plan a day, book the suggested desk and check in', 
   openApp,
 }) => {
   const { ana } = await server.company();
-  const page = await openApp();
+  const page = await openApp(null, WITH_MOTION);
   await signIn(page, server.mailCatcher, ana.email);
   await expect(text(page, 'Nothing booked — find a space')).toBeVisible();
 
@@ -44,6 +44,7 @@ test('from Home, a suggested desk is booked in two taps', async ({ server, openA
   await button(page, /^Desk Q-01/).click();
   await button(page, 'Confirm booking').click();
   await expect(button(page, 'Cancel booking')).toBeVisible();
+  await expect(field(page, 'Desk Q-01 on the plan: Floor 3 · Quiet').locator('img')).toBeVisible();
   expect((await ok(ana.get('/bookings'))).items).toMatchObject([
     { ...during(TUESDAY), space: { name: 'Q-01' } },
   ]);
@@ -63,6 +64,8 @@ test('a desk 20 days ahead is refused with a message about the booking window', 
     ),
   ).toBeVisible();
   await expect(button(page, /^Desk /)).toHaveCount(0);
+  await button(page, 'Back to today').click();
+  await expect(button(page, /^Desk N-01/)).toBeVisible();
 });
 
 test('when two people confirm one desk at once, one has it and the other sees "Just taken"', async ({

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { ok } from '../support/client.js';
 import { row } from '../support/company.js';
 import { TUESDAY, during } from '../support/dates.js';
-import { expect, test } from './support/fixtures.js';
+import { WITH_MOTION, expect, test } from './support/fixtures.js';
 import { centreOf, planOf, spotOf } from './support/mapSteps.js';
 import { button, radio, text } from './support/steps.js';
 
@@ -42,6 +42,14 @@ test('the map shows free, taken, own and suggested desks where they stand, and b
   await expect(text(page, 'Desk N-02')).toBeVisible();
   await expect(button(page, /^Book Desk/)).toHaveCount(0);
 
+  const usualSize = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 600 });
+  await button(page, 'Filters').waitFor();
+  const planWidth = async () => (await planOf(page, 'Floor 3').boundingBox()).width;
+  await expect.poll(planWidth).toBeLessThan(320);
+  await expect.poll(planWidth).toBeGreaterThan(240);
+  await page.setViewportSize(usualSize);
+
   await radio(page, 'Floor 4').click();
   await expect(text(page, "The floor plan didn't load")).toBeVisible();
   const wide = sharp({ create: { width: 400, height: 200, channels: 3, background: 'silver' } });
@@ -56,7 +64,7 @@ test('the map shows free, taken, own and suggested desks where they stand, and b
   expect(width / height).toBeCloseTo(2, 1);
   await button(page, 'Zoom in').click();
   await expect.poll(async () => (await image.boundingBox()).width).toBeCloseTo(width * 2, 0);
-  expect(await spotOf(marker, image)).toEqual([0.25, 0.5]);
+  await expect.poll(() => spotOf(marker, image)).toEqual([0.25, 0.5]);
 
   await radio(page, 'Wednesday 13 January').click();
   await button(page, 'Book Desk T-01').click();
@@ -79,7 +87,7 @@ test('on a floor of 300 desks, a tap moves closer, and fingers pinch and pan', a
       }));
     },
   });
-  const page = await openApp(ana, { path: '/book', hasTouch: true });
+  const page = await openApp(ana, { path: '/book', hasTouch: true, ...WITH_MOTION });
   await button(page, 'Show map').click();
   await expect(radio(page, /^Desk D-/)).toHaveCount(300);
   const [desk, neighbour] = [radio(page, /^Desk D-150,/), radio(page, /^Desk D-151,/)];

@@ -1,6 +1,6 @@
 import { latestCode, ok } from '../support/client.js';
 import { TUESDAY, at } from '../support/dates.js';
-import { expect, test } from './support/fixtures.js';
+import { WITH_MOTION, expect, test } from './support/fixtures.js';
 import { button, dialog, escapeFrom, field, heading, radio, text } from './support/steps.js';
 
 const MOST_STOPS = 60;
@@ -31,8 +31,11 @@ test('by keyboard alone, someone signs in, plans the day, books a desk and check
   await expect(field(page, 'Sign-in code')).toBeFocused();
   await page.keyboard.type(latestCode(server.mailCatcher, ana.email));
 
-  await use(page.getByRole('tab', { name: 'Schedule' }), 'Space');
+  await use(page.getByRole('tab', { name: 'Book' }), 'Space');
+  await expect(heading(page, 'Book a space')).toBeVisible();
+  await page.keyboard.press('ArrowLeft');
   await use(button(page, /^Tuesday/));
+  await expect(dialog(page, 'Tuesday')).toBeFocused();
   await use(radio(page, 'Remote'), 'ArrowLeft');
   await expect(radio(page, 'Office')).toBeChecked();
   await use(button(page, 'Save'), 'Space');
@@ -51,7 +54,7 @@ test('a sheet takes the focus and keeps it, and Escape closes one layer and give
   openApp,
 }) => {
   const { ana } = await server.company();
-  const page = await openApp(ana, { path: '/schedule' });
+  const page = await openApp(ana, { path: '/schedule', ...WITH_MOTION });
   const [day, sheet] = [button(page, /^Wednesday/), dialog(page, 'Wednesday')];
   await use(day);
   await expect(sheet).toBeFocused();

@@ -58,6 +58,7 @@ test('waiting edits survive a restart, carry their consent, and pass one that is
   await button(page, 'Cancel booking and continue').click();
   await queueDay(page, 'Friday', 'Remote');
 
+  await cached(page, '["account"]');
   await page.reload();
   await expect(text(page, '3 changes waiting')).toBeVisible();
   server.clock.moveTo(at(TUESDAY, '10:00'));

@@ -2,7 +2,7 @@ import { readCalendar } from '../support/calendar.js';
 import { ok } from '../support/client.js';
 import { FRIDAY, SUNDAY, THURSDAY, TUESDAY, WEDNESDAY, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { button, checkbox, heading, radio, text } from './support/steps.js';
+import { button, checkbox, heading, pressForToast, radio, text } from './support/steps.js';
 
 const holdings = async (person) =>
   (await ok(person.get('/bookings'))).items.map(({ date, space }) => `${date} ${space.name}`);
@@ -87,8 +87,7 @@ test('the address copied from Settings feeds a calendar until it is turned off',
   });
   await button(page, /^Calendar feed/).click();
   await button(page, 'Get my private address').click();
-  await button(page, 'Copy address').click();
-  await expect(text(page, 'Address copied')).toBeVisible();
+  await pressForToast(button(page, 'Copy address'), 'Address copied');
   const address = await page.evaluate(() => navigator.clipboard.readText());
   expect((await readCalendar(address)).events).toMatchObject([
     { summary: 'Desk N-01' },
@@ -96,7 +95,7 @@ test('the address copied from Settings feeds a calendar until it is turned off',
   ]);
 
   await page.reload();
-  await button(page, /^Calendar feed: On · last read/).click();
+  await button(page, /^Calendar feed\. On · last read/).click();
   expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('/calendars/');
   await button(page, 'Turn off').click();
   await button(page, 'Turn off feed').click();

@@ -1,7 +1,7 @@
 import { ok } from '../support/client.js';
 import { TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { button, field, text } from './support/steps.js';
+import { button, field, pressForToast, text } from './support/steps.js';
 
 test("running late and someone's at my desk each take one tap, and show only when they help", async ({
   server,
@@ -20,8 +20,10 @@ test("running late and someone's at my desk each take one tap, and show only whe
   await expect(text(page, 'Check in by 10:00')).toBeVisible();
 
   await button(page, /^Desk N-02.*Today/).click();
-  await button(page, /^Someone's at my desk/).click();
-  await expect(text(page, 'Moved to Desk N-01 · Floor 3 · North')).toBeVisible();
+  await pressForToast(
+    button(page, /^Someone's at my desk/),
+    'Moved to Desk N-01 · Floor 3 · North',
+  );
   await button(page, 'Running late. Start at 10:00 instead').click();
   await expect(text(page, 'Check-in opens at 09:45.')).toBeVisible();
   expect(await ok(ana.get(`/bookings/${id}`))).toMatchObject({

@@ -16,7 +16,7 @@ test('a new person sees seven remote, unconfirmed days with the default hours', 
   await expect(button(page, /January: Remote, unconfirmed 09:00.*17:00/)).toHaveCount(7);
 });
 
-test('on a Sunday the week is still Monday to Sunday, and pages both ways', async ({
+test('on a Sunday the week is still Monday to Sunday, pages both ways, and keeps its past', async ({
   server,
   openApp,
 }) => {
@@ -27,7 +27,11 @@ test('on a Sunday the week is still Monday to Sunday, and pages both ways', asyn
   await expect(button(page, /^Monday 18 January/)).toBeVisible();
   await button(page, 'This week').click();
   await button(page, 'Previous week').click();
-  await expect(button(page, /^Monday 4 January/)).toBeVisible();
+  await button(page, /^Monday 4 January/).click();
+  await expect(dialog(page, 'Monday')).toContainText('This day is over');
+  await expect(button(page, 'Save')).toHaveCount(0);
+  await button(page, /Add time off$/).click();
+  await expect(field(page, 'First day')).toHaveValue('2027-01-04');
 });
 
 test('a full site says so, and the editor keeps what was typed', async ({ server, openApp }) => {

@@ -77,8 +77,9 @@ test('a subscription that lapses while the app is open blocks it at the next cal
       .where(eq(organisations.id, organisation.id));
   const page = await openApp(ana, { path: '/schedule' });
   await expect(button(page, /^Thursday \d/)).toBeVisible();
-  await page.waitForLoadState('networkidle');
-  await setActive(false);
+  // It lapses as the tap's own call sets out, so that none in the background meets it first.
+  const lapse = (route) => setActive(false).then(() => route.continue());
+  await page.route(/day-plans\?from=2027-01-04/, lapse, { times: 1 });
   await button(page, 'Previous week').click();
   await expect(text(page, "We can't open Hereabouts")).toBeVisible();
   await expect(text(page, /contact your workplace team/)).toBeVisible();

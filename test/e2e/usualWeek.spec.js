@@ -1,13 +1,15 @@
 import { THURSDAY, TUESDAY, WEDNESDAY, at } from '../support/dates.js';
 import { officeOn, setUsualWeek } from '../support/usualWeek.js';
 import { expect, test } from './support/fixtures.js';
-import { button, checkbox, field, text } from './support/steps.js';
+import { button, checkbox, field, pressForToast, text } from './support/steps.js';
 
 test('a usual week is set once, fills the schedule with desks, and can be stopped', async ({
   server,
   openApp,
 }) => {
-  const { ana } = await server.company();
+  const { ana, crowd } = await server.company({ crowd: 50 });
+  // With so many setting theirs on one day, each gets only the next few desks at once.
+  await Promise.all(crowd.map((person) => setUsualWeek(person, [], false)));
   const page = await openApp(ana, { path: '/schedule' });
   await button(page, 'Usual week').click();
   await checkbox(page, 'Wed').click();
@@ -20,7 +22,7 @@ test('a usual week is set once, fills the schedule with desks, and can be stoppe
   await button(page, 'Done').click();
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await button(page, 'Save usual week').click();
+  await pressForToast(button(page, 'Save usual week'), 'Desks for later days are booked tonight');
 
   await expect(button(page, /^Wednesday 13 January: Office · [NQ]-0\d.*09:00/)).toBeVisible();
   await expect(button(page, /^Thursday 14 January: Office · [NQ]-0\d.*10:00/)).toBeVisible();

@@ -29,7 +29,7 @@ test('a request is checked, survives a failure and a changed form, and is cancel
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
 
-  server.faults.set({ path: '/service-requests', reply: 500, times: 1 });
+  server.faults.set({ method: 'POST', path: '/service-requests', reply: 500, times: 1 });
   await button(page, 'Send request').click();
   await expect(page.getByRole('alert')).toContainText('went wrong');
   await ok(
@@ -46,7 +46,7 @@ test('a request is checked, survives a failure and a changed form, and is cancel
 
   await button(page, /^Catering Open/).click();
   await expect(dialog(page, 'Catering')).toContainText('Thu 14 Jan 2027');
-  expect(server.mailCatcher.mailTo(mailTo)[0].text).toContain('Room\nHarbour');
+  await expect.poll(() => server.mailCatcher.mailTo(mailTo)[0]?.text).toContain('Room\nHarbour');
   await button(page, 'Cancel request').click();
   await button(dialog(page, 'Cancel this request?'), 'Cancel request').click();
   await expect(button(page, /^Catering Cancelled/)).toBeVisible();

@@ -87,7 +87,7 @@ export const TOURS = {
       ['FilterSheet', 'Show results', press(/^Filters/)],
       ['BookScreen as a map', 'North', close, press('Show map')],
       ['ConfirmBookingScreen', 'Good to know', press(/^Book Desk/)],
-      ['BookingListScreen', /^Check in by/, back, press('My bookings')],
+      ['BookingListScreen', /^Check in by/, back, press('Show list'), press('My bookings')],
       ['ViewBookingScreen', 'Good to know', press(/^Desk N-01/)],
       ['TimeSheet', 'Save', press('Change time')],
       ['ConfirmContext', 'Keep booking', close, press('Cancel booking')],
@@ -136,7 +136,7 @@ export const TOURS = {
 /** Walks one of the tours, and calls `look(page, name)` at each of its stops. */
 export async function takeTour({ as, path, stops }, { server, openApp, adjust }, look) {
   const company = await busyCompany(server, adjust);
-  const page = await openApp(company[as], { path, reducedMotion: 'reduce' });
+  const page = await openApp(company[as], { path });
   for (const [name, words, ...steps] of stops) {
     for (const step of steps) await step(page, company, server);
     await text(page, words).first().waitFor();

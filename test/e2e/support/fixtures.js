@@ -15,6 +15,8 @@ function prepareBrowser({ apiUrl, signIn }) {
   localStorage.setItem('hereabouts.signIn', JSON.stringify(signIn));
 }
 
+export const WITH_MOTION = { reducedMotion: 'no-preference' };
+
 export const test = base.extend({
   workerServer: [
     async ({}, provide) => {
@@ -54,7 +56,8 @@ export const test = base.extend({
         person,
         { origin = appUrl, path = '/', apiUrl = server.url, beforeLoad, ...options } = {},
       ) => {
-        const context = await browser.newContext(options);
+        // Sheets then open at once. Tests of how things move, and the main job's, pass WITH_MOTION.
+        const context = await browser.newContext({ reducedMotion: 'reduce', ...options });
         contexts.push(context);
         const signIn = person && { token: person.token, userId: person.id, email: person.email };
         await context.addInitScript(prepareBrowser, { apiUrl, signIn });

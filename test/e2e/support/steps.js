@@ -31,6 +31,15 @@ export async function signIn(page, mailCatcher, email) {
   await field(page, 'Sign-in code').fill(latestCode(mailCatcher, email));
 }
 
+/** Presses `control` and waits for a toast with `words`. It soon goes, so every frame is checked. */
+export async function pressForToast(control, words) {
+  const shows = (wanted) =>
+    [...document.querySelectorAll('[role=status]')].some(({ textContent }) =>
+      textContent.includes(wanted),
+    );
+  await Promise.all([control.page().waitForFunction(shows, words), control.click()]);
+}
+
 /** Presses the button `label`, and answers the file chooser that it opens. */
 export async function chooseFile(page, label, name, content) {
   const [chooser] = await Promise.all([

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
 /** `looks` gives each value its label and an icon that also comes in outline. */
 export function TileChoice({ label, looks, value, onChange }) {
@@ -23,7 +23,7 @@ export function TileChoice({ label, looks, value, onChange }) {
             style={styles.tile(selected)}
           >
             <Icon name={selected ? look.icon : `${look.icon}-outline`} size={24} color={color} />
-            <AppText variant="control" color={color} maxFontSizeMultiplier={1.4}>
+            <AppText variant="control" color={color} maxFontSizeMultiplier={1.2}>
               {look.label}
             </AppText>
           </Touchable>
