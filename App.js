@@ -1,9 +1,9 @@
+import { AppProviders } from './component/app/AppProviders';
+import { StoredDataProvider } from './component/app/StoredDataProvider';
 import { SheetHost } from './component/common/SheetHost';
-import { AppProviders } from './context/AppProviders';
-import { StoredDataProvider } from './context/StoredDataProvider';
 import { AppNavigator } from './navigation/AppNavigator';
-import { ThemedNavigation } from './navigation/ThemedNavigation';
 import { linking } from './navigation/screens';
+import { ThemedNavigation } from './navigation/ThemedNavigation';
 
 /** `device` holds the services that differ between a phone and a browser: see DeviceContext. */
 export default function App({ device, apiUrl }) {

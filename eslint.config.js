@@ -48,6 +48,11 @@ const zones = [
     layers('component', 'context', 'hooks', 'navigation', 'screens'),
     'The lowest layers know nothing of those that use them.',
   ),
+  forbid(
+    [...layers('services'), 'context/*Context.js'],
+    layers('hooks'),
+    'Hooks read contexts and services, not the other way round.',
+  ),
   forbid(layers('hooks'), layers('component', 'navigation', 'screens'), 'Hooks draw nothing.'),
   forbid(
     layers('component', 'context', 'services'),

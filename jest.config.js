@@ -1,7 +1,11 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/app/**/*.test.js'],
+  // nanoevents ships only as an ES module.
+  transformIgnorePatterns: transformIgnorePatterns.map((path) => `${path}(?!nanoevents)`),
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/support/setup.js'],
 });
 

@@ -1,4 +1,5 @@
 import { MAX_WATCHED } from '@hereabouts/domain/liveTopics';
+import { createNanoEvents } from 'nanoevents';
 import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { onConnectionChange, setServerReached } from './connection';
@@ -6,18 +7,13 @@ import { http } from './http';
 
 const RETRY_MS = 15_000;
 
-const listeners = { connect: new Set(), stale: new Set(), catchUp: new Set(), notice: new Set() };
+const events = createNanoEvents();
 const watches = new Set();
 let socket = null;
 let sending;
 
-const announce = (event, payload) => listeners[event].forEach((listener) => listener(payload));
-
 /** A listener outlives any one socket. `catchUp` means that events may have been missed. */
-export function onLive(event, listener) {
-  listeners[event].add(listener);
-  return () => listeners[event].delete(listener);
-}
+export const onLive = (event, listener) => events.on(event, listener);
 
 function sendWatched() {
   if (!socket?.connected) return;
@@ -76,19 +72,20 @@ export function openLiveSocket(token, onRefused) {
   opened.on('connect', () => {
     setServerReached(true);
     sendWatched();
-    announce('connect');
+    events.emit('connect');
   });
   opened.on('connect_error', onLost);
   opened.on('disconnect', onLost);
   opened.on('catchUp', (payload) => {
-    if (interrupted) announce('catchUp', payload);
+    if (interrupted) events.emit('catchUp', payload);
     interrupted = true;
   });
-  for (const event of ['stale', 'notice']) opened.on(event, (payload) => announce(event, payload));
+  for (const event of ['stale', 'notice'])
+    opened.on(event, (payload) => events.emit(event, payload));
 
   const appState = AppState.addEventListener('change', (state) => {
     sendWatched();
-    if (wasAway && opened.connected) announce('catchUp', { spreadMs: 0 });
+    if (wasAway && opened.connected) events.emit('catchUp', { spreadMs: 0 });
     wasAway = state === 'background';
   });
   // Back from a tunnel, there is no reason to sit out the rest of the wait between tries.

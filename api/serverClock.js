@@ -1,8 +1,10 @@
+import { createNanoEvents } from 'nanoevents';
+
 const DRIFT_MS = 2000;
 
 let offset = 0;
 let isMeasured = false;
-const listeners = new Set();
+const events = createNanoEvents();
 
 /** The time by the server's clock. A phone's own can be minutes or days out. */
 export const serverNow = () => new Date(Date.now() + offset);
@@ -13,7 +15,7 @@ export function syncClock(serverTime) {
   // Each measure includes some network delay, so following all of them would make time jitter.
   if (!(Math.abs(measured - offset) > DRIFT_MS)) return;
   offset = measured;
-  for (const listener of listeners) listener();
+  events.emit('change');
 }
 
 export const clockOffset = () => offset;
@@ -23,7 +25,4 @@ export function restoreClock(storedOffset) {
   if (!isMeasured && Number.isFinite(storedOffset)) offset = storedOffset;
 }
 
-export function onClockSync(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onClockSync = (listener) => events.on('change', listener);

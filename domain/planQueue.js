@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents';
 import { oneAtATime } from './oneAtATime.js';
 
 const FORMAT = 1;
@@ -44,7 +45,7 @@ export function withEdits(plan, entries) {
  */
 export function createPlanQueue({ storage, userId, send }) {
   const key = `hereabouts.edits.${userId}`;
-  const listeners = new Set();
+  const events = createNanoEvents();
   const outcomes = new Map();
   const inTurn = oneAtATime();
   let entries = [];
@@ -62,7 +63,7 @@ export function createPlanQueue({ storage, userId, send }) {
         await storage.setItem(key, JSON.stringify({ format: FORMAT, entries: next }));
       }
       entries = next;
-      for (const listener of listeners) listener();
+      events.emit('change');
     });
   }
 
@@ -110,10 +111,7 @@ export function createPlanQueue({ storage, userId, send }) {
 
   return {
     entries: () => entries,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: (listener) => events.on('change', listener),
     open() {
       isOpen = true;
       return load();

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { Platform } from 'react-native';
 
 const TAB_STOPS = ':is(button, input, textarea, [tabindex]):not(:disabled, [tabindex="-1"])';
 
@@ -26,21 +26,13 @@ function holdKeyboard(panel, onLeave) {
   return () => listening.abort();
 }
 
-/**
- * Gives the ref for a modal panel, which Android's back button or a browser's Escape asks to leave.
- * In a browser the focus moves into the panel, and stays there.
- */
+/** Gives the ref for a modal panel. In a browser it keeps the focus, and Escape asks to leave. */
 export function useModalKeys(onLeave) {
-  const [panel, setPanel] = useState(null);
+  const panel = useRef(null);
   const leave = useEffectEvent(onLeave);
-  useEffect(() => {
-    if (!panel) return undefined;
-    if (Platform.OS === 'web') return holdKeyboard(panel, () => leave());
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      leave();
-      return true;
-    });
-    return () => back.remove();
-  }, [panel]);
-  return setPanel;
+  useEffect(
+    () => (Platform.OS === 'web' ? holdKeyboard(panel.current, () => leave()) : undefined),
+    [],
+  );
+  return panel;
 }

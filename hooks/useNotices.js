@@ -7,7 +7,7 @@ import { fetchNotices, postAllRead, postDeviceToken, postNoticeRead } from '../a
 import { useDevice } from '../context/DeviceContext';
 import { reportChange } from '../services/queryClient';
 import { useRunningLate } from './useBookings';
-import { useChange } from './useChange';
+import { refreshRoots, useChange } from './useChange';
 import { usePagedQuery } from './usePagedQuery';
 
 // Home's reply carries the unread count.
@@ -24,7 +24,7 @@ export function useOpenNotice() {
   // Without a connection the notice just stays unread, which needs no error.
   const { mutate: markRead } = useMutation({
     mutationFn: postNoticeRead,
-    onSuccess: () => stale.forEach((root) => client.invalidateQueries({ queryKey: [root] })),
+    onSuccess: () => refreshRoots(client, stale),
   });
   return ({ id, link, readAt }) => {
     if (id && !readAt) markRead(id);

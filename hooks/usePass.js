@@ -2,15 +2,14 @@ import { PASS_RENEWAL_MS } from '@hereabouts/domain/schemas/entry';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { fetchPass } from '../api/entryApi';
+import { refreshRoots } from './useChange';
 
 const RETRY_MS = 5000;
 
 const fetchOrCatchUp = ({ client }) =>
   fetchPass().catch((error) => {
     // The plan or the site has changed elsewhere.
-    if (error.status === 422) {
-      for (const root of ['today', 'account']) client.invalidateQueries({ queryKey: [root] });
-    }
+    if (error.status === 422) refreshRoots(client, ['today', 'account']);
     throw error;
   });
 

@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { clearInitialURL } from 'expo-linking';
+import { useEffect } from 'react';
 import { useLiveSocket } from '../hooks/useLive';
 import { useIncomingNotices } from '../hooks/useNotices';
 import { usePhoneReminders } from '../hooks/useReminders';
@@ -34,6 +36,8 @@ function KeepInformed() {
 }
 
 export function SignedInStack() {
+  // One person's last link must not open for the next.
+  useEffect(() => clearInitialURL, []);
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

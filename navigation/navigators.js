@@ -1,10 +1,10 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   StackRouter,
   createNavigatorFactory,
   useIsFocused,
   useNavigationBuilder,
 } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDeferredValue } from 'react';
 import { Platform } from 'react-native';
 import { Fading } from '../component/common/Deferred';

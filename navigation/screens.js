@@ -1,3 +1,4 @@
+import { id } from '@hereabouts/domain/schemas/common';
 import * as Linking from 'expo-linking';
 import booking from './areas/booking';
 import people from './areas/people';
@@ -13,10 +14,18 @@ export const TABS = SCREENS.filter((screen) => screen.tabIcon);
 /** The screens that open over the tabs. */
 export const STACKED = SCREENS.filter((screen) => !screen.tabIcon);
 
-const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+// An id goes into the path of a call, so whatever else a link holds there must find nothing.
+const linkedId = id.catch('00000000-0000-0000-0000-000000000000').parse;
+const parse = { id: linkedId, spaceId: linkedId, bookingId: linkedId };
+
+const pathsOf = (screens) =>
+  Object.fromEntries(screens.map(({ name, path }) => [name, { path, parse }]));
 
 export const linking = {
   prefixes: [Linking.createURL('/')],
+  // The latest link, so that one opened while signed out leads there after the sign-in. The default
+  // knows only the link that started the app, and gives up on that after 150 ms.
+  getInitialURL: Linking.getLinkingURL,
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(STACKED) },

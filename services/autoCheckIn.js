@@ -1,3 +1,4 @@
+import { oneAtATime } from '@hereabouts/domain/oneAtATime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fetchTodayAs, sendCrossing } from '../api/arrivalsApi';
 import { readSignIn } from './storedSignIn';
@@ -57,11 +58,7 @@ async function report({ secureStore, notifier, apiUrl }, crossing) {
  * order and never rejects. It gives false when the geofences should stop.
  */
 export function createCrossingReporter(setup) {
-  let last = Promise.resolve();
-  return (crossing) => {
-    last = last
-      .then(() => report(setup, crossing))
-      .catch((error) => !NO_LONGER_WANTED.includes(error.code));
-    return last;
-  };
+  const inTurn = oneAtATime();
+  return (crossing) =>
+    inTurn(() => report(setup, crossing)).catch((error) => !NO_LONGER_WANTED.includes(error.code));
 }

@@ -25,14 +25,16 @@ function kindOf(space) {
   return space.reasons ? 'suggested' : 'free';
 }
 
-function Dot({ kind, size }) {
-  const { fill, icon, ink } = KINDS[kind];
-  return (
-    <View style={styles.dot(fill, size)}>
-      {icon && <Icon name={icon} size={size * 0.64} color={ink} />}
-    </View>
-  );
+function Sign({ kind, size }) {
+  const { icon, ink } = KINDS[kind];
+  return icon && <Icon name={icon} size={size * 0.64} color={ink} />;
 }
+
+const Dot = ({ kind, size }) => (
+  <View style={styles.dot(KINDS[kind].fill, size)}>
+    <Sign kind={kind} size={size} />
+  </View>
+);
 
 /** `spacing` is the distance to the next marker, which only the selected one may cover. */
 export const markerScale = (spacing, selected) =>
@@ -40,6 +42,8 @@ export const markerScale = (spacing, selected) =>
 
 export const SpaceMarker = memo(function SpaceMarker({ space, selected, isTabStop, onSelect }) {
   const kind = kindOf(space);
+  // A floor has hundreds, so each is a single view unless it needs the ring.
+  const Inside = selected ? Dot : Sign;
   return (
     <Touchable
       role="radio"
@@ -47,14 +51,14 @@ export const SpaceMarker = memo(function SpaceMarker({ space, selected, isTabSto
       aria-checked={selected}
       tabIndex={tabIndexInGroup(isTabStop)}
       onPress={() => onSelect(space.id)}
-      style={styles.ring(selected)}
+      style={selected ? styles.ring : styles.dot(KINDS[kind].fill, LARGEST_DOT)}
     >
-      <Dot kind={kind} size={LARGEST_DOT} />
+      <Inside kind={kind} size={LARGEST_DOT} />
     </Touchable>
   );
 });
 
-export function MarkerLegend() {
+export const MarkerLegend = memo(function MarkerLegend() {
   return (
     <Row wrap gap={10} justify="center" aria-hidden>
       {Object.entries(KINDS).map(([kind, { label }]) => (
@@ -67,7 +71,7 @@ export function MarkerLegend() {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   dot: (fill, size) => ({
@@ -78,11 +82,11 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: size / 2,
     backgroundColor: theme.colors[fill],
   }),
-  ring: (selected) => ({
+  ring: {
     padding: 3,
     borderRadius: LARGEST_DOT,
-    borderWidth: selected ? 3 : 0,
+    borderWidth: 3,
     borderColor: theme.colors.action,
-    backgroundColor: selected ? theme.colors.surface : 'transparent',
-  }),
+    backgroundColor: theme.colors.surface,
+  },
 }));

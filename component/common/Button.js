@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { useOffline } from '../../hooks/useOffline';
+import { memoPressable } from '../../utils/memoPressable';
 import { AppText } from './AppText';
 import { Icon, Spinner } from './Icon';
 import { Stack } from './Layout';
@@ -74,19 +75,25 @@ export function Button({
   );
 }
 
-export function IconButton({ label, icon, kind = 'quiet', disabled, onPress }) {
+export const IconButton = memoPressable(function IconButton({
+  label,
+  icon,
+  kind = 'quiet',
+  disabled,
+  onPress,
+}) {
   const { background, color } = KINDS[kind];
   return (
     <Touchable
       label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.square(background)}
     >
       <Icon name={icon} size={21} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create((theme) => ({
   button: (background, compact, fill) => ({

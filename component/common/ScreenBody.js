@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Spinner } from './Icon';
 import { Loaded } from './Placeholder';
 import { PlainView } from './PlainView';
+import { WhileSeen } from './WhileSeen';
 
 // A phone's default. A browser's is twice that, and every row that is kept ready costs time.
 const DRAW_DISTANCE = 250;
@@ -70,21 +71,23 @@ export function ListBody({
     <Spinner />
   );
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={renderRow}
-      ListHeaderComponent={header ? <PlainView style={LIST_HEADER}>{header}</PlainView> : null}
-      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-      ListFooterComponent={query.hasNextPage ? footer : null}
-      onEndReached={() => canLoadMore && query.fetchNextPage()}
-      drawDistance={DRAW_DISTANCE}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={padding}
-      {...pullToRefresh}
-      {...rest}
-    />
+    <WhileSeen>
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={renderRow}
+        ListHeaderComponent={header ? <PlainView style={LIST_HEADER}>{header}</PlainView> : null}
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListFooterComponent={query.hasNextPage ? footer : null}
+        onEndReached={() => canLoadMore && query.fetchNextPage()}
+        drawDistance={DRAW_DISTANCE}
+        onEndReachedThreshold={2}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={padding}
+        {...pullToRefresh}
+        {...rest}
+      />
+    </WhileSeen>
   );
 }

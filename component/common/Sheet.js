@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { DISCARD_QUESTION } from '../../constants/discardQuestion';
 import { useConfirm } from '../../context/ConfirmContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useLayer } from '../../hooks/useLayer';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
@@ -34,6 +35,7 @@ function Panel({ eyebrow, title, onLeave, children }) {
       <InSheetContext value={true}>
         <View
           ref={useModalKeys(onLeave)}
+          collapsable={false}
           tabIndex={-1}
           role="dialog"
           aria-modal
@@ -72,6 +74,8 @@ function OpenSheet({ unsaved, onClose, ...panel }) {
 
   // A sheet slides away after it is unmounted, and must not then close its successor.
   const close = () => mounted.current && onClose();
+
+  useBackButton(requestClose);
 
   const onScrim = useEffectEvent(requestClose);
   useLayoutEffect(() => {

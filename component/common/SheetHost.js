@@ -12,7 +12,7 @@ export const ScrimContext = createContext(null);
 
 function Screens({ children }) {
   return (
-    <View {...useLayer()} style={styles.screens}>
+    <View collapsable={false} {...useLayer()} style={styles.screens}>
       {children}
     </View>
   );

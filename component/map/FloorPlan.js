@@ -53,17 +53,19 @@ export function FloorPlan({
   const [failed, setFailed] = useState(false);
   const fitted = fitInside(imageSize, frame);
   const ready = useDeferredValue(frame !== UNMEASURED && imageSize !== UNMEASURED);
+  const fittedSpacing = typicalSpacing(markers, fitted);
+  const spacingAt = ({ width }) => (fittedSpacing * width) / fitted.width;
 
   const { gesture, style, scale, zoomBy } = usePanZoom(fitted, frame, (spot, drawn, zoomThere) => {
     const { marker, distance } = nearestTo(spot, markers, drawn);
     onPressPoint?.(spot, {
       marker: distance <= TARGET / 2 ? marker : undefined,
-      spacing: typicalSpacing(markers, drawn),
+      spacing: spacingAt(drawn),
       zoomThere,
     });
   });
   const drawn = enlarged(fitted, scale);
-  const measures = { drawn, scale, spacing: typicalSpacing(markers, drawn) };
+  const measures = { drawn, scale, spacing: spacingAt(drawn) };
   const place = (items, render, scaleOf) =>
     items.map((item) => (
       <CentredOn key={item.id} point={pointOn(item, drawn)} scale={scaleOf?.(item, measures)}>

@@ -1,7 +1,8 @@
+import { createNanoEvents } from 'nanoevents';
 import { useSyncExternalStore } from 'react';
 
 const KEY = 'dev.phone';
-const listeners = new Set();
+const events = createNanoEvents();
 
 // Stored, so that a reload with the network off is a cold start with the network off.
 let state = {
@@ -19,12 +20,9 @@ export function changePhone(change) {
   const before = state;
   state = { ...state, ...change };
   localStorage.setItem(KEY, JSON.stringify(state));
-  for (const listener of listeners) listener(state, before);
+  events.emit('change', state, before);
 }
 
-export function onPhoneChange(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onPhoneChange = (listener) => events.on('change', listener);
 
 export const usePhoneState = () => useSyncExternalStore(onPhoneChange, phoneState);

@@ -16,5 +16,7 @@ export const secureStore = {
     await SecureStore.setItemAsync(key, value, OPTIONS);
     await AsyncStorage.setItem(markOf(key), 'yes');
   },
-  remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  // iOS does not say when a value could not be deleted. Without its mark, it is never read again.
+  remove: (key) =>
+    Promise.all([AsyncStorage.removeItem(markOf(key)), SecureStore.deleteItemAsync(key, OPTIONS)]),
 };

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { ConfirmProvider, useConfirm } from '../../context/ConfirmContext';
+import { ConfirmProvider } from '../../component/app/ConfirmProvider';
+import { useConfirm } from '../../context/ConfirmContext';
 
 test('a second question answers the first with a "no", and gets a dialog of its own', async () => {
   const { result } = renderHook(useConfirm, { wrapper: ConfirmProvider });

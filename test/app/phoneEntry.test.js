@@ -3,6 +3,7 @@ import { unplannedDay } from '@hereabouts/domain/planRules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, screen, waitFor } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 import { AppRegistry } from 'react-native';
 import { http } from '../../api/http';
 import { setChosenHere } from '../../services/autoCheckIn';
@@ -21,6 +22,11 @@ jest.mock('expo-constants', () => ({
     expoConfig: { scheme: 'hereabouts', extra: { apiUrl: 'http://127.0.0.1' } },
   },
 }));
+jest.mock('expo-linking', () => {
+  const getLinkingURL = jest.fn();
+  const clearInitialURL = () => void getLinkingURL.mockReset();
+  return { ...jest.requireActual('expo-linking'), getLinkingURL, clearInitialURL };
+});
 jest.mock('expo-location', () => require('./support/location'));
 jest.mock('expo-task-manager', () => require('./support/location'));
 jest.mock('expo-notifications', () => require('./support/notifications'));
@@ -74,10 +80,11 @@ REPLIES['/launch'] = {
   approvals: NONE,
 };
 
-const server = jest.fn(async ({ url }) => ({
+const reply = async ({ url }) => ({
   headers: { 'server-time': START },
   data: REPLIES[url] ?? NONE,
-}));
+});
+const server = jest.fn(reply);
 http.defaults.adapter = server;
 
 const register = jest.spyOn(AppRegistry, 'registerComponent');
@@ -117,4 +124,22 @@ test('index.js reports an arrival with no screen, opens on Home, again on one re
   render(<Root />);
   await screen.findByText('Offline');
   expect(await screen.findByText('Riverside House')).toBeOnTheScreen();
+});
+
+test('a link opens its screen once, and nothing but an id gets from it into a call', async () => {
+  await secureStore.write(SIGN_IN_KEY, JSON.stringify({ token: 'secret', userId: 'ana' }));
+  const missing = { status: 404, data: { error: { code: 'not_found', message: 'No such one.' } } };
+  server.mockImplementation((config) =>
+    /^\/bookings\/[0-]+$/.test(config.url)
+      ? Promise.reject({ config, response: missing })
+      : reply(config),
+  );
+  getLinkingURL.mockReturnValue('hereabouts://bookings/..%2Fme');
+  const Root = register.mock.lastCall[1]();
+  render(<Root />);
+  await screen.findByText('No such one.');
+  screen.unmount();
+
+  render(<Root />);
+  expect(await screen.findByText(/^Morning/)).toBeOnTheScreen();
 });

@@ -25,6 +25,8 @@ async function startAs(status) {
   return result;
 }
 
+beforeEach(() => SecureStore.deleteItemAsync.mockClear());
+
 test('the token is stored so that it can be read while the phone is locked', async () => {
   const signIn = await startAs('signedOut');
   await act(() => signIn.current.signIn({ token: 'secret', user: { id: 'ana' } }));
@@ -41,6 +43,14 @@ test('the token is stored so that it can be read while the phone is locked', asy
 test('a sign-in that outlived a reinstall is not used', async () => {
   await AsyncStorage.clear();
   SecureStore.getItemAsync.mockResolvedValueOnce(JSON.stringify({ token: 'old', userId: 'ana' }));
+  expect((await startAs('signedOut')).current.token).toBeUndefined();
+});
+
+test('a sign-in that the phone failed to delete is not used', async () => {
+  const stored = JSON.stringify({ token: 'old', userId: 'ana' });
+  await secureStore.write('hereabouts.signIn', stored);
+  await secureStore.remove('hereabouts.signIn');
+  SecureStore.getItemAsync.mockResolvedValueOnce(stored);
   expect((await startAs('signedOut')).current.token).toBeUndefined();
 });
 

@@ -3,13 +3,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
-import { sendPlanEdit, useQueueDelivery } from '../hooks/useQueueDelivery';
-import { createStoredCache, forgetStoredCache } from '../services/storedCache';
+import { useDevice } from '../../context/DeviceContext';
+import { PlanQueueContext } from '../../context/PlanQueueContext';
+import { useSignIn } from '../../context/SignInContext';
+import { launch } from '../../hooks/launch';
+import { sendPlanEdit, useQueueDelivery } from '../../hooks/useQueueDelivery';
+import { createStoredCache, forgetStoredCache } from '../../services/storedCache';
 import { AccountDataProvider } from './AccountDataProvider';
-import { useDevice } from './DeviceContext';
-import { launch } from './launch';
-import { PlanQueueContext } from './PlanQueueContext';
-import { useSignIn } from './SignInContext';
 
 function OwnQueue({ userId, children }) {
   const client = useQueryClient();

@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { createQueryClient } from '../services/queryClient';
-import { useSignIn } from './SignInContext';
+import { useSignIn } from '../../context/SignInContext';
+import { createQueryClient } from '../../services/queryClient';
 
 function OwnCache({ children }) {
   const [client] = useState(createQueryClient);

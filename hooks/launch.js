@@ -1,6 +1,6 @@
 import { fetchLaunch } from '../api/accountApi';
-import { pagedQuery } from '../hooks/usePagedQuery';
-import { weeksAheadQuery } from '../hooks/useWeeksAhead';
+import { pagedQuery } from './usePagedQuery';
+import { weeksAheadQuery } from './useWeeksAhead';
 
 /**
  * Starts every query that the app opens with, on one request. Call it before the screens mount:
