@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import './styles/theme';
 import { registerRootComponent } from 'expo';
-import { AppProviders } from '../context/AppProviders';
+import { AppProviders } from '../component/app/AppProviders';
 import { Picker } from '../services/browser/Picker';
 import { Scanner } from '../services/browser/Scanner';
 import { secureStore } from '../services/browser/secureStore';

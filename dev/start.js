@@ -10,7 +10,8 @@ import { TEST_LOGINS } from './sample/logins.js';
 async function startWebApp(root, firstPort, env) {
   const port = await getPort({ port: portNumbers(firstPort, firstPort + 9) });
   const expo = runExpo(root, ['start', '--web', '--localhost', '--port', port], {
-    env,
+    // Headless, Expo neither fetches its desktop debugger nor announces itself on the network.
+    env: { ...env, EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
   const exited = once(expo, 'exit');

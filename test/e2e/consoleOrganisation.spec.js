@@ -59,7 +59,8 @@ test('settings ask before deleting history, and single sign-on must pass its tri
   await field(page, 'Name').fill('Acme Group');
   await button(page, /^Time zone: /).click();
   await field(page, 'Search').fill('paris');
-  await page.getByRole('option', { name: 'Paris' }).click();
+  await expect(page.getByRole('option')).toHaveText([/Paris/]);
+  await page.keyboard.press('Enter');
   await button(page, 'Save').click();
   await radio(page, 'Invited only').click();
   await radio(page, 'Text message').click();

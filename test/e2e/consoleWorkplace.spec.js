@@ -39,8 +39,12 @@ test('an admin builds a form, answers a request to it, and adds a resource', asy
   await ok(ana.post('/service-requests', { serviceId: id, payload: { [fields[0].key]: 'Tall' } }));
   expect(server.mailCatcher.mailTo(`desk@${domain}`)).toHaveLength(1);
 
-  // An open page refreshes by itself.
+  // An open page refreshes by itself, and says so when it cannot.
   await dialog(page, 'Add a service').waitFor({ state: 'detached' });
+  server.faults.set({ path: '/admin/services', reply: 500, times: Infinity });
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('this page may be out of date')).toBeVisible();
+  server.faults.clear();
   await page.clock.fastForward(15_000);
   await link(page, '1 open').click();
   await button(page, 'View Lockers for Ana Silva').click();

@@ -1,31 +1,12 @@
-import { createContext, useContext } from 'react';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Dialog } from '../../../component/common/Dialog';
 import { Row } from '../../../component/common/Layout';
-import { TextBox } from '../../../component/common/TextBox';
 import { DISCARD_QUESTION } from '../../../constants/discardQuestion';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSavingForm } from '../../hooks/useSavingForm';
+import { FormScope } from './Field';
 import { LeaveGuard } from './LeaveGuard';
-
-export const FormScope = createContext(null);
-
-/** A text field of the FormDialog or FormScope around it. Enter saves the form. */
-export function TextField(props) {
-  const { control, submit } = useContext(FormScope);
-  return (
-    <BoundField
-      titled
-      control={control}
-      as={TextBox}
-      blurOnSubmit={false}
-      onSubmitEditing={props.multiline ? undefined : submit}
-      {...props}
-    />
-  );
-}
 
 /**
  * A form that starts from `values`, is checked by `schema` and goes to the mutation `save`. It

@@ -1,5 +1,5 @@
 import { figure } from '@hereabouts/domain/wording';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { SearchBox } from '../../../component/common/SearchBox';
@@ -10,6 +10,7 @@ import { Hint } from './Hint';
 const MATCHES_SHOWN = 20;
 
 function Matches({ label, value, none, useMatches, describe, onChoose }) {
+  const list = useRef(null);
   const [q, setQ] = useState('');
   const query = useMatches({ q, limit: MATCHES_SHOWN });
   const option = (item, words) => (
@@ -21,13 +22,17 @@ function Matches({ label, value, none, useMatches, describe, onChoose }) {
       {...words}
     />
   );
+  // Enter takes the first match, unless the list is still that of an earlier search.
+  function takeFirst({ nativeEvent: { text } }) {
+    if (q && q === text.trim() && !query.isPlaceholderData) list.current?.firstChild?.click();
+  }
   return (
     <Stack gap={6}>
-      <SearchBox label="Search" blurOnSubmit={false} onSearch={setQ} />
+      <SearchBox label="Search" blurOnSubmit={false} onSearch={setQ} onSubmitEditing={takeFirst} />
       <Loaded query={query}>
         {({ items, total }) => (
           <>
-            <div role="listbox" aria-label={label}>
+            <div ref={list} role="listbox" aria-label={label}>
               {Boolean(value && none && !q) && option({ id: null, name: none })}
               {items.map((item) => option(item, describe(item)))}
             </div>

@@ -5,16 +5,16 @@ import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '../../../component/common/AppText';
-import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
 import { FloorPlan } from '../../../component/map/FloorPlan';
 import { useFloorImage } from '../../../hooks/useFloorImage';
 import { useAddDeskGrid } from '../../hooks/useFloors';
 import { Columns } from '../common/Columns';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { AreaLayer } from './AreaLayer';
-import { FeaturePicker } from './FeaturePicker';
+import { FeaturesField } from './FeaturesField';
 import { PositionField } from './PositionField';
 import { SpaceDot, dotKind, dotSize } from './SpaceDot';
 
@@ -104,14 +104,7 @@ export function DeskGridDialog({ floor, onAdded, onClose }) {
               <PositionField name="area.bottom" label="Last desk, from top" />
             </Columns>
             <TextField name="zone" label="Zone" placeholder="Optional, such as North" />
-            <BoundField
-              titled
-              control={form.control}
-              name="features"
-              as={FeaturePicker}
-              label="Features"
-              types={['desk']}
-            />
+            <FeaturesField types={['desk']} />
           </Stack>
           <GridPreview floor={floor} {...form} />
         </Columns>

@@ -1,14 +1,13 @@
 import { blockAround } from '@hereabouts/domain/layoutRules';
 import { spaceForm } from '@hereabouts/domain/schemas/spaces';
 import * as z from 'zod';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { useEditSpaces } from '../../hooks/useFloors';
 import { changedFields } from '../../hooks/useSavingForm';
-import { TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
 import { Hint } from '../common/Hint';
 import { tallyOf } from '../sites/spaceCounts';
-import { FeaturePicker } from './FeaturePicker';
+import { FeaturesField } from './FeaturesField';
 import { BlockField, PanelForm, usePanelForm } from './PanelForm';
 import { SpaceActions } from './SpaceActions';
 
@@ -50,19 +49,11 @@ export function ManySpaces({ floor, selection, spaces }) {
     >
       <Hint>What you change here changes for all of them. On the map they move together.</Hint>
       <TextField name="zone" label="Zone" placeholder={differ(spaces, 'zone') ? VARIOUS : 'None'} />
-      <BoundField
-        titled
-        control={form.control}
-        name="features"
-        as={FeaturePicker}
-        label="Features"
-        types={types}
-      />
+      <FeaturesField types={types} />
       {types.every((type) => type === 'desk') && (
         <>
           <BlockField
             floor={floor}
-            control={form.control}
             firstOptions={shared.blockId === VARIOUS ? [{ value: VARIOUS, label: VARIOUS }] : []}
           />
           <Button

@@ -1,16 +1,15 @@
 import { spaceForm } from '@hereabouts/domain/schemas/spaces';
 import { counted, spaceTitle } from '@hereabouts/domain/wording';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Tag } from '../../../component/common/Tag';
 import { SPACE_TYPE } from '../../../constants/booking';
 import { useAddSpace, useEditSpaces } from '../../hooks/useFloors';
 import { changedFields } from '../../hooks/useSavingForm';
 import { Columns } from '../common/Columns';
-import { TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
 import { Hint } from '../common/Hint';
 import { PersonLookup } from '../people/RosterLookups';
-import { FeaturePicker } from './FeaturePicker';
+import { FeaturesField } from './FeaturesField';
 import { BlockField, PanelForm, usePanelForm } from './PanelForm';
 import { PositionField } from './PositionField';
 import { SpaceActions } from './SpaceActions';
@@ -23,7 +22,7 @@ const useSpaceForm = (space, save) =>
     values: Object.fromEntries(Object.keys(spaceForm.shape).map((name) => [name, space[name]])),
   });
 
-function SpaceFields({ floor, space, control, autoFocus }) {
+function SpaceFields({ floor, space, autoFocus }) {
   return (
     <>
       <Columns least={110} gap={8}>
@@ -39,9 +38,8 @@ function SpaceFields({ floor, space, control, autoFocus }) {
       </Columns>
       {space.type === 'desk' && (
         <>
-          <BlockField floor={floor} control={control} />
-          <BoundField
-            control={control}
+          <BlockField floor={floor} />
+          <Field
             name="assignedUserId"
             as={PersonLookup}
             label="Assigned to"
@@ -49,14 +47,7 @@ function SpaceFields({ floor, space, control, autoFocus }) {
           />
         </>
       )}
-      <BoundField
-        titled
-        control={control}
-        name="features"
-        as={FeaturePicker}
-        label="Features"
-        types={[space.type]}
-      />
+      <FeaturesField types={[space.type]} />
     </>
   );
 }
@@ -80,12 +71,7 @@ export function OneSpace({ floor, selection, space }) {
         <SpaceActions floor={floor} spaces={[space]} saving={save.isPending} onSave={form.submit} />
       }
     >
-      <SpaceFields
-        floor={floor}
-        space={space}
-        autoFocus={selection.opened}
-        control={form.control}
-      />
+      <SpaceFields floor={floor} space={space} autoFocus={selection.opened} />
       {desks.length > 0 && (
         <Button
           label={`Select its ${counted(desks.length, 'desk')}`}
@@ -111,7 +97,7 @@ export function NewSpace({ floor, selection, draft }) {
       footer={<Button label={`Add ${noun}`} compact busy={save.isPending} onPress={form.submit} />}
     >
       <Hint>On the map, click where it stands or drag its blue marker.</Hint>
-      <SpaceFields floor={floor} space={draft} autoFocus control={form.control} />
+      <SpaceFields floor={floor} space={draft} autoFocus />
     </PanelForm>
   );
 }

@@ -1,12 +1,11 @@
 import { isBlock } from '@hereabouts/domain/bookingRules';
 import { useEffect } from 'react';
 import { AppText } from '../../../component/common/AppText';
-import { BoundField } from '../../../component/common/BoundField';
 import { IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Row } from '../../../component/common/Layout';
 import { useSavingForm } from '../../hooks/useSavingForm';
-import { FormScope } from '../common/FormDialog';
+import { Field, FormScope } from '../common/Field';
 import { OneOf } from '../common/OneOf';
 
 /** Follows its `values`, which a drag or another admin may change, and keeps what has been typed. */
@@ -52,11 +51,9 @@ export function PanelForm({ form, selection, title, tag, footer, children }) {
 }
 
 /** Shows nothing on a floor without team blocks. */
-export function BlockField({ floor, control, firstOptions = [] }) {
+export function BlockField({ floor, firstOptions = [] }) {
   const blocks = floor.spaces.filter(isBlock).map(({ id, name }) => ({ value: id, label: name }));
   if (blocks.length === 0) return null;
   const options = [...firstOptions, { value: null, label: 'None' }, ...blocks];
-  return (
-    <BoundField control={control} name="blockId" as={OneOf} label="Team block" options={options} />
-  );
+  return <Field name="blockId" as={OneOf} label="Team block" options={options} />;
 }

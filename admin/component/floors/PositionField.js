@@ -1,6 +1,6 @@
 import { AppText } from '../../../component/common/AppText';
 import { TextBox } from '../../../component/common/TextBox';
-import { TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
 
 // The form holds a fraction until something is typed, and then the text with its sign.
 const digitsOf = (value) =>

@@ -1,8 +1,8 @@
 import { personFields } from '@hereabouts/domain/schemas/roster';
-import { BoundField } from '../../../component/common/BoundField';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSavePerson } from '../../hooks/useRoster';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { ROLE_LOOKS } from './roles';
 import { TeamLookup } from './RosterLookups';
@@ -29,27 +29,17 @@ export function PersonDialog({ person = NEWCOMER, onClose }) {
       save={useSavePerson(person)}
       onClose={onClose}
     >
-      {({ control }) => (
-        <>
-          <TextField name="name" label="Full name" autoComplete="off" autoFocus />
-          <TextField name="email" label="Work e-mail" inputMode="email" autoComplete="off" />
-          <TextField
-            name="phone"
-            label="Phone"
-            inputMode="tel"
-            autoComplete="off"
-            placeholder="Optional, with its country code"
-          />
-          <BoundField
-            control={control}
-            name="teamId"
-            as={TeamLookup}
-            label="Team"
-            firstName={team}
-          />
-          <BoundField titled control={control} name="role" as={RoleChoice} label="Role" />
-        </>
-      )}
+      <TextField name="name" label="Full name" autoComplete="off" autoFocus />
+      <TextField name="email" label="Work e-mail" inputMode="email" autoComplete="off" />
+      <TextField
+        name="phone"
+        label="Phone"
+        inputMode="tel"
+        autoComplete="off"
+        placeholder="Optional, with its country code"
+      />
+      <Field name="teamId" as={TeamLookup} label="Team" firstName={team} />
+      <Field titled name="role" as={RoleChoice} label="Role" />
     </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import { teamFields } from '@hereabouts/domain/schemas/roster';
-import { BoundField } from '../../../component/common/BoundField';
 import { useSaveTeam } from '../../hooks/useRoster';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { PersonLookup } from './RosterLookups';
 
@@ -15,22 +15,12 @@ export function TeamDialog({ team, onClose }) {
       save={useSaveTeam(team)}
       onClose={onClose}
     >
-      {({ control }) => (
-        <>
-          <TextField name="name" label="Name" autoComplete="off" autoFocus />
-          <BoundField
-            control={control}
-            name="leadId"
-            as={PersonLookup}
-            label="Lead"
-            firstName={lead}
-          />
-          <Hint>
-            The lead approves time off for the team. Without one, the admins do. An employee chosen
-            here becomes a team lead.
-          </Hint>
-        </>
-      )}
+      <TextField name="name" label="Name" autoComplete="off" autoFocus />
+      <Field name="leadId" as={PersonLookup} label="Lead" firstName={lead} />
+      <Hint>
+        The lead approves time off for the team. Without one, the admins do. An employee chosen here
+        becomes a team lead.
+      </Hint>
     </FormDialog>
   );
 }

@@ -9,7 +9,7 @@ import { Stack } from '../../../component/common/Layout';
 import { Logo } from '../../../component/common/Logo';
 import { useSavingForm } from '../../hooks/useSavingForm';
 import { rem } from '../../styles/textSize';
-import { FormScope, TextField } from '../common/FormDialog';
+import { FormScope, TextField } from '../common/Field';
 
 export function GateKeyForm({ open }) {
   const form = useSavingForm({ schema: gateKeyForm, save: open, defaultValues: { key: '' } });

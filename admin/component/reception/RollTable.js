@@ -1,9 +1,8 @@
 import { Button } from '../../../component/common/Button';
-import { Face } from '../../../component/common/Face';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { DataTable } from '../common/DataTable';
-import { TwoLines } from '../common/TwoLines';
+import { PersonCell } from '../common/PersonCell';
 import { arrivalOf, expectedHours, howKnown, isYetToPassReception } from './arrivalWords';
 
 const LISTS = { all: 'Everyone', awaited: 'Not yet in', arrived: 'Arrived' };
@@ -13,9 +12,7 @@ const columnsFor = ({ timezone }, onAdmit) => [
     title: 'Person',
     sort: 'name',
     flex: 2.5,
-    cell: (entry) => (
-      <TwoLines leading={<Face person={entry} />} title={entry.name} caption={entry.team} />
-    ),
+    cell: (entry) => <PersonCell person={entry} caption={entry.team} />,
   },
   { title: 'Expected', width: 130, cell: expectedHours },
   {

@@ -1,10 +1,10 @@
 import { signOnForm, usualSignOnPlace } from '@hereabouts/domain/schemas/signOn';
-import { BoundField } from '../../../component/common/BoundField';
 import { Callout } from '../../../component/common/Callout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSaveSignOn } from '../../hooks/useSignOnSettings';
 import { CopyBox } from '../common/CopyBox';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 
 export const OPENS_IN = { web_view: 'Web view in the app', browser: 'System browser' };
@@ -28,7 +28,7 @@ export function SignOnDialog({ signOn, onSaved, onClose }) {
       save={useSaveSignOn(onSaved)}
       onClose={onClose}
     >
-      {({ control, setValue, getFieldState }) => (
+      {({ setValue, getFieldState }) => (
         <>
           <CopyBox label="Redirect URI" value={redirectUri} />
           <Hint>
@@ -52,9 +52,8 @@ export function SignOnDialog({ signOn, onSaved, onClose }) {
             autoComplete="new-password"
             secureTextEntry
           />
-          <BoundField
+          <Field
             titled
-            control={control}
             name="opensIn"
             as={ChipGroup}
             label="On a phone, open it in"

@@ -2,7 +2,6 @@ import { newClosure } from '@hereabouts/domain/schemas/sites';
 import { addDays, dateIn } from '@hereabouts/domain/time';
 import { fullDate } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Card } from '../../../component/common/Card';
 import { DateInput } from '../../../component/common/DateTimeInputs';
@@ -11,7 +10,8 @@ import { TitledSection } from '../../../component/common/TitledSection';
 import { useNow } from '../../../hooks/useNow';
 import { useCloseSite, useReopenSite } from '../../hooks/useSites';
 import { Columns } from '../common/Columns';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 
 const datesOf = ({ startDate, endDate }) =>
@@ -29,25 +29,18 @@ function ClosureDialog({ site, today, onClose }) {
       save={useCloseSite(site.id)}
       onClose={onClose}
     >
-      {({ control, getValues, setValue }) => (
+      {({ getValues, setValue }) => (
         <>
           <TextField name="reason" label="Reason" placeholder="Such as Public holiday" autoFocus />
           <Columns least={180}>
-            <BoundField
-              control={control}
+            <Field
               name="startDate"
               as={DayInput}
               label="First day"
               minimum={today}
               onChanged={(date) => date > getValues('endDate') && setValue('endDate', date)}
             />
-            <BoundField
-              control={control}
-              name="endDate"
-              as={DayInput}
-              label="Last day"
-              minimum={today}
-            />
+            <Field name="endDate" as={DayInput} label="Last day" minimum={today} />
           </Columns>
           <Hint>
             Everyone sees the reason. Bookings on these days are cancelled, office days become

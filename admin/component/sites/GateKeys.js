@@ -10,7 +10,8 @@ import { Loaded } from '../../../component/common/Placeholder';
 import { TitledSection } from '../../../component/common/TitledSection';
 import { useGateKeys, useMakeGateKey, useRevokeGateKey } from '../../hooks/useSites';
 import { CopyBox } from '../common/CopyBox';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 
 function NewKey({ made, onClose }) {

@@ -1,13 +1,13 @@
 import { DEFAULT_POLICY } from '@hereabouts/domain/model';
 import { newSite } from '@hereabouts/domain/schemas/sites';
-import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { useAccount } from '../../../hooks/useAccount';
 import { useSaveSite } from '../../hooks/useSites';
 import { Columns } from '../common/Columns';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { Hint } from '../common/Hint';
 import { TimezoneLookup } from '../common/TimezoneLookup';
 
@@ -31,7 +31,7 @@ const COORDINATE_PAIR = /^\s*(-?\d+\.\d+),\s*(-?\d+\.\d+)\s*$/;
 
 const Figure = (props) => <TextField inputMode="numeric" {...props} />;
 
-function Place({ control, setValue }) {
+function Place({ setValue }) {
   function splitPair(typed) {
     const [, lat, lng] = typed.match(COORDINATE_PAIR) ?? [];
     if (!lat) return;
@@ -41,7 +41,7 @@ function Place({ control, setValue }) {
   return (
     <Stack>
       <TextField name="name" label="Name" autoComplete="off" autoFocus />
-      <BoundField control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
+      <Field name="timezone" as={TimezoneLookup} label="Time zone" />
       <Columns>
         <Figure name="capacity" label="People a day" />
         <Figure name="geofenceRadiusM" label="Arrival radius (m)" />
@@ -53,8 +53,7 @@ function Place({ control, setValue }) {
       <Hint>
         Auto check-in needs the location. You can paste both numbers from a map into Latitude.
       </Hint>
-      <BoundField
-        control={control}
+      <Field
         name="requiresBooking"
         as={SwitchRow}
         label="Desks are booked"
@@ -64,7 +63,7 @@ function Place({ control, setValue }) {
   );
 }
 
-function Rules({ control }) {
+function Rules() {
   return (
     <Stack>
       <Columns>
@@ -79,14 +78,7 @@ function Rules({ control }) {
         Lower limits leave existing plans and bookings alone. A new grace period holds for all of
         them.
       </Hint>
-      <BoundField
-        titled
-        control={control}
-        name="entryMode"
-        as={ChipGroup}
-        label="Entry"
-        options={ENTRY_OPTIONS}
-      />
+      <Field titled name="entryMode" as={ChipGroup} label="Entry" options={ENTRY_OPTIONS} />
       <TextField
         multiline
         name="gateInstructions"
@@ -111,7 +103,7 @@ export function SiteDialog({ site = NEW_SITE, onSaved, onClose }) {
       {(form) => (
         <Columns least={300} gap={24}>
           <Place {...form} />
-          <Rules {...form} />
+          <Rules />
         </Columns>
       )}
     </FormDialog>

@@ -4,7 +4,8 @@ import { dotted, firstName } from '@hereabouts/domain/wording';
 import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
 import { useApprove, useReject } from '../../../hooks/useTimeOff';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 
 export function DecisionButtons({ request, onReject }) {
   const approve = useApprove();

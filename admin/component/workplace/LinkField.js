@@ -1,4 +1,4 @@
-import { TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
 
 export const LinkField = () => (
   <TextField name="url" label="Link" placeholder="https://…, mailto:… or tel:…" inputMode="url" />

@@ -1,6 +1,5 @@
 import { MAX_FIELDS } from '@hereabouts/domain/schemas/services';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button, IconButton } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Card } from '../../../component/common/Card';
@@ -8,7 +7,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { SwitchRow } from '../../../component/common/SwitchRow';
 import { TextBox } from '../../../component/common/TextBox';
 import { TitledSection } from '../../../component/common/TitledSection';
-import { TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
 import { OneOf } from '../common/OneOf';
 
 const ANSWER_KINDS = [
@@ -48,15 +47,8 @@ function Question({ control, index, questions }) {
       <Stack gap={10} role="group" aria-label={title}>
         <TextField name={`${path}.label`} label="Question" />
         <Row wrap>
-          <BoundField
-            fill
-            control={control}
-            name={`${path}.type`}
-            as={OneOf}
-            label="Answer"
-            options={ANSWER_KINDS}
-          />
-          <BoundField control={control} name={`${path}.required`} as={SwitchRow} label="Required" />
+          <Field fill name={`${path}.type`} as={OneOf} label="Answer" options={ANSWER_KINDS} />
+          <Field name={`${path}.required`} as={SwitchRow} label="Required" />
           <Row gap={4}>
             <IconButton
               label="Move up"
@@ -78,13 +70,7 @@ function Question({ control, index, questions }) {
           </Row>
         </Row>
         {type === 'choice' && (
-          <BoundField
-            titled
-            control={control}
-            name={`${path}.options`}
-            as={OptionLines}
-            label="Options"
-          />
+          <Field titled name={`${path}.options`} as={OptionLines} label="Options" />
         )}
       </Stack>
     </Card>

@@ -1,6 +1,5 @@
 import { requestClosing } from '@hereabouts/domain/schemas/services';
 import { firstName } from '@hereabouts/domain/wording';
-import { BoundField } from '../../../component/common/BoundField';
 import { Button } from '../../../component/common/Button';
 import { Callout } from '../../../component/common/Callout';
 import { Dialog } from '../../../component/common/Dialog';
@@ -12,7 +11,8 @@ import { Tag } from '../../../component/common/Tag';
 import { Answers } from '../../../component/workplace/Answers';
 import { REQUEST_STATE } from '../../../constants/workplace';
 import { useCloseRequest } from '../../hooks/useWorkplace';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 
 const OUTCOMES = ['done', 'cancelled'].map((value) => ({
   value,
@@ -58,25 +58,14 @@ export function RequestDialog({ request, onClose }) {
       cancelLabel="Leave open"
       onClose={onClose}
     >
-      {({ control }) => (
-        <>
-          {details}
-          <BoundField
-            titled
-            control={control}
-            name="state"
-            as={ChipGroup}
-            label="Close it as"
-            options={OUTCOMES}
-          />
-          <TextField
-            multiline
-            name="reply"
-            label="Reply"
-            placeholder={`Optional. ${firstName(person.name)} sees it in the app`}
-          />
-        </>
-      )}
+      {details}
+      <Field titled name="state" as={ChipGroup} label="Close it as" options={OUTCOMES} />
+      <TextField
+        multiline
+        name="reply"
+        label="Reply"
+        placeholder={`Optional. ${firstName(person.name)} sees it in the app`}
+      />
     </FormDialog>
   );
 }

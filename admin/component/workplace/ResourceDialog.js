@@ -2,7 +2,8 @@ import { resourceForm } from '@hereabouts/domain/schemas/services';
 import { useController } from 'react-hook-form';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { useSaveResource } from '../../hooks/useWorkplace';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { LinkField } from './LinkField';
 
 function KnownCategories({ control, categories }) {

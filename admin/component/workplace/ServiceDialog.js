@@ -1,13 +1,13 @@
 import { serviceForm } from '@hereabouts/domain/schemas/services';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native-unistyles';
-import { BoundField } from '../../../component/common/BoundField';
 import { Row, Stack } from '../../../component/common/Layout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { SERVICE_TOPIC } from '../../../constants/workplace';
 import { useSaveService } from '../../hooks/useWorkplace';
 import { share } from '../../styles/textSize';
-import { FormDialog, TextField } from '../common/FormDialog';
+import { Field, TextField } from '../common/Field';
+import { FormDialog } from '../common/FormDialog';
 import { LinkField } from './LinkField';
 import { QuestionList, newQuestion } from './QuestionList';
 import { ServicePreview } from './ServicePreview';
@@ -71,22 +71,8 @@ export function ServiceDialog({ service, onClose }) {
           <Stack style={styles.editor}>
             <TextField name="name" label="Name" placeholder="Such as Catering" autoFocus />
             <TextField name="description" label="Description" placeholder="Optional" />
-            <BoundField
-              titled
-              control={control}
-              name="topic"
-              as={ChipGroup}
-              label="Icon"
-              options={TOPICS}
-            />
-            <BoundField
-              titled
-              control={control}
-              name="kind"
-              as={ChipGroup}
-              label="It opens"
-              options={KINDS}
-            />
+            <Field titled name="topic" as={ChipGroup} label="Icon" options={TOPICS} />
+            <Field titled name="kind" as={ChipGroup} label="It opens" options={KINDS} />
             <KindFields control={control} />
           </Stack>
           <ServicePreview control={control} />

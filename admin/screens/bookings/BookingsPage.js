@@ -1,7 +1,6 @@
 import { date } from '@hereabouts/domain/schemas/common';
 import { dotted, shortDate, spaceTitle, timeSpan } from '@hereabouts/domain/wording';
 import { DateInput } from '../../../component/common/DateTimeInputs';
-import { Face } from '../../../component/common/Face';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { OversightActions } from '../../../component/workplace/OversightActions';
@@ -10,6 +9,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
 import { NamedFilter } from '../../component/common/NamedFilter';
 import { Page } from '../../component/common/Page';
+import { PersonCell } from '../../component/common/PersonCell';
 import { TwoLines } from '../../component/common/TwoLines';
 import { useBookingTable } from '../../hooks/useBookingTable';
 
@@ -24,14 +24,12 @@ const COLUMNS = [
     title: 'Person',
     sort: 'person',
     flex: 1.9,
-    cell: ({ owner }) => (
-      <TwoLines leading={<Face person={owner} size={36} />} title={owner.name} />
-    ),
+    cell: ({ owner }) => <PersonCell person={owner} />,
   },
   {
     title: 'Space',
     sort: 'space',
-    flex: 1.9,
+    flex: 2.1,
     cell: ({ space, site }) => (
       <TwoLines title={spaceTitle(space)} caption={dotted(site.name, space.floorName)} />
     ),
@@ -39,7 +37,7 @@ const COLUMNS = [
   {
     title: 'When',
     sort: 'when',
-    width: 124,
+    width: 112,
     cell: (booking) => (
       <TwoLines
         title={shortDate(booking.date)}
@@ -51,7 +49,7 @@ const COLUMNS = [
   {
     title: 'Actions',
     untitled: true,
-    width: 220,
+    width: 208,
     cell: (booking) => <OversightActions inTable booking={booking} />,
   },
 ];

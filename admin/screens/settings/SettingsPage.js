@@ -1,12 +1,12 @@
 import { organisationDetails } from '@hereabouts/domain/schemas/organisation';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { BoundField } from '../../../component/common/BoundField';
 import { Stack } from '../../../component/common/Layout';
 import { Loaded } from '../../../component/common/Placeholder';
 import { useAccount } from '../../../hooks/useAccount';
 import { ActionCard } from '../../component/common/ActionCard';
-import { FormDialog, TextField } from '../../component/common/FormDialog';
+import { Field, TextField } from '../../component/common/Field';
+import { FormDialog } from '../../component/common/FormDialog';
 import { Hint } from '../../component/common/Hint';
 import { Page } from '../../component/common/Page';
 import { TimezoneLookup, zoneName } from '../../component/common/TimezoneLookup';
@@ -25,16 +25,11 @@ function DetailsDialog({ settings: { name, timezone }, onClose }) {
       save={save}
       onClose={onClose}
     >
-      {({ control }) => (
-        <>
-          <TextField name="name" label="Name" autoFocus />
-          <BoundField control={control} name="timezone" as={TimezoneLookup} label="Time zone" />
-          <Hint>
-            New sites start in this zone. The sites that you have keep their own, so no booking
-            moves.
-          </Hint>
-        </>
-      )}
+      <TextField name="name" label="Name" autoFocus />
+      <Field name="timezone" as={TimezoneLookup} label="Time zone" />
+      <Hint>
+        New sites start in this zone. The sites that you have keep their own, so no booking moves.
+      </Hint>
     </FormDialog>
   );
 }

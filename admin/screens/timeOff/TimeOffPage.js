@@ -1,13 +1,13 @@
 import { timeOffDates, timeOffLength } from '@hereabouts/domain/timeOffRules';
 import { counted } from '@hereabouts/domain/wording';
 import { useState } from 'react';
-import { Face } from '../../../component/common/Face';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
 import { TIME_OFF_STATE, TIME_OFF_TYPE } from '../../../constants/timeOff';
 import { useAccount } from '../../../hooks/useAccount';
 import { DataTable } from '../../component/common/DataTable';
 import { Page } from '../../component/common/Page';
+import { PersonCell } from '../../component/common/PersonCell';
 import { TwoLines } from '../../component/common/TwoLines';
 import { DecisionButtons, RejectionDialog } from '../../component/timeOff/Decision';
 import { useApprovalTable } from '../../hooks/useApprovalTable';
@@ -22,9 +22,7 @@ const columnsFor = (onReject) => [
     title: 'Person',
     sort: 'person',
     flex: 2,
-    cell: ({ person }) => (
-      <TwoLines leading={<Face person={person} size={36} />} title={person.name} />
-    ),
+    cell: ({ person }) => <PersonCell person={person} />,
   },
   {
     title: 'Dates',

@@ -3,7 +3,6 @@ import { dateAndTime } from '@hereabouts/domain/wording';
 import { useState } from 'react';
 import { AppText } from '../../../component/common/AppText';
 import { Button } from '../../../component/common/Button';
-import { Face } from '../../../component/common/Face';
 import { Stack } from '../../../component/common/Layout';
 import { ChipGroup } from '../../../component/common/OptionChip';
 import { Tag } from '../../../component/common/Tag';
@@ -13,7 +12,7 @@ import { useServiceList } from '../../../hooks/useServices';
 import { DataTable } from '../../component/common/DataTable';
 import { NamedFilter } from '../../component/common/NamedFilter';
 import { Page } from '../../component/common/Page';
-import { TwoLines } from '../../component/common/TwoLines';
+import { PersonCell } from '../../component/common/PersonCell';
 import { RequestDialog } from '../../component/workplace/RequestDialog';
 import { SERVICE_TABS } from '../../component/workplace/serviceTabs';
 import { useQueueTable } from '../../hooks/useWorkplace';
@@ -43,9 +42,7 @@ export default function RequestQueuePage() {
       title: 'From',
       sort: 'person',
       flex: 2.1,
-      cell: ({ person }) => (
-        <TwoLines leading={<Face person={person} size={36} />} title={person.name} />
-      ),
+      cell: ({ person }) => <PersonCell person={person} />,
     },
     { title: 'Service', sort: 'service', flex: 1.4, cell: serviceCell },
     { title: 'Request', flex: 3.2, cell: gistOf },

@@ -29,14 +29,16 @@ const COLUMNS = [
   { title: 'Service', sort: 'name', flex: 3, cell: nameCell },
   {
     title: 'Opens',
-    flex: 2,
-    cell: ({ kind, url, fields }) =>
-      kind === 'link' ? linkTarget(url) : `A form of ${counted(fields.length, 'question')}`,
-  },
-  {
-    title: 'Mailed to',
-    flex: 2.2,
-    cell: ({ kind, mailTo }) => kind === 'form' && (mailTo ?? 'Nobody'),
+    flex: 3,
+    cell: ({ kind, url, fields, mailTo }) =>
+      kind === 'link' ? (
+        <TwoLines title="A link" caption={linkTarget(url)} />
+      ) : (
+        <TwoLines
+          title={`A form of ${counted(fields.length, 'question')}`}
+          caption={mailTo ? `Mailed to ${mailTo}` : 'Not mailed to anyone'}
+        />
+      ),
   },
   {
     title: 'Requests',

@@ -6,6 +6,7 @@ import { Row, Stack } from '../../../component/common/Layout';
 import { OptionChip } from '../../../component/common/OptionChip';
 import { TextBox } from '../../../component/common/TextBox';
 import { useAccount } from '../../../hooks/useAccount';
+import { Field } from '../common/Field';
 
 const TO_START_WITH = {
   desk: ['Standing', 'Two screens', 'Window', 'Step-free'],
@@ -13,7 +14,7 @@ const TO_START_WITH = {
 };
 
 /** Offers the features that the organisation uses for these `types` of space, and takes new ones. */
-export function FeaturePicker({ label, types, value, onChange }) {
+function FeaturePicker({ label, types, value, onChange }) {
   const { sites } = useAccount();
   const [own, setOwn] = useState(value);
   const [typed, setTyped] = useState(null);
@@ -67,3 +68,7 @@ export function FeaturePicker({ label, types, value, onChange }) {
     </Stack>
   );
 }
+
+export const FeaturesField = ({ types }) => (
+  <Field titled name="features" as={FeaturePicker} label="Features" types={types} />
+);

@@ -1,1 +1,0 @@
-export { AppProviders } from '../component/app/AppProviders';
