@@ -8,9 +8,12 @@ const AXE_OPTIONS = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] 
 async function graveViolations(options) {
   // Colours are read as they are drawn, so a fade or a change of theme must be over first.
   await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+  // One on a screen that is out of sight stands still, and would never finish.
   const fades = document
     .getAnimations()
-    .filter(({ effect }) => effect.getTiming().iterations !== Infinity);
+    .filter(
+      ({ effect }) => effect.getTiming().iterations !== Infinity && effect.target.checkVisibility(),
+    );
   await Promise.allSettled(fades.map(({ finished }) => finished));
   const { violations } = await globalThis.axe.run({ resultTypes: ['violations'], ...options });
   return violations
