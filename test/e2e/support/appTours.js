@@ -90,7 +90,7 @@ export const TOURS = {
       ['BookingListScreen', /^Check in by/, back, press('Show list'), press('My bookings')],
       ['ViewBookingScreen', 'Good to know', press(/^Desk N-01/)],
       ['TimeSheet', 'Save', press('Change time')],
-      ['ConfirmContext', 'Keep booking', close, press('Cancel booking')],
+      ['ConfirmProvider', 'Keep booking', close, press('Cancel booking')],
       ['MoveBookingScreen', 'Suggested', press('Keep booking'), press('Change desk')],
       ['OtherDaysScreen', 'Choose days', back, press('Book other days')],
       ['WaitForDay', 'Join the waitlist', press(/^Waitlist for/)],
