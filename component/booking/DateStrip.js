@@ -4,6 +4,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useDevice } from '../../context/DeviceContext';
 import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
+import { memoPressable } from '../../utils/memoPressable';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
@@ -11,6 +12,30 @@ import { Touchable } from '../common/Touchable';
 
 // On a narrower phone five days would each be too small to tap.
 const FITS_FIVE_DAYS = 360;
+
+const Day = memoPressable(function Day({ date, today, selected, onPress }) {
+  return (
+    <Touchable
+      role="radio"
+      label={longDate(date)}
+      aria-checked={selected}
+      tabIndex={tabIndexInGroup(selected)}
+      onPress={onPress}
+      style={[styles.tile(selected), styles.day]}
+    >
+      <AppText
+        variant="tag"
+        color={selected ? 'onHeroSoft' : 'textMuted'}
+        maxFontSizeMultiplier={1.2}
+      >
+        {date === today ? 'Today' : shortWeekday(date)}
+      </AppText>
+      <AppText variant="section" color={selected ? 'onHero' : 'text'} maxFontSizeMultiplier={1.3}>
+        {dayOfMonth(date)}
+      </AppText>
+    </Touchable>
+  );
+});
 
 /** The next few days, or those around a later choice, and a calendar for any other. */
 export function DateStrip({ today, value, onChange }) {
@@ -20,35 +45,15 @@ export function DateStrip({ today, value, onChange }) {
   return (
     <Row gap={6}>
       <Row fill gap={6} role="radiogroup" aria-label="Day" onKeyDown={chooseByArrows}>
-        {datesBetween(first, addDays(first, shown - 1)).map((date) => {
-          const selected = date === value;
-          return (
-            <Touchable
-              key={date}
-              role="radio"
-              label={longDate(date)}
-              aria-checked={selected}
-              tabIndex={tabIndexInGroup(selected)}
-              onPress={() => onChange(date)}
-              style={[styles.tile(selected), styles.day]}
-            >
-              <AppText
-                variant="tag"
-                color={selected ? 'onHeroSoft' : 'textMuted'}
-                maxFontSizeMultiplier={1.2}
-              >
-                {date === today ? 'Today' : shortWeekday(date)}
-              </AppText>
-              <AppText
-                variant="section"
-                color={selected ? 'onHero' : 'text'}
-                maxFontSizeMultiplier={1.3}
-              >
-                {dayOfMonth(date)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {datesBetween(first, addDays(first, shown - 1)).map((date) => (
+          <Day
+            key={date}
+            date={date}
+            today={today}
+            selected={date === value}
+            onPress={() => onChange(date)}
+          />
+        ))}
       </Row>
       <Picker mode="date" label="Another date" value={value} minimum={today} onChange={onChange}>
         <View style={[styles.tile(false), styles.calendar]}>

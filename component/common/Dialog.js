@@ -1,9 +1,14 @@
 import { Modal, Platform, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayer } from '../../hooks/useLayer';
+import { GUTTER } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Stack } from './Layout';
+import { PlainView } from './PlainView';
 import { Scrim } from './Scrim';
+
+const CENTRE = { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER };
+const CONTENT = { gap: 12, padding: 20 };
 
 /** `footer` stays in view while the rest scrolls. */
 export function Dialog({ title, width = 380, footer, onClose, children }) {
@@ -17,26 +22,25 @@ export function Dialog({ title, width = 380, footer, onClose, children }) {
       {...useLayer()}
       onRequestClose={onClose}
     >
-      <View style={styles.centre}>
+      <PlainView style={CENTRE}>
         <Scrim onPress={onClose} />
         <View tabIndex={-1} style={styles.dialog(width)}>
           <ScrollView keyboardShouldPersistTaps="handled">
-            <Stack style={styles.content}>
+            <PlainView style={CONTENT}>
               <AppText variant="subtitle" role="heading" maxFontSizeMultiplier={1.5}>
                 {title}
               </AppText>
               {children}
-            </Stack>
+            </PlainView>
           </ScrollView>
           {footer && <Stack style={styles.footer}>{footer}</Stack>}
         </View>
-      </View>
+      </PlainView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  centre: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: theme.gutter },
   dialog: (maxWidth) => ({
     width: '100%',
     maxWidth,
@@ -48,7 +52,6 @@ const styles = StyleSheet.create((theme) => ({
     // The console's text follows the browser's font size.
     _web: { outline: 'none', maxWidth: `${maxWidth / 16}rem` },
   }),
-  content: { padding: 20 },
   footer: {
     paddingVertical: 14,
     paddingHorizontal: 20,

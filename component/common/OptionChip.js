@@ -1,11 +1,18 @@
 import { StyleSheet } from 'react-native-unistyles';
 import { chooseByArrows, tabIndexInGroup } from '../../utils/arrowKeys';
+import { memoPressable } from '../../utils/memoPressable';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
-export function OptionChip({ label, icon, selected, role = 'button', ...rest }) {
+export const OptionChip = memoPressable(function OptionChip({
+  label,
+  icon,
+  selected,
+  role = 'button',
+  ...rest
+}) {
   const color = selected ? 'onFill' : 'textSoft';
   return (
     <Touchable
@@ -21,7 +28,7 @@ export function OptionChip({ label, icon, selected, role = 'button', ...rest }) 
       </AppText>
     </Touchable>
   );
-}
+});
 
 /** One of `options`, each `{ value, label }`; or, with `multiple`, a list of them. */
 export function ChipGroup({ label, options, value, multiple, onChange }) {

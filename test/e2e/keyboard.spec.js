@@ -58,6 +58,9 @@ test('a sheet takes the focus and keeps it, and Escape closes one layer and give
   const [day, sheet] = [button(page, /^Wednesday/), dialog(page, 'Wednesday')];
   await use(day);
   await expect(sheet).toBeFocused();
+  // Neither a screen reader nor the keyboard reaches anything under it.
+  await expect(page.getByRole('tab').or(day)).toHaveCount(0);
+  await expect(page.locator('[inert] [role=tab]')).toHaveCount(5);
   await page.keyboard.press('Shift+Tab');
   await expect(button(sheet, 'Save')).toBeFocused();
   await page.keyboard.press('Tab');
@@ -67,6 +70,7 @@ test('a sheet takes the focus and keeps it, and Escape closes one layer and give
   await page.keyboard.press('ArrowRight');
   await expect(radio(sheet, 'Office')).toBeFocused();
   await use(button(sheet, /^Site/));
+  await expect(sheet).toHaveCount(0);
   await escapeFrom(dialog(page, 'Site'));
   await expect(button(sheet, /^Site/)).toBeFocused();
 
