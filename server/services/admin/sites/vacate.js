@@ -40,14 +40,17 @@ function requireAgreement({ lost, plans, ownerIds }, agreed, askFirst) {
   );
 }
 
-async function makeRemote(tx, plans, reason) {
+async function makeRemote(tx, plan) {
+  const [person] = await lockPeople(tx, [plan.userId]);
+  // An office day is never wholly time off, and this one has no bookings left to look for.
+  const day = { ...plan, timeOff: [], confirmed: false };
+  await setDayPlan(tx, person, day, { status: 'remote', origin: plan.origin });
+}
+
+function tellOfRemoteDays(tx, plans, reason) {
   const datesOf = new Map();
-  for (const plan of plans) {
-    const [person] = await lockPeople(tx, [plan.userId]);
-    // An office day is never wholly time off, and this one has no bookings left to look for.
-    const day = { ...plan, timeOff: [], confirmed: false };
-    await setDayPlan(tx, person, day, { status: 'remote', origin: plan.origin });
-    datesOf.set(person.id, [...(datesOf.get(person.id) ?? []), shortDate(plan.date)]);
+  for (const { userId, date } of plans) {
+    datesOf.set(userId, [...(datesOf.get(userId) ?? []), shortDate(date)]);
   }
   for (const [userId, dates] of datesOf) {
     if (userId === tx.caller.id) continue;
@@ -81,5 +84,9 @@ export async function vacate(
   await lockPeople(tx, certain.ownerIds);
 
   await endBookings(tx, certain.lost, { reason });
-  await makeRemote(tx, certain.plans, reason);
+  // Together, so that they travel as one statement. None may outlast a failure, and so the change.
+  const changing = certain.plans.map((plan) => makeRemote(tx, plan));
+  await Promise.allSettled(changing);
+  await Promise.all(changing);
+  tellOfRemoteDays(tx, certain.plans, reason);
 }
