@@ -83,7 +83,8 @@ async function markHeld(db, { ctx, ...where }) {
 
 // In a rush, many people ask about the same site and hours at the same moment.
 const readSite = sharedBy(
-  ({ siteId, floorId, startAt, endAt }) => `${siteId} ${floorId} ${+startAt} ${+endAt}`,
+  ({ ctx, siteId, floorId, startAt, endAt }) =>
+    [ctx.caller.organisation.layoutVersion, siteId, floorId, +startAt, +endAt].join(),
   markHeld,
 );
 

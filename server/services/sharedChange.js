@@ -14,7 +14,7 @@ const runAlone = ({ ctx, work, resolve, reject }) => change(ctx, work).then(reso
 async function workTogether(tx, members) {
   const all = (field) => members.map((member) => member[field]);
   await Promise.all([lockPeople(tx, all('personId')), lockSpaces(tx, all('spaceId'))]);
-  const results = members.map(({ ctx, work }) => work(tx.joinedBy(ctx)));
+  const results = members.map(({ ctx, work }) => work({ ...tx.joinedBy(ctx), isShared: true }));
   // Nobody may still be at work when the transaction ends.
   await Promise.allSettled(results);
   return Promise.all(results);

@@ -3,7 +3,9 @@ import { turnedAway } from '../db/schema/entry.js';
 import { evenIfRolledBack } from '../db/transaction.js';
 
 /** Counts a person whom a full site refused, once for that site and date however often they try. */
-export const noteTurnedAway = (tx, { userId, siteId, date }) =>
+export function noteTurnedAway(tx, { userId, siteId, date }) {
+  // They are about to try again by themselves, and may yet get the place.
+  if (tx.isShared) return;
   evenIfRolledBack(tx.db, (db) =>
     db
       .insert(turnedAway)
@@ -11,3 +13,4 @@ export const noteTurnedAway = (tx, { userId, siteId, date }) =>
       .onConflictDoNothing()
       .catch((error) => tx.logger.error({ error: loggable(error) }, 'refusal not counted')),
   );
+}

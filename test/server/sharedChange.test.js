@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { activityLog } from '../../server/db/schema/activity.js';
 import { bookings } from '../../server/db/schema/bookings.js';
+import { turnedAway } from '../../server/db/schema/entry.js';
 import { createBooking } from '../../server/services/bookings/requests.js';
 import { identify } from '../../server/services/signIn/tokens.js';
 import { ok } from '../support/client.js';
@@ -73,6 +74,7 @@ test('they cannot take more places between them than a site has', async () => {
     'site_full',
     'site_full',
   ]);
+  assert.equal(await server.db.$count(turnedAway, eq(turnedAway.siteId, company.london.id)), 2);
   await assertInvariants(server, company);
 });
 
