@@ -69,23 +69,22 @@ async function keepUsualWeeks(deps) {
 
 /** Fills in the days around today that nobody has planned yet, through the real operations. */
 export default async function liveAroundToday(deps) {
-  await Promise.all(
-    LARKSPUR.users.map(async (person) => {
-      const today = dateIn(deps.clock.now(), person.habits.site.timezone);
-      const plans = await readPlans(
-        deps,
-        person,
-        addDays(today, -DAYS_LIVED),
-        addDays(today, DAYS_AHEAD),
-      );
-      const week = USUAL_WEEKS.get(person);
-      for (const plan of plans.filter(({ confirmed }) => !confirmed)) {
-        if (plan.date > today && week && usualOn(week, plan.date)) continue;
-        await liveDay(deps, person, plan, today).catch(unlessRefused);
-      }
-      await turnUp(deps, person, today);
-    }),
-  );
+  // One at a time: bookings that arrive together share a transaction, and with it one clock.
+  for (const person of LARKSPUR.users) {
+    const today = dateIn(deps.clock.now(), person.habits.site.timezone);
+    const plans = await readPlans(
+      deps,
+      person,
+      addDays(today, -DAYS_LIVED),
+      addDays(today, DAYS_AHEAD),
+    );
+    const week = USUAL_WEEKS.get(person);
+    for (const plan of plans.filter(({ confirmed }) => !confirmed)) {
+      if (plan.date > today && week && usualOn(week, plan.date)) continue;
+      await liveDay(deps, person, plan, today).catch(unlessRefused);
+    }
+    await turnUp(deps, person, today);
+  }
   await settleBookings(deps);
   await keepUsualWeeks(deps);
 }
