@@ -61,7 +61,6 @@ export const headCounts = pgTable(
   {
     id: primaryId(),
     siteId: uuid().notNull(),
-    // Not `date`, or old history would be deleted here and then subtracted again with its plans.
     day: date().notNull(),
     heads: integer().notNull(),
   },
