@@ -2,8 +2,8 @@ const REST_MS = 400;
 const BUSY_FOR_MS = 10_000;
 // A process invites 100 refetches a second, or twice that while changes keep coming.
 export const MS_PER_REFETCH = 10;
-// A crowd would keep that up all through a rush, and slow the bookings. It gets a third of it.
-const CROWD = { watchers: 50, msPerRefetch: 3 * MS_PER_REFETCH };
+// A crowd would keep that up all through a rush, and slow the bookings. It gets less.
+const CROWD = { watchers: 50, msPerRefetch: 15 };
 
 /**
  * Keeps a rush of changes from becoming a rush of refetches. A room is told at once, and then at

@@ -51,6 +51,8 @@ export async function serveSockets(deps, http) {
     maxHttpBufferSize: MESSAGE_BYTES,
     connectTimeout: 10_000,
   });
+  // Otherwise each socket keeps the request that opened it.
+  io.engine.on('connection', (connection) => (connection.request = null));
   const { sockets, adapter } = io.of('/');
   const limiter = new RateLimiterMemory(MESSAGE_RATE);
   const watchersOf = (room) => adapter.rooms.get(room)?.size ?? 0;
