@@ -2,7 +2,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Face } from '../common/Face';
-import { Row, Stack } from '../common/Layout';
+import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { TitledSection } from '../common/TitledSection';
 
@@ -21,10 +21,10 @@ export function AttendeeList({ owner, attendees, note, onEdit }) {
         {[organiser, ...attendees].map((person) => (
           <Row key={person.id} gap={10}>
             <Face person={person} size={36} />
-            <Stack fill>
+            <Row fill wrap gap={4} justify="space-between">
               <AppText variant="control">{person.id === user.id ? 'You' : person.name}</AppText>
-            </Stack>
-            {person === organiser && <Tag label="Organiser" />}
+              {person === organiser && <Tag label="Organiser" />}
+            </Row>
           </Row>
         ))}
         {Boolean(note) && (

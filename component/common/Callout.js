@@ -38,7 +38,10 @@ export function Callout({
 }
 
 const styles = StyleSheet.create((theme, runtime) => ({
-  action: { width: isLargeText(runtime) ? '100%' : 'auto', marginVertical: -6 },
+  action: {
+    width: isLargeText(runtime) ? '100%' : 'auto',
+    marginVertical: isLargeText(runtime) ? 0 : -6,
+  },
   callout: (tone) => ({
     flexWrap: isLargeText(runtime) ? 'wrap' : 'nowrap',
     padding: 12,

@@ -18,7 +18,11 @@ export function HeroHeading({ eyebrow, title, caption, icon }) {
         >
           {title}
         </AppText>
-        {Boolean(caption) && <AppText color="onHeroSoft">{caption}</AppText>}
+        {Boolean(caption) && (
+          <AppText color="onHeroSoft" maxFontSizeMultiplier={1.6}>
+            {caption}
+          </AppText>
+        )}
       </Stack>
       <IconTile name={icon} tone="hero" size={56} />
     </Row>

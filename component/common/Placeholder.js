@@ -10,6 +10,7 @@ const OFFLINE = {
   tone: 'neutral',
   title: 'This needs a connection',
 };
+const GONE = { icon: 'help-circle-outline', tone: 'neutral', title: "That isn't here any more" };
 const FAILED = { icon: 'alert-circle-outline', tone: 'danger', title: "That didn't load" };
 
 /** Stands where content would be, and says what to do next. `action` holds a button's props. */
@@ -40,6 +41,7 @@ export const Working = () => (
 export function Awaiting({ query: { error, isFetching, refetch } }) {
   const offline = useOffline();
   if (!offline && (!error || isFetching)) return <Working />;
+  if (error?.status === 404) return <Placeholder {...GONE} message={error.message} />;
   return (
     <Placeholder
       {...(offline ? OFFLINE : FAILED)}

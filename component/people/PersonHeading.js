@@ -4,6 +4,8 @@ import { AppText } from '../common/AppText';
 import { Face } from '../common/Face';
 import { Row, Stack } from '../common/Layout';
 
+const LONG_NAME = 24;
+
 /** Someone's picture and name, for the top of a hero. */
 export function PersonHeading({ person, eyebrow, caption }) {
   return (
@@ -15,7 +17,11 @@ export function PersonHeading({ person, eyebrow, caption }) {
             {eyebrow}
           </AppText>
         )}
-        <AppText variant="subtitle" color="onHero" maxFontSizeMultiplier={1.5}>
+        <AppText
+          variant={person.name.length > LONG_NAME ? 'strong' : 'subtitle'}
+          color="onHero"
+          maxFontSizeMultiplier={1.5}
+        >
           {person.name}
         </AppText>
         {Boolean(caption) && (

@@ -93,7 +93,7 @@ const styles = StyleSheet.create((theme, runtime) => ({
   links: {
     flexDirection: isLargeText(runtime) ? 'column' : 'row',
     marginLeft: -15,
-    marginRight: -10,
+    marginRight: isLargeText(runtime) ? -4 : -10,
   },
   link: {
     minWidth: theme.target,

@@ -62,7 +62,7 @@ const styles = StyleSheet.create((_theme, runtime) => ({
     maxWidth: 96 * runtime.fontScale,
     gap: 1,
     alignItems: 'center',
-    paddingHorizontal: 5,
+    paddingHorizontal: 5 * runtime.fontScale,
   },
   name: { maxWidth: '100%' },
 }));

@@ -51,6 +51,7 @@ export default function SignInScreen({ navigation, forConsole }) {
         label="Work e-mail"
         icon="mail-outline"
         placeholder="you@company.com"
+        maxFontSizeMultiplier={1.3}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -12,15 +12,16 @@ import { TypeChoice } from '../../component/booking/TypeChoice';
 import { IconButton } from '../../component/common/Button';
 import { Deferred } from '../../component/common/Deferred';
 import { Screen } from '../../component/common/Screen';
-import { ScrollBody } from '../../component/common/ScreenBody';
 import { SoldOutOffer } from '../../component/waitlist/AllTaken';
 import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
+import { isLargeText } from '../../styles/largeText';
 import { bookingDraft } from '../../utils/bookingDraft';
 import { linkedDate } from '../../utils/linkedDate';
 
 // On a shorter screen the choices scroll away with the list, and the map leaves them to Filters.
 const TALL_SCREEN = 720;
+const NOT_SEARCHED = { data: { items: [], suggestions: [] } };
 
 export default function BookScreen({ navigation, route }) {
   const { filter, search, choose, setType, site, today, refusal, isPending } = useSpaceFilter(
@@ -32,8 +33,10 @@ export default function BookScreen({ navigation, route }) {
   const { height, fontScale } = useWindowDimensions();
   const tall = height / fontScale >= TALL_SCREEN;
   const onMap = wantsMap && !refusal && site.floors.length > 0;
-
   const mapAlone = onMap && !tall;
+  // The list makes this offer too, and in large text it would leave the map no room.
+  const offersWaitlist = onMap && !isLargeText({ fontScale });
+
   const openFilters = () => setFiltering(true);
   const pick = (space) => navigation.navigate('ConfirmBooking', bookingDraft(space, search));
   const showDay = (date) => navigation.setParams({ date });
@@ -84,24 +87,18 @@ export default function BookScreen({ navigation, route }) {
         </>
       }
       controls={
-        (tall || onMap) && (
+        (tall || offersWaitlist) && (
           <>
             {tall && choices}
-            {onMap && <SoldOutOffer results={query.data} wanted={search} />}
+            {offersWaitlist && <SoldOutOffer results={query.data} wanted={search} />}
           </>
         )
       }
     >
       <Deferred subject={JSON.stringify([onMap, filter])}>
-        {refusal && (
-          <ScrollBody>
-            {!tall && choices}
-            {nothing}
-          </ScrollBody>
-        )}
-        {!refusal && !onMap && (
+        {!onMap && (
           <SpaceResults
-            search={query}
+            search={refusal ? NOT_SEARCHED : query}
             wanted={search}
             header={
               <>

@@ -20,7 +20,7 @@ function officeDays({ days }) {
   const weekdays = days
     .filter(({ status }) => status === 'office')
     .map(({ date }) => shortWeekday(date));
-  return weekdays.length > 0 ? `In the office ${listed(weekdays)}` : 'No office days planned';
+  return weekdays.length > 0 ? `In the office on ${listed(weekdays)}` : 'No office days planned';
 }
 
 export default function ColleagueScreen({ route }) {

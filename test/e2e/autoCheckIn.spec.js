@@ -1,8 +1,8 @@
 import { ok } from '../support/client.js';
 import { TUESDAY, at, during } from '../support/dates.js';
 import { expect, test } from './support/fixtures.js';
-import { BESIDE_PANEL, flip, toggle } from './support/panel.js';
-import { button, dialog, text } from './support/steps.js';
+import { BESIDE_PANEL, flip } from './support/panel.js';
+import { button, dialog, text, toggle } from './support/steps.js';
 
 const IN_SETTINGS = { path: '/settings', ...BESIDE_PANEL };
 const NOTHING_WATCHED = /^No site is watched/;

@@ -7,8 +7,8 @@ import { askOff } from '../../support/timeOff.js';
 import { askForCode, button, dialog, field, openTab, radio, text } from './steps.js';
 
 /** A company in which every screen has something to show. */
-async function busyCompany(server, adjust) {
-  const company = await server.company({ withBlock: true, crowd: 6, adjust });
+async function busyCompany(server) {
+  const company = await server.company({ withBlock: true, crowd: 6 });
   const { ana, ben, lead, admin, desks, room, crowd } = company;
   const { order } = await offerCatering(company);
   await Promise.all(
@@ -134,8 +134,8 @@ export const TOURS = {
 };
 
 /** Walks one of the tours, and calls `look(page, name)` at each of its stops. */
-export async function takeTour({ as, path, stops }, { server, openApp, adjust }, look) {
-  const company = await busyCompany(server, adjust);
+export async function takeTour({ as, path, stops }, { server, openApp }, look) {
+  const company = await busyCompany(server);
   const page = await openApp(company[as], { path });
   for (const [name, words, ...steps] of stops) {
     for (const step of steps) await step(page, company, server);

@@ -1,9 +1,7 @@
-import { button, field, text } from './steps.js';
+import { button, field, text, toggle } from './steps.js';
 
 /** A window wide enough for the dev panel. */
 export const BESIDE_PANEL = { viewport: { width: 1280, height: 900 } };
-
-export const toggle = (page, name) => page.getByRole('switch', { name, exact: true });
 
 export const flip = (page, name) => toggle(page, name).click();
 
