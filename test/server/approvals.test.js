@@ -72,6 +72,7 @@ test('a rejection gives the days back, and says which have lost their place', as
     "14 – 15 January. By Lena Fischer. The site has filled up or closed, so you're remote on Fri 15 Jan.",
   );
   await refused(act(lead, 'approve', request), 422, 'wrong_state');
+  await refused(act(ana, 'cancel', request), 422, 'wrong_state');
 });
 
 test('an approval that races a cancellation never brings the request back', async () => {

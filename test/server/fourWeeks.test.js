@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { datesBetween, instantAt, isWeekend, timeIn, weekdayOf } from '@hereabouts/domain/time';
+import { and, eq } from 'drizzle-orm';
 import { chance, idFor } from '../../dev/sample/stable.js';
-import { checkInAsCaller } from '../../server/services/bookings/checkIn.js';
+import { bookings } from '../../server/db/schema/bookings.js';
+import { listActive } from '../../server/services/admin/sites/vacate.js';
+import { checkInAll } from '../../server/services/bookings/checkIn.js';
 import { cancelOwnBooking } from '../../server/services/bookings/end.js';
 import { settleBookings } from '../../server/services/bookings/settle.js';
+import { change } from '../../server/services/change.js';
 import { fillUsualWeeks } from '../../server/services/usualWeek/fill.js';
 import { serveWaitlist } from '../../server/services/waitlist/serve.js';
 import { BROKEN_RULES } from '../support/brokenRules.js';
@@ -57,7 +61,11 @@ async function loadCompany() {
       missed: 0,
     }))
     .sort((one, other) => one.id.localeCompare(other.id));
-  return { london, people: new Map(people.map((person) => [person.id, person])) };
+  return {
+    london,
+    orgId: organisation.id,
+    people: new Map(people.map((person) => [person.id, person])),
+  };
 }
 
 async function assertNoRuleIsBroken() {
@@ -70,16 +78,27 @@ async function assertNoRuleIsBroken() {
   }
 }
 
+const desksAwaitingCheckIn = (ctx, date) =>
+  listActive(
+    { ...ctx, now: server.clock.now() },
+    and(eq(bookings.date, date), eq(bookings.state, 'booked')),
+  );
+
 /** All that people ever do here is cancel and check in: nobody asks for a desk or a turn. */
-async function liveDay(people, date) {
+async function liveDay({ orgId, people }, date) {
   const stopAt = (time) => server.clock.stopAt(instantAt(date, time, 'Europe/London'));
-  async function forEachDesk(act) {
-    const desks = await query("select * from bookings where date = $1 and state = 'booked'", date);
-    await Promise.all(desks.map((desk) => act(people.get(desk.owner_id), desk)));
-  }
-  const arrive = (person, desk) =>
-    (person.turnsUp || chance(person.id, date, 'away') >= STAYS_AWAY) &&
-    checkInAsCaller(actingAs(person), desk.id, {});
+  const ctx = { ...deps, orgId, quiet: true };
+  const comes = ({ ownerId }) =>
+    people.get(ownerId).turnsUp || chance(ownerId, date, 'away') >= STAYS_AWAY;
+  // In one change, which spares the test thousands of them.
+  const arrive = () =>
+    change(ctx, async (tx) => {
+      const desks = (await desksAwaitingCheckIn(tx, date)).filter(comes);
+      await checkInAll(
+        tx,
+        desks.map((booking) => ({ booking, method: 'manual', at: tx.now })),
+      );
+    });
 
   stopAt('00:01');
   await settleBookings(deps);
@@ -87,22 +106,23 @@ async function liveDay(people, date) {
   if (isWeekend(date)) return;
 
   stopAt('07:30');
-  await forEachDesk(async (person, desk) => {
-    assert.equal(timeIn(desk.start_at, 'Europe/London'), person.pattern.start);
-    if (chance(person.id, date, 'cancel') >= CANCELS) return;
+  for (const desk of await desksAwaitingCheckIn(ctx, date)) {
+    const person = people.get(desk.ownerId);
+    assert.equal(timeIn(desk.startAt, 'Europe/London'), person.pattern.start);
+    if (chance(person.id, date, 'cancel') >= CANCELS) continue;
     person.cancelled.add(date);
     await cancelOwnBooking(actingAs(person), desk.id);
-  });
+  }
   await serveWaitlist(deps);
   await assertNoRuleIsBroken();
 
   stopAt('08:55');
-  await forEachDesk(arrive);
+  await arrive();
   for (const time of ['09:35', '10:10']) {
     stopAt(time);
     await settleBookings(deps);
     await serveWaitlist(deps);
-    await forEachDesk(arrive);
+    await arrive();
   }
   await assertNoRuleIsBroken();
 
@@ -120,13 +140,13 @@ async function liveDay(people, date) {
 
 test('300 people on usual weeks share 200 desks fairly for four weeks, across a clock change', async (t) => {
   server.clock.stopAt('2027-03-14T12:00Z');
-  const { london, people } = await loadCompany();
+  const { london, orgId, people } = await loadCompany();
   // One after another, so the last to set theirs find the first days gone.
   for (const person of people.values()) {
     const { weekdays, start, end } = person.pattern;
     await setUsualWeek(person, officeOn(london, weekdays, { start, end }));
   }
-  for (const date of DATES) await liveDay(people, date);
+  for (const date of DATES) await liveDay({ orgId, people }, date);
 
   const [totals] = await query(`select
     (select count(*) from bookings where checked_in_at is not null)::int as "checked in",

@@ -112,3 +112,16 @@ test("a notice is pushed to its own person's devices, unless they switched that 
   await ok(ana.post('/auth/sign-out'));
   assert.equal(await server.db.$count(deviceTokens, eq(deviceTokens.userId, ana.id)), 0);
 });
+
+test('mail that is still waiting is not sent to someone who has been deactivated', async () => {
+  const company = await server.company();
+  const { ana, admin } = company;
+  trouble.down = true;
+  await invite(company, ana);
+  await ok(admin.post(`/admin/people/${ana.id}/deactivate`));
+  await server.settled();
+  trouble.down = false;
+  server.clock.stopAt(shift(START, HOUR));
+  await mailNotices(server.deps);
+  assert.deepEqual(await subjectsTo(ana), []);
+});

@@ -73,6 +73,7 @@ test('after an erasure no table holds their id, address or name, and colleagues 
 const WITHOUT_A_KEY = [
   'activity_log.targetId',
   'bookings.attendeeIds',
+  'head_counts.siteId',
   'notices.bookingId',
   'sign_in_codes.email',
 ];

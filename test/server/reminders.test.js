@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { mailNotices } from '../../server/services/notices/mail.js';
 import { sendReminders } from '../../server/services/notices/reminders.js';
+import { setSubscription } from '../../server/services/organisations.js';
 import { ok } from '../support/client.js';
 import { FRIDAY, THURSDAY, TUESDAY, at, during } from '../support/dates.js';
 import { serverPerFile } from '../support/serverPerFile.js';
@@ -116,6 +117,13 @@ test('nobody is reminded who switched reminders off, or booked only a moment ago
   await ok(ben.book(desks[1], during(TUESDAY)));
   await remindAt('08:56');
   assert.deepEqual([await remindersOf(ana), subjectsTo(ana), subjectsTo(ben)], [[], [], []]);
+});
+
+test('nobody is reminded while the subscription is off', async () => {
+  const { ana, domain } = await withDeskAtNine();
+  await setSubscription(server.deps, domain, false);
+  await remindAt('08:50');
+  assert.deepEqual(subjectsTo(ana), []);
 });
 
 test("a lead is reminded of their own desk, and not of the team block's record", async () => {

@@ -142,6 +142,8 @@ test('one address is sent ten codes an hour', async () => {
   assert.equal(server.mailCatcher.mailTo(ana.email).length, 10);
   assert.match((await refused(start(ana.email), 429, 'too_often')).message, /60 minutes/);
   await ok(start(ben.email));
+  server.clock.stopAt(at(TUESDAY, '09:00'));
+  await ok(start(ana.email));
 });
 
 test('a token lapses after 30 idle days, or 90 in all', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
 import { addDays } from '@hereabouts/domain/time';
+import { setSubscription } from '../../server/services/organisations.js';
 import { fillUsualWeeks } from '../../server/services/usualWeek/fill.js';
 import { ok, refused } from '../support/client.js';
 import { FRIDAY, MONDAY, THURSDAY, TUESDAY, WEDNESDAY, at, during } from '../support/dates.js';
@@ -269,6 +270,26 @@ test('three no-shows in a row pause it and free its desks, and saving resumes it
   await runJobsAt(weekAfter(MONDAY), '09:35');
   assert.equal(await isPaused(ana), false);
   assert.equal((await bookingsOf(ana)).length, 8);
+});
+
+test('no-shows at desks that were booked by hand do not pause it', async () => {
+  const { ana, desks, london } = await server.company();
+  await setUsualWeek(ana, officeOn(london, EVERY_DAY), false);
+  const dates = [TUESDAY, WEDNESDAY, THURSDAY];
+  for (const date of dates) await ok(ana.book(desks[0], during(date)));
+  await runJobsAt(THURSDAY, '09:35');
+  assert.deepEqual([await deskDates(ana), (await ok(ana.get('/usual-week'))).paused], [[], false]);
+});
+
+test('it fills nothing while the subscription is off', async () => {
+  const { ana, london, domain } = await server.company({ policy: { maxDaysAhead: 1 } });
+  await setUsualWeek(ana, officeOn(london, [4]));
+  await setSubscription(server.deps, domain, false);
+  await runJobsAt(WEDNESDAY);
+  await setSubscription(server.deps, domain, true);
+  assert.deepEqual(await deskDates(ana), []);
+  await runJobsAt(WEDNESDAY);
+  assert.deepEqual(await deskDates(ana), [THURSDAY]);
 });
 
 test("an admin's release is a no-show only once check-in has closed", async () => {

@@ -98,6 +98,14 @@ test('someone at their limit is passed over and keeps their turn; going remote o
   assert.equal((await ana.planOn(WEDNESDAY)).confirmed, false);
 });
 
+test('a desk that someone books for themselves ends their wait, if it is for those hours', async () => {
+  const { ana, ben, desks, join } = await soldOut(WEDNESDAY);
+  for (const person of [ana, ben]) await ok(join(person, during(WEDNESDAY, '08:00')));
+  await ok(ana.book(desks[0], during(WEDNESDAY, '08:00', '09:00')));
+  await ok(ben.book(desks[0], during(WEDNESDAY, '17:00', '18:00')));
+  assert.deepEqual(await positions(ana, ben), [undefined, 1]);
+});
+
 test('part of a day goes to the first whose hours fit, also after a half day off', async () => {
   const { ana, ben, lead, held, join } = await soldOut(WEDNESDAY);
   for (const person of [ana, ben]) await ok(join(person));
@@ -189,6 +197,8 @@ test('nobody waits for what they could never be given', async () => {
   await refused(join(ana, during(THURSDAY)), 422, 'site_closed');
   await refused(join(ana, during(FRIDAY)), 422, 'day_off');
   await refused(join(ana, during(WEDNESDAY, '17:00', '09:00')), 400, 'invalid');
+  await ok(askOff(ana, WEDNESDAY, { half: 'morning' }));
+  await refused(join(ana), 422, 'day_off');
   await refused(join(lead), 422, 'second_desk');
   await refused(join(ben), 422, 'booked_elsewhere');
 });

@@ -22,7 +22,7 @@ const PHONE_TRUSTED_FOR = 3 * DAY;
 
 /** The caller's coming reminders, soonest first, for their phone to schedule. */
 export async function listReminders(ctx) {
-  if (!ctx.caller.preference.notifyReminders) return { items: [] };
+  if (!ctx.caller.preference.notifyReminders) return { items: [], nextCursor: null };
   const now = ctx.clock.now();
   const [held, vouchedFor] = await Promise.all([
     listHeldBy(ctx, ctx.caller.id),
@@ -34,7 +34,7 @@ export async function listReminders(ctx) {
     .filter((booking) => now < booking.checkInClosesAt)
     .flatMap(remindersFor)
     .sort((one, other) => one.at - other.at);
-  return { items: items.slice(0, MAX_SCHEDULED) };
+  return { items: items.slice(0, MAX_SCHEDULED), nextCursor: null };
 }
 
 async function listCurrent({ db, now }) {
