@@ -49,10 +49,11 @@ const zones = [
     'The lowest layers know nothing of those that use them.',
   ),
   forbid(
-    [...layers('services'), 'context/*Context.js'],
+    layers('context', 'services'),
     layers('hooks'),
     'Hooks read contexts and services, not the other way round.',
   ),
+  forbid(layers('context'), layers('component'), 'A provider that draws goes in component/app.'),
   forbid(layers('hooks'), layers('component', 'navigation', 'screens'), 'Hooks draw nothing.'),
   forbid(
     layers('component', 'context', 'services'),

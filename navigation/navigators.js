@@ -7,13 +7,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDeferredValue } from 'react';
 import { Platform } from 'react-native';
-import { Fading } from '../component/common/Deferred';
+import { AfterFirstFrame, Fading } from '../component/common/Deferred';
 import { COVER } from '../styles/cover';
 
 // A phone answers a move between screens with a slide, and detaches those out of sight. A browser
 // does neither, so there the last screen fades at once and stays until the next one is drawn.
 
-const SCENE = { ...COVER, contain: 'strict' };
+// A tab's `pointerEvents` would otherwise be inherited, and restyle every view at each change.
+const SCENE = { ...COVER, contain: 'strict', pointerEvents: 'auto' };
 // Unlike `display: none`, this keeps the screen's layout for the way back.
 const PUT_AWAY = { contentVisibility: 'hidden' };
 
@@ -45,7 +46,9 @@ function BrowserStack(options) {
 }
 
 const TabScene = ({ children }) => (
-  <Scene current={useIsFocused()}>{useDeferredValue(true, false) && children}</Scene>
+  <Scene current={useIsFocused()}>
+    <AfterFirstFrame>{children}</AfterFirstFrame>
+  </Scene>
 );
 
 export const { createStack, tabLayout } = Platform.select({

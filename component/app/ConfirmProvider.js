@@ -1,11 +1,14 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { ConfirmContext } from '../../context/ConfirmContext';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
 
 export function ConfirmProvider({ children }) {
-  const [question, setQuestion] = useState(null);
+  const [open, setOpen] = useState(null);
+  // An answered question goes out of sight at once, and is taken down after the tap.
+  const lingering = useDeferredValue(open);
+  const question = open ?? lingering;
   const latest = useRef({ number: 0 });
   const confirm = useCallback(
     (asked) =>
@@ -13,13 +16,13 @@ export function ConfirmProvider({ children }) {
         // A question that another replaces counts as a "no", or its caller would wait for ever.
         latest.current.resolve?.(false);
         latest.current = { ...asked, resolve, number: latest.current.number + 1 };
-        setQuestion(latest.current);
+        setOpen(latest.current);
       }),
     [],
   );
 
   function answer(agreed) {
-    setQuestion(null);
+    setOpen(null);
     question.resolve(agreed);
   }
 
@@ -28,7 +31,12 @@ export function ConfirmProvider({ children }) {
       {children}
       {question && (
         // iOS tries only once to show a dialog, so each question gets a new one.
-        <Dialog key={question.number} title={question.title} onClose={() => answer(false)}>
+        <Dialog
+          key={question.number}
+          title={question.title}
+          closing={!open}
+          onClose={() => answer(false)}
+        >
           <AppText color="textSoft">{question.message}</AppText>
           {question.lines?.map((line) => (
             <AppText key={line} variant="label">

@@ -26,3 +26,6 @@ export function Deferred({ subject, children }) {
   const shown = useDeferredValue(useMemo(() => ({ subject, children }), [subject, children]));
   return <Fading outdated={shown.subject !== subject}>{shown.children}</Fading>;
 }
+
+/** Leaves its children out of the first frame, and then draws them without holding up touches. */
+export const AfterFirstFrame = ({ children }) => useDeferredValue(true, false) && children;

@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 
 const TONES = ['action', 'accent', 'danger', 'warning', 'success'];
 
-const toneOf = (name) =>
-  TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % TONES.length];
+const mixIn = (hash, letter) => (hash * 2 + letter.codePointAt(0)) % 9973;
+const toneOf = (name) => TONES[[...name].reduce(mixIn, 0) % TONES.length];
 
 function initialsOf(name) {
   const [first, ...rest] = name

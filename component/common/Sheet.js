@@ -1,15 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  createContext,
-  startTransition,
-  useContext,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-} from 'react';
+import { createContext, startTransition, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -20,8 +11,9 @@ import { useLayer } from '../../hooks/useLayer';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
 import { IconButton } from './Button';
+import { AfterFirstFrame } from './Deferred';
 import { Heading } from './Screen';
-import { ScrimContext } from './SheetHost';
+import { useScrim } from './SheetHost';
 
 export const InSheetContext = createContext(false);
 
@@ -57,31 +49,21 @@ function Panel({ eyebrow, title, onLeave, children }) {
   );
 }
 
-// The sheet slides in once its content has a height. Drawing that must not hold up touches.
-const WhenDrawn = ({ children }) => useDeferredValue(true, false) && children;
-
 function OpenSheet({ unsaved, onClose, ...panel }) {
   const sheet = useRef(null);
   const mounted = useRef(false);
   const confirm = useConfirm();
-  const setScrim = useContext(ScrimContext);
+  const liftScrim = useScrim(requestClose);
+  useBackButton(requestClose);
 
   async function requestClose() {
     if (unsaved && !(await confirm(DISCARD_QUESTION))) return;
-    setScrim(null);
+    liftScrim();
     startTransition(close);
   }
 
   // A sheet slides away after it is unmounted, and must not then close its successor.
   const close = () => mounted.current && onClose();
-
-  useBackButton(requestClose);
-
-  const onScrim = useEffectEvent(requestClose);
-  useLayoutEffect(() => {
-    setScrim({ onPress: () => onScrim() });
-    return () => setScrim(null);
-  }, [setScrim]);
 
   useEffect(() => {
     const opened = sheet.current;
@@ -108,9 +90,10 @@ function OpenSheet({ unsaved, onClose, ...panel }) {
       handleComponent={Handle}
       onDismiss={close}
     >
-      <WhenDrawn>
+      {/* The sheet slides in once its content has a height. */}
+      <AfterFirstFrame>
         <Panel {...panel} onLeave={requestClose} />
-      </WhenDrawn>
+      </AfterFirstFrame>
     </BottomSheetModal>
   );
 }

@@ -1,5 +1,12 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useDeferredValue,
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayer } from '../../hooks/useLayer';
@@ -7,8 +14,29 @@ import { COVER } from '../../styles/cover';
 import { PlainView } from './PlainView';
 import { Scrim } from './Scrim';
 
-/** Takes `{ onPress }` to dim the screens, and null to stop. */
-export const ScrimContext = createContext(null);
+const ScrimContext = createContext(null);
+
+/** Dims the screens while the caller is mounted, or until it calls the function that this gives. */
+export function useScrim(onPress) {
+  const setScrim = useContext(ScrimContext);
+  const press = useEffectEvent(onPress);
+  useLayoutEffect(() => {
+    setScrim({ onPress: () => press() });
+    return () => setScrim(null);
+  }, [setScrim]);
+  return () => setScrim(null);
+}
+
+function Opening({ onClose }) {
+  useScrim(onClose);
+  return null;
+}
+
+/** For a sheet with a large form: the scrim answers the tap before the form is set up. */
+export const scrimFirst = (FormSheet) =>
+  function ScrimFirst(props) {
+    return useDeferredValue(true, false) ? <FormSheet {...props} /> : <Opening {...props} />;
+  };
 
 function Screens({ children }) {
   return (

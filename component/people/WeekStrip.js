@@ -1,47 +1,50 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { useWhereabouts, weekdayOn } from '../../hooks/useWhereabouts';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
+import { AfterFirstFrame } from '../common/Deferred';
+import { PlainView } from '../common/PlainView';
 
-// A list reuses its rows, and most cells are the same for the next person.
+const STRIP = { flexDirection: 'row', gap: 3, minHeight: 30 };
+const THIN_SPACE = '\u202F';
+
+// A list reuses its rows, and most cells are the same for the next person. Each is one text, whose
+// icon takes its colour: seven views with two texts each would be most of a row's cost.
 const DayCell = memo(function DayCell({ date, icon, tone, isToday, lettered }) {
   return (
-    <View style={styles.cell(tone, isToday)}>
-      {lettered && (
-        <AppText variant="tag" color={tone} maxFontSizeMultiplier={1.2}>
-          {weekdayOn(date).name[0]}
-        </AppText>
-      )}
-      <Icon name={icon} size={lettered ? 13 : 15} color={tone} />
-    </View>
+    <Text maxFontSizeMultiplier={1.2} style={styles.cell(tone, isToday)}>
+      {lettered && weekdayOn(date).name[0] + THIN_SPACE}
+      <Ionicons name={icon} size={lettered ? 12 : 15} />
+    </Text>
   );
 });
 
 /** A cell for each day's status. With `lettered`, each names its weekday. */
 export function WeekStrip({ days, today, lettered }) {
   return (
-    <Row gap={3} role="img" aria-label={useWhereabouts().spokenDays(days)}>
-      {days.map((day) => {
-        const { icon, tone } = lookOfPlan(day);
-        const { date } = day;
-        return <DayCell key={date} isToday={date === today} {...{ date, icon, tone, lettered }} />;
-      })}
-    </Row>
+    <PlainView accessible role="img" aria-label={useWhereabouts().spokenDays(days)} style={STRIP}>
+      <AfterFirstFrame>
+        {days.map((day) => {
+          const { icon, tone } = lookOfPlan(day);
+          const { date } = day;
+          return (
+            <DayCell key={date} isToday={date === today} {...{ date, icon, tone, lettered }} />
+          );
+        })}
+      </AfterFirstFrame>
+    </PlainView>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   cell: (tone, isToday) => ({
+    ...theme.type.tag,
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    minHeight: 30,
+    paddingVertical: 5,
+    textAlign: 'center',
+    color: theme.colors[tone],
     borderWidth: 1.5,
     borderColor: theme.colors[isToday ? tone : `${tone}Soft`],
     borderRadius: 9,

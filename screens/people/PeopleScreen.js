@@ -1,10 +1,9 @@
 import { dateSpan } from '@hereabouts/domain/wording';
 import { useRef, useState } from 'react';
 import { Deferred } from '../../component/common/Deferred';
-import { ChipGroup } from '../../component/common/OptionChip';
+import { ListSwitch } from '../../component/common/ListSwitch';
 import { Screen } from '../../component/common/Screen';
 import { SearchBox } from '../../component/common/SearchBox';
-import { SideScroll } from '../../component/common/SideScroll';
 import { ColleagueList } from '../../component/people/ColleagueList';
 import { TeamGrid } from '../../component/people/TeamGrid';
 import { WeekPager } from '../../component/schedule/WeekPager';
@@ -52,11 +51,7 @@ export default function PeopleScreen() {
       controls={
         <>
           <SearchBox ref={searchBox} label="Search colleagues" onSearch={setQ} />
-          {!q && (
-            <SideScroll>
-              <ChipGroup label="Whom to show" options={tabs} value={tab} onChange={setTab} />
-            </SideScroll>
-          )}
+          {!q && <ListSwitch label="Whom to show" options={tabs} value={tab} onChange={setTab} />}
         </>
       }
     >
