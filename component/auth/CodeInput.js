@@ -17,6 +17,8 @@ export function CodeInput({ label, value, onChange }) {
       inputMode="numeric"
       autoComplete="one-time-code"
       rootStyle={{ gap: 8 }}
+      // The cells show the digits. The input lies over them only to take the typing.
+      textInputStyle={{ color: 'transparent' }}
       renderCell={({ index, symbol, isFocused }) => (
         <View key={index} aria-hidden style={styles.cell(isFocused)}>
           <AppText variant="headline" maxFontSizeMultiplier={1.3}>

@@ -3,16 +3,18 @@ import { featureLabel, longDate } from '@hereabouts/domain/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSite } from '../../hooks/useAccount';
+import { afterTap } from '../../utils/afterTap';
 import { BoundField } from '../common/BoundField';
 import { Button } from '../common/Button';
 import { HoursFields } from '../common/DateTimeInputs';
 import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
+import { scrimFirst } from '../common/SheetHost';
 import { SiteChoice } from '../schedule/SiteChoice';
 import { HeadCount } from './HeadCount';
 
 /** `children` are the choices for which the screen has no room. They take effect at once. */
-export function FilterSheet({ filter, onApply, onClose, children }) {
+export const FilterSheet = scrimFirst(function FilterSheet({ filter, onApply, onClose, children }) {
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(spaceFilterForm),
     values: filter,
@@ -33,8 +35,8 @@ export function FilterSheet({ filter, onApply, onClose, children }) {
   }
 
   function apply(chosen) {
-    onApply(chosen);
     onClose();
+    afterTap(() => onApply(chosen));
   }
 
   return (
@@ -76,4 +78,4 @@ export function FilterSheet({ filter, onApply, onClose, children }) {
       <Button label="Show results" onPress={handleSubmit(apply)} />
     </Sheet>
   );
-}
+});

@@ -5,8 +5,10 @@ import { useSite } from '../../hooks/useAccount';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
-import { Row } from '../common/Layout';
+import { Row, Stack } from '../common/Layout';
 import { TitledSection } from '../common/TitledSection';
+
+const TITLE = 'Good to know';
 
 function sharingNote(space) {
   if (isBlock(space)) {
@@ -26,15 +28,18 @@ export function PolicyNotes({ siteId, space }) {
   const site = useSite(siteId);
   if (!site) return null;
   return (
-    <TitledSection title="Good to know">
-      <Card>
-        {Object.entries(notesFor(site.policy, space)).map(([icon, note]) => (
-          <Row key={icon} gap={10} align="flex-start">
-            <Icon name={icon} size={18} color="action" />
-            <AppText color="textSoft">{note}</AppText>
-          </Row>
-        ))}
-      </Card>
-    </TitledSection>
+    // With nothing above it to press, a keyboard could not otherwise scroll down to it.
+    <Stack role="group" aria-label={TITLE} tabIndex={0}>
+      <TitledSection title={TITLE}>
+        <Card>
+          {Object.entries(notesFor(site.policy, space)).map(([icon, note]) => (
+            <Row key={icon} gap={10} align="flex-start">
+              <Icon name={icon} size={18} color="action" />
+              <AppText color="textSoft">{note}</AppText>
+            </Row>
+          ))}
+        </Card>
+      </TitledSection>
+    </Stack>
   );
 }

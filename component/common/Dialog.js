@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useLayer } from '../../hooks/useLayer';
 import { GUTTER } from '../../styles/theme';
 import { AppText } from './AppText';
+import { AfterFirstFrame } from './Deferred';
 import { Stack } from './Layout';
 import { PlainView } from './PlainView';
 import { Scrim } from './Scrim';
@@ -10,8 +11,8 @@ import { Scrim } from './Scrim';
 const CENTRE = { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER };
 const CONTENT = { gap: 12, padding: 20 };
 
-/** `footer` stays in view while the rest scrolls. */
-export function Dialog({ title, width = 380, footer, onClose, children }) {
+/** `footer` stays in view while the rest scrolls. With `closing` it is already out of sight. */
+export function Dialog({ title, width = 380, footer, closing, onClose, children }) {
   return (
     <Modal
       transparent
@@ -22,19 +23,21 @@ export function Dialog({ title, width = 380, footer, onClose, children }) {
       {...useLayer()}
       onRequestClose={onClose}
     >
-      <PlainView style={CENTRE}>
+      <PlainView style={[CENTRE, closing && { opacity: 0 }]}>
         <Scrim onPress={onClose} />
-        <View tabIndex={-1} style={styles.dialog(width)}>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <PlainView style={CONTENT}>
-              <AppText variant="subtitle" role="heading" maxFontSizeMultiplier={1.5}>
-                {title}
-              </AppText>
-              {children}
-            </PlainView>
-          </ScrollView>
-          {footer && <Stack style={styles.footer}>{footer}</Stack>}
-        </View>
+        <AfterFirstFrame>
+          <View tabIndex={-1} style={styles.dialog(width)}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <PlainView style={CONTENT}>
+                <AppText variant="subtitle" role="heading" maxFontSizeMultiplier={1.5}>
+                  {title}
+                </AppText>
+                {children}
+              </PlainView>
+            </ScrollView>
+            {footer && <Stack style={styles.footer}>{footer}</Stack>}
+          </View>
+        </AfterFirstFrame>
       </PlainView>
     </Modal>
   );

@@ -18,6 +18,7 @@ import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { HoursFields } from '../common/DateTimeInputs';
 import { Sheet } from '../common/Sheet';
+import { scrimFirst } from '../common/SheetHost';
 import { TextBox } from '../common/TextBox';
 import { TileChoice } from '../common/TileChoice';
 import { PlaceOffer } from '../waitlist/WaitlistOffer';
@@ -27,7 +28,7 @@ import { RefusedEdit } from './RefusedEdit';
 import { SiteChoice } from './SiteChoice';
 
 /** `proposal` holds fields that the form starts with in place of the plan's own. */
-export function DayEditor({ plan, proposal, onClose }) {
+export const DayEditor = scrimFirst(function DayEditor({ plan, proposal, onClose }) {
   const navigation = useNavigation();
   const account = useAccount();
   const save = useSaveDayPlan();
@@ -137,4 +138,4 @@ export function DayEditor({ plan, proposal, onClose }) {
       />
     </Sheet>
   );
-}
+});

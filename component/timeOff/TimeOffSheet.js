@@ -14,6 +14,7 @@ import { Callout } from '../common/Callout';
 import { DateInput } from '../common/DateTimeInputs';
 import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
+import { scrimFirst } from '../common/SheetHost';
 import { TileChoice } from '../common/TileChoice';
 
 const LENGTHS = [
@@ -30,7 +31,7 @@ function HalfChoice({ date, ...chips }) {
   return <ChipGroup {...chips} options={options} />;
 }
 
-export function TimeOffSheet({ date, onSaved, onClose }) {
+export const TimeOffSheet = scrimFirst(function TimeOffSheet({ date, onSaved, onClose }) {
   const send = useRequestTimeOff();
   const { control, handleSubmit, setValue, trigger, formState } = useForm({
     resolver: zodResolver(timeOffForm),
@@ -111,4 +112,4 @@ export function TimeOffSheet({ date, onSaved, onClose }) {
       />
     </Sheet>
   );
-}
+});

@@ -13,20 +13,20 @@ import { IconButton } from '../../component/common/Button';
 import { Deferred } from '../../component/common/Deferred';
 import { Screen } from '../../component/common/Screen';
 import { SoldOutOffer } from '../../component/waitlist/AllTaken';
+import { useDateParam } from '../../hooks/useDateParam';
 import { useSpaceFilter } from '../../hooks/useSpaceFilter';
 import { useSpaceSearch } from '../../hooks/useSpaces';
 import { isLargeText } from '../../styles/largeText';
 import { bookingDraft } from '../../utils/bookingDraft';
-import { linkedDate } from '../../utils/linkedDate';
 
 // On a shorter screen the choices scroll away with the list, and the map leaves them to Filters.
 const TALL_SCREEN = 720;
 const NOT_SEARCHED = { data: { items: [], suggestions: [] } };
 
 export default function BookScreen({ navigation, route }) {
-  const { filter, search, choose, setType, site, today, refusal, isPending } = useSpaceFilter(
-    linkedDate(route),
-  );
+  const [askedDate, showDay] = useDateParam({ navigation, route });
+  const { filter, search, choose, setType, site, today, refusal, isPending } =
+    useSpaceFilter(askedDate);
   const [filtering, setFiltering] = useState(false);
   const [wantsMap, setWantsMap] = useState(false);
   const query = useSpaceSearch(search, { enabled: !refusal && !isPending });
@@ -39,7 +39,6 @@ export default function BookScreen({ navigation, route }) {
 
   const openFilters = () => setFiltering(true);
   const pick = (space) => navigation.navigate('ConfirmBooking', bookingDraft(space, search));
-  const showDay = (date) => navigation.setParams({ date });
   const days = <DateStrip today={today} value={filter.date} onChange={showDay} />;
   const types = <TypeChoice value={filter.type} onChange={setType} />;
   const choices = (

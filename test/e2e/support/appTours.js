@@ -36,8 +36,12 @@ async function close(page) {
 }
 
 const giveAddress = (page, { domain }) => askForCode(page, `new@${domain}`);
-const giveCode = (page, { domain }, server) =>
-  field(page, 'Sign-in code').fill(latestCode(server.mailCatcher, `new@${domain}`));
+const enterCode =
+  (alter) =>
+  (page, { domain }, server) =>
+    field(page, 'Sign-in code').fill(alter(latestCode(server.mailCatcher, `new@${domain}`)));
+const giveCode = enterCode((code) => code);
+const giveWrongCode = enterCode((code) => code.replace(/\d/, (digit) => 9 - digit));
 
 async function lapse(page, { organisation }, { db }) {
   await db
@@ -54,6 +58,7 @@ export const TOURS = {
     stops: [
       ['SignInScreen', 'Sign in'],
       ['CodeScreen', 'Enter your code', giveAddress],
+      ['CodeScreen with a wrong code', /^That code isn't right/, giveWrongCode],
       ['NameScreen', "What's your name?", giveCode],
       ['TodayScreen with no plan', 'No plan yet', press('Get started')],
       ['PassScreen with no plan', 'No pass for today', press('Entry pass')],
