@@ -6,6 +6,7 @@ import { spaceTitle } from './wording.js';
 
 const LATE_STEP = 30 * MINUTE;
 const LATE_OFFER_LEAD = 2 * HOUR;
+const MAX_REPORTS = 5;
 
 export const laterStart = ({ startAt }) => shift(startAt, LATE_STEP);
 
@@ -29,6 +30,15 @@ export const offersRunningLate = (booking, now) =>
 export function deskTakenRefusal(booking, now) {
   if (booking.space.type !== 'desk') return new Refusal('desks_only', 'That works only for desks.');
   return checkInRefusal(booking, now);
+}
+
+/** A reported desk shows as taken, so one person must not be able to report a whole floor. */
+export function reportLimitRefusal(standingReports) {
+  if (standingReports < MAX_REPORTS) return null;
+  return new Refusal(
+    'report_limit',
+    `You've reported ${MAX_REPORTS} desks already. Ask your workplace team to find you one.`,
+  );
 }
 
 export const noOtherDesk = ({ space, site }) =>

@@ -14,8 +14,9 @@ const isShared = (item) => typeof item === 'object' && Object.isFrozen(item);
 /** A reply as JSON. A page's frozen items are shared between replies, and encoded only once. */
 export function encodeJson(result) {
   if (!result?.items?.some(isShared)) return JSON.stringify(result);
-  const parts = result.items.map((item) => encoded.get(item) ?? encodeItem(item));
+  const { items, ...rest } = result;
+  const parts = items.map((item) => encoded.get(item) ?? encodeItem(item));
   parts[0] = Buffer.from(`{"items":[${parts[0].subarray(1)}`);
-  parts.push(Buffer.from(`],"nextCursor":${JSON.stringify(result.nextCursor)}}`));
+  parts.push(Buffer.from(`],${JSON.stringify(rest).slice(1)}`));
   return Buffer.concat(parts);
 }

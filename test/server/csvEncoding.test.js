@@ -35,6 +35,10 @@ for (const encoding of ['utf8', 'windows-1252', 'utf16le', 'utf16be']) {
   });
 }
 
+test('a title that begins as a binary format does, and a divider, are skipped', () => {
+  assert.deepEqual(namesIn(Buffer.from('BMW staff\nname\n-----\nZoë\n```\n')), ['Zoë']);
+});
+
 test('a file in two encodings is refused, and the row that would be garbled is named', () => {
   const bytes = Buffer.concat([
     Buffer.from('name\nZoë\n'),

@@ -72,6 +72,15 @@ test('a taken desk gives way to the nearest like it, once, and never to one know
   assert.equal((await ok(reportTaken(ana, moved))).space.name, 'N-03');
 });
 
+test('one person can have five desks reported at a time', async () => {
+  const { ana, desks } = await server.company();
+  let booking = await ok(ana.book(desks[0], during(TUESDAY, '08:00', '12:00')));
+  for (let report = 0; report < 5; report += 1) booking = await ok(reportTaken(ana, booking));
+  await refused(reportTaken(ana, booking), 422, 'report_limit');
+  setTime('12:00');
+  await ok(reportTaken(ana, await ok(ana.book(desks[0], during(TUESDAY, '12:00')))));
+});
+
 test('a reported desk shows as taken everywhere until that booking would have ended', async () => {
   const { ana, ben, lead, desks, block } = await server.company({ withBlock: true });
   const tomorrow = await ok(ben.book(desks[0], during(WEDNESDAY)));

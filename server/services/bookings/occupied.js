@@ -1,20 +1,25 @@
 // Desks at which someone was found sitting. None shows as free or is picked for a person, though
 // whoever sits there can still book it by scanning it.
 import { justTaken } from '@hereabouts/domain/bookingRules';
+import { enforce } from '@hereabouts/domain/refusal';
+import { reportLimitRefusal } from '@hereabouts/domain/rescues';
 import { DAY } from '@hereabouts/domain/time';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
 import { occupiedDesks } from '../../db/schema/deskReports.js';
 import { spaces } from '../../db/schema/workplace.js';
 
-export const reportOccupied = ({ db }, { spaceId, endAt: until }) =>
-  db
+export async function reportOccupied({ db, now }, { spaceId, ownerId: reporterId, endAt: until }) {
+  const stillStands = and(eq(occupiedDesks.reporterId, reporterId), gt(occupiedDesks.until, now));
+  enforce(reportLimitRefusal(await db.$count(occupiedDesks, stillStands)));
+  await db
     .insert(occupiedDesks)
-    .values({ spaceId, until })
+    .values({ spaceId, reporterId, until })
     .onConflictDoUpdate({
       target: occupiedDesks.spaceId,
       set: { until: sql`greatest(${occupiedDesks.until}, excluded.until)` },
     });
+}
 
 export const withdrawReport = ({ db }, spaceId) =>
   db.delete(occupiedDesks).where(eq(occupiedDesks.spaceId, spaceId));

@@ -16,14 +16,15 @@ const MAX_LISTED_ROWS = 1000;
 // A lost letter, or "Ã«" for "ë", as in a file that was joined from two in different encodings.
 const GARBLED = /\uFFFD|Ã[\u00A1-\u00BF]/;
 
+const EMPTY_OR_DIVIDER = /^([-=_*~`]{3,})?$/;
+
 const badFile = (message, row = 1) =>
   new Refusal('bad_file', message, { rows: [{ row, message }] });
 
 function decode(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_BYTES });
-  if (!encoding)
-    throw badFile("This isn't a text file. Save it as CSV UTF-8, and choose that file.");
-  return iconv.decode(bytes, encoding);
+  // It names none for a file that begins as some binary format does, as the title "BMW staff" would.
+  return iconv.decode(bytes, encoding ?? 'utf-8');
 }
 
 /**
@@ -47,6 +48,8 @@ function findHeader(text, { schema, aliases = {} }) {
         return { delimiter, index, titles, fields };
     }
   }
+  if (text.includes('\0'))
+    throw badFile("This isn't a text file. Save it as CSV UTF-8, and choose that file.");
   throw badFile(
     `The file needs a header row with the ${required.length > 1 ? 'columns' : 'column'} ${listed(required)}.`,
   );
@@ -96,7 +99,8 @@ export function readCsv(bytes, { maxRows = MAX_IMPORT_ROWS, ...format }) {
       row += 1;
       const cells = data.map((cell) => cell.trim());
       const overlong = row > ROWS_IN_A_SPREADSHEET + 1;
-      if (!overlong && (row <= index + 1 || !cells.some(Boolean))) return;
+      if (!overlong && (row <= index + 1 || cells.every((cell) => EMPTY_OR_DIVIDER.test(cell))))
+        return;
       if (overlong || rows.length + bad.length === maxRows) {
         throw badFile(`A file can hold ${figure(maxRows)} rows. Split this one.`, row);
       }

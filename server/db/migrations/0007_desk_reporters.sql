@@ -1,0 +1,2 @@
+ALTER TABLE "occupied_desks" ADD COLUMN "reporter_id" uuid;--> statement-breakpoint
+ALTER TABLE "occupied_desks" ADD CONSTRAINT "occupied_desks_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;
