@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isBlock } from '@hereabouts/domain/bookingRules';
-import { arrayOverlaps, eq, sql } from 'drizzle-orm';
+import { arrayOverlaps, eq } from 'drizzle-orm';
+import { waitForTurn } from '../../server/db/fragments.js';
 import { organisations } from '../../server/db/schema/organisations.js';
 import { favourites, preferences, teams, users } from '../../server/db/schema/people.js';
 import { resources, services } from '../../server/db/schema/services.js';
@@ -11,7 +12,7 @@ import { insertAll } from '../../server/services/change.js';
 /** An address must lead to one organisation, so whichever held these domains loses them. */
 async function takeDomains(db, domains) {
   if (domains.length === 0) return;
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('e-mail domains'))`);
+  await waitForTurn(db, 'e-mail domains');
   const holders = await db
     .select()
     .from(organisations)

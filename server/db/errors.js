@@ -10,6 +10,8 @@ export const databaseUnavailable = () =>
 
 export const isDeadlock = (error) => ['40P01', '40001'].includes(error.cause?.code);
 
+export const isLockTimeout = (error) => error.cause?.code === '55P03';
+
 // A lost or refused connection, a lack of resources, a shutdown, or a standby during a failover.
 const PASSING_TROUBLE = /^(08|25006|25P03|28|3D|40|53|55|57|58)/;
 

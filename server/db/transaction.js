@@ -24,6 +24,9 @@ export function withoutWaiting(db, statement) {
   );
 }
 
+/** `Promise.all` for writes: if one fails, the others must not carry on after the rollback. */
+export const allFinished = (writes) => Promise.allSettled(writes).then(() => Promise.all(writes));
+
 async function commitOrRollBack(db, work) {
   const send = (command) => db.execute(command).execute();
   const firstFailure = async () => (await Promise.all(transactions.get(db).failures)).find(Boolean);

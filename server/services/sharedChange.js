@@ -1,6 +1,8 @@
 // In a rush, bookings share a transaction: one set of statements and one commit for them all.
 // Nothing waits for company. Those that arrive while one group is under way make up the next.
 import { setTimeout } from 'node:timers/promises';
+import { isLockTimeout } from '../db/errors.js';
+import { allFinished, withoutWaiting } from '../db/transaction.js';
 import { change } from './change.js';
 import { isOutage } from './contained.js';
 import { lockPeople, lockSpaces } from './locks.js';
@@ -12,12 +14,11 @@ const LONGEST_WAIT_MS = 50;
 const runAlone = ({ ctx, work, resolve, reject }) => change(ctx, work).then(resolve, reject);
 
 async function workTogether(tx, members) {
+  // A lock that only one member needs must not hold up the rest for long.
+  withoutWaiting(tx.db, tx.db.execute("set local lock_timeout = '1s'"));
   const all = (field) => members.map((member) => member[field]);
   await Promise.all([lockPeople(tx, all('personId')), lockSpaces(tx, all('spaceId'))]);
-  const results = members.map(({ ctx, work }) => work({ ...tx.joinedBy(ctx), isShared: true }));
-  // Nobody may still be at work when the transaction ends.
-  await Promise.allSettled(results);
-  return Promise.all(results);
+  return allFinished(members.map(({ ctx, work }) => work({ ...tx.joinedBy(ctx), isShared: true })));
 }
 
 async function runGroup(members) {
@@ -27,7 +28,7 @@ async function runGroup(members) {
     members.forEach(({ resolve }, index) => resolve(results[index]));
   } catch (error) {
     // After an outage nobody knows whether it was committed. Anything else was rolled back.
-    if (isOutage(error)) members.forEach(({ reject }) => reject(error));
+    if (isOutage(error) && !isLockTimeout(error)) members.forEach(({ reject }) => reject(error));
     else members.forEach(runAlone);
   }
 }

@@ -9,8 +9,10 @@ import { createBooking } from '../../server/services/bookings/requests.js';
 import { identify } from '../../server/services/signIn/tokens.js';
 import { ok } from '../support/client.js';
 import { THURSDAY, WEDNESDAY, during } from '../support/dates.js';
+import { eventually } from '../support/eventually.js';
 import { assertInvariants } from '../support/invariants.js';
 import { serverPerFile } from '../support/serverPerFile.js';
+import { bookingsOf } from '../support/usualWeek.js';
 
 const server = await serverPerFile();
 
@@ -108,4 +110,15 @@ test('a booking that waits for a lock does not hold up those after it', async ()
     assert.deepEqual(outcomes(await bookAtOnce([ben, desks[1]])), ['booked']);
   });
   assert.deepEqual(outcomes(await held), ['booked']);
+});
+
+test('a booking that waits for a lock does not hold up those that came with it', async () => {
+  const { ana, ben, cleo, desks } = await server.company();
+  let results;
+  await server.db.transaction(async (holder) => {
+    await holder.execute(sql`select from users where id = ${ana.id} for update`);
+    results = bookAtOnce([cleo, desks[0]], [ana, desks[1]], [ben, desks[2]]);
+    await eventually(async () => assert.equal((await bookingsOf(ben)).length, 1));
+  });
+  assert.deepEqual(outcomes(await results), ['booked', 'booked', 'booked']);
 });

@@ -3,6 +3,7 @@ import { counted, listed, shortDate } from '@hereabouts/domain/wording';
 import { and, eq } from 'drizzle-orm';
 import { bookings } from '../../../db/schema/bookings.js';
 import { dayPlans } from '../../../db/schema/schedule.js';
+import { allFinished } from '../../../db/transaction.js';
 import { endBookings } from '../../bookings/end.js';
 import { isActiveAt, presentBooking, selectBookings } from '../../bookings/read.js';
 import { setDayPlan } from '../../dayPlans/set.js';
@@ -84,9 +85,7 @@ export async function vacate(
   await lockPeople(tx, certain.ownerIds);
 
   await endBookings(tx, certain.lost, { reason });
-  // Together, so that they travel as one statement. None may outlast a failure, and so the change.
-  const changing = certain.plans.map((plan) => makeRemote(tx, plan));
-  await Promise.allSettled(changing);
-  await Promise.all(changing);
+  // Together, so that they travel as one statement.
+  await allFinished(certain.plans.map((plan) => makeRemote(tx, plan)));
   tellOfRemoteDays(tx, certain.plans, reason);
 }
