@@ -79,6 +79,13 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXFragment > JSXExpressionContainer > Literal[value=' ']",
+          message: 'A browser ignores a space outside a text, but a phone throws.',
+        },
+      ],
       'prefer-const': 'error',
       // These parse every imported package, which is slow, and misread CommonJS ones.
       'import/namespace': 'off',

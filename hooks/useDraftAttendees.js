@@ -6,11 +6,14 @@ import { useAccount } from './useAccount';
 import { usePeopleSearch } from './usePeople';
 
 const LARGEST_TEAM = 100;
+// Always the same list, so that confirming a desk does not draw the screen again.
+const NOBODY = [];
 
 /** The attendees of a booking about to be made. A team block starts with the lead's team. */
 export function useDraftAttendees(space, date) {
   const { user } = useAccount();
-  const [chosen, choose] = useState(isBlock(space) ? null : []);
+  const [chosen, setChosen] = useState(isBlock(space) ? null : NOBODY);
+  const choose = (people) => setChosen(people.length > 0 ? people : NOBODY);
   const team = usePeopleSearch(
     { scope: 'team', from: weekOf(date).from, limit: LARGEST_TEAM },
     { enabled: !chosen },

@@ -1,4 +1,3 @@
-import { id } from '@hereabouts/domain/schemas/common';
 import * as Linking from 'expo-linking';
 import booking from './areas/booking';
 import people from './areas/people';
@@ -14,12 +13,7 @@ export const TABS = SCREENS.filter((screen) => screen.tabIcon);
 /** The screens that open over the tabs. */
 export const STACKED = SCREENS.filter((screen) => !screen.tabIcon);
 
-// An id goes into the path of a call, so whatever else a link holds there must find nothing.
-const linkedId = id.catch('00000000-0000-0000-0000-000000000000').parse;
-const parse = { id: linkedId, spaceId: linkedId, bookingId: linkedId };
-
-const pathsOf = (screens) =>
-  Object.fromEntries(screens.map(({ name, path }) => [name, { path, parse }]));
+const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
 export const linking = {
   prefixes: [Linking.createURL('/')],

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useServerImage } from '../../hooks/useServerImage';
-import { COVER } from '../../styles/cover';
-import { AppText } from './AppText';
+import { PlainView } from './PlainView';
 
+const RIM = 2;
+const INSIDE_RIM = { position: 'absolute', top: RIM, right: RIM, bottom: RIM, left: RIM };
 const TONES = ['action', 'accent', 'danger', 'warning', 'success'];
 
 const mixIn = (hash, letter) => (hash * 2 + letter.codePointAt(0)) % 9973;
@@ -21,35 +22,35 @@ function initialsOf(name) {
 
 /** The initials show until the photo, if there is one, has loaded over them. */
 export const Face = memo(function Face({ person, size = 44 }) {
-  const tone = toneOf(person.name);
   const photo = useServerImage(person.avatarUrl);
   return (
-    <View aria-hidden style={styles.circle(tone, size)}>
-      <AppText variant="strong" color={tone} allowFontScaling={false} style={styles.initials(size)}>
+    <PlainView aria-hidden style={{ width: size, height: size }}>
+      <Text allowFontScaling={false} style={styles.circle(toneOf(person.name), size)}>
         {initialsOf(person.name)}
-      </AppText>
+      </Text>
       {photo && (
         <Image
           source={photo}
           recyclingKey={photo.uri}
           accessibilityLabel=""
-          style={{ ...COVER, borderRadius: size / 2 }}
+          style={{ ...INSIDE_RIM, borderRadius: size / 2 }}
         />
       )}
-    </View>
+    </PlainView>
   );
 });
 
 const styles = StyleSheet.create((theme) => ({
   circle: (tone, size) => ({
-    width: size,
     height: size,
     borderRadius: size / 2,
-    borderWidth: 2,
+    borderWidth: RIM,
     borderColor: theme.colors.surface,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: theme.colors[`${tone}Soft`],
+    color: theme.colors[tone],
+    fontFamily: theme.type.strong.fontFamily,
+    fontSize: size * 0.34,
+    lineHeight: size - 2 * RIM,
+    textAlign: 'center',
   }),
-  initials: (size) => ({ fontSize: size * 0.34, lineHeight: size * 0.5 }),
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, View, useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { COLUMN, GUTTER, TARGET } from '../../styles/theme';
@@ -64,7 +64,8 @@ function BackBar({ title, actions }) {
 export function Screen({ back, controls, footer, children, ...heading }) {
   const narrow = useWindowDimensions().width < NARROW_PHONE;
   // The title answers the tap, and the rest follows without holding up touches.
-  const titleIsDrawn = useDeferredValue(true, !heading.title);
+  const [titleIsDrawn, setTitleIsDrawn] = useState(!heading.title);
+  useEffect(() => startTransition(() => setTitleIsDrawn(true)), []);
   return (
     <View style={styles.screen}>
       <OfflineBanner />

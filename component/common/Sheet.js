@@ -11,7 +11,6 @@ import { useLayer } from '../../hooks/useLayer';
 import { useModalKeys } from '../../hooks/useModalKeys';
 import { COVER } from '../../styles/cover';
 import { IconButton } from './Button';
-import { AfterFirstFrame } from './Deferred';
 import { Heading } from './Screen';
 import { useScrim } from './SheetHost';
 
@@ -90,10 +89,7 @@ function OpenSheet({ unsaved, onClose, ...panel }) {
       handleComponent={Handle}
       onDismiss={close}
     >
-      {/* The sheet slides in once its content has a height. */}
-      <AfterFirstFrame>
-        <Panel {...panel} onLeave={requestClose} />
-      </AfterFirstFrame>
+      <Panel {...panel} onLeave={requestClose} />
     </BottomSheetModal>
   );
 }

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   useContext,
-  useDeferredValue,
+  useEffect,
   useEffectEvent,
   useLayoutEffect,
   useState,
@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useLayer } from '../../hooks/useLayer';
 import { COVER } from '../../styles/cover';
+import { afterTap } from '../../utils/afterTap';
 import { PlainView } from './PlainView';
 import { Scrim } from './Scrim';
 
@@ -35,7 +36,12 @@ function Opening({ onClose }) {
 /** For a sheet with a large form: the scrim answers the tap before the form is set up. */
 export const scrimFirst = (FormSheet) =>
   function ScrimFirst(props) {
-    return useDeferredValue(true, false) ? <FormSheet {...props} /> : <Opening {...props} />;
+    const [isDimmed, setIsDimmed] = useState(false);
+    // Not a transition, in which the sheet would wait for the screen behind it to be drawn again.
+    useEffect(() => {
+      afterTap(() => setIsDimmed(true));
+    }, []);
+    return isDimmed ? <FormSheet {...props} /> : <Opening {...props} />;
   };
 
 function Screens({ children }) {

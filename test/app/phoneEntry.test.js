@@ -126,11 +126,11 @@ test('index.js reports an arrival with no screen, opens on Home, again on one re
   expect(await screen.findByText('Riverside House')).toBeOnTheScreen();
 });
 
-test('a link opens its screen once, and nothing but an id gets from it into a call', async () => {
+test('a link opens its screen once, and cannot steer a call to another path', async () => {
   await secureStore.write(SIGN_IN_KEY, JSON.stringify({ token: 'secret', userId: 'ana' }));
   const missing = { status: 404, data: { error: { code: 'not_found', message: 'No such one.' } } };
   server.mockImplementation((config) =>
-    /^\/bookings\/[0-]+$/.test(config.url)
+    config.url === '/bookings/..%2Fme'
       ? Promise.reject({ config, response: missing })
       : reply(config),
   );
