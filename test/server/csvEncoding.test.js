@@ -36,16 +36,37 @@ for (const encoding of ['utf8', 'windows-1252', 'utf16le', 'utf16be']) {
 }
 
 test('a title that begins as a binary format does, and a divider, are skipped', () => {
-  assert.deepEqual(namesIn(Buffer.from('BMW staff\nname\n-----\nZoë\n```\n')), ['Zoë']);
+  for (const encoding of ['utf8', 'windows-1252']) {
+    const bytes = iconv.encode('BMW staff\nname\n-----\nZoë\n```\n', encoding);
+    assert.deepEqual(namesIn(bytes), ['Zoë']);
+  }
 });
 
 test('a file in two encodings is refused, and the row that would be garbled is named', () => {
-  const bytes = Buffer.concat([
-    Buffer.from('name\nZoë\n'),
-    iconv.encode('René Lang\n', 'windows-1252'),
-  ]);
-  assert.throws(
-    () => namesIn(bytes),
-    ({ details }) => details.rows[0].row === 2,
-  );
+  for (const name of [
+    'Zoë',
+    'Émile',
+    'Weiß',
+    'Özil',
+    'Ünal',
+    'O’Brien',
+    'Michał',
+    'Иван',
+    'Nguyễn',
+  ]) {
+    const bytes = Buffer.concat([
+      Buffer.from(`name\n${name}\n`),
+      iconv.encode('René Lang\n', 'windows-1252'),
+    ]);
+    assert.throws(
+      () => namesIn(bytes),
+      ({ details }) => details.rows[0].row === 2,
+      name,
+    );
+  }
+});
+
+test('an accented letter beside a sign is not taken for garbled text', () => {
+  const names = ['Nestlé®', 'IRMÃ’s', '«Café»', 'Tomáš’s team', 'JOÃO'];
+  assert.deepEqual(namesIn(Buffer.from(['name', ...names].join('\n'))), names);
 });

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
 import { counted, figure, listed } from '@hereabouts/domain/wording';
@@ -14,7 +15,8 @@ const ROWS_IN_A_SPREADSHEET = 2 ** 20;
 const HEADER_WITHIN = { rows: 50, characters: 65_536 };
 const MAX_LISTED_ROWS = 1000;
 // A lost letter, or "Ã«" for "ë", as in a file that was joined from two in different encodings.
-const GARBLED = /\uFFFD|Ã[\u00A1-\u00BF]/;
+// Only pairs that no real name holds count: "Nestlé®" and "IRMÃ’s" do not.
+const GARBLED = /\uFFFD|[ÃÄÅÐÑØÙ][\u00A1-\u00BF€‚ƒ„…†‡ˆ‰‹Œ˜™›œŸ]|Ã–|â€|á[º»]/;
 
 const EMPTY_OR_DIVIDER = /^([-=_*~`]{3,})?$/;
 
@@ -24,7 +26,7 @@ const badFile = (message, row = 1) =>
 function decode(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_BYTES });
   // It names none for a file that begins as some binary format does, as the title "BMW staff" would.
-  return iconv.decode(bytes, encoding ?? 'utf-8');
+  return iconv.decode(bytes, encoding ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252'));
 }
 
 /**
