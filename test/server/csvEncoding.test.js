@@ -36,10 +36,12 @@ for (const encoding of ['utf8', 'windows-1252', 'utf16le', 'utf16be']) {
 }
 
 test('a title that begins as a binary format does, and a divider, are skipped', () => {
-  for (const encoding of ['utf8', 'windows-1252']) {
-    const bytes = iconv.encode('BMW staff\nname\n-----\nZoë\n```\n', encoding);
-    assert.deepEqual(namesIn(bytes), ['Zoë']);
-  }
+  const text = 'BMW staff\nname\n-----\nZoë\n```\n';
+  assert.deepEqual(namesIn(Buffer.from(text)), ['Zoë']);
+  assert.throws(
+    () => namesIn(iconv.encode(text, 'windows-1252')),
+    ({ details }) => details.rows[0].message.endsWith('Save the file as CSV UTF-8.'),
+  );
 });
 
 test('a file in two encodings is refused, and the row that would be garbled is named', () => {

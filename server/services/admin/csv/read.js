@@ -1,4 +1,3 @@
-import { isUtf8 } from 'node:buffer';
 import { Refusal } from '@hereabouts/domain/refusal';
 import { MAX_IMPORT_MB, MAX_IMPORT_ROWS } from '@hereabouts/domain/schemas/imports';
 import { counted, figure, listed } from '@hereabouts/domain/wording';
@@ -26,7 +25,7 @@ const badFile = (message, row = 1) =>
 function decode(bytes) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_BYTES });
   // It names none for a file that begins as some binary format does, as the title "BMW staff" would.
-  return iconv.decode(bytes, encoding ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252'));
+  return iconv.decode(bytes, encoding ?? 'utf-8');
 }
 
 /**
