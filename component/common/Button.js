@@ -4,6 +4,7 @@ import { memoPressable } from '../../utils/memoPressable';
 import { AppText } from './AppText';
 import { Icon, Spinner } from './Icon';
 import { Stack } from './Layout';
+import { Shorthand } from './Shorthand';
 import { Touchable } from './Touchable';
 
 const KINDS = {
@@ -18,7 +19,6 @@ const KINDS = {
 
 const MUTED = { background: 'neutralSoft', color: 'textSoft' };
 const MUTED_ON_HERO = { background: 'heroGlass', color: 'onHeroSoft' };
-const OFFLINE_REASON = 'Needs a connection';
 
 /**
  * `spoken` replaces the label for a screen reader, where the label alone says too little.
@@ -46,14 +46,15 @@ export function Button({
         accessible
         role="button"
         aria-disabled
-        aria-label={`${spoken}. ${OFFLINE_REASON}`}
         style={styles.unavailable(muted.background, compact, fill)}
       >
-        <AppText variant="label" color={muted.color} centred>
-          {label}
-        </AppText>
+        <Shorthand spoken={`${spoken}.`}>
+          <AppText variant="label" color={muted.color} centred>
+            {label}
+          </AppText>
+        </Shorthand>
         <AppText variant="tag" color={muted.color} centred>
-          {compact ? 'No connection' : OFFLINE_REASON}
+          {compact ? 'No connection' : 'Needs a connection'}
         </AppText>
       </Stack>
     );

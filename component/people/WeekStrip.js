@@ -1,13 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Text } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { useWhereabouts, weekdayOn } from '../../hooks/useWhereabouts';
-import { AfterFirstFrame } from '../common/Deferred';
 import { PlainView } from '../common/PlainView';
 
 const STRIP = { flexDirection: 'row', gap: 3, minHeight: 30 };
+const SOMEONE_ELSES = { opacity: 0 };
 const THIN_SPACE = '\u202F';
 
 // A list reuses its rows, and most cells are the same for the next person. Each is one text, whose
@@ -23,17 +23,20 @@ const DayCell = memo(function DayCell({ date, icon, tone, isToday, lettered }) {
 
 /** A cell for each day's status. With `lettered`, each names its weekday. */
 export function WeekStrip({ days, today, lettered }) {
+  // The cells follow their row, which a list places while it is still out of sight.
+  const drawn = useDeferredValue(days, []);
   return (
-    <PlainView accessible role="img" aria-label={useWhereabouts().spokenDays(days)} style={STRIP}>
-      <AfterFirstFrame>
-        {days.map((day) => {
-          const { icon, tone } = lookOfPlan(day);
-          const { date } = day;
-          return (
-            <DayCell key={date} isToday={date === today} {...{ date, icon, tone, lettered }} />
-          );
-        })}
-      </AfterFirstFrame>
+    <PlainView
+      accessible
+      role="img"
+      aria-label={useWhereabouts().spokenDays(days)}
+      style={[STRIP, drawn !== days && SOMEONE_ELSES]}
+    >
+      {drawn.map((day) => {
+        const { icon, tone } = lookOfPlan(day);
+        const { date } = day;
+        return <DayCell key={date} isToday={date === today} {...{ date, icon, tone, lettered }} />;
+      })}
     </PlainView>
   );
 }

@@ -105,7 +105,7 @@ test('a week later and with the server out of reach, the app opens on the right 
     await expect(text(page, 'Tuesday 19 January')).toBeVisible();
     await page.clock.runFor(1000);
   }
-  await expect(button(page, 'Check in to Desk N-02. Needs a connection')).toBeDisabled();
+  await expect(button(page, 'Check in to Desk N-02. No connection')).toBeDisabled();
   await expect(text(page, /N-01/)).toBeHidden();
 
   await button(page, 'Entry pass').click();
