@@ -3,13 +3,12 @@ import { featureLabel, longDate } from '@hereabouts/domain/wording';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSite } from '../../hooks/useAccount';
-import { afterTap } from '../../utils/afterTap';
 import { BoundField } from '../common/BoundField';
-import { Button } from '../common/Button';
 import { HoursFields } from '../common/DateTimeInputs';
 import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
 import { scrimFirst } from '../common/SheetHost';
+import { SubmitButton } from '../common/SubmitButton';
 import { SiteChoice } from '../schedule/SiteChoice';
 import { HeadCount } from './HeadCount';
 
@@ -35,8 +34,8 @@ export const FilterSheet = scrimFirst(function FilterSheet({ filter, onApply, on
   }
 
   function apply(chosen) {
+    onApply(chosen);
     onClose();
-    afterTap(() => onApply(chosen));
   }
 
   return (
@@ -75,7 +74,7 @@ export const FilterSheet = scrimFirst(function FilterSheet({ filter, onApply, on
           options={features}
         />
       )}
-      <Button label="Show results" onPress={handleSubmit(apply)} />
+      <SubmitButton label="Show results" onPress={handleSubmit(apply)} />
     </Sheet>
   );
 });

@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useEditBooking } from '../../hooks/useBookings';
 import { useNow } from '../../hooks/useNow';
 import { BoundField } from '../common/BoundField';
-import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { DateInput, HoursFields, TimeInput } from '../common/DateTimeInputs';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 
 export function TimeSheet({ booking, onClose }) {
   const { timezone } = booking.site;
@@ -52,7 +52,12 @@ export function TimeSheet({ booking, onClose }) {
         </>
       )}
       <Callout message={edit.error?.message} />
-      <Button label="Save" needsConnection busy={edit.isPending} onPress={handleSubmit(save)} />
+      <SubmitButton
+        label="Save"
+        needsConnection
+        busy={edit.isPending}
+        onPress={handleSubmit(save)}
+      />
     </Sheet>
   );
 }

@@ -19,6 +19,7 @@ import { Callout } from '../common/Callout';
 import { HoursFields } from '../common/DateTimeInputs';
 import { Sheet } from '../common/Sheet';
 import { scrimFirst } from '../common/SheetHost';
+import { SubmitButton } from '../common/SubmitButton';
 import { TextBox } from '../common/TextBox';
 import { TileChoice } from '../common/TileChoice';
 import { PlaceOffer } from '../waitlist/WaitlistOffer';
@@ -130,7 +131,7 @@ export const DayEditor = scrimFirst(function DayEditor({ plan, proposal, onClose
       )}
       <Callout message={save.error?.message} />
       {isFull && <PlaceOffer plan={refusedPlan} />}
-      <Button
+      <SubmitButton
         label="Save"
         disabled={Boolean(closed)}
         busy={save.isPending}

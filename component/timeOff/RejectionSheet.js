@@ -5,9 +5,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useReject } from '../../hooks/useTimeOff';
 import { BoundField } from '../common/BoundField';
-import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { TextBox } from '../common/TextBox';
 
 export function RejectionSheet({ request, onClose }) {
@@ -34,7 +34,7 @@ export function RejectionSheet({ request, onClose }) {
         maxLength={MAX_REASON}
       />
       <Callout message={reject.error?.message} />
-      <Button
+      <SubmitButton
         label="Reject request"
         needsConnection
         kind="danger"

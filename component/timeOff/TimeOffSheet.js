@@ -9,12 +9,12 @@ import { usePlanOn } from '../../hooks/useDayPlans';
 import { useRequestTimeOff } from '../../hooks/useTimeOff';
 import { AppText } from '../common/AppText';
 import { BoundField } from '../common/BoundField';
-import { Button } from '../common/Button';
 import { Callout } from '../common/Callout';
 import { DateInput } from '../common/DateTimeInputs';
 import { ChipGroup } from '../common/OptionChip';
 import { Sheet } from '../common/Sheet';
 import { scrimFirst } from '../common/SheetHost';
+import { SubmitButton } from '../common/SubmitButton';
 import { TileChoice } from '../common/TileChoice';
 
 const LENGTHS = [
@@ -102,7 +102,7 @@ export const TimeOffSheet = scrimFirst(function TimeOffSheet({ date, onSaved, on
         Only you and your approver see the type. To colleagues, a day off is just “Off”.
       </AppText>
       <Callout message={send.error?.message} />
-      <Button
+      <SubmitButton
         label="Save time off"
         needsConnection
         busy={send.isPending}

@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { HoursFields } from '../common/DateTimeInputs';
 import { Select } from '../common/Select';
 import { Sheet } from '../common/Sheet';
+import { SubmitButton } from '../common/SubmitButton';
 import { TileChoice } from '../common/TileChoice';
 
 /** `onDone` gets the day, or nothing when it is to be left unplanned. */
@@ -31,7 +32,7 @@ export function UsualDaySheet({ name, day, onDone, onClose }) {
         <BoundField control={control} name="siteId" as={Select} label="Site" options={sites} />
       )}
       {(status !== 'off' || formState.errors.end) && <HoursFields control={control} />}
-      <Button label="Done" onPress={handleSubmit((fields) => onDone(fields))} />
+      <SubmitButton label="Done" onPress={handleSubmit((fields) => onDone(fields))} />
       <Button label="Leave unplanned" kind="quiet" onPress={onDone} />
     </Sheet>
   );

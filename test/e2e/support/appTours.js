@@ -30,6 +30,8 @@ const choose = (name) => (page) => radio(page, name).click();
 const tab = (name) => (page) => openTab(page, name);
 const back = press('Back');
 
+const goOffline = (page) => page.context().setOffline(true);
+
 async function close(page) {
   await button(page, 'Close').click();
   await dialog(page).waitFor({ state: 'detached' });
@@ -99,6 +101,7 @@ export const TOURS = {
       ['MoveBookingScreen', 'Suggested', press('Keep booking'), press('Change desk')],
       ['OtherDaysScreen', 'Choose days', back, press('Book other days')],
       ['WaitForDay', 'Join the waitlist', press(/^Waitlist for/)],
+      ['ViewBookingScreen offline', 'Good to know', goOffline, close, back],
     ],
   },
   'leading a team': {
