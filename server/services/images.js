@@ -1,13 +1,6 @@
 import { Refusal } from '@hereabouts/domain/refusal';
-import sharp from 'sharp';
 
 const MAX_MEGAPIXELS = 50;
-
-// sharp also reads SVG, TIFF and more. Those decoders never get to see an upload.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({
-  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
-});
 
 /** For a `FileReply` of a fitted image. Give each upload an address of its own. */
 export const IMAGE_REPLY = {
@@ -25,7 +18,8 @@ function refuseUnreadable() {
  */
 export async function fitImage(bytes, size) {
   if (bytes.length === 0) refuseUnreadable();
-  const image = sharp(bytes, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  // Loaded at the first upload, since it takes some 25 MB in every process.
+  const image = (await import('./imageDecoder.js')).openImage(bytes);
   const { width, height } = await image.metadata().catch(refuseUnreadable);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new Refusal(
