@@ -13,8 +13,15 @@ export const SCHEDULE_DATA = [
   'waitlist',
 ];
 
-export const refreshRoots = (client, roots) =>
-  Promise.all(roots.map((root) => client.invalidateQueries({ queryKey: [root] })));
+export async function refreshRoots(client, roots) {
+  const isUnder = ({ queryKey }) => roots.includes(queryKey[0]);
+  // A query's first fetch would otherwise be joined, though it may be from before the change.
+  await client.cancelQueries({
+    fetchStatus: 'fetching',
+    predicate: (query) => isUnder(query) && query.state.data === undefined,
+  });
+  await client.invalidateQueries({ predicate: isUnder });
+}
 
 /**
  * A mutation that refreshes the queries under the `stale` roots, after a refusal too, since that
