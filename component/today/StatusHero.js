@@ -1,6 +1,7 @@
 import { workingHours } from '@hereabouts/domain/timeOffRules';
 import { hoursSpan } from '@hereabouts/domain/wording';
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { lookOfPlan } from '../../constants/planStatus';
 import { timeOffLine } from '../../constants/timeOff';
@@ -12,6 +13,9 @@ import { HeroHeading } from '../common/HeroHeading';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Touchable } from '../common/Touchable';
+
+// On a narrower phone their icons would put the two buttons on a line each.
+const FITS_ICONS = 360;
 
 function wordsFor(plan, site) {
   const notes = [...plan.timeOff.map(timeOffLine), ...(plan.waiting ? ['Waiting to send'] : [])];
@@ -37,6 +41,7 @@ export function StatusHero({ plan, onEdit }) {
   const navigation = useNavigation();
   const site = useSite(plan.siteId);
   const words = wordsFor(plan, site);
+  const withIcons = useWindowDimensions().width >= FITS_ICONS;
   const openPass = () => navigation.navigate('Pass');
   const openScan = () => navigation.navigate('Scan');
 
@@ -50,11 +55,17 @@ export function StatusHero({ plan, onEdit }) {
           <HeroHeading {...words} icon="create-outline" />
         </Touchable>
         <Row wrap gap={10}>
-          <Button label="Entry pass" kind="onHero" icon="qr-code" fill onPress={openPass} />
+          <Button
+            label="Entry pass"
+            kind="onHero"
+            icon={withIcons && 'qr-code'}
+            fill
+            onPress={openPass}
+          />
           <Button
             label="Scan desk"
             kind="glass"
-            icon="scan"
+            icon={withIcons && 'scan'}
             needsConnection
             fill
             onPress={openScan}

@@ -140,6 +140,19 @@ test('an ended sign-in keeps waiting edits, and signing out asks before it clear
   await queueDay(page, 'Thursday', 'Off');
   await ok(ana.post('/auth/sign-out'));
   await flip(page, 'Go offline');
+  // The week is read before the edit gets through, and arrives after it.
+  const weekIsRead = new Promise((resolve) =>
+    page.route('**/launch', async (route) => {
+      const response = await route.fetch();
+      if (response.ok()) {
+        resolve();
+        await expect.poll(() => stored(page)).not.toContain(`hereabouts.edits.${ana.id}`);
+      }
+      await route.fulfill({ response });
+    }),
+  );
+  await heading(page, 'Sign in').waitFor();
+  await page.route('**/day-plans', (route) => weekIsRead.then(() => route.continue()));
   await signIn(page, server.mailCatcher, ana.email);
   await openTab(page, 'Schedule');
   await expect(button(page, 'Thursday 14 January: Off Not working')).toBeVisible();
