@@ -1,5 +1,5 @@
 import { dotted, shortDate } from '@hereabouts/domain/wording';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { AlreadyOnDay } from '../../component/booking/AlreadyOnDay';
 import { DateStrip } from '../../component/booking/DateStrip';
@@ -32,7 +32,8 @@ export default function BookScreen({ navigation, route }) {
   const query = useSpaceSearch(search, { enabled: !refusal && !isPending });
   const { height, fontScale } = useWindowDimensions();
   const tall = height / fontScale >= TALL_SCREEN;
-  const onMap = wantsMap && !refusal && site.floors.length > 0;
+  // The results fade at the tap. The choices above them change with the next frame.
+  const onMap = useDeferredValue(wantsMap) && !refusal && site.floors.length > 0;
   const mapAlone = onMap && !tall;
   // The list makes this offer too, and in large text it would leave the map no room.
   const offersWaitlist = onMap && !isLargeText({ fontScale });
@@ -94,7 +95,7 @@ export default function BookScreen({ navigation, route }) {
         )
       }
     >
-      <Deferred subject={JSON.stringify([onMap, filter])}>
+      <Deferred subject={JSON.stringify([wantsMap, filter])}>
         {!onMap && (
           <SpaceResults
             search={refusal ? NOT_SEARCHED : query}
