@@ -1,3 +1,4 @@
+import { isOpenTo } from '@hereabouts/domain/bookingRules';
 import { MINUTE, addDays, instantAt } from '@hereabouts/domain/time';
 import { and, eq, notInArray, sql } from 'drizzle-orm';
 import { given, prepared } from '../../db/prepared.js';
@@ -12,21 +13,34 @@ const holdsAtSite = (db, fields) =>
     .from(bookings)
     .where(and(eq(bookings.siteId, given('siteId')), holdsSpaceInRange()));
 
+function isDeskAtSite(db) {
+  const itsFloors = db
+    .select({ id: floors.id })
+    .from(floors)
+    .where(eq(floors.siteId, given('siteId')));
+  return and(
+    eq(spaces.orgId, given('orgId')),
+    // As a join, this would read the spaces of every site.
+    sql`${spaces.floorId} = any(array${itsFloors})`,
+    eq(spaces.type, 'desk'),
+    spaces.active,
+  );
+}
+
+const selectAssignees = prepared('desk_assignees', (db) =>
+  db.selectDistinct({ assignedUserId: spaces.assignedUserId }).from(spaces).where(isDeskAtSite(db)),
+);
+
+/** Whether a site has any desk, free or not, that a person could be given. */
+export const hasDeskFor = async ({ db, orgId }, siteId, userId) =>
+  (await selectAssignees(db, { orgId, siteId })).some((desk) => isOpenTo(desk, userId));
+
 const selectDesks = prepared('pool_desks', (db) => {
   const { id, floorId, zone, features, assignedUserId } = spaces;
   return db
     .select({ id, floorId, zone, features, assignedUserId })
     .from(spaces)
-    .innerJoin(floors, eq(floors.id, floorId))
-    .where(
-      and(
-        eq(spaces.orgId, given('orgId')),
-        eq(floors.siteId, given('siteId')),
-        eq(spaces.type, 'desk'),
-        spaces.active,
-        notInArray(id, holdsAtSite(db, { spaceId: bookings.spaceId })),
-      ),
-    );
+    .where(and(isDeskAtSite(db), notInArray(id, holdsAtSite(db, { spaceId: bookings.spaceId }))));
 });
 
 // Most bookings share their hours, so this is a few rows and not thousands.

@@ -14,7 +14,7 @@ import { placesLeftAt } from '../dayPlans/places.js';
 import { lockPeople } from '../locks.js';
 import { findSite } from '../sites.js';
 import { declineDay } from '../usualWeek/marks.js';
-import { createDeskPool } from './deskPool.js';
+import { hasDeskFor } from './deskDay.js';
 import { SERVE_WAITLIST, enterLine, listWaiting, updateEntry } from './entries.js';
 
 export const listOwnEntries = async (ctx, paging) => listPage(await listWaiting(ctx), paging);
@@ -50,7 +50,7 @@ export const joinWaitlist = (ctx, { siteId, startAt, endAt, wantsDesk: asked }) 
     enforce(halfDayRefusal({ ...wanted, site, space: { type: 'desk' } }, plan, tx.now));
     enforce(heldRefusal(await listHeldBy(tx, person.id), wanted));
 
-    const hasDesks = !unbookable && (await createDeskPool(site, date).hasAnyFor(tx, person.id));
+    const hasDesks = !unbookable && (await hasDeskFor(tx, siteId, person.id));
     const wantsDesk = hasDesks && (!wantsPlace || (asked ?? site.requiresBooking));
     if (!wantsPlace && !wantsDesk) {
       throw new Refusal(
