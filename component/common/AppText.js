@@ -29,6 +29,7 @@ const styles = StyleSheet.create((theme) => ({
     ...theme.type[variant],
     color: theme.colors[color],
     flexShrink: 1,
+    maxWidth: '100%',
     textAlign: centred ? 'center' : 'left',
   }),
 }));

@@ -104,6 +104,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     gap: 8,
     minWidth: theme.target,
+    maxWidth: '100%',
     minHeight: compact ? theme.target : 50,
     paddingVertical: 8,
     paddingHorizontal: background ? 16 : 4,
