@@ -9,4 +9,9 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/support/setup.js'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  testTimeout: 120_000,
+  // On two cores, Jest would use one.
+  maxWorkers: 2,
+};
