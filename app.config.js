@@ -8,7 +8,7 @@ const android = (...names) => names.map((name) => `android.permission.${name}`);
 export default {
   name: 'Hereabouts',
   slug: 'hereabouts',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'hereabouts',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
