@@ -83,7 +83,13 @@ test('a subscription that lapses while the app is open blocks it at the next cal
   await button(page, 'Previous week').click();
   await expect(text(page, "We can't open Hereabouts")).toBeVisible();
   await expect(text(page, /contact your workplace team/)).toBeVisible();
-  await setActive(true);
+  // Likewise it comes back only with a call that follows the tap.
+  await page.evaluate(() => addEventListener('click', () => (globalThis.tapped = true), true));
+  await page.route(`${server.url}/**`, async (route) => {
+    if (await page.evaluate(() => globalThis.tapped)) await setActive(true);
+    await route.continue();
+  });
   await button(page, 'Try again').click();
   await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

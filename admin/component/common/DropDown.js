@@ -71,6 +71,12 @@ export function DropDown({ label, text, invalid, height, children }) {
     if (relatedTarget && !currentTarget.contains(relatedTarget)) panel.current.hidePopover();
   }
 
+  function prepare({ newState }) {
+    if (newState === 'open') setOpen(true);
+    // The browser would give the focus back to whatever last had it, which may not be the button.
+    else if (panel.current.contains(document.activeElement)) button.current.focus();
+  }
+
   function settle({ newState }) {
     if (newState === 'closed') setOpen(false);
     else (panel.current.querySelector('input, [aria-selected=true]') ?? stops()[0]).focus();
@@ -91,7 +97,7 @@ export function DropDown({ label, text, invalid, height, children }) {
         ref={panel}
         id={id}
         popover="auto"
-        onBeforeToggle={() => setOpen(true)}
+        onBeforeToggle={prepare}
         onToggle={settle}
         style={{
           ...UNDER_ITS_BUTTON,
